@@ -1,0 +1,1 @@
+"""The Serwo API server and background worker."""

@@ -1,0 +1,1 @@
+"""Users, passwords, tokens and the actor of a request."""

@@ -1,0 +1,1 @@
+"""Finds the products, devices and orders that a scanned code identifies."""

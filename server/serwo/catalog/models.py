@@ -1,0 +1,40 @@
+from enum import StrEnum
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from serwo.core.models import QuantityColumn, SortedTextColumn, TenantModel, UnitPriceColumn
+from serwo.core.money import ZERO, VatRate
+from serwo.core.search import create_search_column, create_search_index
+
+
+class ProductKind(StrEnum):
+    PART = "part"
+    LABOUR = "labour"
+
+
+class Product(TenantModel):
+    __tablename__ = "products"
+    __table_args__ = (
+        UniqueConstraint("company_id", "sku"),
+        Index(None, "company_id", "name", "id"),
+        Index(None, "company_id", "barcode"),
+        create_search_index("products"),
+    )
+    event_entity = "product"
+
+    kind: Mapped[ProductKind] = mapped_column(default=ProductKind.PART)
+    sku: Mapped[str]
+    barcode: Mapped[str | None]
+    name: Mapped[SortedTextColumn]
+    unit: Mapped[str]
+    price_net: Mapped[UnitPriceColumn]
+    cost_net: Mapped[UnitPriceColumn] = mapped_column(default=ZERO)
+    vat_rate: Mapped[VatRate]
+    min_stock: Mapped[QuantityColumn] = mapped_column(default=ZERO)
+    # The JPK_V7 goods and services group, "01" to "13".
+    gtu_code: Mapped[str | None]
+    # Listed in Annex 15 of the VAT Act, so a large invoice needs the split payment note.
+    is_split_payment: Mapped[bool] = mapped_column(default=False)
+    is_archived: Mapped[bool] = mapped_column(default=False)
+    search_text: Mapped[str] = create_search_column("name", "sku", "barcode")

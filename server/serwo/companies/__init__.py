@@ -1,0 +1,1 @@
+"""The company's data and tax settings."""

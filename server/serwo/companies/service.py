@@ -1,0 +1,24 @@
+from sqlalchemy.orm import Session
+
+from serwo.auth.models import Role
+from serwo.companies.models import Company
+from serwo.companies.schemas import CompanyResponse, CompanyUpdate
+from serwo.core.records import update_record
+from serwo.core.tenancy import get_company_id
+
+
+def get_company(session: Session) -> Company:
+    return session.get_one(Company, get_company_id(session))
+
+
+def update_company(session: Session, *, request: CompanyUpdate) -> Company:
+    company = get_company(session)
+    update_record(company, request.get_sent_fields())
+    return company
+
+
+def build_company_response(company: Company, *, reader_role: Role) -> CompanyResponse:
+    response = CompanyResponse.model_validate(company)
+    if reader_role is not Role.OWNER:
+        response.owner_birth_date = None
+    return response

@@ -1,0 +1,1 @@
+"""Configuration, database access and value types that every package shares."""

@@ -1,0 +1,53 @@
+"""Business dates. Days, periods and numbering years follow Europe/Warsaw."""
+
+from datetime import UTC, date, datetime, time, timedelta
+from typing import Annotated, Any
+from zoneinfo import ZoneInfo
+
+from fastapi import Depends
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, true
+
+BUSINESS_TIME_ZONE = ZoneInfo("Europe/Warsaw")
+
+
+def get_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_today() -> date:
+    return get_business_date(get_now())
+
+
+def get_business_date(instant: datetime) -> date:
+    return instant.astimezone(BUSINESS_TIME_ZONE).date()
+
+
+def get_day_start(day: date) -> datetime:
+    return datetime.combine(day, time.min, BUSINESS_TIME_ZONE).astimezone(UTC)
+
+
+def match_instant_period(
+    column: SQLColumnExpression[Any], date_from: date | None, date_to: date | None
+) -> ColumnElement[bool]:
+    """Match a timestamp `column` against an inclusive period. A `None` end is unbounded."""
+    return and_(
+        column >= get_day_start(date_from) if date_from else true(),
+        column < get_day_start(date_to + timedelta(days=1)) if date_to else true(),
+    )
+
+
+def match_date_period(
+    column: SQLColumnExpression[Any], date_from: date | None, date_to: date | None
+) -> ColumnElement[bool]:
+    """Match a date `column` against an inclusive period. A `None` end is unbounded."""
+    return and_(
+        column >= date_from if date_from else true(), column <= date_to if date_to else true()
+    )
+
+
+async def get_request_time() -> datetime:
+    return get_now()
+
+
+# When a write happened: the request's time, or a queued mutation's own time under `POST /sync`.
+OccurredAt = Annotated[datetime, Depends(get_request_time)]

@@ -1,0 +1,91 @@
+"""The engine, and the two scopes that commit: a request and a task."""
+
+import logging
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import contextmanager
+from functools import cache
+from typing import Annotated
+from uuid import UUID
+
+import anyio
+from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
+from fastapi.requests import HTTPConnection
+from sqlalchemy import Engine, create_engine
+from sqlalchemy.orm import Session
+
+from serwo.core.config import get_settings
+from serwo.core.tenancy import NO_COMPANY_ID, set_company_id
+
+logger = logging.getLogger(__name__)
+
+POOL_SIZE = 10
+
+
+@cache
+def get_engine() -> Engine:
+    return create_engine(
+        get_settings().database_url,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=5,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        # A prepared statement's generic plan slows searches down, and JIT compilation takes
+        # longer than any of these queries.
+        connect_args={"prepare_threshold": None, "options": "-c timezone=UTC -c jit=off"},
+    )
+
+
+def create_session() -> Session:
+    return Session(get_engine(), expire_on_commit=False)
+
+
+def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
+    """Call `callback` once the current transaction has committed, and never if it rolls back."""
+    session.info.setdefault("commit_callbacks", []).append(callback)
+
+
+def commit_session(session: Session) -> None:
+    """Commit, then publish. A failed callback ends the publishing and does not fail the write."""
+    session.commit()
+    callbacks = session.info.pop("commit_callbacks", [])
+    try:
+        for callback in callbacks:
+            callback()
+    except Exception:
+        logger.exception("A callback failed after the commit.")
+
+
+def roll_back_session(session: Session) -> None:
+    session.rollback()
+    session.info.pop("commit_callbacks", None)
+
+
+@contextmanager
+def open_session(company_id: UUID = NO_COMPANY_ID) -> Iterator[Session]:
+    """Run one transaction of `company_id` outside a request."""
+    with create_session() as session:
+        set_company_id(session, company_id)
+        yield session
+        commit_session(session)
+
+
+async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
+    """Yield the request's session, and commit it before the response is sent.
+
+    The semaphore admits POOL_SIZE requests. Without it, requests that wait for a connection
+    occupy every thread, and those that hold a connection cannot finish.
+    """
+    async with connection.app.state.session_semaphore:
+        session = create_session()
+        try:
+            yield session
+            await run_in_threadpool(commit_session, session)
+        except BaseException:
+            with anyio.CancelScope(shield=True):
+                await run_in_threadpool(session.close)
+            raise
+
+
+SessionDependency = Annotated[Session, Depends(get_session, scope="function")]

@@ -1,0 +1,107 @@
+"""Keyset pagination. A cursor is the sort key of the previous page's last row."""
+
+import base64
+from collections.abc import Sequence
+from functools import cache
+from typing import Annotated, Any, Generic, TypeVar
+
+from pydantic import Field, TypeAdapter
+from pydantic_core import from_json, to_json
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exc, literal, tuple_
+from sqlalchemy.orm import Session
+
+from serwo.core.errors import InvalidFieldsError
+from serwo.core.fields import OptionalName
+from serwo.core.models import Base
+from serwo.core.schemas import ApiModel
+
+Item = TypeVar("Item", bound=ApiModel)
+
+
+class PageQuery(ApiModel):
+    cursor: Annotated[str, Field(max_length=2000)] | None = None
+    limit: Annotated[int, Field(ge=1, le=200)] = 50
+    q: OptionalName = None
+
+
+class Page(ApiModel, Generic[Item]):
+    items: list[Item]
+    next_cursor: str | None
+
+
+class InvalidCursorError(InvalidFieldsError):
+    def __init__(self) -> None:
+        super().__init__({"cursor": "invalid"})
+
+
+@cache
+def get_type_adapter(python_type: type) -> TypeAdapter[Any]:
+    return TypeAdapter(python_type)
+
+
+def encode_cursor(values: Sequence[Any]) -> str:
+    return base64.urlsafe_b64encode(to_json(list(values))).decode()
+
+
+def decode_cursor(cursor: str, columns: Sequence[ColumnElement[Any]]) -> list[ColumnElement[Any]]:
+    """Return the values in `cursor` as bound parameters with the types of `columns`."""
+    try:
+        values = from_json(base64.urlsafe_b64decode(cursor))
+        return [
+            literal(get_type_adapter(column.type.python_type).validate_python(value), column.type)
+            for column, value in zip(columns, values, strict=True)
+        ]
+    except (ValueError, TypeError):
+        raise InvalidCursorError from None
+
+
+def fetch_items(
+    session: Session, statement: Select[*tuple[Any, ...]], item_model: type[Item]
+) -> list[Item]:
+    """Run a `statement` whose column names are the field names of `item_model`."""
+    return [item_model.model_validate(dict(row)) for row in session.execute(statement).mappings()]
+
+
+def fetch_page(
+    session: Session,
+    statement: Select[*tuple[Any, ...]],
+    *,
+    item_model: type[Item],
+    query: PageQuery,
+    sort_key: Sequence[SQLColumnExpression[Any]],
+    descending: bool = False,
+) -> Page[Item]:
+    """Return one page of a `statement` whose column names are the fields of `item_model`.
+
+    `sort_key` must be unique and not null, so it ends with the primary key.
+    """
+    key_columns = [column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)]
+    if query.cursor:
+        row_key = tuple_(*sort_key)
+        cursor_key = tuple_(*decode_cursor(query.cursor, key_columns))
+        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
+    ordering = [column.desc() if descending else column.asc() for column in sort_key]
+    statement = statement.add_columns(*key_columns).order_by(*ordering).limit(query.limit + 1)
+
+    try:
+        result = session.execute(statement)
+    except exc.DataError:
+        if query.cursor:
+            raise InvalidCursorError from None
+        raise
+    column_names = list(result.keys())
+    rows = result.all()
+    page_rows = rows[: query.limit]
+    has_next_page = len(rows) > query.limit
+    return Page[
+        item_model
+    ](  # type: ignore[valid-type]
+        items=[dict(zip(column_names, row, strict=True)) for row in page_rows],
+        next_cursor=encode_cursor(page_rows[-1][-len(sort_key) :]) if has_next_page else None,
+    )
+
+
+def get_item_columns(model: type[Base], item_model: type[ApiModel]) -> list[Any]:
+    """Return the columns of `model` that are also fields of `item_model`."""
+    column_names = model.__table__.columns.keys()
+    return [getattr(model, name) for name in item_model.model_fields if name in column_names]

@@ -1,0 +1,38 @@
+"""Substring search that ignores case, diacritics and separators in numbers."""
+
+import re
+from typing import Any
+
+from sqlalchemy import ColumnElement, Computed, Index, SQLColumnExpression, Text, and_, func, or_
+from sqlalchemy.orm import MappedColumn, mapped_column
+
+SEPARATED_NUMBER_PATTERN = re.compile(r"(PL)?[\s+().-]*[0-9][0-9\s().-]*", re.IGNORECASE)
+
+
+def create_search_column(*column_names: str) -> MappedColumn[str]:
+    """Return a generated column that holds the folded text of `column_names`."""
+    joined_columns = " || ' ' || ".join(f"coalesce({name}, '')" for name in column_names)
+    expression = Computed(f"fold_search_text({joined_columns})", persisted=True)
+    return mapped_column(Text, expression, deferred=True)
+
+
+def create_search_index(table_name: str) -> Index:
+    return Index(
+        f"ix_{table_name}_search_text",
+        "search_text",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+
+
+def match_substring(column: SQLColumnExpression[Any], term: str) -> ColumnElement[bool]:
+    escaped_term = re.sub(r"([\\%_])", r"\\\1", term)
+    return column.like(func.fold_search_text(f"%{escaped_term}%"))
+
+
+def match_search_text(column: SQLColumnExpression[Any], search_text: str) -> ColumnElement[bool]:
+    """Match rows whose search `column` contains every word of `search_text`."""
+    condition = and_(*(match_substring(column, term) for term in search_text.split() or [""]))
+    if SEPARATED_NUMBER_PATTERN.fullmatch(search_text):
+        return or_(condition, match_substring(column, re.sub(r"[^0-9]", "", search_text)))
+    return condition

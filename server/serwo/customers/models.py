@@ -1,0 +1,21 @@
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from serwo.core.models import SortedTextColumn, TenantModel
+from serwo.core.search import create_search_column, create_search_index
+
+
+class Customer(TenantModel):
+    __tablename__ = "customers"
+    __table_args__ = (Index(None, "company_id", "name", "id"), create_search_index("customers"))
+    event_entity = "customer"
+
+    name: Mapped[SortedTextColumn]
+    nip: Mapped[str | None]
+    email: Mapped[str | None]
+    phone: Mapped[str | None]
+    address: Mapped[str | None]
+    postal_code: Mapped[str | None]
+    city: Mapped[str | None]
+    is_archived: Mapped[bool] = mapped_column(default=False)
+    search_text: Mapped[str] = create_search_column("name", "nip", "phone", "email", "city")

@@ -1,0 +1,13 @@
+from fastapi import APIRouter
+
+from serwo.auth.actor import ANY_ROLE, CurrentActor
+from serwo.core.database import SessionDependency
+from serwo.dashboard import service
+from serwo.dashboard.schemas import DashboardResponse
+
+router = APIRouter(tags=["dashboard"], dependencies=ANY_ROLE)
+
+
+@router.get("/dashboard")
+def get_dashboard(session: SessionDependency, actor: CurrentActor) -> DashboardResponse:
+    return service.get_dashboard(session, actor=actor)

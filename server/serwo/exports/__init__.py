@@ -1,0 +1,1 @@
+"""JPK, KSeF and accounting export files."""

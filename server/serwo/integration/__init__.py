@@ -1,0 +1,1 @@
+"""The link to the main edition, and the export of all workspace data."""

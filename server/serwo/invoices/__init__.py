@@ -1,0 +1,1 @@
+"""Invoices, corrections, advances, pro formas and receipts."""

@@ -1,0 +1,23 @@
+"""Alembic migrations. They are inside the package, so an installed wheel can migrate."""
+
+from importlib import import_module
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import Engine
+
+PACKAGE_DIRECTORY = Path(__file__).parent.parent
+
+
+def import_models() -> None:
+    """Import each package's `models` module, which adds its tables to `Base.metadata`."""
+    for path in sorted(PACKAGE_DIRECTORY.glob("*/models.py")):
+        import_module(f"serwo.{path.parent.name}.models")
+
+
+def upgrade_database(engine: Engine) -> None:
+    config = Config()
+    config.set_main_option("script_location", "serwo:migrations")
+    config.attributes["engine"] = engine
+    command.upgrade(config, "head")

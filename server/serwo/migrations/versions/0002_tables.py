@@ -1,0 +1,729 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_code", sa.Text(), nullable=False),
+        sa.Column("is_demo", sa.Boolean(), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("nip", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("street", sa.Text(), nullable=True),
+        sa.Column("building_number", sa.Text(), nullable=True),
+        sa.Column("unit_number", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("commune", sa.Text(), nullable=True),
+        sa.Column("county", sa.Text(), nullable=True),
+        sa.Column("voivodeship", sa.Text(), nullable=True),
+        sa.Column(
+            "legal_form",
+            sa.Enum("company", "sole_trader", name="legalform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("owner_first_name", sa.Text(), nullable=True),
+        sa.Column("owner_last_name", sa.Text(), nullable=True),
+        sa.Column("owner_birth_date", sa.Date(), nullable=True),
+        sa.Column("tax_office_code", sa.Text(), nullable=True),
+        sa.Column("bank_account", sa.Text(), nullable=True),
+        sa.Column(
+            "vat_filing",
+            sa.Enum(
+                "monthly", "quarterly", "exempt", name="vatfiling", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("vat_exemption_basis", sa.Text(), nullable=True),
+        sa.Column(
+            "default_vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "default_price_mode",
+            sa.Enum("net", "gross", name="pricemode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("payment_term_days", sa.Integer(), nullable=False),
+        sa.Column("has_cash_register", sa.Boolean(), nullable=False),
+        sa.Column("service_terms", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+        sa.UniqueConstraint("workspace_code", name=op.f("uq_companies_workspace_code")),
+    )
+    op.create_table(
+        "applied_mutations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("mutation_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_applied_mutations_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_applied_mutations")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_applied_mutations_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "mutation_id", name=op.f("uq_applied_mutations_company_id_mutation_id")
+        ),
+    )
+    op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(collation="pl-x-icu"), nullable=False),
+        sa.Column("nip", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search_text(coalesce(name, '') || ' ' || coalesce(nip, '') || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || coalesce(city, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_customers_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_customers_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_customers_company_id_name_id"),
+        "customers",
+        ["company_id", "name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_customers_search_text",
+        "customers",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "number_counters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "document_type",
+            sa.Enum(
+                "order",
+                "invoice",
+                "correction",
+                "advance",
+                "proforma",
+                "receipt",
+                "PZ",
+                "WZ",
+                "MM",
+                "INW",
+                name="documenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_number_counters_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_number_counters")),
+        sa.UniqueConstraint(
+            "company_id",
+            "document_type",
+            "year",
+            name=op.f("uq_number_counters_company_id_document_type_year"),
+        ),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_number_counters_company_id_id")),
+    )
+    op.create_table(
+        "number_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "document_type",
+            sa.Enum(
+                "order",
+                "invoice",
+                "correction",
+                "advance",
+                "proforma",
+                "receipt",
+                "PZ",
+                "WZ",
+                "MM",
+                "INW",
+                name="documenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pattern", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_number_series_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_number_series")),
+        sa.UniqueConstraint(
+            "company_id", "document_type", name=op.f("uq_number_series_company_id_document_type")
+        ),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_number_series_company_id_id")),
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("part", "labour", name="productkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("barcode", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(collation="pl-x-icu"), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("price_net", sa.Numeric(precision=14, scale=4), nullable=False),
+        sa.Column("cost_net", sa.Numeric(precision=14, scale=4), nullable=False),
+        sa.Column(
+            "vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("min_stock", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("gtu_code", sa.Text(), nullable=True),
+        sa.Column("is_split_payment", sa.Boolean(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search_text(coalesce(name, '') || ' ' || coalesce(sku, '') || ' ' || coalesce(barcode, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_products_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_products_company_id_id")),
+        sa.UniqueConstraint("company_id", "sku", name=op.f("uq_products_company_id_sku")),
+    )
+    op.create_index(
+        op.f("ix_products_company_id_barcode"), "products", ["company_id", "barcode"], unique=False
+    )
+    op.create_index(
+        op.f("ix_products_company_id_name_id"),
+        "products",
+        ["company_id", "name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_products_search_text",
+        "products",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "suppliers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(collation="pl-x-icu"), nullable=False),
+        sa.Column("nip", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("postal_code", sa.Text(), nullable=True),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search_text(coalesce(name, '') || ' ' || coalesce(nip, ''))", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_suppliers_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_suppliers")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_suppliers_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_suppliers_company_id_name_id"),
+        "suppliers",
+        ["company_id", "name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_suppliers_search_text",
+        "suppliers",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(collation="pl-x-icu"), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "office", "technician", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("commission_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("company_id", "email", name=op.f("uq_users_company_id_email")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_users_company_id_id")),
+    )
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("make", sa.Text(), nullable=True),
+        sa.Column("model", sa.Text(), nullable=True),
+        sa.Column(
+            "name",
+            sa.Text(),
+            sa.Computed(
+                "coalesce(make || ' ' || model, model, kind || ' ' || make, kind)", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("serial", sa.Text(), nullable=True),
+        sa.Column("counter", sa.Integer(), nullable=True),
+        sa.Column("warranty_end", sa.Date(), nullable=True),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search_text(coalesce(kind, '') || ' ' || coalesce(make, '') || ' ' || coalesce(model, '') || ' ' || coalesce(serial, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "customer_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_devices_company_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_devices_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_devices_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_devices_company_id_created_at_id"),
+        "devices",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_devices_company_id_customer_id_created_at_id"),
+        "devices",
+        ["company_id", "customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_devices_search_text",
+        "devices",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "refresh_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "user_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_refresh_tokens_company_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_refresh_tokens_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refresh_tokens")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_refresh_tokens_company_id_id")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_refresh_tokens_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_refresh_tokens_company_id_user_id"),
+        "refresh_tokens",
+        ["company_id", "user_id"],
+        unique=False,
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("technician_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "assigned",
+                "in_progress",
+                "waiting_parts",
+                "done",
+                "handed_over",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "location",
+            sa.Enum("workshop", "mobile", name="orderlocation", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "priority",
+            sa.Enum(
+                "low",
+                "normal",
+                "high",
+                "urgent",
+                name="orderpriority",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("fault", sa.Text(), nullable=False),
+        sa.Column("work_performed", sa.Text(), nullable=True),
+        sa.Column("site_address", sa.Text(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column(
+            "price_mode",
+            sa.Enum("net", "gross", name="pricemode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("advance_gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("commission_pct", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search_text(coalesce(number, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "customer_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_orders_company_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "device_id"],
+            ["devices.company_id", "devices.id"],
+            name=op.f("fk_orders_company_id_device_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "technician_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_orders_company_id_technician_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_orders_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_orders_company_id_id")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_orders_company_id_number")),
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_closed_at"),
+        "orders",
+        ["company_id", "closed_at"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_created_at_id"),
+        "orders",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_customer_id_created_at_id"),
+        "orders",
+        ["company_id", "customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_device_id_created_at_id"),
+        "orders",
+        ["company_id", "device_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_due_date"), "orders", ["company_id", "due_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_finished_at"),
+        "orders",
+        ["company_id", "finished_at"],
+        unique=False,
+        postgresql_where=sa.text("finished_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_scheduled_at"),
+        "orders",
+        ["company_id", "scheduled_at"],
+        unique=False,
+        postgresql_where=sa.text("scheduled_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_status_created_at_id"),
+        "orders",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_technician_id_created_at_id"),
+        "orders",
+        ["company_id", "technician_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_orders_search_text",
+        "orders",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "author_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_notes_company_id_author_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "customer_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_notes_company_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_notes_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_notes_company_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_notes_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_notes_company_id_created_at_id"),
+        "notes",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notes_company_id_customer_id_created_at_id"),
+        "notes",
+        ["company_id", "customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notes_company_id_order_id_created_at_id"),
+        "notes",
+        ["company_id", "order_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "order_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("part", "labour", name="productkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("invoiced_qty", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("unit_net", sa.Numeric(precision=14, scale=4), nullable=True),
+        sa.Column("unit_gross", sa.Numeric(precision=14, scale=4), nullable=True),
+        sa.Column(
+            "vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_order_lines_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_order_lines_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_order_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_lines")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_order_lines_company_id_id")),
+    )
+    op.create_index(op.f("ix_order_lines_order_id"), "order_lines", ["order_id"], unique=False)
+    op.create_table(
+        "order_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum("before", "after", name="photostage", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_order_photos_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_order_photos_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_photos")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_order_photos_company_id_id")),
+    )
+    op.create_index(op.f("ix_order_photos_order_id"), "order_photos", ["order_id"], unique=False)
+    op.create_table(
+        "order_signatures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("signer_name", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("path", sa.Text(), nullable=True),
+        sa.Column("total_gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_outdated", sa.Boolean(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_order_signatures_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_order_signatures_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_signatures")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_order_signatures_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_order_signatures_order_id"), "order_signatures", ["order_id"], unique=False
+    )
+    op.create_table(
+        "order_status_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "assigned",
+                "in_progress",
+                "waiting_parts",
+                "done",
+                "handed_over",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_name", sa.Text(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_order_status_changes_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "user_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_order_status_changes_company_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_order_status_changes_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_status_changes")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_order_status_changes_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_order_status_changes_order_id"), "order_status_changes", ["order_id"], unique=False
+    )

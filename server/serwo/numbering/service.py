@@ -1,0 +1,40 @@
+from datetime import date
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from serwo.core.tenancy import get_company_id
+from serwo.numbering.models import DocumentType, NumberCounter, NumberSeries
+from serwo.numbering.patterns import DEFAULT_PATTERNS, format_number
+
+
+def create_default_series(session: Session) -> None:
+    for document_type, pattern in DEFAULT_PATTERNS.items():
+        session.add(NumberSeries(document_type=document_type, pattern=pattern))
+
+
+def allocate_number(session: Session, *, document_type: DocumentType, issue_date: date) -> str:
+    """Take the next number of the year of `issue_date`.
+
+    The counter row stays locked until the transaction ends, so a rollback leaves no gap.
+    Take this lock last.
+    """
+    pattern = session.scalars(
+        select(NumberSeries.pattern).where(NumberSeries.document_type == document_type)
+    ).one()
+    sequence_number = session.scalars(
+        insert(NumberCounter)
+        .values(
+            company_id=get_company_id(session),
+            document_type=document_type,
+            year=issue_date.year,
+            last_number=1,
+        )
+        .on_conflict_do_update(
+            index_elements=["company_id", "document_type", "year"],
+            set_={"last_number": NumberCounter.last_number + 1},
+        )
+        .returning(NumberCounter.last_number)
+    ).one()
+    return format_number(pattern, sequence_number=sequence_number, issue_date=issue_date)

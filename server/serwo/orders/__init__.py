@@ -1,0 +1,1 @@
+"""Service orders with their lines, status history, photos and signature."""

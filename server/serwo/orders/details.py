@@ -1,0 +1,75 @@
+"""Loads orders with their lines, history, photos and signature in a fixed number of queries."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sqlalchemy import SQLColumnExpression, select
+from sqlalchemy.orm import Session
+
+from serwo.auth.actor import Actor
+from serwo.core.errors import NotFoundError
+from serwo.core.money import sum_amounts
+from serwo.orders.access import can_edit_order
+from serwo.orders.models import (
+    Order,
+    OrderChild,
+    OrderLine,
+    OrderPhoto,
+    OrderSignature,
+    OrderStatusChange,
+)
+from serwo.orders.queries import select_orders
+from serwo.orders.schemas import OrderResponse
+
+Child = TypeVar("Child", bound=OrderChild)
+
+SELECT_ORDERS = select_orders(OrderResponse)
+
+
+def fetch_children(
+    session: Session,
+    model: type[Child],
+    order_ids: Sequence[UUID],
+    sort_column: SQLColumnExpression[Any],
+) -> defaultdict[UUID, list[Child]]:
+    children_by_order_id = defaultdict(list)
+    statement = select(model).where(model.order_id.in_(order_ids)).order_by(sort_column)
+    for child in session.scalars(statement):
+        children_by_order_id[child.order_id].append(child)
+    return children_by_order_id
+
+
+def fetch_orders(
+    session: Session, *, actor: Actor, order_ids: Sequence[UUID]
+) -> list[OrderResponse]:
+    rows = session.execute(SELECT_ORDERS.where(Order.id.in_(order_ids))).all()
+    lines = fetch_children(session, OrderLine, order_ids, OrderLine.position)
+    history = fetch_children(session, OrderStatusChange, order_ids, OrderStatusChange.created_at)
+    photos = fetch_children(session, OrderPhoto, order_ids, OrderPhoto.created_at)
+    signatures = fetch_children(session, OrderSignature, order_ids, OrderSignature.created_at)
+
+    orders = []
+    for row in rows:
+        totals = sum_amounts(line.amounts for line in lines[row.id])
+        fields = {
+            **row._asdict(),
+            "can_edit": can_edit_order(actor, technician_id=row.technician_id),
+            "lines": lines[row.id],
+            "status_history": history[row.id],
+            "photos": photos[row.id],
+            "signature": signatures[row.id][-1] if signatures[row.id] else None,
+            "total_net": totals.net,
+            "total_vat": totals.vat,
+            "total_gross": totals.gross,
+        }
+        orders.append(OrderResponse.model_validate(fields))
+    return orders
+
+
+def get_order(session: Session, *, actor: Actor, order_id: UUID) -> OrderResponse:
+    orders = fetch_orders(session, actor=actor, order_ids=[order_id])
+    if not orders:
+        raise NotFoundError("Order", order_id)
+    return orders[0]

@@ -1,0 +1,150 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from serwo.catalog.models import ProductKind
+from serwo.core.models import (
+    MoneyColumn,
+    PercentColumn,
+    QuantityColumn,
+    TenantModel,
+    create_tenant_foreign_key,
+)
+from serwo.core.money import ZERO, Amounts, PriceMode, sum_amounts
+from serwo.core.priced_lines import PricedLine
+from serwo.core.search import create_search_column, create_search_index
+from serwo.orders.transitions import OrderStatus
+
+
+class OrderLocation(StrEnum):
+    WORKSHOP = "workshop"
+    MOBILE = "mobile"
+
+
+class OrderPriority(StrEnum):
+    LOW = "low"
+    NORMAL = "normal"
+    HIGH = "high"
+    URGENT = "urgent"
+
+
+class PhotoStage(StrEnum):
+    BEFORE = "before"
+    AFTER = "after"
+
+
+class Order(TenantModel):
+    __tablename__ = "orders"
+    __table_args__ = (
+        create_tenant_foreign_key("customer_id", "customers"),
+        create_tenant_foreign_key("device_id", "devices"),
+        create_tenant_foreign_key("technician_id", "users"),
+        UniqueConstraint("company_id", "number"),
+        Index(None, "company_id", "created_at", "id"),
+        Index(None, "company_id", "status", "created_at", "id"),
+        Index(None, "company_id", "customer_id", "created_at", "id"),
+        Index(None, "company_id", "device_id", "created_at", "id"),
+        Index(None, "company_id", "technician_id", "created_at", "id"),
+        Index(None, "company_id", "due_date"),
+        Index(
+            None, "company_id", "scheduled_at", postgresql_where=text("scheduled_at IS NOT NULL")
+        ),
+        Index(None, "company_id", "finished_at", postgresql_where=text("finished_at IS NOT NULL")),
+        Index(None, "company_id", "closed_at", postgresql_where=text("closed_at IS NOT NULL")),
+        create_search_index("orders"),
+    )
+    event_entity = "order"
+
+    number: Mapped[str]
+    customer_id: Mapped[UUID]
+    device_id: Mapped[UUID | None]
+    technician_id: Mapped[UUID | None]
+    status: Mapped[OrderStatus]
+    location: Mapped[OrderLocation]
+    priority: Mapped[OrderPriority]
+    fault: Mapped[str]
+    work_performed: Mapped[str | None]
+    site_address: Mapped[str | None]
+    due_date: Mapped[date | None]
+    scheduled_at: Mapped[datetime | None]
+    duration_minutes: Mapped[int]
+    price_mode: Mapped[PriceMode]
+    # The sum of the order's issued advance invoices, net of their corrections.
+    advance_gross: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    finished_at: Mapped[datetime | None]
+    closed_at: Mapped[datetime | None]
+    # The technician's rate, stored at the handover.
+    commission_pct: Mapped[PercentColumn | None]
+    search_text: Mapped[str] = create_search_column("number")
+
+    lines: Mapped[list["OrderLine"]] = relationship(
+        foreign_keys="OrderLine.order_id",
+        order_by="OrderLine.position",
+        cascade="all, delete-orphan",
+    )
+
+    @property
+    def totals(self) -> Amounts:
+        return sum_amounts(line.amounts for line in self.lines)
+
+
+class OrderChild(TenantModel):
+    """A row that belongs to one order. Its changes are published as changes of that order."""
+
+    __abstract__ = True
+    event_entity = "order"
+    event_id_attribute = "order_id"
+
+    order_id: Mapped[UUID] = mapped_column(index=True)
+
+
+class OrderLine(PricedLine, OrderChild):
+    __tablename__ = "order_lines"
+    __table_args__ = (
+        create_tenant_foreign_key("order_id", "orders"),
+        create_tenant_foreign_key("product_id", "products"),
+    )
+
+    kind: Mapped[ProductKind]
+    product_id: Mapped[UUID | None]
+    # The quantity on issued invoices and receipts, net of corrections.
+    invoiced_qty: Mapped[QuantityColumn] = mapped_column(default=ZERO)
+
+
+class OrderStatusChange(OrderChild):
+    __tablename__ = "order_status_changes"
+    __table_args__ = (
+        create_tenant_foreign_key("order_id", "orders"),
+        create_tenant_foreign_key("user_id", "users"),
+    )
+
+    status: Mapped[OrderStatus]
+    reason: Mapped[str | None]
+    user_id: Mapped[UUID]
+    user_name: Mapped[str]
+    occurred_at: Mapped[datetime]
+
+
+class OrderPhoto(OrderChild):
+    __tablename__ = "order_photos"
+    __table_args__ = (create_tenant_foreign_key("order_id", "orders"),)
+
+    stage: Mapped[PhotoStage]
+
+
+class OrderSignature(OrderChild):
+    """The newest row is the order's signature. Earlier ones stay as evidence."""
+
+    __tablename__ = "order_signatures"
+    __table_args__ = (create_tenant_foreign_key("order_id", "orders"),)
+
+    signer_name: Mapped[str]
+    note: Mapped[str | None]
+    # SVG path data in a 600 x 300 view box; null for a typed signature.
+    path: Mapped[str | None]
+    total_gross: Mapped[MoneyColumn]
+    signed_at: Mapped[datetime]
+    is_outdated: Mapped[bool]

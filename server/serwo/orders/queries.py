@@ -1,0 +1,132 @@
+"""Order lists: filters, search and sorting."""
+
+from datetime import date
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select, union
+from sqlalchemy.orm import Session
+
+from serwo.auth.models import User
+from serwo.core.clock import get_today, match_date_period, match_instant_period
+from serwo.core.pagination import Page, fetch_page, get_item_columns
+from serwo.core.schemas import ApiModel
+from serwo.core.search import match_search_text
+from serwo.customers.models import Customer
+from serwo.devices.models import Device
+from serwo.orders.models import Order, OrderLine
+from serwo.orders.schemas import OrderQuery, OrderSort, OrderSummary
+from serwo.orders.transitions import UNFINISHED_STATUSES, OrderStatus
+
+# A trigram index needs three characters.
+MIN_INDEXED_SEARCH_LENGTH = 3
+
+
+def select_orders(item_model: type[ApiModel]) -> Select[*tuple[Any, ...]]:
+    """Select the order columns of `item_model`, with the names of the related records."""
+    return (
+        select(
+            *get_item_columns(Order, item_model),
+            Customer.name.label("customer_name"),
+            Device.name.label("device_name"),
+            Device.serial.label("device_serial"),
+            User.name.label("technician_name"),
+        )
+        .join_from(Order, Customer, Customer.id == Order.customer_id)
+        .outerjoin(Device, Device.id == Order.device_id)
+        .outerjoin(User, User.id == Order.technician_id)
+    )
+
+
+SELECT_ORDER_SUMMARIES = select_orders(OrderSummary)
+
+
+def match_today() -> ColumnElement[bool]:
+    """Match orders created, scheduled, due or finished today, and unfinished overdue ones."""
+    today = get_today()
+    return or_(
+        match_instant_period(Order.created_at, today, today),
+        match_instant_period(Order.scheduled_at, today, today),
+        match_instant_period(Order.finished_at, today, today),
+        match_instant_period(Order.closed_at, today, today),
+        Order.due_date == today,
+        and_(Order.due_date < today, Order.status.in_(UNFINISHED_STATUSES)),
+    )
+
+
+def match_uninvoiced() -> ColumnElement[bool]:
+    unbilled_order_ids = select(OrderLine.order_id).where(OrderLine.invoiced_qty < OrderLine.qty)
+    return and_(
+        Order.status.in_([OrderStatus.DONE, OrderStatus.HANDED_OVER]),
+        Order.id.in_(unbilled_order_ids.where(OrderLine.gross > 0)),
+    )
+
+
+def match_order_period(date_from: date | None, date_to: date | None) -> ColumnElement[bool]:
+    return or_(
+        match_instant_period(Order.scheduled_at, date_from, date_to),
+        match_date_period(Order.due_date, date_from, date_to),
+        and_(
+            Order.scheduled_at.is_(None),
+            Order.due_date.is_(None),
+            match_instant_period(Order.created_at, date_from, date_to),
+        ),
+    )
+
+
+def match_order_search(search_text: str) -> ColumnElement[bool]:
+    """Match the order's number, customer or device."""
+    by_number, by_customer, by_device = (
+        match_search_text(model.search_text, search_text) for model in (Order, Customer, Device)
+    )
+    if len(search_text) < MIN_INDEXED_SEARCH_LENGTH:
+        return or_(by_number, by_customer, by_device)
+
+    # Materializing makes PostgreSQL use the trigram indexes instead of scanning by date.
+    matches = (
+        union(
+            select(Order.id).where(by_number),
+            select(Order.id).join(Customer, Customer.id == Order.customer_id).where(by_customer),
+            select(Order.id).join(Device, Device.id == Order.device_id).where(by_device),
+        )
+        .cte("matches")
+        .prefix_with("MATERIALIZED")
+    )
+    return Order.id.in_(select(matches.c.id))
+
+
+def build_order_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
+    conditions: list[ColumnElement[bool]] = []
+    if query.status:
+        conditions.append(Order.status.in_(query.status))
+    if query.technician_id:
+        conditions.append(Order.technician_id == query.technician_id)
+    if query.customer_id:
+        conditions.append(Order.customer_id == query.customer_id)
+    if query.device_id:
+        conditions.append(Order.device_id == query.device_id)
+    if query.location:
+        conditions.append(Order.location == query.location)
+    if query.date_from or query.date_to:
+        conditions.append(match_order_period(query.date_from, query.date_to))
+    if query.is_today:
+        conditions.append(match_today())
+    if query.is_uninvoiced:
+        conditions.append(match_uninvoiced())
+    if query.q:
+        conditions.append(match_order_search(query.q))
+    return conditions
+
+
+def list_orders(session: Session, *, query: OrderQuery) -> Page[OrderSummary]:
+    is_sorted_by_due_date = query.sort is OrderSort.DUE_DATE
+    sort_column = (
+        func.coalesce(Order.due_date, date.max) if is_sorted_by_due_date else Order.created_at
+    )
+    return fetch_page(
+        session,
+        SELECT_ORDER_SUMMARIES.where(*build_order_conditions(query)),
+        item_model=OrderSummary,
+        query=query,
+        sort_key=(sort_column, Order.id),
+        descending=query.sort is OrderSort.NEWEST,
+    )

@@ -1,0 +1,157 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Form, Path, Query
+from fastapi.responses import FileResponse
+
+from serwo.auth.actor import ANY_ROLE, CurrentActor
+from serwo.core.clock import OccurredAt
+from serwo.core.database import SessionDependency
+from serwo.core.files import describe_file_response
+from serwo.core.pagination import Page
+from serwo.orders import details, lines, photos, queries, service, signatures, status
+from serwo.orders.photos import OrderPhotoCreate, PhotoSize
+from serwo.orders.schemas import (
+    OrderCreate,
+    OrderLineCreate,
+    OrderLineResponse,
+    OrderLineUpdate,
+    OrderPhotoResponse,
+    OrderQuery,
+    OrderResponse,
+    OrderSignatureCreate,
+    OrderSignatureResponse,
+    OrderStatusRequest,
+    OrderSummary,
+    OrderUpdate,
+)
+
+router = APIRouter(tags=["orders"], dependencies=ANY_ROLE)
+
+OrderId = Annotated[UUID, Path(alias="orderId")]
+LineId = Annotated[UUID, Path(alias="lineId")]
+PhotoId = Annotated[UUID, Path(alias="photoId")]
+
+
+@router.get("/orders")
+def list_orders(
+    session: SessionDependency, query: Annotated[OrderQuery, Query()]
+) -> Page[OrderSummary]:
+    return queries.list_orders(session, query=query)
+
+
+@router.post("/orders", status_code=201)
+def create_order(
+    session: SessionDependency, actor: CurrentActor, request: OrderCreate, occurred_at: OccurredAt
+) -> OrderResponse:
+    order = service.create_order(session, actor=actor, request=request, occurred_at=occurred_at)
+    return details.get_order(session, actor=actor, order_id=order.id)
+
+
+@router.get("/orders/{orderId}")
+def get_order(session: SessionDependency, actor: CurrentActor, order_id: OrderId) -> OrderResponse:
+    return details.get_order(session, actor=actor, order_id=order_id)
+
+
+@router.patch("/orders/{orderId}")
+def update_order(
+    session: SessionDependency,
+    actor: CurrentActor,
+    order_id: OrderId,
+    request: OrderUpdate,
+    occurred_at: OccurredAt,
+) -> OrderResponse:
+    service.update_order(
+        session, actor=actor, order_id=order_id, request=request, occurred_at=occurred_at
+    )
+    return details.get_order(session, actor=actor, order_id=order_id)
+
+
+@router.post("/orders/{orderId}/status")
+def change_order_status(
+    session: SessionDependency,
+    actor: CurrentActor,
+    order_id: OrderId,
+    request: OrderStatusRequest,
+    occurred_at: OccurredAt,
+) -> OrderResponse:
+    status.change_order_status(
+        session, actor=actor, order_id=order_id, request=request, occurred_at=occurred_at
+    )
+    return details.get_order(session, actor=actor, order_id=order_id)
+
+
+@router.post("/orders/{orderId}/lines", status_code=201)
+def create_order_line(
+    session: SessionDependency, actor: CurrentActor, order_id: OrderId, request: OrderLineCreate
+) -> OrderLineResponse:
+    line = lines.create_order_line(session, actor=actor, order_id=order_id, request=request)
+    return OrderLineResponse.model_validate(line)
+
+
+@router.patch("/orders/{orderId}/lines/{lineId}")
+def update_order_line(
+    session: SessionDependency,
+    actor: CurrentActor,
+    order_id: OrderId,
+    line_id: LineId,
+    request: OrderLineUpdate,
+) -> OrderLineResponse:
+    line = lines.update_order_line(
+        session, actor=actor, order_id=order_id, line_id=line_id, request=request
+    )
+    return OrderLineResponse.model_validate(line)
+
+
+@router.delete("/orders/{orderId}/lines/{lineId}", status_code=204)
+def delete_order_line(
+    session: SessionDependency, actor: CurrentActor, order_id: OrderId, line_id: LineId
+) -> None:
+    lines.delete_order_line(session, actor=actor, order_id=order_id, line_id=line_id)
+
+
+@router.post("/orders/{orderId}/signature", status_code=201)
+def create_order_signature(
+    session: SessionDependency,
+    actor: CurrentActor,
+    order_id: OrderId,
+    request: OrderSignatureCreate,
+    occurred_at: OccurredAt,
+) -> OrderSignatureResponse:
+    signature = signatures.create_order_signature(
+        session, actor=actor, order_id=order_id, request=request, occurred_at=occurred_at
+    )
+    return OrderSignatureResponse.model_validate(signature)
+
+
+@router.post("/orders/{orderId}/photos", status_code=201)
+def create_order_photo(
+    session: SessionDependency,
+    actor: CurrentActor,
+    order_id: OrderId,
+    request: Annotated[OrderPhotoCreate, Form(media_type="multipart/form-data")],
+) -> OrderPhotoResponse:
+    photo = photos.create_order_photo(session, actor=actor, order_id=order_id, request=request)
+    return OrderPhotoResponse.model_validate(photo)
+
+
+@router.get(
+    "/orders/{orderId}/photos/{photoId}",
+    response_class=FileResponse,
+    responses=describe_file_response("image/jpeg"),
+)
+def get_order_photo(
+    session: SessionDependency,
+    order_id: OrderId,
+    photo_id: PhotoId,
+    size: PhotoSize = PhotoSize.FULL,
+) -> FileResponse:
+    photo = photos.get_order_photo(session, order_id=order_id, photo_id=photo_id)
+    return FileResponse(photos.get_photo_path(photo, size), headers={"Cache-Control": "private"})
+
+
+@router.delete("/orders/{orderId}/photos/{photoId}", status_code=204)
+def delete_order_photo(
+    session: SessionDependency, actor: CurrentActor, order_id: OrderId, photo_id: PhotoId
+) -> None:
+    photos.delete_order_photo(session, actor=actor, order_id=order_id, photo_id=photo_id)

@@ -1,0 +1,76 @@
+"""Status changes and their history."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from serwo.auth.actor import Actor
+from serwo.auth.models import User
+from serwo.core.errors import ConflictError
+from serwo.core.records import get_record
+from serwo.orders.access import lock_editable_order
+from serwo.orders.models import Order, OrderStatusChange
+from serwo.orders.schemas import OrderStatusRequest
+from serwo.orders.transitions import NEXT_STATUSES, OrderStatus
+
+
+def record_status(
+    session: Session,
+    order: Order,
+    *,
+    actor: Actor,
+    occurred_at: datetime,
+    reason: str | None = None,
+) -> None:
+    """Append the current status of `order` to its history."""
+    session.add(
+        OrderStatusChange(
+            order_id=order.id,
+            status=order.status,
+            reason=reason,
+            user_id=actor.user_id,
+            user_name=actor.name,
+            occurred_at=occurred_at,
+        )
+    )
+
+
+def check_transition(order: Order, request: OrderStatusRequest) -> None:
+    is_stale = request.from_status not in (None, order.status)
+    if is_stale or request.status not in NEXT_STATUSES[order.status]:
+        raise ConflictError(
+            "invalid_transition",
+            f"Order {order.id} is {order.status}; cannot change it from "
+            f"{request.from_status or order.status} to {request.status}.",
+            {"status": order.status},
+        )
+    if request.status is OrderStatus.DONE and not order.lines:
+        raise ConflictError("order_has_no_lines", f"Order {order.id} has no lines.")
+
+
+def change_order_status(
+    session: Session,
+    *,
+    actor: Actor,
+    order_id: UUID,
+    request: OrderStatusRequest,
+    occurred_at: datetime,
+) -> Order:
+    order = lock_editable_order(session, actor=actor, order_id=order_id)
+    if order.status is request.status:
+        return order
+    check_transition(order, request)
+
+    order.status = request.status
+    if order.status is OrderStatus.IN_PROGRESS:
+        order.technician_id = order.technician_id or actor.user_id
+        order.finished_at = None
+    elif order.status is OrderStatus.DONE:
+        order.finished_at = occurred_at
+    elif order.status is OrderStatus.HANDED_OVER:
+        order.closed_at = occurred_at
+        if order.technician_id:
+            order.commission_pct = get_record(session, User, order.technician_id).commission_pct
+    record_status(session, order, actor=actor, occurred_at=occurred_at, reason=request.reason)
+    return order

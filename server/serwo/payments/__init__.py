@@ -1,0 +1,1 @@
+"""Payments, payables and balances."""

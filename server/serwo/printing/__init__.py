@@ -1,0 +1,1 @@
+"""The generic printable document and its PDF renderer."""

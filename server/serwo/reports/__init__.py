@@ -1,0 +1,1 @@
+"""Sales, cost, turnover, service and settlement reports."""

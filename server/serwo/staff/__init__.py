@@ -1,0 +1,1 @@
+"""The company's users, as the owner manages them."""

@@ -1,0 +1,1 @@
+"""Queued writes from the app, the offline working set and live updates."""

@@ -1,0 +1,75 @@
+"""Applies a batch of queued mutations in order, each in its own transaction."""
+
+from contextlib import suppress
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from serwo.auth.actor import Actor
+from serwo.core.clock import get_now
+from serwo.core.database import commit_session, roll_back_session
+from serwo.core.error_handlers import Refusal
+from serwo.core.errors import DomainError
+from serwo.sync.models import AppliedMutation
+from serwo.sync.operations import run_mutation
+from serwo.sync.record_sets import fetch_record_set
+from serwo.sync.schemas import Mutation, MutationResult, MutationStatus, SyncResponse
+
+REFERENCE_FIELDS = ("orderId", "customerId", "deviceId")
+
+
+def get_payload_ids(mutation: Mutation, *field_names: str) -> set[UUID]:
+    """Return the valid UUIDs among the payload's `field_names`."""
+    record_ids = set()
+    for field_name in field_names:
+        with suppress(ValueError):
+            record_ids.add(UUID(str(mutation.payload.get(field_name))))
+    return record_ids
+
+
+def claim_mutation(session: Session, *, actor: Actor, mutation_id: UUID) -> bool:
+    """Store `mutation_id`. Return False if an earlier or concurrent request applied it."""
+    statement = (
+        insert(AppliedMutation)
+        .values(company_id=actor.company_id, mutation_id=mutation_id)
+        .on_conflict_do_nothing()
+        .returning(AppliedMutation.id)
+    )
+    return session.scalar(statement) is not None
+
+
+def apply_mutation(
+    session: Session, *, actor: Actor, mutation: Mutation, is_blocked: bool
+) -> MutationResult:
+    try:
+        if claim_mutation(session, actor=actor, mutation_id=mutation.id):
+            if is_blocked:
+                roll_back_session(session)
+                return MutationResult(id=mutation.id, status=MutationStatus.BLOCKED)
+            occurred_at = min(mutation.occurred_at, get_now())
+            run_mutation(session, actor=actor, mutation=mutation, occurred_at=occurred_at)
+        commit_session(session)
+    except DomainError as error:
+        roll_back_session(session)
+        refusal = Refusal.model_validate(error)
+        return MutationResult(id=mutation.id, status=MutationStatus.REJECTED, error=refusal)
+    finally:
+        session.expunge_all()  # The next transaction reads current rows.
+    return MutationResult(id=mutation.id, status=MutationStatus.APPLIED)
+
+
+def apply_mutations(session: Session, *, actor: Actor, mutations: list[Mutation]) -> SyncResponse:
+    """A mutation that is not applied blocks later ones of its order or of the record it creates."""
+    results = []
+    blocking_ids: set[UUID] = set()
+    record_ids: set[UUID] = set()
+    for mutation in mutations:
+        is_blocked = bool(blocking_ids & get_payload_ids(mutation, *REFERENCE_FIELDS))
+        result = apply_mutation(session, actor=actor, mutation=mutation, is_blocked=is_blocked)
+        if result.status is not MutationStatus.APPLIED:
+            blocking_ids |= get_payload_ids(mutation, "id", "orderId")
+        record_ids |= get_payload_ids(mutation, "id", *REFERENCE_FIELDS)
+        results.append(result)
+    records = fetch_record_set(session, actor=actor, record_ids=list(record_ids))
+    return SyncResponse(results=results, records=records)

@@ -1,0 +1,1 @@
+"""Creating a workspace and signing in to it."""

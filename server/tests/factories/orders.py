@@ -1,0 +1,31 @@
+from tests.factories.customers import create_customer
+from tests.support.api import read_json
+
+
+def build_order_line(**fields):
+    """By default 2 x 100.00 of labour at 23%."""
+    line = {"kind": "labour", "name": "Robocizna", "qty": "2", "vatRate": "23"}
+    if "unitGross" not in fields:
+        line["unitNet"] = "100.00"
+    return {**line, **fields}
+
+
+def create_order(client, customer=None, **fields):
+    customer = customer or create_customer(client)
+    order = {"customerId": customer["id"], "location": "workshop", "fault": "Nie drukuje"}
+    return read_json(client.post("/orders", json={**order, **fields}))
+
+
+def get_order(client, order):
+    return read_json(client.get(f"/orders/{order['id']}"))
+
+
+def add_order_line(client, order, **fields):
+    return read_json(client.post(f"/orders/{order['id']}/lines", json=build_order_line(**fields)))
+
+
+def change_order_status(client, order, *statuses):
+    """Move `order` through `statuses` and return it."""
+    for status in statuses:
+        order = read_json(client.post(f"/orders/{order['id']}/status", json={"status": status}))
+    return order
