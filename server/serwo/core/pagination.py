@@ -39,6 +39,11 @@ def get_type_adapter(python_type: type) -> TypeAdapter[Any]:
     return TypeAdapter(python_type)
 
 
+def bind_cursor_value(column: ColumnElement[Any], value: object) -> ColumnElement[Any]:
+    python_type: type = column.type.python_type
+    return literal(get_type_adapter(python_type).validate_python(value), column.type)
+
+
 def encode_cursor(values: Sequence[Any]) -> str:
     return base64.urlsafe_b64encode(to_json(list(values))).decode()
 
@@ -48,8 +53,7 @@ def decode_cursor(cursor: str, columns: Sequence[ColumnElement[Any]]) -> list[Co
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
         return [
-            literal(get_type_adapter(column.type.python_type).validate_python(value), column.type)
-            for column, value in zip(columns, values, strict=True)
+            bind_cursor_value(column, value) for column, value in zip(columns, values, strict=True)
         ]
     except (ValueError, TypeError):
         raise InvalidCursorError from None
@@ -75,7 +79,9 @@ def fetch_page(
 
     `sort_key` must be unique and not null, so it ends with the primary key.
     """
-    key_columns = [column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)]
+    key_columns: list[ColumnElement[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
+    ]
     if query.cursor:
         row_key = tuple_(*sort_key)
         cursor_key = tuple_(*decode_cursor(query.cursor, key_columns))
@@ -93,12 +99,9 @@ def fetch_page(
     rows = result.all()
     page_rows = rows[: query.limit]
     has_next_page = len(rows) > query.limit
-    return Page[
-        item_model
-    ](  # type: ignore[valid-type]
-        items=[dict(zip(column_names, row, strict=True)) for row in page_rows],
-        next_cursor=encode_cursor(page_rows[-1][-len(sort_key) :]) if has_next_page else None,
-    )
+    items = [dict(zip(column_names, row, strict=True)) for row in page_rows]
+    next_cursor = encode_cursor(page_rows[-1][-len(sort_key) :]) if has_next_page else None
+    return Page[item_model](items=items, next_cursor=next_cursor)  # type: ignore[valid-type]
 
 
 def get_item_columns(model: type[Base], item_model: type[ApiModel]) -> list[Any]:
