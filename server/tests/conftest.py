@@ -12,7 +12,14 @@ from tests.support.environment import (
     build_environment,
     create_redis_key_prefix,
     create_temporary_database,
+    find_unreachable_service,
 )
+from tests.support.processes import run_live_server
+
+
+def pytest_sessionstart():
+    if problem := find_unreachable_service():
+        raise pytest.UsageError(problem)
 
 
 @pytest.fixture(scope="session")
@@ -38,6 +45,13 @@ def server_environment(tmp_path_factory):
 @pytest.fixture(scope="session")
 def anonymous_client(server_environment):
     with TestClient(create_app()) as client:
+        yield client
+
+
+@pytest.fixture(scope="session")
+def live_client(server_environment):
+    """An anonymous client of a uvicorn process that shares the database, Redis and files."""
+    with run_live_server() as client:
         yield client
 
 

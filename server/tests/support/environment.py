@@ -4,27 +4,46 @@ import os
 import secrets
 from contextlib import contextmanager
 
-from redis import Redis
-from sqlalchemy import NullPool, create_engine, make_url, text
+from redis import Redis, RedisError
+from sqlalchemy import NullPool, create_engine, exc, make_url, text
 
 DATABASE_SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379")
+CONNECT_TIMEOUT_SECONDS = 10
+
+
+def connect_database_server():
+    return create_engine(
+        make_url(DATABASE_SERVER_URL).set(database="postgres"),
+        isolation_level="AUTOCOMMIT",
+        poolclass=NullPool,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    ).connect()
+
+
+def find_unreachable_service():
+    """Return a line that names the variable of an unreachable service, or None."""
+    try:
+        connect_database_server().close()
+        with Redis.from_url(REDIS_URL, socket_timeout=CONNECT_TIMEOUT_SECONDS) as redis:
+            redis.ping()
+    except exc.SQLAlchemyError:
+        return "Cannot connect to PostgreSQL. Start it, or set DATABASE_URL."
+    except RedisError:
+        return "Cannot connect to Redis. Start it, or set REDIS_URL."
+    return None
 
 
 @contextmanager
 def create_temporary_database():
     """Yield the URL of an empty database on the server at DATABASE_URL."""
     name = f"serwo_test_{secrets.token_hex(6)}"
-    url = make_url(DATABASE_SERVER_URL)
-    engine = create_engine(
-        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    with engine.connect() as connection:
+    with connect_database_server() as connection:
         connection.execute(text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
     try:
-        yield url.set(database=name).render_as_string(hide_password=False)
+        yield make_url(DATABASE_SERVER_URL).set(database=name).render_as_string(hide_password=False)
     finally:
-        with engine.connect() as connection:
+        with connect_database_server() as connection:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
 
 

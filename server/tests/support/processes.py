@@ -1,0 +1,70 @@
+"""Real API and worker processes on loopback. They inherit the test process's environment."""
+
+import os
+import socket
+import subprocess
+import sys
+import time
+from contextlib import contextmanager
+
+import httpx2
+
+LOOPBACK_HOST = "127.0.0.1"
+TIMEOUT_SECONDS = 60
+POLL_INTERVAL_SECONDS = 0.05
+
+
+def wait_until(get_value):
+    """Poll `get_value` and return its first truthy result."""
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not (value := get_value()):
+        assert time.monotonic() < deadline, f"No result within {TIMEOUT_SECONDS} seconds."
+        time.sleep(POLL_INTERVAL_SECONDS)
+    return value
+
+
+@contextmanager
+def reserve_closed_port():
+    """Yield a loopback port that refuses connections."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind((LOOPBACK_HOST, 0))
+        yield bound_socket.getsockname()[1]
+
+
+def is_listening(process, port):
+    assert process.poll() is None, f"The server exited with code {process.returncode}."
+    with socket.socket() as client_socket:
+        return client_socket.connect_ex((LOOPBACK_HOST, port)) == 0
+
+
+@contextmanager
+def run_module(arguments, *, environment=None, output_file=None):
+    """Run `python -m` with `arguments` until the block ends."""
+    with subprocess.Popen(
+        [sys.executable, "-m", *arguments],
+        env={**os.environ, **(environment or {})},
+        stdout=output_file,
+        stderr=subprocess.STDOUT,
+    ) as process:
+        try:
+            yield process
+        finally:
+            process.terminate()
+
+
+@contextmanager
+def run_live_server(*, environment=None, output_file=None):
+    """Start uvicorn and yield an anonymous HTTP client of it."""
+    with reserve_closed_port() as port:
+        arguments = ["uvicorn", "--factory", "serwo.main:create_app", "--port", str(port)]
+    with (
+        run_module(arguments, environment=environment, output_file=output_file) as process,
+        httpx2.Client(
+            base_url=f"http://{LOOPBACK_HOST}:{port}",
+            timeout=TIMEOUT_SECONDS,
+            limits=httpx2.Limits(max_connections=None, max_keepalive_connections=0),
+            trust_env=False,
+        ) as client,
+    ):
+        wait_until(lambda: is_listening(process, port))
+        yield client
