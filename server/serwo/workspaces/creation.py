@@ -12,8 +12,10 @@ from serwo.companies.models import Company
 from serwo.core.records import acquire_transaction_lock, add_record
 from serwo.core.tenancy import set_company_id
 from serwo.numbering.service import create_default_series
+from serwo.stock.models import Warehouse
 from serwo.workspaces.schemas import RegistrationRequest
 
+MAIN_WAREHOUSE_NAME = "Magazyn główny"
 MAX_SLUG_LENGTH = 24
 # Leaves out the characters that are easy to confuse when a code is typed from a screen.
 SUFFIX_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789"
@@ -41,6 +43,7 @@ def store_workspace(session: Session, *, company: Company, owner: User) -> User:
     session.add(company)
     session.flush()
     create_default_series(session)
+    session.add(Warehouse(name=MAIN_WAREHOUSE_NAME, is_main=True))
     return add_record(session, owner)
 
 

@@ -395,6 +395,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "warehouses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(collation="pl-x-icu"), nullable=False),
+        sa.Column("is_main", sa.Boolean(), nullable=False),
+        sa.Column("is_van", sa.Boolean(), nullable=False),
+        sa.Column("technician_id", sa.Uuid(), nullable=True),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "technician_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_warehouses_company_id_technician_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_warehouses_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_warehouses")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_warehouses_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "technician_id", name=op.f("uq_warehouses_company_id_technician_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_warehouses_company_id"),
+        "warehouses",
+        ["company_id"],
+        unique=True,
+        postgresql_where=sa.text("is_main"),
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -541,6 +572,43 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "stock_levels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("qty >= 0", name=op.f("ck_stock_levels_qty_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_stock_levels_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_levels_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_levels_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_levels")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_stock_levels_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id",
+            "product_id",
+            "warehouse_id",
+            name=op.f("uq_stock_levels_company_id_product_id_warehouse_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_stock_levels_company_id_warehouse_id"),
+        "stock_levels",
+        ["company_id", "warehouse_id"],
+        unique=False,
     )
     op.create_table(
         "notes",
@@ -726,4 +794,234 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_order_status_changes_order_id"), "order_status_changes", ["order_id"], unique=False
+    )
+    op.create_table(
+        "stock_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "PZ", "WZ", "MM", "INW", name="stockdocumenttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("draft", "posted", name="stockdocumentstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("posted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("target_warehouse_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("reference_number", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search_text(coalesce(number, '') || ' ' || coalesce(reference_number, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "customer_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_stock_documents_company_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_stock_documents_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "supplier_id"],
+            ["suppliers.company_id", "suppliers.id"],
+            name=op.f("fk_stock_documents_company_id_supplier_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "target_warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_documents_company_id_target_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_documents_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_documents_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_documents")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_stock_documents_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "invoice_id", name=op.f("uq_stock_documents_company_id_invoice_id")
+        ),
+        sa.UniqueConstraint(
+            "company_id", "type", "number", name=op.f("uq_stock_documents_company_id_type_number")
+        ),
+    )
+    op.create_index(
+        op.f("ix_stock_documents_company_id_created_at_id"),
+        "stock_documents",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_documents_company_id_customer_id_posted_at_id"),
+        "stock_documents",
+        ["company_id", "customer_id", "posted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_documents_company_id_date"),
+        "stock_documents",
+        ["company_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_documents_company_id_order_id"),
+        "stock_documents",
+        ["company_id", "order_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_documents_company_id_status_created_at_id"),
+        "stock_documents",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_documents_company_id_supplier_id"),
+        "stock_documents",
+        ["company_id", "supplier_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_documents_company_id_type_created_at_id"),
+        "stock_documents",
+        ["company_id", "type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_stock_documents_search_text",
+        "stock_documents",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "stock_document_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=14, scale=4), nullable=True),
+        sa.Column("book_qty", sa.Numeric(precision=16, scale=3), nullable=True),
+        sa.Column("order_line_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "document_id"],
+            ["stock_documents.company_id", "stock_documents.id"],
+            name=op.f("fk_stock_document_lines_company_id_document_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_stock_document_lines_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_document_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_document_lines")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_stock_document_lines_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_stock_document_lines_document_id"),
+        "stock_document_lines",
+        ["document_id"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "document_type",
+            sa.Enum(
+                "PZ", "WZ", "MM", "INW", name="stockdocumenttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=14, scale=4), nullable=False),
+        sa.Column("value", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("order_line_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "document_id"],
+            ["stock_documents.company_id", "stock_documents.id"],
+            name=op.f("fk_stock_movements_company_id_document_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_stock_movements_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_stock_movements_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_stock_movements_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_stock_movements_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_stock_movements_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_company_id_date"),
+        "stock_movements",
+        ["company_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_movements_company_id_order_id"),
+        "stock_movements",
+        ["company_id", "order_id"],
+        unique=False,
+        postgresql_where=sa.text("order_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_company_id_product_id_created_at_id"),
+        "stock_movements",
+        ["company_id", "product_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_movements_document_id"), "stock_movements", ["document_id"], unique=False
     )
