@@ -1,0 +1,4 @@
+export const network = {
+  fetch: (resource, options) => fetch(resource, options),
+  WebSocket: globalThis.WebSocket,
+};
