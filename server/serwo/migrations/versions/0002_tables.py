@@ -119,6 +119,34 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
+        "message_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "key",
+            sa.Enum(
+                "received",
+                "on_my_way",
+                "waiting_parts",
+                "ready_for_pickup",
+                "payment_reminder",
+                name="messagetemplatekey",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_message_templates_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_templates")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_message_templates_company_id_id")),
+        sa.UniqueConstraint("company_id", "key", name=op.f("uq_message_templates_company_id_key")),
+    )
+    op.create_table(
         "number_counters",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -363,6 +391,135 @@ def upgrade() -> None:
     op.create_index(
         "ix_devices_search_text",
         "devices",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "general", "invoice", "reminder", name="messagekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum("email", "sms", name="messagechannel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("has_custom_recipient", sa.Boolean(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attachment_name", sa.Text(), nullable=True),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "sent", "failed", name="messagestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_simulated", sa.Boolean(), nullable=False),
+        sa.Column("queued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "failure_code",
+            sa.Enum(
+                "provider_unavailable",
+                "recipient_unavailable",
+                "recipient_rejected",
+                "message_rejected",
+                "authentication_failed",
+                "tls_failed",
+                "delivery_unconfirmed",
+                "channel_not_configured",
+                "attachment_missing",
+                "internal_error",
+                name="messagefailurecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("provider_id", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search_text(coalesce(recipient, '') || ' ' || coalesce(subject, '') || ' ' || coalesce(body, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "customer_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_messages_company_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_messages_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_messages_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_messages_company_id_created_at_id"),
+        "messages",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_company_id_customer_id_created_at_id"),
+        "messages",
+        ["company_id", "customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_company_id_invoice_id"),
+        "messages",
+        ["company_id", "invoice_id"],
+        unique=False,
+        postgresql_where=sa.text("invoice_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_company_id_order_id"),
+        "messages",
+        ["company_id", "order_id"],
+        unique=False,
+        postgresql_where=sa.text("order_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_company_id_queued_at"),
+        "messages",
+        ["company_id", "queued_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_company_id_status_created_at_id"),
+        "messages",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_next_attempt_at"),
+        "messages",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_search_text",
+        "messages",
         ["search_text"],
         unique=False,
         postgresql_using="gin",

@@ -1,0 +1,101 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select, true, union
+from sqlalchemy.orm import Session
+
+from serwo.auth.actor import Actor
+from serwo.companies.service import get_company
+from serwo.core.config import get_settings
+from serwo.core.errors import NotFoundError
+from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.records import find_created_record, get_record
+from serwo.core.search import match_search_text
+from serwo.customers.models import Customer
+from serwo.messages.models import Message, MessageChannel, MessageKind
+from serwo.messages.outbox import (
+    MessageDraft,
+    count_remaining_messages,
+    is_channel_available,
+    queue_message,
+)
+from serwo.messages.schemas import (
+    MessageChannelsResponse,
+    MessageCreate,
+    MessageQuery,
+    MessageResponse,
+)
+from serwo.messages.sms_encoding import MAX_SMS_PART_COUNT
+
+SELECT_MESSAGES = select(
+    *get_item_columns(Message, MessageResponse), Customer.name.label("customer_name")
+).join_from(Message, Customer)
+FILTER_NAMES = {"customer_id", "order_id", "invoice_id", "kind", "channel", "status"}
+
+
+def match_readable_messages(actor: Actor) -> ColumnElement[bool]:
+    return Message.kind == MessageKind.GENERAL if actor.is_technician else true()
+
+
+def list_messages(session: Session, *, actor: Actor, query: MessageQuery) -> Page[MessageResponse]:
+    statement = SELECT_MESSAGES.where(match_readable_messages(actor))
+    for name, value in query.model_dump(
+        include=FILTER_NAMES, exclude_none=True, by_alias=False
+    ).items():
+        statement = statement.where(getattr(Message, name) == value)
+    if query.q:
+        statement = statement.where(
+            Message.id.in_(
+                union(
+                    select(Message.id).where(match_search_text(Message.search_text, query.q)),
+                    select(Message.id)
+                    .join(Customer)
+                    .where(match_search_text(Customer.search_text, query.q)),
+                )
+            )
+        )
+    return fetch_page(
+        session,
+        statement,
+        item_model=MessageResponse,
+        query=query,
+        sort_key=(Message.created_at, Message.id),
+        descending=True,
+    )
+
+
+def get_messages(
+    session: Session, *, actor: Actor, message_ids: Sequence[UUID]
+) -> list[MessageResponse]:
+    statement = SELECT_MESSAGES.where(Message.id.in_(message_ids), match_readable_messages(actor))
+    return fetch_items(session, statement.order_by(Customer.name, Message.id), MessageResponse)
+
+
+def get_message(session: Session, *, actor: Actor, message_id: UUID) -> MessageResponse:
+    messages = get_messages(session, actor=actor, message_ids=[message_id])
+    if not messages:
+        raise NotFoundError(Message.__name__, message_id)
+    return messages[0]
+
+
+def create_message(session: Session, *, actor: Actor, request: MessageCreate) -> Message:
+    if message := find_created_record(session, Message, request):
+        return message
+    draft = MessageDraft(
+        customer=get_record(session, Customer, request.customer_id),
+        **request.get_fields(exclude={"customer_id"}),
+    )
+    return queue_message(session, actor=actor, draft=draft)
+
+
+def get_message_channels(session: Session) -> MessageChannelsResponse:
+    company = get_company(session)
+    return MessageChannelsResponse(
+        available_channels=[
+            channel for channel in MessageChannel if is_channel_available(company, channel)
+        ],
+        is_simulated=company.is_demo,
+        daily_limit=get_settings().daily_message_limit,
+        remaining_count=count_remaining_messages(session),
+        max_sms_part_count=MAX_SMS_PART_COUNT,
+    )
