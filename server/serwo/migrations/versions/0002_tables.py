@@ -768,6 +768,227 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "invoice",
+                "correction",
+                "advance",
+                "proforma",
+                "receipt",
+                name="invoicetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "base_type",
+            sa.Enum(
+                "invoice",
+                "correction",
+                "advance",
+                "proforma",
+                "receipt",
+                name="invoicetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "issued",
+                "partially_paid",
+                "paid",
+                name="invoicestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("proforma_id", sa.Uuid(), nullable=True),
+        sa.Column("receipt_id", sa.Uuid(), nullable=True),
+        sa.Column("is_final", sa.Boolean(), nullable=False),
+        sa.Column("is_deducted", sa.Boolean(), nullable=False),
+        sa.Column("issue_date", sa.Date(), nullable=False),
+        sa.Column("sale_date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("requested_issue_date", sa.Date(), nullable=True),
+        sa.Column("requested_sale_date", sa.Date(), nullable=True),
+        sa.Column("requested_due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "payment_method",
+            sa.Enum("cash", "transfer", "card", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "price_mode",
+            sa.Enum("net", "gross", name="pricemode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("total_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("total_vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("total_gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("paid", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("balance", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("seller_name", sa.Text(), nullable=False),
+        sa.Column("seller_nip", sa.Text(), nullable=True),
+        sa.Column("seller_address", sa.Text(), nullable=True),
+        sa.Column("seller_postal_code", sa.Text(), nullable=True),
+        sa.Column("seller_city", sa.Text(), nullable=True),
+        sa.Column("bank_account", sa.Text(), nullable=True),
+        sa.Column("buyer_name", sa.Text(), nullable=True),
+        sa.Column("buyer_nip", sa.Text(), nullable=True),
+        sa.Column("buyer_address", sa.Text(), nullable=True),
+        sa.Column("buyer_postal_code", sa.Text(), nullable=True),
+        sa.Column("buyer_city", sa.Text(), nullable=True),
+        sa.Column("vat_exemption_basis", sa.Text(), nullable=True),
+        sa.Column("is_split_payment", sa.Boolean(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("corrects_id", sa.Uuid(), nullable=True),
+        sa.Column("correction_reason", sa.Text(), nullable=True),
+        sa.Column("is_error_correction", sa.Boolean(), nullable=False),
+        sa.Column("gross_before_correction", sa.Numeric(precision=22, scale=2), nullable=True),
+        sa.Column("previous_buyer_name", sa.Text(), nullable=True),
+        sa.Column("previous_buyer_address", sa.Text(), nullable=True),
+        sa.Column("previous_buyer_postal_code", sa.Text(), nullable=True),
+        sa.Column("previous_buyer_city", sa.Text(), nullable=True),
+        sa.Column("ksef_number", sa.Text(), nullable=True),
+        sa.Column("ksef_shared_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search_text(coalesce(number, '') || ' ' || coalesce(buyer_name, '') || ' ' || coalesce(buyer_nip, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "corrects_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_invoices_company_id_corrects_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "customer_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_invoices_company_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_invoices_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "proforma_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_invoices_company_id_proforma_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "receipt_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_invoices_company_id_receipt_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invoices_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_invoices_company_id_id")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_invoices_company_id_number")),
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_customer_id_issue_date"),
+        "invoices",
+        ["company_id", "customer_id", "issue_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_issue_date_created_at_id"),
+        "invoices",
+        ["company_id", "issue_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_sale_date"),
+        "invoices",
+        ["company_id", "sale_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_type_issue_date"),
+        "invoices",
+        ["company_id", "type", "issue_date"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_invoices_corrects_id",
+        "invoices",
+        ["company_id", "corrects_id"],
+        unique=False,
+        postgresql_where=sa.text("corrects_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_invoices_draft",
+        "invoices",
+        ["company_id", "issue_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'draft'"),
+    )
+    op.create_index(
+        "ix_invoices_ksef_number",
+        "invoices",
+        ["company_id", "ksef_number"],
+        unique=True,
+        postgresql_where=sa.text("ksef_number IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_invoices_open_balance",
+        "invoices",
+        ["company_id", "customer_id", "due_date"],
+        unique=False,
+        postgresql_where=sa.text("balance <> 0"),
+    )
+    op.create_index(
+        "ix_invoices_order_id",
+        "invoices",
+        ["company_id", "order_id"],
+        unique=False,
+        postgresql_where=sa.text("order_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_invoices_proforma_id",
+        "invoices",
+        ["company_id", "proforma_id"],
+        unique=True,
+        postgresql_where=sa.text("proforma_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_invoices_receipt_id",
+        "invoices",
+        ["company_id", "receipt_id"],
+        unique=True,
+        postgresql_where=sa.text("receipt_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_invoices_search_text",
+        "invoices",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1075,6 +1296,146 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "invoice_advances",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("advance_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "advance_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_invoice_advances_company_id_advance_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "invoice_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_invoice_advances_company_id_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invoice_advances_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_advances")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_invoice_advances_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_invoice_advances_advance_id"), "invoice_advances", ["advance_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invoice_advances_invoice_id"), "invoice_advances", ["invoice_id"], unique=False
+    )
+    op.create_table(
+        "invoice_ksef_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("sha256", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "invoice_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_invoice_ksef_files_company_id_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invoice_ksef_files_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_ksef_files")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_invoice_ksef_files_company_id_id")),
+        sa.UniqueConstraint("invoice_id", name=op.f("uq_invoice_ksef_files_invoice_id")),
+    )
+    op.create_table(
+        "invoice_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=True),
+        sa.Column("order_line_id", sa.Uuid(), nullable=True),
+        sa.Column("gtu_code", sa.Text(), nullable=True),
+        sa.Column("is_split_payment", sa.Boolean(), nullable=False),
+        sa.Column("corrects_line_id", sa.Uuid(), nullable=True),
+        sa.Column("before_name", sa.Text(), nullable=True),
+        sa.Column("before_unit", sa.Text(), nullable=True),
+        sa.Column("before_qty", sa.Numeric(precision=16, scale=3), nullable=True),
+        sa.Column("before_unit_price", sa.Numeric(precision=14, scale=4), nullable=True),
+        sa.Column(
+            "before_vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("before_net", sa.Numeric(precision=22, scale=2), nullable=True),
+        sa.Column("before_vat", sa.Numeric(precision=22, scale=2), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("unit_net", sa.Numeric(precision=14, scale=4), nullable=True),
+        sa.Column("unit_gross", sa.Numeric(precision=14, scale=4), nullable=True),
+        sa.Column(
+            "vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "invoice_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_invoice_lines_company_id_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "product_id"],
+            ["products.company_id", "products.id"],
+            name=op.f("fk_invoice_lines_company_id_product_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invoice_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_lines")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_invoice_lines_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_invoice_lines_invoice_id"), "invoice_lines", ["invoice_id"], unique=False
+    )
+    op.create_table(
+        "invoice_rate_totals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "invoice_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_invoice_rate_totals_company_id_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invoice_rate_totals_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_rate_totals")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_invoice_rate_totals_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_invoice_rate_totals_invoice_id"),
+        "invoice_rate_totals",
+        ["invoice_id"],
+        unique=False,
     )
     op.create_table(
         "stock_document_lines",

@@ -1,0 +1,35 @@
+"""The only code that writes an invoice's `paid`, `balance` and payment status."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from serwo.core.errors import ConflictError
+from serwo.core.records import lock_record
+from serwo.invoices.models import Invoice, InvoiceStatus
+
+
+def add_to_balance(invoice: Invoice, amount: Decimal) -> None:
+    """Add the signed `amount` to the balance of a locked `invoice` and update its status."""
+    invoice.balance += amount
+    if invoice.balance <= 0:
+        invoice.status = InvoiceStatus.PAID
+    elif invoice.paid > 0:
+        invoice.status = InvoiceStatus.PARTIALLY_PAID
+    else:
+        invoice.status = InvoiceStatus.ISSUED
+
+
+def apply_payment(session: Session, *, invoice_id: UUID, amount: Decimal) -> Invoice:
+    """Lock the invoice and add `amount` to `paid`. A refund's `amount` is negative."""
+    invoice = lock_record(session, Invoice, invoice_id)
+    if not invoice.is_receivable:
+        raise ConflictError(
+            "invoice_not_payable",
+            f"Invoice {invoice_id} is a draft, pro forma, correction or invoice to a receipt.",
+            {"payableInvoiceId": invoice.corrects_id or invoice.receipt_id},
+        )
+    invoice.paid += amount
+    add_to_balance(invoice, -amount)
+    return invoice
