@@ -1,0 +1,16 @@
+from serwo.printing import schemas
+from serwo.printing.schemas import ColumnType, PrintColumn, PrintDocument, PrintRow
+
+
+def build_print_document(*blocks, **fields):
+    defaults = {"title": "Faktura", "subtitle": "FV/1/2027", "file_stem": "FV/1/2027"}
+    return PrintDocument(**defaults | fields, blocks=list(blocks))
+
+
+def build_table_block(rows):
+    """Each of `rows` is a name followed by amounts."""
+    amount_columns = [PrintColumn(title="Wartość netto")] * (len(rows[0]) - 1)
+    return schemas.TableBlock(
+        columns=[PrintColumn(title="Nazwa", type=ColumnType.TEXT), *amount_columns],
+        rows=[PrintRow(cells=cells) for cells in rows],
+    )
