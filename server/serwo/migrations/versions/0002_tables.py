@@ -1438,6 +1438,99 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "payables",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("stock_document_id", sa.Uuid(), nullable=True),
+        sa.Column("doc_number", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(collation="pl-x-icu"), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("issue_date", sa.Date(), nullable=False),
+        sa.Column("received_date", sa.Date(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("paid", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column(
+            "balance",
+            sa.Numeric(precision=22, scale=2),
+            sa.Computed("gross - paid", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("deduction_date", sa.Date(), nullable=True),
+        sa.Column("deduction_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("deductible_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("deductible_vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("is_fixed_asset", sa.Boolean(), nullable=False),
+        sa.Column("ksef_number", sa.Text(), nullable=True),
+        sa.Column(
+            "ksef_marker",
+            sa.Enum("OFF", "BFK", "DI", name="ksefmarker", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "fold_search_text(coalesce(doc_number, '') || ' ' || coalesce(category, '') || ' ' || coalesce(ksef_number, ''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "stock_document_id"],
+            ["stock_documents.company_id", "stock_documents.id"],
+            name=op.f("fk_payables_company_id_stock_document_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "supplier_id"],
+            ["suppliers.company_id", "suppliers.id"],
+            name=op.f("fk_payables_company_id_supplier_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_payables_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payables")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_payables_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "stock_document_id", name=op.f("uq_payables_company_id_stock_document_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_payables_company_id_deduction_date"),
+        "payables",
+        ["company_id", "deduction_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payables_company_id_due_date"),
+        "payables",
+        ["company_id", "due_date"],
+        unique=False,
+        postgresql_where=sa.text("balance <> 0"),
+    )
+    op.create_index(
+        op.f("ix_payables_company_id_issue_date_id"),
+        "payables",
+        ["company_id", "issue_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payables_company_id_supplier_id_issue_date_id"),
+        "payables",
+        ["company_id", "supplier_id", "issue_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_payables_search_text",
+        "payables",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
         "stock_document_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1542,4 +1635,37 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_stock_movements_document_id"), "stock_movements", ["document_id"], unique=False
+    )
+    op.create_table(
+        "payable_vat_amounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("payable_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("deductible_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("deductible_vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "payable_id"],
+            ["payables.company_id", "payables.id"],
+            name=op.f("fk_payable_vat_amounts_company_id_payable_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_payable_vat_amounts_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payable_vat_amounts")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_payable_vat_amounts_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_payable_vat_amounts_payable_id"),
+        "payable_vat_amounts",
+        ["payable_id"],
+        unique=False,
     )
