@@ -72,6 +72,7 @@ class MessageText(ApiModel):
 
 class MessageTemplateResponse(MessageText):
     key: MessageTemplateKey
+    kind: MessageKind
     placeholders: list[str]
-    requires_order: bool
+    required_placeholders: list[str]
     is_customized: bool

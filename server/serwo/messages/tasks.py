@@ -8,6 +8,7 @@ from serwo.core.jobs import celery_app
 from serwo.messages.delivery import DELIVERY_TASK_NAME, attempt_delivery
 from serwo.messages.models import Message
 
+ENQUEUE_TASK_NAME = "messages.enqueue_due_messages"
 ENQUEUE_INTERVAL_SECONDS = 15
 ENQUEUE_BATCH_SIZE = 500
 
@@ -18,7 +19,7 @@ def deliver_message(company_id: UUID, message_id: UUID) -> None:
         attempt_delivery(session, message_id=message_id)
 
 
-@celery_app.task(name="messages.enqueue_due_messages")
+@celery_app.task(name=ENQUEUE_TASK_NAME)
 def enqueue_due_messages() -> None:
     """Enqueue the retries that are due, and the messages whose task Redis or a worker lost.
 
@@ -39,5 +40,8 @@ def enqueue_due_messages() -> None:
 
 
 celery_app.add_periodic_task(
-    ENQUEUE_INTERVAL_SECONDS, enqueue_due_messages.s(), expires=ENQUEUE_INTERVAL_SECONDS
+    ENQUEUE_INTERVAL_SECONDS,
+    celery_app.signature(ENQUEUE_TASK_NAME),
+    name=ENQUEUE_TASK_NAME,
+    expires=ENQUEUE_INTERVAL_SECONDS,
 )
