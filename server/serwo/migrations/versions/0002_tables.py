@@ -336,6 +336,52 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_users_company_id_id")),
     )
     op.create_table(
+        "contracts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("start", sa.Date(), nullable=False),
+        sa.Column("end", sa.Date(), nullable=True),
+        sa.Column("monthly_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("included_visits", sa.Integer(), nullable=True),
+        sa.Column(
+            "visit_period",
+            sa.Enum("month", "year", name="visitperiod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search_text(coalesce(title, ''))", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "customer_id"],
+            ["customers.company_id", "customers.id"],
+            name=op.f("fk_contracts_company_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_contracts_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contracts")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_contracts_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_contracts_company_id_customer_id_start_id"),
+        "contracts",
+        ["company_id", "customer_id", "start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contracts_company_id_start_id"),
+        "contracts",
+        ["company_id", "start", "id"],
+        unique=False,
+    )
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -581,6 +627,35 @@ def upgrade() -> None:
         ["company_id"],
         unique=True,
         postgresql_where=sa.text("is_main"),
+    )
+    op.create_table(
+        "contract_devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "contract_id"],
+            ["contracts.company_id", "contracts.id"],
+            name=op.f("fk_contract_devices_company_id_contract_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "device_id"],
+            ["devices.company_id", "devices.id"],
+            name=op.f("fk_contract_devices_company_id_device_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_contract_devices_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract_devices")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_contract_devices_company_id_id")),
+        sa.UniqueConstraint(
+            "contract_id", "device_id", name=op.f("uq_contract_devices_contract_id_device_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_contract_devices_device_id"), "contract_devices", ["device_id"], unique=False
     )
     op.create_table(
         "orders",

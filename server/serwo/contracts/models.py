@@ -1,0 +1,56 @@
+from datetime import date
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from serwo.core.models import MoneyColumn, TenantModel, create_tenant_foreign_key
+from serwo.core.search import create_search_column
+
+
+class VisitPeriod(StrEnum):
+    MONTH = "month"
+    YEAR = "year"
+
+
+class ContractStatus(StrEnum):
+    UPCOMING = "upcoming"
+    ACTIVE = "active"
+    ENDED = "ended"
+
+
+class Contract(TenantModel):
+    __tablename__ = "contracts"
+    __table_args__ = (
+        create_tenant_foreign_key("customer_id", "customers"),
+        Index(None, "company_id", "start", "id"),
+        Index(None, "company_id", "customer_id", "start", "id"),
+    )
+    event_entity = "contract"
+
+    customer_id: Mapped[UUID]
+    title: Mapped[str]
+    # The period includes both dates. A null `end` means an indefinite contract.
+    start: Mapped[date]
+    end: Mapped[date | None]
+    monthly_net: Mapped[MoneyColumn]
+    # The number of visits that the fee includes in each `visit_period`.
+    included_visits: Mapped[int | None]
+    visit_period: Mapped[VisitPeriod]
+    is_archived: Mapped[bool] = mapped_column(default=False)
+    search_text: Mapped[str] = create_search_column("title")
+
+
+class ContractDevice(TenantModel):
+    """A device that a contract covers."""
+
+    __tablename__ = "contract_devices"
+    __table_args__ = (
+        create_tenant_foreign_key("contract_id", "contracts"),
+        create_tenant_foreign_key("device_id", "devices"),
+        UniqueConstraint("contract_id", "device_id"),
+    )
+
+    contract_id: Mapped[UUID]
+    device_id: Mapped[UUID] = mapped_column(index=True)

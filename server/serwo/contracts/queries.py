@@ -1,0 +1,83 @@
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, case, select
+from sqlalchemy.orm import Session
+
+from serwo.auth.actor import Actor
+from serwo.contracts.models import Contract, ContractDevice, ContractStatus
+from serwo.contracts.schemas import ContractQuery, ContractResponse, CoveredDevice
+from serwo.core.clock import get_today
+from serwo.core.errors import NotFoundError
+from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.search import match_search_text
+from serwo.customers.models import Customer
+from serwo.devices.models import Device
+
+
+def build_status_column() -> ColumnElement[str]:
+    today = get_today()
+    return case(
+        (Contract.start > today, ContractStatus.UPCOMING.value),
+        (Contract.end < today, ContractStatus.ENDED.value),
+        else_=ContractStatus.ACTIVE.value,
+    )
+
+
+def select_contracts(actor: Actor) -> Select[*tuple[Any, ...]]:
+    columns = get_item_columns(Contract, ContractResponse)
+    if actor.is_technician:
+        columns = [column for column in columns if column is not Contract.monthly_net]
+    return select(
+        *columns, Customer.name.label("customer_name"), build_status_column().label("status")
+    ).join_from(Contract, Customer)
+
+
+def load_covered_devices(session: Session, contracts: Sequence[ContractResponse]) -> None:
+    contracts_by_id = {contract.id: contract for contract in contracts}
+    rows = session.execute(
+        select(ContractDevice.contract_id, *get_item_columns(Device, CoveredDevice))
+        .join_from(ContractDevice, Device)
+        .where(ContractDevice.contract_id.in_(contracts_by_id))
+        .order_by(Device.created_at, Device.id)
+    )
+    for row in rows:
+        contracts_by_id[row.contract_id].devices.append(CoveredDevice.model_validate(row))
+
+
+def get_contract(session: Session, *, actor: Actor, contract_id: UUID) -> ContractResponse:
+    statement = select_contracts(actor).where(Contract.id == contract_id)
+    contracts = fetch_items(session, statement, ContractResponse)
+    if not contracts:
+        raise NotFoundError(Contract.__name__, contract_id)
+    load_covered_devices(session, contracts)
+    return contracts[0]
+
+
+def list_contracts(
+    session: Session, *, actor: Actor, query: ContractQuery
+) -> Page[ContractResponse]:
+    statement = select_contracts(actor).where(Contract.is_archived == query.is_archived)
+    if query.customer_id:
+        statement = statement.where(Contract.customer_id == query.customer_id)
+    if query.device_id:
+        statement = statement.join_from(Contract, ContractDevice).where(
+            ContractDevice.device_id == query.device_id
+        )
+    if query.is_active is not None:
+        is_active = build_status_column() == ContractStatus.ACTIVE.value
+        statement = statement.where(is_active if query.is_active else ~is_active)
+    if query.q:
+        search_column = Contract.search_text + " " + Customer.search_text
+        statement = statement.where(match_search_text(search_column, query.q))
+    page = fetch_page(
+        session,
+        statement,
+        item_model=ContractResponse,
+        query=query,
+        sort_key=(Contract.start, Contract.id),
+        descending=True,
+    )
+    load_covered_devices(session, page.items)
+    return page

@@ -1,0 +1,57 @@
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from serwo.contracts.models import Contract, ContractDevice
+from serwo.contracts.schemas import ContractCreate, ContractUpdate
+from serwo.core.errors import InvalidFieldsError, NotFoundError
+from serwo.core.events import record_change
+from serwo.core.records import (
+    add_record,
+    find_created_record,
+    get_record,
+    lock_record,
+    update_record,
+)
+from serwo.customers.models import Customer
+from serwo.devices.models import Device
+
+
+def validate_period(contract: Contract) -> None:
+    if contract.end and contract.end < contract.start:
+        raise InvalidFieldsError({"end": "end_before_start"})
+
+
+def replace_covered_devices(session: Session, contract: Contract, device_ids: set[UUID]) -> None:
+    devices = session.scalars(select(Device).where(Device.id.in_(device_ids))).all()
+    if missing_ids := device_ids - {device.id for device in devices}:
+        raise NotFoundError(Device.__name__, min(missing_ids))
+    if any(device.customer_id != contract.customer_id for device in devices):
+        raise InvalidFieldsError({"deviceIds": "device_of_other_customer"})
+    session.execute(delete(ContractDevice).where(ContractDevice.contract_id == contract.id))
+    session.add_all(
+        ContractDevice(contract_id=contract.id, device_id=device.id) for device in devices
+    )
+    record_change(session, "contract", contract.id)
+
+
+def create_contract(session: Session, *, request: ContractCreate) -> Contract:
+    if contract := find_created_record(session, Contract, request):
+        return contract
+    get_record(session, Customer, request.customer_id)
+    contract = Contract(**request.get_fields(exclude={"device_ids"}))
+    validate_period(contract)
+    add_record(session, contract)
+    replace_covered_devices(session, contract, set(request.device_ids))
+    return contract
+
+
+def update_contract(session: Session, *, contract_id: UUID, request: ContractUpdate) -> Contract:
+    contract = lock_record(session, Contract, contract_id)
+    values = request.get_sent_fields()
+    if "device_ids" in values:
+        replace_covered_devices(session, contract, set(values.pop("device_ids")))
+    update_record(contract, values)
+    validate_period(contract)
+    return contract
