@@ -1,6 +1,5 @@
 """The encoding and part count of an SMS, after GSM 03.38."""
 
-import math
 import string
 
 MAX_SMS_PART_COUNT = 10
@@ -21,14 +20,19 @@ def is_gsm_text(text: str) -> bool:
 def count_sms_parts(text: str) -> int:
     """One character outside the GSM alphabet, such as "ł", makes the whole `text` UCS-2."""
     if is_gsm_text(text):
-        unit_count = len(text) + sum(character in GSM_EXTENSION_CHARACTERS for character in text)
+        sizes = [2 if character in GSM_EXTENSION_CHARACTERS else 1 for character in text]
         single_part_capacity, concatenated_part_capacity = 160, 153
     else:
-        unit_count = len(text.encode("utf-16-be")) // 2
+        sizes = [len(character.encode("utf-16-be")) // 2 for character in text]
         single_part_capacity, concatenated_part_capacity = 70, 67
-    if unit_count <= single_part_capacity:
+    if sum(sizes) <= single_part_capacity:
         return 1
-    return math.ceil(unit_count / concatenated_part_capacity)
+    part_sizes = [0]
+    for size in sizes:  # A character of two units is never split between parts.
+        if part_sizes[-1] + size > concatenated_part_capacity:
+            part_sizes.append(0)
+        part_sizes[-1] += size
+    return len(part_sizes)
 
 
 def is_sms_too_long(text: str) -> bool:
