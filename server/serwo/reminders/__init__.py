@@ -1,1 +1,1 @@
-"""Payment reminders."""
+"""Messages composed from other records: payment reminders and order notifications."""
