@@ -18,6 +18,7 @@ class ContractStatus(StrEnum):
     UPCOMING = "upcoming"
     ACTIVE = "active"
     ENDED = "ended"
+    ARCHIVED = "archived"
 
 
 class Contract(TenantModel):

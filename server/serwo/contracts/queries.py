@@ -19,6 +19,7 @@ from serwo.devices.models import Device
 def build_status_column() -> ColumnElement[str]:
     today = get_today()
     return case(
+        (Contract.is_archived, ContractStatus.ARCHIVED.value),
         (Contract.start > today, ContractStatus.UPCOMING.value),
         (Contract.end < today, ContractStatus.ENDED.value),
         else_=ContractStatus.ACTIVE.value,

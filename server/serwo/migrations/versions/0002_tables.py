@@ -1513,6 +1513,35 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "invoice_reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "invoice_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_invoice_reminders_company_id_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "message_id"],
+            ["messages.company_id", "messages.id"],
+            name=op.f("fk_invoice_reminders_company_id_message_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invoice_reminders_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_reminders")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_invoice_reminders_company_id_id")),
+        sa.UniqueConstraint(
+            "message_id", "invoice_id", name=op.f("uq_invoice_reminders_message_id_invoice_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_invoice_reminders_invoice_id"), "invoice_reminders", ["invoice_id"], unique=False
+    )
+    op.create_table(
         "payables",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),

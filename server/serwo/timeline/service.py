@@ -1,0 +1,50 @@
+from uuid import UUID
+
+from sqlalchemy import func, select, tuple_, union_all
+from sqlalchemy.orm import Session
+
+from serwo.auth.actor import Actor
+from serwo.core.pagination import Page, decode_cursor, fetch_page
+from serwo.core.records import get_record
+from serwo.core.search import match_search_text
+from serwo.customers.models import Customer
+from serwo.timeline.schemas import TimelineEntry, TimelineQuery
+from serwo.timeline.sources import EntrySelect, build_sources
+
+SORT_KEY_NAMES = ("date", "occurred_at", "id")
+
+
+def limit_to_page(source: EntrySelect, query: TimelineQuery) -> EntrySelect:
+    """Keep the rows of `source` that can be on the page, so that only their lines are read."""
+    columns = source.selected_columns
+    sort_key = [columns[name] for name in SORT_KEY_NAMES]
+    if query.q:
+        search_column = func.fold_search_text(
+            func.concat_ws(" ", columns.title, columns.description)
+        )
+        source = source.where(match_search_text(search_column, query.q))
+    if query.cursor:
+        source = source.where(tuple_(*sort_key) < tuple_(*decode_cursor(query.cursor, sort_key)))
+    return source.order_by(*(column.desc() for column in sort_key)).limit(query.limit + 1)
+
+
+def list_timeline_entries(
+    session: Session, *, actor: Actor, customer_id: UUID, query: TimelineQuery
+) -> Page[TimelineEntry]:
+    get_record(session, Customer, customer_id)
+    sources = [
+        limit_to_page(source, query)
+        for kind, source in build_sources(customer_id, actor).items()
+        if query.kind in (None, kind)
+    ]
+    if not sources:
+        return Page[TimelineEntry](items=[], next_cursor=None)
+    entries = union_all(*sources).subquery()
+    return fetch_page(
+        session,
+        select(entries),
+        item_model=TimelineEntry,
+        query=query,
+        sort_key=[entries.c[name] for name in SORT_KEY_NAMES],
+        descending=True,
+    )
