@@ -2,7 +2,7 @@ import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Computed, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from serwo.core.models import (
@@ -14,6 +14,7 @@ from serwo.core.models import (
 )
 from serwo.core.money import ZERO, VatRate
 from serwo.core.search import create_search_column, create_search_index
+from serwo.invoices.models import PaymentMethod
 
 
 class KsefMarker(StrEnum):
@@ -32,8 +33,9 @@ class Payable(TenantModel):
         create_tenant_foreign_key("supplier_id", "suppliers"),
         create_tenant_foreign_key("stock_document_id", "stock_documents"),
         UniqueConstraint("company_id", "stock_document_id"),
-        Index(None, "company_id", "issue_date", "id"),
-        Index(None, "company_id", "supplier_id", "issue_date", "id"),
+        UniqueConstraint("company_id", "ksef_number"),
+        Index(None, "company_id", "issue_date", "created_at", "id"),
+        Index(None, "company_id", "supplier_id", "issue_date"),
         Index(None, "company_id", "deduction_date"),
         Index(None, "company_id", "due_date", postgresql_where=text("balance <> 0")),
         create_search_index("payables"),
@@ -55,6 +57,8 @@ class Payable(TenantModel):
 
     # A day in the month whose JPK_V7 lists the document. Null if nothing is deducted.
     deduction_date: Mapped[datetime.date | None]
+    # The date that the user chose for it. Null selects the day of receipt.
+    requested_deduction_date: Mapped[datetime.date | None]
     deduction_pct: Mapped[PercentColumn]
     # Sums over `vat_amounts`: K_42 and K_43 of JPK_V7, or K_40 and K_41 for a fixed asset.
     deductible_net: Mapped[MoneyColumn]
@@ -87,3 +91,40 @@ class PayableVatAmount(TenantModel):
     vat: Mapped[MoneyColumn]
     deductible_net: Mapped[MoneyColumn]
     deductible_vat: Mapped[MoneyColumn]
+
+
+class PaymentKind(StrEnum):
+    PAYMENT = "payment"
+    REFUND = "refund"
+    REVERSAL = "reversal"
+
+
+class Payment(TenantModel):
+    """One entry of a document's ledger. The document's `paid` is the sum of its entries."""
+
+    __tablename__ = "payments"
+    __table_args__ = (
+        create_tenant_foreign_key("invoice_id", "invoices"),
+        create_tenant_foreign_key("payable_id", "payables"),
+        create_tenant_foreign_key("reverses_id", "payments"),
+        create_tenant_foreign_key("user_id", "users"),
+        CheckConstraint("num_nonnulls(invoice_id, payable_id) = 1", name="one_document"),
+        UniqueConstraint("company_id", "reverses_id"),
+        Index(None, "company_id", "date", "created_at", "id"),
+        Index(None, "company_id", "invoice_id"),
+        Index(None, "company_id", "payable_id"),
+    )
+    event_entity = "payment"
+
+    invoice_id: Mapped[UUID | None]
+    payable_id: Mapped[UUID | None]
+    kind: Mapped[PaymentKind]
+    # Negative on a refund and on the reversal of a payment.
+    amount: Mapped[MoneyColumn]
+    method: Mapped[PaymentMethod]
+    date: Mapped[datetime.date]
+    note: Mapped[str | None]
+    reverses_id: Mapped[UUID | None]
+    is_reversed: Mapped[bool] = mapped_column(default=False)
+    user_id: Mapped[UUID]
+    user_name: Mapped[str]

@@ -1562,6 +1562,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("deduction_date", sa.Date(), nullable=True),
+        sa.Column("requested_deduction_date", sa.Date(), nullable=True),
         sa.Column("deduction_pct", sa.Numeric(precision=5, scale=2), nullable=False),
         sa.Column("deductible_net", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("deductible_vat", sa.Numeric(precision=22, scale=2), nullable=False),
@@ -1598,6 +1599,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payables")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_payables_company_id_id")),
         sa.UniqueConstraint(
+            "company_id", "ksef_number", name=op.f("uq_payables_company_id_ksef_number")
+        ),
+        sa.UniqueConstraint(
             "company_id", "stock_document_id", name=op.f("uq_payables_company_id_stock_document_id")
         ),
     )
@@ -1615,15 +1619,15 @@ def upgrade() -> None:
         postgresql_where=sa.text("balance <> 0"),
     )
     op.create_index(
-        op.f("ix_payables_company_id_issue_date_id"),
+        op.f("ix_payables_company_id_issue_date_created_at_id"),
         "payables",
-        ["company_id", "issue_date", "id"],
+        ["company_id", "issue_date", "created_at", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_payables_company_id_supplier_id_issue_date_id"),
+        op.f("ix_payables_company_id_supplier_id_issue_date"),
         "payables",
-        ["company_id", "supplier_id", "issue_date", "id"],
+        ["company_id", "supplier_id", "issue_date"],
         unique=False,
     )
     op.create_index(
@@ -1771,5 +1775,81 @@ def upgrade() -> None:
         op.f("ix_payable_vat_amounts_payable_id"),
         "payable_vat_amounts",
         ["payable_id"],
+        unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("payable_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "payment", "refund", "reversal", name="paymentkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "transfer", "card", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("reverses_id", sa.Uuid(), nullable=True),
+        sa.Column("is_reversed", sa.Boolean(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(invoice_id, payable_id) = 1", name=op.f("ck_payments_one_document")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "invoice_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_payments_company_id_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "payable_id"],
+            ["payables.company_id", "payables.id"],
+            name=op.f("fk_payments_company_id_payable_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "reverses_id"],
+            ["payments.company_id", "payments.id"],
+            name=op.f("fk_payments_company_id_reverses_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "user_id"],
+            ["users.company_id", "users.id"],
+            name=op.f("fk_payments_company_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_payments_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_payments_company_id_id")),
+        sa.UniqueConstraint(
+            "company_id", "reverses_id", name=op.f("uq_payments_company_id_reverses_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_date_created_at_id"),
+        "payments",
+        ["company_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_invoice_id"),
+        "payments",
+        ["company_id", "invoice_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_company_id_payable_id"),
+        "payments",
+        ["company_id", "payable_id"],
         unique=False,
     )

@@ -1,0 +1,62 @@
+"""Checks a payable's VAT data and derives what is deducted from it."""
+
+from datetime import date
+from decimal import Decimal
+
+from serwo.core.money import ZERO, round_money
+from serwo.invoices.ksef.number import get_seller_nip
+from serwo.payments.models import Payable, PayableVatAmount
+
+# A supplier may round VAT on each line: 500 lines move it by up to 2.50 from net x rate.
+VAT_TOLERANCE = Decimal("2.50")
+
+
+def get_receipt_date(payable: Payable) -> date:
+    return payable.received_date or payable.issue_date
+
+
+def is_vat_consistent(amount: PayableVatAmount) -> bool:
+    percent = amount.vat_rate.percent
+    tolerance = VAT_TOLERANCE if percent else ZERO
+    return abs(amount.vat - amount.net * percent / 100) <= tolerance
+
+
+def find_amount_errors(payable: Payable) -> dict[str, str]:
+    field_codes = {}
+    vat_rates = [amount.vat_rate for amount in payable.vat_amounts]
+    for index, amount in enumerate(payable.vat_amounts):
+        if amount.vat_rate in vat_rates[:index]:
+            field_codes[f"vatAmounts.{index}.vatRate"] = "duplicate"
+        if not is_vat_consistent(amount):
+            field_codes[f"vatAmounts.{index}.vat"] = "vat_mismatch"
+    total_gross = sum(amount.net + amount.vat for amount in payable.vat_amounts)
+    if payable.vat_amounts and total_gross != payable.gross:
+        field_codes["gross"] = "gross_mismatch"
+    return field_codes
+
+
+def find_vat_data_errors(payable: Payable, *, supplier_nip: str | None) -> dict[str, str]:
+    """Return an error code for each field path that would make the purchase register wrong."""
+    field_codes = find_amount_errors(payable)
+    receipt_date = get_receipt_date(payable)
+    if receipt_date < payable.issue_date:
+        field_codes["receivedDate"] = "before_issue_date"
+    if (payable.requested_deduction_date or receipt_date) < receipt_date.replace(day=1):
+        field_codes["requestedDeductionDate"] = "before_receipt_month"
+    if payable.vat_amounts and not (payable.ksef_number or payable.ksef_marker):
+        field_codes["ksefNumber"] = "required"
+    if payable.ksef_number and get_seller_nip(payable.ksef_number) != supplier_nip:
+        field_codes["ksefNumber"] = "ksef_nip_mismatch"
+    return field_codes
+
+
+def update_deduction(payable: Payable) -> None:
+    for amount in payable.vat_amounts:
+        amount.deductible_net = round_money(amount.net * payable.deduction_pct / 100)
+        amount.deductible_vat = round_money(amount.vat * payable.deduction_pct / 100)
+    payable.deductible_net = sum((amount.deductible_net for amount in payable.vat_amounts), ZERO)
+    payable.deductible_vat = sum((amount.deductible_vat for amount in payable.vat_amounts), ZERO)
+
+    is_deducted = any(amount.deductible_vat for amount in payable.vat_amounts)
+    deduction_date = payable.requested_deduction_date or get_receipt_date(payable)
+    payable.deduction_date = deduction_date if is_deducted else None
