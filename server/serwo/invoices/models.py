@@ -29,6 +29,7 @@ from serwo.core.models import (
 from serwo.core.money import ZERO, Amounts, PriceMode, VatRate
 from serwo.core.priced_lines import PricedLine
 from serwo.core.search import create_search_column, create_search_index
+from serwo.customers.models import Customer
 from serwo.invoices.values import LineValues, Party
 
 
@@ -151,6 +152,8 @@ class Invoice(TenantModel):
     notes: Mapped[str | None]
 
     corrects_id: Mapped[UUID | None]
+    # 0 for the original's first correction. Corrections apply in this order.
+    correction_index: Mapped[int | None]
     correction_reason: Mapped[str | None]
     # The original was wrong when it was issued, so an increase belongs to the original's period.
     is_error_correction: Mapped[bool] = mapped_column(default=False)
@@ -181,6 +184,9 @@ class Invoice(TenantModel):
         foreign_keys="InvoiceAdvance.invoice_id",
         order_by="InvoiceAdvance.position",
         cascade="all, delete-orphan",
+    )
+    customer: Mapped[Customer | None] = relationship(
+        primaryjoin="foreign(Invoice.customer_id) == Customer.id", viewonly=True
     )
     original: Mapped["Invoice | None"] = relationship(
         primaryjoin="foreign(Invoice.corrects_id) == remote(Invoice.id)", viewonly=True

@@ -1,3 +1,89 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["invoices"])
+from fastapi import APIRouter, Path, Query
+
+from serwo.auth.actor import OFFICE_ROLES
+from serwo.core.database import SessionDependency
+from serwo.core.pagination import Page
+from serwo.core.records import get_record
+from serwo.invoices import conversions, corrections, drafts, issuing, queries
+from serwo.invoices.details import build_invoice_response
+from serwo.invoices.models import Invoice
+from serwo.invoices.schemas import (
+    CorrectionCreate,
+    CorrectionFields,
+    InvoiceConversion,
+    InvoiceCreate,
+    InvoiceQuery,
+    InvoiceResponse,
+    InvoiceSummary,
+    InvoiceUpdate,
+)
+
+router = APIRouter(tags=["invoices"], dependencies=OFFICE_ROLES)
+
+InvoiceId = Annotated[UUID, Path(alias="invoiceId")]
+
+
+@router.get("/invoices")
+def list_invoices(
+    session: SessionDependency, query: Annotated[InvoiceQuery, Query()]
+) -> Page[InvoiceSummary]:
+    return queries.list_invoices(session, query=query)
+
+
+@router.post("/invoices", status_code=201)
+def create_invoice(session: SessionDependency, request: InvoiceCreate) -> InvoiceResponse:
+    return build_invoice_response(session, drafts.create_invoice(session, request=request))
+
+
+@router.get("/invoices/{invoiceId}")
+def get_invoice(session: SessionDependency, invoice_id: InvoiceId) -> InvoiceResponse:
+    return build_invoice_response(session, get_record(session, Invoice, invoice_id))
+
+
+@router.patch("/invoices/{invoiceId}")
+def update_invoice(
+    session: SessionDependency, invoice_id: InvoiceId, request: InvoiceUpdate
+) -> InvoiceResponse:
+    invoice = drafts.update_invoice(session, invoice_id=invoice_id, request=request)
+    return build_invoice_response(session, invoice)
+
+
+@router.delete("/invoices/{invoiceId}", status_code=204)
+def delete_invoice(session: SessionDependency, invoice_id: InvoiceId) -> None:
+    drafts.delete_invoice(session, invoice_id=invoice_id)
+
+
+@router.post("/invoices/{invoiceId}/issue")
+def issue_invoice(session: SessionDependency, invoice_id: InvoiceId) -> InvoiceResponse:
+    return build_invoice_response(session, issuing.issue_invoice(session, invoice_id=invoice_id))
+
+
+@router.post("/invoices/{invoiceId}/convert")
+def convert_invoice(
+    session: SessionDependency, invoice_id: InvoiceId, request: InvoiceConversion | None = None
+) -> InvoiceResponse:
+    """Draft the invoice of an issued pro forma or receipt, or return the existing one."""
+    invoice = conversions.convert_invoice(
+        session, invoice_id=invoice_id, customer_id=request.customer_id if request else None
+    )
+    return build_invoice_response(session, invoice)
+
+
+@router.post("/invoices/{invoiceId}/corrections", status_code=201)
+def create_correction(
+    session: SessionDependency, invoice_id: InvoiceId, request: CorrectionCreate
+) -> InvoiceResponse:
+    correction = corrections.create_correction(session, invoice_id=invoice_id, request=request)
+    return build_invoice_response(session, correction)
+
+
+@router.put("/invoices/{invoiceId}/correction")
+def replace_correction(
+    session: SessionDependency, invoice_id: InvoiceId, request: CorrectionFields
+) -> InvoiceResponse:
+    """Replace the content of the draft correction `invoiceId`."""
+    correction = corrections.replace_correction(session, invoice_id=invoice_id, request=request)
+    return build_invoice_response(session, correction)

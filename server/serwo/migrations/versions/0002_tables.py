@@ -931,6 +931,7 @@ def upgrade() -> None:
         sa.Column("is_split_payment", sa.Boolean(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=True),
         sa.Column("corrects_id", sa.Uuid(), nullable=True),
+        sa.Column("correction_index", sa.Integer(), nullable=True),
         sa.Column("correction_reason", sa.Text(), nullable=True),
         sa.Column("is_error_correction", sa.Boolean(), nullable=False),
         sa.Column("gross_before_correction", sa.Numeric(precision=22, scale=2), nullable=True),

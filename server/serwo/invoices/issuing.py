@@ -1,0 +1,74 @@
+"""Issuing: the last validation of a draft, its number, and its effects on other records."""
+
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from serwo.companies.service import get_company
+from serwo.core.clock import get_now, get_today
+from serwo.core.errors import ConflictError
+from serwo.core.records import lock_record
+from serwo.invoices.balances import add_to_balance
+from serwo.invoices.corrections import lock_corrected_state, refresh_correction
+from serwo.invoices.drafts import refresh_draft
+from serwo.invoices.legal_checks import check_exempt_seller, check_required_fields
+from serwo.invoices.lines import sum_order_line_quantities
+from serwo.invoices.locks import lock_order
+from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
+from serwo.numbering.models import DocumentType
+from serwo.numbering.service import allocate_number
+from serwo.orders.invoicing import add_invoiced_quantities
+from serwo.orders.models import Order
+
+
+def update_order(order: Order, invoice: Invoice) -> None:
+    if invoice.type is InvoiceType.PROFORMA or invoice.receipt_id:
+        return
+    if invoice.base_type is InvoiceType.ADVANCE:
+        order.advance_gross += invoice.total_gross
+        return
+    add_invoiced_quantities(order, sum_order_line_quantities(invoice.lines))
+    for deduction in invoice.advances:
+        deduction.advance.is_deducted = True
+        order.advance_gross -= deduction.gross
+
+
+def update_original_balance(session: Session, original: Invoice, correction: Invoice) -> None:
+    """Add `correction` to the balance of `original`, or of the receipt that it repeats."""
+    receipt_id = original.receipt_id
+    receivable = lock_record(session, Invoice, receipt_id) if receipt_id else original
+    add_to_balance(receivable, correction.total_gross)
+
+
+def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
+    """Issue the draft `invoice_id`. An issued document is returned unchanged."""
+    invoice = lock_record(session, Invoice, invoice_id)
+    if not invoice.is_draft:
+        return invoice
+
+    company = get_company(session)
+    order = lock_order(session, invoice.order_id)
+    if invoice.requested_issue_date and invoice.requested_issue_date > get_today():
+        invoice.requested_issue_date = None
+    if invoice.corrects_id:
+        state = lock_corrected_state(session, invoice.corrects_id)
+        refresh_correction(session, invoice, state, company=company, order=order)
+        update_original_balance(session, state.original, invoice)
+    else:
+        refresh_draft(session, invoice, company=company, order=order)
+        if not invoice.lines:
+            raise ConflictError("invoice_has_no_lines", f"Invoice {invoice_id} has no lines.")
+    check_exempt_seller(invoice, company)
+    check_required_fields(invoice, company)
+    if order:
+        update_order(order, invoice)
+
+    invoice.number = allocate_number(
+        session, document_type=DocumentType(invoice.type), issue_date=invoice.issue_date
+    )
+    invoice.status = InvoiceStatus.ISSUED
+    invoice.issued_at = get_now()
+    if invoice.is_receivable:
+        add_to_balance(invoice, invoice.total_gross)
+    session.flush()
+    return invoice

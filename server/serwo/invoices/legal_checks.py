@@ -1,0 +1,56 @@
+"""What the VAT Act requires of a document before it is issued."""
+
+from serwo.companies.models import Company, VatFiling
+from serwo.core.errors import ConflictError
+from serwo.core.money import VatRate
+from serwo.invoices.models import Invoice
+from serwo.invoices.snapshots import get_vat_rates
+
+
+def find_missing_company_fields(invoice: Invoice, company: Company) -> list[str]:
+    values = {
+        "nip": company.nip,
+        "buildingNumber": company.building_number,
+        "postalCode": company.postal_code,
+        "city": company.city,
+    }
+    if VatRate.EXEMPT in get_vat_rates(invoice):
+        values["vatExemptionBasis"] = invoice.vat_exemption_basis
+    return [field_name for field_name, value in values.items() if not value]
+
+
+def find_missing_buyer_fields(invoice: Invoice) -> list[str]:
+    values = {
+        "address": invoice.buyer_address,
+        "postalCode": invoice.buyer_postal_code,
+        "city": invoice.buyer_city,
+    }
+    return [field_name for field_name, value in values.items() if not value]
+
+
+def check_required_fields(invoice: Invoice, company: Company) -> None:
+    """Name every missing field as `PATCH /company` and `PATCH /customers/{id}` spell it."""
+    if not invoice.is_tax_invoice:
+        return
+    company_fields = find_missing_company_fields(invoice, company)
+    customer_fields = [] if company.is_demo else find_missing_buyer_fields(invoice)
+    if company_fields or customer_fields:
+        raise ConflictError(
+            "missing_invoice_data",
+            f"Required fields are empty: company {company_fields}, customer {customer_fields}.",
+            {
+                "companyFields": company_fields,
+                "customerFields": customer_fields,
+                "customerId": invoice.customer_id,
+            },
+        )
+
+
+def check_exempt_seller(invoice: Invoice, company: Company) -> None:
+    """Refuse VAT on a new sale of an exempt company, which would owe any VAT that it shows."""
+    is_new_sale = invoice.corrects_id is None and invoice.receipt_id is None
+    has_taxed_rate = get_vat_rates(invoice) - {VatRate.EXEMPT}
+    if company.vat_filing is VatFiling.EXEMPT and is_new_sale and has_taxed_rate:
+        raise ConflictError(
+            "seller_is_vat_exempt", "The company is exempt from VAT, so every vatRate must be zw."
+        )

@@ -1,0 +1,54 @@
+"""What has been invoiced of an order."""
+
+from collections.abc import Mapping
+from decimal import Decimal
+from uuid import UUID
+
+from serwo.core.errors import ConflictError
+from serwo.core.fields import serialize_quantity
+from serwo.core.money import ZERO, Amounts, VatRate, calculate_line_amounts
+from serwo.orders.models import Order, OrderLine
+
+
+def get_uninvoiced_qty(line: OrderLine) -> Decimal:
+    """A correction can raise the invoiced quantity above the ordered one, hence the floor of 0."""
+    return max(line.qty - line.invoiced_qty, ZERO)
+
+
+def get_uninvoiced_lines(order: Order) -> list[OrderLine]:
+    return [line for line in order.lines if get_uninvoiced_qty(line)]
+
+
+def calculate_uninvoiced_amounts(order: Order) -> list[tuple[VatRate, Amounts]]:
+    """Return the VAT rate and the amounts left to invoice of each line of `order`."""
+    return [
+        (
+            line.vat_rate,
+            calculate_line_amounts(
+                qty=get_uninvoiced_qty(line),
+                unit_price=line.unit_price,
+                vat_rate=line.vat_rate,
+                price_mode=order.price_mode,
+            ),
+        )
+        for line in get_uninvoiced_lines(order)
+    ]
+
+
+def check_uninvoiced_qty(order: Order, *, line_id: UUID, name: str, qty: Decimal) -> None:
+    """Refuse to invoice more of an order line than is left. A deleted line has nothing left."""
+    available_qty = sum(
+        (get_uninvoiced_qty(line) for line in order.lines if line.id == line_id), ZERO
+    )
+    if qty > available_qty:
+        raise ConflictError(
+            "qty_exceeds_order",
+            f"Order line {line_id} has {available_qty} left to invoice, less than {qty}.",
+            {"name": name, "availableQty": serialize_quantity(available_qty)},
+        )
+
+
+def add_invoiced_quantities(order: Order, quantities: Mapping[UUID, Decimal]) -> None:
+    """Add signed `quantities`, keyed by order line id, to the lines of a locked `order`."""
+    for line in order.lines:
+        line.invoiced_qty += quantities.get(line.id, ZERO)

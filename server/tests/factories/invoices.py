@@ -1,0 +1,67 @@
+"""Issuing in a real workspace needs `complete_company_details` first. A demo is ready."""
+
+from tests.factories.customers import create_customer
+from tests.support.api import read_json
+
+
+def build_invoice_line(**fields):
+    """By default 2 x 100.00 at 23%, which is 246.00 gross."""
+    price = {} if "unitGross" in fields else {"unitNet": "100.00"}
+    return {"name": "Naprawa", "qty": "2", "vatRate": "23", **price, **fields}
+
+
+def build_corrected_line(line, **fields):
+    """Return the correction of `line`, an item of an invoice's `currentLines`."""
+    values = {name: line[name] for name in ("name", "qty", "unitNet", "unitGross", "vatRate")}
+    return {"correctsLineId": line["id"], **values, **fields}
+
+
+def create_invoice(client, customer=None, **fields):
+    """Create a draft. Pass `customerId=None` for a receipt with no customer."""
+    if "customerId" not in fields:
+        fields["customerId"] = (customer or create_customer(client))["id"]
+    invoice = {"type": "invoice", "lines": [build_invoice_line()]}
+    return read_json(client.post("/invoices", json={**invoice, **fields}))
+
+
+def create_order_invoice(client, order, **fields):
+    """Create a draft from the uninvoiced lines of `order`."""
+    invoice = {"type": "invoice", "customerId": order["customerId"], "orderId": order["id"]}
+    return read_json(client.post("/invoices", json={**invoice, **fields}))
+
+
+def create_correction(client, invoice, **fields):
+    """Create a draft correction. By default it sets the first line's qty to 1."""
+    if not fields.keys() & {"lines", "advanceGross", "buyer"}:
+        fields["lines"] = [build_corrected_line(invoice["currentLines"][0], qty="1")]
+    body = {"reason": "Zwrot", **fields}
+    return read_json(client.post(f"/invoices/{invoice['id']}/corrections", json=body))
+
+
+def get_invoice(client, invoice):
+    return read_json(client.get(f"/invoices/{invoice['id']}"))
+
+
+def issue_invoice(client, invoice):
+    return read_json(client.post(f"/invoices/{invoice['id']}/issue"))
+
+
+def convert_invoice(client, source, **fields):
+    """Create the draft invoice of an issued pro forma or receipt."""
+    return read_json(client.post(f"/invoices/{source['id']}/convert", json=fields))
+
+
+def create_issued_invoice(client, customer=None, **fields):
+    return issue_invoice(client, create_invoice(client, customer, **fields))
+
+
+def create_issued_order_invoice(client, order, **fields):
+    return issue_invoice(client, create_order_invoice(client, order, **fields))
+
+
+def create_issued_advance(client, order, gross, **fields):
+    return create_issued_order_invoice(client, order, type="advance", advanceGross=gross, **fields)
+
+
+def create_issued_correction(client, invoice, **fields):
+    return issue_invoice(client, create_correction(client, invoice, **fields))
