@@ -10,6 +10,8 @@ import serwo.core.events  # noqa: F401 (registers the session listeners)
 from serwo.core.config import get_settings
 from serwo.core.database import POOL_SIZE
 from serwo.core.error_handlers import Refusal, register_error_handlers
+from serwo.core.logs import configure_logging
+from serwo.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from serwo.routers import ROUTERS
 
 
@@ -31,8 +33,11 @@ def create_api() -> FastAPI:
 
 def create_app() -> FastAPI:
     settings = get_settings()
+    configure_logging()
     app = create_api()
     app.state.session_semaphore = anyio.Semaphore(POOL_SIZE)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

@@ -1,6 +1,7 @@
 """Composes the Celery worker and scheduler: `celery --app serwo.worker worker`, or `beat`."""
 
-import serwo.core.events  # noqa: F401 (registers the session listeners)
+import serwo.core.events
+import serwo.core.job_logs  # noqa: F401 (registers the signal handlers)
 from serwo.core.jobs import celery_app as app
 from serwo.migrations import import_models
 

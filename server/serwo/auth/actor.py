@@ -13,6 +13,7 @@ from serwo.auth.models import RefreshToken, Role, User
 from serwo.auth.tokens import InvalidTokenError, decode_access_token
 from serwo.core.database import SessionDependency
 from serwo.core.errors import ForbiddenError, UnauthorizedError
+from serwo.core.rate_limits import enforce_user_request_limit
 from serwo.core.tenancy import set_company_id
 
 # Built once, because every request runs it. The join ends access when the sign-in is revoked.
@@ -67,7 +68,9 @@ def get_actor(
 ) -> Actor:
     if credentials is None:
         raise InvalidTokenError
-    return authenticate_actor(session, access_token=credentials.credentials)
+    actor = authenticate_actor(session, access_token=credentials.credentials)
+    enforce_user_request_limit(actor.user_id)
+    return actor
 
 
 CurrentActor = Annotated[Actor, Depends(get_actor)]

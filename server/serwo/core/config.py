@@ -2,20 +2,29 @@
 
 from functools import cache
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+import limits
+from pydantic import AfterValidator, Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
+
+
+def check_rate_limit(value: str) -> str:
+    limits.parse(value)
+    return value
+
+
+RateLimit = Annotated[str, AfterValidator(check_rate_limit)]
 
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: str
-    redis_url: str
+    database_url: str = Field(pattern=r"^postgresql(\+psycopg)?://")
+    redis_url: str = Field(pattern=r"^rediss?://")
     secret_key: SecretStr = Field(min_length=32)
     file_storage_directory: Path
-    public_url: str
+    public_url: str = Field(pattern=r"^https?://")
 
     redis_key_prefix: str = "serwo:"
     registration_enabled: bool = False
@@ -23,9 +32,12 @@ class Settings(BaseSettings):
     access_token_lifetime_seconds: int = 900
     password_hash_rounds: int = 12
 
-    login_rate_limit: str = "10/5 minutes"
-    address_login_rate_limit: str = "100/5 minutes"
-    workspace_creation_rate_limit: str = "20/hour"
+    login_rate_limit: RateLimit = "10/5 minutes"
+    address_login_rate_limit: RateLimit = "100/5 minutes"
+    workspace_creation_rate_limit: RateLimit = "20/hour"
+    password_reset_rate_limit: RateLimit = "5/hour"
+    invitation_rate_limit: RateLimit = "100/day"
+    user_requests_per_minute: int = 6000
 
     smtp_host: str | None = None
     smtp_port: int = 587
@@ -49,3 +61,5 @@ def get_settings() -> Settings:
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit(f"Invalid configuration. {'; '.join(problems)}") from None
+    except SettingsError as error:
+        raise SystemExit(f"Invalid configuration. A list must be JSON: {error}") from None

@@ -33,7 +33,11 @@ def get_engine() -> Engine:
         hide_parameters=True,
         # A prepared statement's generic plan slows searches down, and JIT compilation takes
         # longer than any of these queries.
-        connect_args={"prepare_threshold": None, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={
+            "prepare_threshold": None,
+            "options": "-c timezone=UTC -c jit=off",
+            "connect_timeout": 5,
+        },
     )
 
 

@@ -11,7 +11,9 @@ from psycopg.errors import NumericValueOutOfRange
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from serwo.core.errors import ConflictError, DomainError, InvalidFieldsError
+from serwo.core.errors import ConflictError, DomainError, InternalError, InvalidFieldsError
+from serwo.core.logs import request_id_context
+from serwo.core.middleware import REQUEST_ID_HEADER
 from serwo.core.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -30,6 +32,10 @@ FIELD_CODES = {
     "decimal_max_places": "too_many_decimals",
     "extra_forbidden": "unknown_field",
 }
+# The name of this status differs between Python versions.
+HTTP_ERROR_CODES = {413: "payload_too_large"}
+# A lost connection, a deadlock or an exhausted pool: the same request can succeed later.
+TRANSIENT_DATABASE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
 
 class Refusal(ApiModel):
@@ -54,6 +60,13 @@ def convert_validation_errors(errors: Iterable[Mapping[str, Any]]) -> InvalidFie
     )
 
 
+def convert_numeric_overflow(error: Exception) -> DomainError | None:
+    if isinstance(error, exc.DataError) and isinstance(error.orig, NumericValueOutOfRange):
+        message = "A calculated amount exceeds the precision of its column."
+        return ConflictError("amount_too_large", message)
+    return None
+
+
 def build_refusal_response(status_code: int, error: DomainError) -> Response:
     content = Refusal.model_validate(error).model_dump_json()
     return Response(content, status_code, media_type="application/json")
@@ -72,25 +85,28 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> Response:
-        code = HTTPStatus(error.status_code).name.lower()
+        code = HTTP_ERROR_CODES.get(error.status_code, HTTPStatus(error.status_code).name.lower())
         response = build_refusal_response(error.status_code, DomainError(code, error.detail))
         response.headers.update(error.headers or {})
         return response
 
     @app.exception_handler(exc.DataError)
     async def handle_data_error(_request: Request, error: exc.DataError) -> Response:
-        if not isinstance(error.orig, NumericValueOutOfRange):
-            raise error
-        message = "A calculated amount exceeds the precision of its column."
-        return build_refusal_response(409, ConflictError("amount_too_large", message))
+        if refusal := convert_numeric_overflow(error):
+            return build_refusal_response(refusal.status_code, refusal)
+        raise error
 
-    @app.exception_handler(exc.OperationalError)
-    @app.exception_handler(exc.TimeoutError)
     async def handle_database_outage(_request: Request, error: Exception) -> Response:
         logger.error("Database operation failed.", exc_info=error)
         message = "The database is unavailable. Retry the request."
         return build_refusal_response(503, DomainError("service_unavailable", message))
 
+    for error_type in TRANSIENT_DATABASE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)
+
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
-        return build_refusal_response(500, DomainError("internal_error", "Internal server error."))
+        # Starlette calls this handler outside `RequestLogMiddleware`.
+        response = build_refusal_response(500, InternalError())
+        response.headers[REQUEST_ID_HEADER] = request_id_context.get() or ""
+        return response

@@ -54,5 +54,12 @@ class RateLimitError(DomainError):
     status_code = 429
 
 
+class InternalError(DomainError):
+    status_code = 500
+
+    def __init__(self) -> None:
+        super().__init__("internal_error", "Internal server error.")
+
+
 class ServiceUnavailableError(DomainError):
     status_code = 503

@@ -4,11 +4,12 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from celery import Celery
+from celery import Celery, signals
 from sqlalchemy.orm import Session
 
 from serwo.core.config import get_settings
 from serwo.core.database import run_after_commit
+from serwo.core.logs import request_id_context
 from serwo.core.redis_client import REDIS_TIMEOUT_OPTIONS
 from serwo.core.tenancy import get_company_id
 
@@ -31,6 +32,11 @@ def build_celery_configuration() -> dict[str, Any]:
 
 celery_app = Celery("serwo")
 celery_app.add_defaults(build_celery_configuration)
+
+
+@signals.before_task_publish.connect
+def attach_request_id(headers: dict[str, Any], **_arguments: Any) -> None:
+    headers["request_id"] = request_id_context.get()
 
 
 def enqueue_job(session: Session, task_name: str, record_id: UUID) -> None:

@@ -1,7 +1,11 @@
 """Rate limits, counted in Redis, or per process while Redis is unavailable."""
 
 import logging
-from functools import cache
+import time
+from collections import Counter
+from contextlib import suppress
+from functools import cache, lru_cache
+from uuid import UUID
 
 import limits
 from limits.storage import MemoryStorage, RedisStorage
@@ -38,3 +42,25 @@ def enforce_rate_limit(limit: str, *identifiers: str) -> None:
         is_allowed = process_limiter.hit(item, *identifiers)
     if not is_allowed:
         raise RateLimitError("rate_limited", f"The rate limit of {item} is exceeded.")
+
+
+def reset_rate_limit(limit: str, *identifiers: str) -> None:
+    item = limits.parse(limit)
+    process_limiter.clear(item, *identifiers)
+    with suppress(RedisError):
+        get_shared_limiter().clear(item, *identifiers)
+
+
+@lru_cache(maxsize=1)
+def get_request_counts(_minute: int) -> Counter[UUID]:
+    """Return this process's counts for one minute. The next minute evicts them."""
+    return Counter()
+
+
+def enforce_user_request_limit(user_id: UUID) -> None:
+    """Runs on every request, so it uses neither Redis nor `MemoryStorage`, which starts threads."""
+    request_counts = get_request_counts(int(time.time() // 60))
+    request_counts[user_id] += 1
+    limit = get_settings().user_requests_per_minute
+    if request_counts[user_id] > limit:
+        raise RateLimitError("rate_limited", f"The rate limit of {limit} per minute is exceeded.")

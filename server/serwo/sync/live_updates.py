@@ -19,6 +19,7 @@ from serwo.auth.actor import Actor, authenticate_actor
 from serwo.auth.tokens import InvalidTokenError
 from serwo.core.config import get_settings
 from serwo.core.database import open_session
+from serwo.core.error_handlers import TRANSIENT_DATABASE_ERRORS
 from serwo.core.errors import UnauthorizedError
 from serwo.core.events import get_event_channel
 
@@ -80,7 +81,7 @@ async def serve_live_updates(websocket: WebSocket) -> None:
             tasks.start_soon(wait_for_disconnect, websocket)
     except* (UnauthorizedError, TimeoutError):
         close_code = UNAUTHORIZED_CLOSE_CODE
-    except* RedisError:
+    except* (RedisError, *TRANSIENT_DATABASE_ERRORS):
         close_code = status.WS_1013_TRY_AGAIN_LATER
     except* WebSocketDisconnect:
         close_code = None

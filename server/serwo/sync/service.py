@@ -1,5 +1,6 @@
 """Applies a batch of queued mutations in order, each in its own transaction."""
 
+import logging
 from contextlib import suppress
 from uuid import UUID
 
@@ -9,12 +10,14 @@ from sqlalchemy.orm import Session
 from serwo.auth.actor import Actor
 from serwo.core.clock import get_now
 from serwo.core.database import commit_session, roll_back_session
-from serwo.core.error_handlers import Refusal
-from serwo.core.errors import DomainError
+from serwo.core.error_handlers import TRANSIENT_DATABASE_ERRORS, Refusal, convert_numeric_overflow
+from serwo.core.errors import DomainError, InternalError
 from serwo.sync.models import AppliedMutation
 from serwo.sync.operations import run_mutation
 from serwo.sync.record_sets import fetch_record_set
 from serwo.sync.schemas import Mutation, MutationResult, MutationStatus, SyncResponse
+
+logger = logging.getLogger(__name__)
 
 REFERENCE_FIELDS = ("orderId", "customerId", "deviceId")
 
@@ -39,6 +42,14 @@ def claim_mutation(session: Session, *, actor: Actor, mutation_id: UUID) -> bool
     return session.scalar(statement) is not None
 
 
+def build_refusal(error: Exception, *, mutation: Mutation) -> Refusal:
+    """An unexpected `error` is a refusal too: the app retries a 5xx and sends nothing after it."""
+    domain_error = error if isinstance(error, DomainError) else convert_numeric_overflow(error)
+    if domain_error is None:
+        logger.error("Mutation %s failed.", mutation.id, exc_info=error)
+    return Refusal.model_validate(domain_error or InternalError())
+
+
 def apply_mutation(
     session: Session, *, actor: Actor, mutation: Mutation, is_blocked: bool
 ) -> MutationResult:
@@ -50,9 +61,11 @@ def apply_mutation(
             occurred_at = min(mutation.occurred_at, get_now())
             run_mutation(session, actor=actor, mutation=mutation, occurred_at=occurred_at)
         commit_session(session)
-    except DomainError as error:
+    except TRANSIENT_DATABASE_ERRORS:
+        raise
+    except Exception as error:
         roll_back_session(session)
-        refusal = Refusal.model_validate(error)
+        refusal = build_refusal(error, mutation=mutation)
         return MutationResult(id=mutation.id, status=MutationStatus.REJECTED, error=refusal)
     finally:
         session.expunge_all()  # The next transaction reads current rows.

@@ -3,10 +3,11 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from functools import partialmethod
+from uuid import UUID
 
 from sqlalchemy import event
 
-from serwo.core.database import get_engine
+from serwo.core.database import get_engine, open_session
 
 
 class UserClient:
@@ -28,6 +29,11 @@ class UserClient:
     put = partialmethod(request, "PUT")
     patch = partialmethod(request, "PATCH")
     delete = partialmethod(request, "DELETE")
+
+
+def open_client_session(client):
+    """Run one database transaction in the workspace of `client`."""
+    return open_session(UUID(client.company["id"]))
 
 
 def read_json(response):

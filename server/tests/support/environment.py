@@ -70,6 +70,7 @@ def build_environment(*, database_url, redis_key_prefix, file_directory):
         "PASSWORD_HASH_ROUNDS": "4",
         "ADDRESS_LOGIN_RATE_LIMIT": "100000/minute",
         "WORKSPACE_CREATION_RATE_LIMIT": "100000/minute",
+        "USER_REQUESTS_PER_MINUTE": "1000000",
         # Ten years, so that a test can move the clock and stay signed in.
         "ACCESS_TOKEN_LIFETIME_SECONDS": str(10 * 365 * 24 * 3600),
     }

@@ -9,6 +9,8 @@ from contextlib import contextmanager
 
 import httpx2
 
+from tests.support.smtp import find_free_port
+
 LOOPBACK_HOST = "127.0.0.1"
 TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.05
@@ -55,8 +57,8 @@ def run_module(arguments, *, environment=None, output_file=None):
 @contextmanager
 def run_live_server(*, environment=None, output_file=None):
     """Start uvicorn and yield an anonymous HTTP client of it."""
-    with reserve_closed_port() as port:
-        arguments = ["uvicorn", "--factory", "serwo.main:create_app", "--port", str(port)]
+    port = find_free_port()
+    arguments = ["uvicorn", "--factory", "serwo.main:create_app", "--port", str(port)]
     with (
         run_module(arguments, environment=environment, output_file=output_file) as process,
         httpx2.Client(
