@@ -30,6 +30,7 @@ class User(TenantModel):
     role: Mapped[Role]
     commission_pct: Mapped[PercentColumn] = mapped_column(default=ZERO)
     active: Mapped[bool] = mapped_column(default=True)
+    is_invited: Mapped[bool] = mapped_column(default=False)
     password_hash: Mapped[str | None]
 
 

@@ -2,17 +2,21 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request
 
-from serwo.auth.tokens import hash_secret
 from serwo.core.config import get_settings
 from serwo.core.database import SessionDependency
 from serwo.core.errors import ForbiddenError
-from serwo.core.rate_limits import enforce_rate_limit
+from serwo.core.mail import is_mail_configured
+from serwo.core.rate_limits import enforce_rate_limit, reset_rate_limit
+from serwo.staff.codes import issue_code
+from serwo.staff.models import CodePurpose
 from serwo.workspaces import creation, sign_in
 from serwo.workspaces.schemas import (
+    AccountRequest,
     AuthOptions,
     LoginRequest,
     RefreshRequest,
     RegistrationRequest,
+    SetPasswordRequest,
     SignInResponse,
 )
 
@@ -26,20 +30,42 @@ async def get_client_address(request: Request) -> str:
 ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
+def limit_address_attempts(client_address: ClientAddress) -> None:
+    enforce_rate_limit(get_settings().address_login_rate_limit, "login-address", client_address)
+
+
+ADDRESS_LIMIT = (Depends(limit_address_attempts),)
+
+
 @router.get("/auth/options")
 async def get_auth_options() -> AuthOptions:
-    return AuthOptions(registration_enabled=get_settings().registration_enabled)
+    return AuthOptions(
+        registration_enabled=get_settings().registration_enabled, email_enabled=is_mail_configured()
+    )
 
 
-@router.post("/auth/login")
-def sign_in_user(
-    session: SessionDependency, client_address: ClientAddress, request: LoginRequest
+@router.post("/auth/login", dependencies=ADDRESS_LIMIT)
+def sign_in_user(session: SessionDependency, request: LoginRequest) -> SignInResponse:
+    limit, account_key = get_settings().login_rate_limit, request.account.rate_limit_key
+    enforce_rate_limit(limit, "login-account", account_key)
+    response = sign_in.sign_in_with_password(session, request=request)
+    reset_rate_limit(limit, "login-account", account_key)
+    return response
+
+
+@router.post("/auth/forgot-password", status_code=204, dependencies=ADDRESS_LIMIT)
+def request_password_reset(session: SessionDependency, request: AccountRequest) -> None:
+    """E-mails a code to the account. The answer is the same if the account does not exist."""
+    limit = get_settings().password_reset_rate_limit
+    enforce_rate_limit(limit, "password-reset", request.account.rate_limit_key)
+    issue_code(session, account=request.account, purpose=CodePurpose.PASSWORD_RESET)
+
+
+@router.post("/auth/set-password", dependencies=ADDRESS_LIMIT)
+def set_password_with_code(
+    session: SessionDependency, request: SetPasswordRequest
 ) -> SignInResponse:
-    settings = get_settings()
-    account_key = hash_secret(f"{request.workspace_code}:{request.email}".lower())
-    enforce_rate_limit(settings.address_login_rate_limit, "login-address", client_address)
-    enforce_rate_limit(settings.login_rate_limit, "login-account", account_key)
-    return sign_in.sign_in_with_password(session, request=request)
+    return sign_in.sign_in_with_code(session, request=request)
 
 
 @router.post("/auth/demo", status_code=201)

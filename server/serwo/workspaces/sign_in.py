@@ -1,6 +1,6 @@
 """Signing in, refreshing and signing out."""
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import AccountDisabledError
@@ -16,20 +16,22 @@ from serwo.auth.tokens import (
 from serwo.companies.models import Company
 from serwo.companies.service import build_company_response, get_company
 from serwo.core.clock import get_now
-from serwo.core.errors import UnauthorizedError
-from serwo.core.records import get_record
+from serwo.core.database import commit_session
+from serwo.core.errors import InvalidFieldsError, UnauthorizedError
+from serwo.core.records import get_record, lock_record
 from serwo.core.tenancy import set_company_id
-from serwo.staff.schemas import UserResponse
-from serwo.workspaces.schemas import LoginRequest, SignInResponse
+from serwo.staff.accounts import find_user
+from serwo.staff.codes import attempt_code
+from serwo.staff.passwords import replace_password
+from serwo.staff.queries import get_user
+from serwo.workspaces.schemas import LoginRequest, SetPasswordRequest, SignInResponse
 
 
-def find_user(session: Session, *, workspace_code: str, email: str) -> User | None:
-    return session.scalar(
-        select(User)
-        .join(Company)
-        .where(Company.workspace_code == workspace_code.lower(), User.email == email.lower())
-        .execution_options(all_companies=True)
-    )
+class InvalidCredentialsError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__(
+            "invalid_credentials", "The workspaceCode, email or password is incorrect."
+        )
 
 
 def grant_access(
@@ -42,7 +44,7 @@ def grant_access(
     return SignInResponse(
         access_token=create_access_token(refresh_token),
         refresh_token=secret,
-        user=UserResponse.model_validate(user),
+        user=get_user(session, user_id=user.id),
         company=build_company_response(get_company(session), reader_role=user.role),
     )
 
@@ -54,12 +56,26 @@ def sign_in_user(session: Session, *, user: User) -> SignInResponse:
 
 
 def sign_in_with_password(session: Session, *, request: LoginRequest) -> SignInResponse:
-    user = find_user(session, workspace_code=request.workspace_code, email=request.email)
-    is_password_valid = verify_password(request.password, user.password_hash if user else None)
-    if user is None or not is_password_valid:
-        raise UnauthorizedError(
-            "invalid_credentials", "The workspaceCode, email or password is incorrect."
-        )
+    user = find_user(session, request.account)
+    password_hash = user.password_hash if user else None
+    if not verify_password(request.password, password_hash) or user is None:
+        raise InvalidCredentialsError
+    set_company_id(session, user.company_id)
+    # A password that was replaced during the verification must not create a refresh token.
+    if lock_record(session, User, user.id).password_hash != password_hash:
+        raise InvalidCredentialsError
+    return sign_in_user(session, user=user)
+
+
+def sign_in_with_code(session: Session, *, request: SetPasswordRequest) -> SignInResponse:
+    """Set the password of the account that received `request.code`."""
+    is_code_valid = attempt_code(session, account=request.account, code=request.code)
+    user = find_user(session, request.account) if is_code_valid else None
+    if user is None:
+        commit_session(session)  # The refusal would otherwise roll the counted attempt back.
+        raise InvalidFieldsError({"code": "invalid_code"})
+    set_company_id(session, user.company_id)
+    replace_password(session, user=user, password=request.password)
     return sign_in_user(session, user=user)
 
 

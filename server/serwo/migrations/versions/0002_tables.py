@@ -9,6 +9,31 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "account_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_code", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "invitation", "password_reset", name="codepurpose", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("send_count", sa.Integer(), nullable=False),
+        sa.Column("next_send_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_codes")),
+        sa.UniqueConstraint(
+            "workspace_code",
+            "email",
+            "purpose",
+            name=op.f("uq_account_codes_workspace_code_email_purpose"),
+        ),
+    )
+    op.create_table(
         "companies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_code", sa.Text(), nullable=False),
@@ -328,6 +353,7 @@ def upgrade() -> None:
         ),
         sa.Column("commission_pct", sa.Numeric(precision=5, scale=2), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("is_invited", sa.Boolean(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_users_company_id")),
