@@ -2,6 +2,8 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from decimal import Decimal
+from itertools import chain
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -10,7 +12,8 @@ from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
 from serwo.core.errors import NotFoundError
-from serwo.core.money import sum_amounts
+from serwo.core.money import ZERO, sum_amounts
+from serwo.core.records import get_record
 from serwo.orders.access import can_edit_order
 from serwo.orders.models import (
     Order,
@@ -21,7 +24,9 @@ from serwo.orders.models import (
     OrderStatusChange,
 )
 from serwo.orders.queries import select_orders
-from serwo.orders.schemas import OrderResponse
+from serwo.orders.schemas import OrderLineResponse, OrderResponse
+from serwo.orders.stock_queries import fetch_issued_quantities, fetch_pending_issues_by_order_id
+from serwo.orders.transitions import OrderStatus
 
 Child = TypeVar("Child", bound=OrderChild)
 
@@ -41,6 +46,19 @@ def fetch_children(
     return children_by_order_id
 
 
+def build_line_response(
+    line: OrderLine, issued_quantities: dict[UUID, Decimal]
+) -> OrderLineResponse:
+    response = OrderLineResponse.model_validate(line)
+    response.issued_qty = issued_quantities.get(line.id, ZERO)
+    return response
+
+
+def get_order_line(session: Session, line: OrderLine) -> OrderLineResponse:
+    order_lines = get_record(session, Order, line.order_id).lines if line.stock_product_id else []
+    return build_line_response(line, fetch_issued_quantities(session, order_lines))
+
+
 def fetch_orders(
     session: Session, *, actor: Actor, order_ids: Sequence[UUID]
 ) -> list[OrderResponse]:
@@ -49,6 +67,15 @@ def fetch_orders(
     history = fetch_children(session, OrderStatusChange, order_ids, OrderStatusChange.created_at)
     photos = fetch_children(session, OrderPhoto, order_ids, OrderPhoto.created_at)
     signatures = fetch_children(session, OrderSignature, order_ids, OrderSignature.created_at)
+    issued_quantities = fetch_issued_quantities(session, chain.from_iterable(lines.values()))
+    # Only an order that has stock lines and has been done can have a draft WZ.
+    candidate_ids = [
+        row.id
+        for row in rows
+        if any(line.stock_product_id for line in lines[row.id])
+        and any(change.status is OrderStatus.DONE for change in history[row.id])
+    ]
+    pending_issues = fetch_pending_issues_by_order_id(session, candidate_ids)
 
     orders = []
     for row in rows:
@@ -56,7 +83,8 @@ def fetch_orders(
         fields = {
             **row._asdict(),
             "can_edit": can_edit_order(actor, technician_id=row.technician_id),
-            "lines": lines[row.id],
+            "lines": [build_line_response(line, issued_quantities) for line in lines[row.id]],
+            "pending_stock_issue": pending_issues.get(row.id),
             "status_history": history[row.id],
             "photos": photos[row.id],
             "signature": signatures[row.id][-1] if signatures[row.id] else None,

@@ -13,6 +13,7 @@ from serwo.core.records import find_created_record, get_record, update_record
 from serwo.orders.access import lock_editable_order, require_open_order
 from serwo.orders.models import Order, OrderLine, OrderSignature
 from serwo.orders.schemas import OrderLineCreate, OrderLineUpdate
+from serwo.orders.stock_documents import rebuild_stock_drafts
 from serwo.orders.transitions import OrderStatus
 
 PRICE_FIELDS = {"unit_net", "unit_gross", "vat_rate"}
@@ -48,7 +49,7 @@ def append_line(
     return line
 
 
-def complete_line_change(session: Session, order: Order) -> None:
+def complete_line_change(session: Session, order: Order, changed_line: OrderLine) -> None:
     """Apply the rules that depend on all lines of `order`."""
     if order.totals.gross < order.advance_gross:
         raise ConflictError(
@@ -58,6 +59,8 @@ def complete_line_change(session: Session, order: Order) -> None:
     session.execute(
         update(OrderSignature).where(OrderSignature.order_id == order.id).values(is_outdated=True)
     )
+    if changed_line.stock_product_id:
+        rebuild_stock_drafts(session, order)
 
 
 def create_order_line(
@@ -68,7 +71,7 @@ def create_order_line(
         return line
     require_editable_lines(order)
     line = append_line(session, order, request)
-    complete_line_change(session, order)
+    complete_line_change(session, order, line)
     return line
 
 
@@ -96,7 +99,7 @@ def update_order_line(
     if line.invoiced_qty and (line.qty < line.invoiced_qty or PRICE_FIELDS & changes.keys()):
         raise LineInvoicedError(line)
     update_line_amounts(line, order.price_mode)
-    complete_line_change(session, order)
+    complete_line_change(session, order, line)
     return line
 
 
@@ -109,4 +112,4 @@ def delete_order_line(session: Session, *, actor: Actor, order_id: UUID, line_id
     if line.invoiced_qty:
         raise LineInvoicedError(line)
     order.lines.remove(line)
-    complete_line_change(session, order)
+    complete_line_change(session, order, line)

@@ -113,6 +113,11 @@ class OrderLine(PricedLine, OrderChild):
     # The quantity on issued invoices and receipts, net of corrections.
     invoiced_qty: Mapped[QuantityColumn] = mapped_column(default=ZERO)
 
+    @property
+    def stock_product_id(self) -> UUID | None:
+        """The product that the line takes from stock: none for labour and free-text parts."""
+        return self.product_id if self.kind is ProductKind.PART else None
+
 
 class OrderStatusChange(OrderChild):
     __tablename__ = "order_status_changes"

@@ -9,7 +9,16 @@ from serwo.core.clock import OccurredAt
 from serwo.core.database import SessionDependency
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page
-from serwo.orders import details, lines, photos, queries, service, signatures, status
+from serwo.orders import (
+    details,
+    lines,
+    photos,
+    queries,
+    service,
+    signatures,
+    status,
+    stock_documents,
+)
 from serwo.orders.photos import OrderPhotoCreate, PhotoSize
 from serwo.orders.schemas import (
     OrderCreate,
@@ -25,6 +34,8 @@ from serwo.orders.schemas import (
     OrderSummary,
     OrderUpdate,
 )
+from serwo.stock.document_queries import get_stock_document
+from serwo.stock.document_schemas import StockDocumentResponse
 
 router = APIRouter(tags=["orders"], dependencies=ANY_ROLE)
 
@@ -86,7 +97,7 @@ def create_order_line(
     session: SessionDependency, actor: CurrentActor, order_id: OrderId, request: OrderLineCreate
 ) -> OrderLineResponse:
     line = lines.create_order_line(session, actor=actor, order_id=order_id, request=request)
-    return OrderLineResponse.model_validate(line)
+    return details.get_order_line(session, line)
 
 
 @router.patch("/orders/{orderId}/lines/{lineId}")
@@ -100,7 +111,7 @@ def update_order_line(
     line = lines.update_order_line(
         session, actor=actor, order_id=order_id, line_id=line_id, request=request
     )
-    return OrderLineResponse.model_validate(line)
+    return details.get_order_line(session, line)
 
 
 @router.delete("/orders/{orderId}/lines/{lineId}", status_code=204)
@@ -108,6 +119,14 @@ def delete_order_line(
     session: SessionDependency, actor: CurrentActor, order_id: OrderId, line_id: LineId
 ) -> None:
     lines.delete_order_line(session, actor=actor, order_id=order_id, line_id=line_id)
+
+
+@router.post("/orders/{orderId}/stock-issue")
+def post_order_stock_issue(
+    session: SessionDependency, actor: CurrentActor, order_id: OrderId
+) -> StockDocumentResponse:
+    document = stock_documents.post_order_stock_issue(session, actor=actor, order_id=order_id)
+    return get_stock_document(session, actor=actor, document_id=document.id)
 
 
 @router.post("/orders/{orderId}/signature", status_code=201)

@@ -20,12 +20,13 @@ from serwo.core.fields import (
     Quantity,
     UnitPriceInput,
 )
-from serwo.core.money import PriceMode, VatRate
+from serwo.core.money import ZERO, PriceMode, VatRate
 from serwo.core.pagination import PageQuery
 from serwo.core.priced_lines import MAX_LINE_COUNT, PricedLineInput, PricedLineResponse
 from serwo.core.schemas import OMITTED, ApiModel, CreateRequest, RequestModel
 from serwo.orders.models import OrderLocation, OrderPriority, PhotoStage
 from serwo.orders.transitions import OrderStatus
+from serwo.stock.schemas import Shortage
 
 DurationMinutes = Annotated[int, Field(ge=5, le=24 * 60)]
 SignaturePath = Annotated[
@@ -141,6 +142,7 @@ class OrderLineResponse(PricedLineResponse):
     kind: ProductKind
     product_id: UUID | None
     invoiced_qty: Quantity
+    issued_qty: Quantity = ZERO
 
 
 class OrderStatusChangeResponse(ApiModel):
@@ -167,6 +169,18 @@ class OrderSignatureResponse(ApiModel):
     is_outdated: bool
 
 
+class PendingStockIssue(ApiModel):
+    """An order's draft WZ. With no `shortItems` left, it can be posted."""
+
+    document_id: UUID
+    order_id: UUID
+    order_number: str
+    customer_name: str
+    warehouse_id: UUID
+    warehouse_name: str
+    short_items: list[Shortage]
+
+
 class OrderResponse(OrderSummary):
     can_edit: bool
     site_address: str | None
@@ -176,6 +190,7 @@ class OrderResponse(OrderSummary):
     status_history: list[OrderStatusChangeResponse]
     photos: list[OrderPhotoResponse]
     signature: OrderSignatureResponse | None
+    pending_stock_issue: PendingStockIssue | None = None
     total_net: Money
     total_vat: Money
     total_gross: Money

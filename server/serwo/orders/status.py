@@ -12,6 +12,7 @@ from serwo.core.records import get_record
 from serwo.orders.access import lock_editable_order
 from serwo.orders.models import Order, OrderStatusChange
 from serwo.orders.schemas import OrderStatusRequest
+from serwo.orders.stock_documents import issue_fitted_parts, rebuild_stock_drafts
 from serwo.orders.transitions import NEXT_STATUSES, OrderStatus
 
 
@@ -68,6 +69,9 @@ def change_order_status(
         order.finished_at = None
     elif order.status is OrderStatus.DONE:
         order.finished_at = occurred_at
+        issue_fitted_parts(session, order)
+    elif order.status is OrderStatus.CANCELLED:
+        rebuild_stock_drafts(session, order)
     elif order.status is OrderStatus.HANDED_OVER:
         order.closed_at = occurred_at
         if order.technician_id:

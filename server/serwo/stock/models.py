@@ -43,6 +43,10 @@ class Warehouse(TenantModel):
     technician_id: Mapped[UUID | None]
     is_archived: Mapped[bool] = mapped_column(default=False)
 
+    @property
+    def is_active_van(self) -> bool:
+        return self.is_van and not self.is_archived
+
 
 class StockLevel(TenantModel):
     """The sum of a product's movements in one warehouse. A missing row means 0."""
@@ -131,8 +135,6 @@ class StockDocumentLine(TenantModel):
     unit_cost: Mapped[UnitPriceColumn | None]
     # On an INW, the stock level that the count is compared with.
     book_qty: Mapped[QuantityColumn | None]
-    # It has no foreign key, because an order line can be deleted after it was issued.
-    order_line_id: Mapped[UUID | None]
 
 
 class StockMovement(TenantModel):
@@ -162,4 +164,3 @@ class StockMovement(TenantModel):
     unit_cost: Mapped[UnitPriceColumn]
     value: Mapped[MoneyColumn]
     order_id: Mapped[UUID | None]
-    order_line_id: Mapped[UUID | None]

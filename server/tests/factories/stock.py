@@ -83,3 +83,14 @@ def get_stock_qty(client, product, warehouse=None):
     query = {"productId": product["id"], "warehouseId": warehouse["id"]}
     quantities = read_items(client.get("/stock-levels", params=query), "qty")
     return quantities[0] if quantities else "0"
+
+
+def create_stocked_product(client, qty, warehouse=None, **fields):
+    """Create a part and receive `qty` of it at 20.00 each."""
+    product = create_product(client, **fields)
+    receive_stock(client, product, qty, warehouse)
+    return product
+
+
+def get_stock_document(client, document_id):
+    return read_json(client.get(f"/stock-docs/{document_id}"))

@@ -1678,7 +1678,6 @@ def upgrade() -> None:
         sa.Column("qty", sa.Numeric(precision=16, scale=3), nullable=False),
         sa.Column("unit_cost", sa.Numeric(precision=14, scale=4), nullable=True),
         sa.Column("book_qty", sa.Numeric(precision=16, scale=3), nullable=True),
-        sa.Column("order_line_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id", "document_id"],
@@ -1721,7 +1720,6 @@ def upgrade() -> None:
         sa.Column("unit_cost", sa.Numeric(precision=14, scale=4), nullable=False),
         sa.Column("value", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=True),
-        sa.Column("order_line_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id", "document_id"],

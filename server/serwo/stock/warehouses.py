@@ -1,0 +1,140 @@
+"""Warehouses and vans."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.orm import Session
+
+from serwo.auth.actor import Actor
+from serwo.auth.models import User
+from serwo.catalog.costs import filter_cost_columns
+from serwo.catalog.models import Product
+from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
+from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.records import (
+    acquire_transaction_lock,
+    add_record,
+    find_created_record,
+    get_record,
+    lock_record,
+    update_record,
+)
+from serwo.core.search import match_search_text
+from serwo.stock.models import StockLevel, Warehouse
+from serwo.stock.schemas import WarehouseCreate, WarehouseQuery, WarehouseResponse, WarehouseUpdate
+
+
+def select_warehouses(actor: Actor) -> Select[*tuple[Any, ...]]:
+    is_in_warehouse = (StockLevel.warehouse_id == Warehouse.id) & (StockLevel.qty > 0)
+    product_count = select(func.count(StockLevel.id)).where(is_in_warehouse)
+    stock_value = (
+        select(func.coalesce(func.sum(func.round(StockLevel.qty * Product.cost_net, 2)), 0))
+        .join_from(StockLevel, Product, Product.id == StockLevel.product_id)
+        .where(is_in_warehouse)
+    )
+    return select(
+        *get_item_columns(Warehouse, WarehouseResponse),
+        User.name.label("technician_name"),
+        product_count.label("product_count"),
+        *filter_cost_columns(actor, stock_value.label("stock_value")),
+    ).outerjoin_from(Warehouse, User, User.id == Warehouse.technician_id)
+
+
+def get_warehouse(session: Session, *, actor: Actor, warehouse_id: UUID) -> WarehouseResponse:
+    statement = select_warehouses(actor).where(Warehouse.id == warehouse_id)
+    warehouses = fetch_items(session, statement, WarehouseResponse)
+    if not warehouses:
+        raise NotFoundError("Warehouse", warehouse_id)
+    return warehouses[0]
+
+
+def list_warehouses(
+    session: Session, *, actor: Actor, query: WarehouseQuery
+) -> Page[WarehouseResponse]:
+    statement = select_warehouses(actor).where(Warehouse.is_archived == query.is_archived)
+    if query.q:
+        folded_name = func.fold_search_text(Warehouse.name).collate("default")
+        statement = statement.where(match_search_text(folded_name, query.q))
+    return fetch_page(
+        session,
+        statement,
+        item_model=WarehouseResponse,
+        query=query,
+        sort_key=(Warehouse.is_main.is_(False), Warehouse.name, Warehouse.id),
+    )
+
+
+def get_main_warehouse(session: Session) -> Warehouse:
+    return session.scalars(select(Warehouse).where(Warehouse.is_main)).one()
+
+
+def get_issuing_warehouse(session: Session, *, technician_id: UUID | None) -> Warehouse:
+    """Return the van of `technician_id`, or the main warehouse if there is none."""
+    van = find_van(session, technician_id) if technician_id else None
+    return van or get_main_warehouse(session)
+
+
+def find_van(session: Session, technician_id: UUID) -> Warehouse | None:
+    return session.scalar(select(Warehouse).where(Warehouse.technician_id == technician_id))
+
+
+def lock_van_assignment(session: Session, technician_id: UUID) -> Warehouse | None:
+    """Wait for other assignments of `technician_id`, and return their current van."""
+    acquire_transaction_lock(session, f"van-technician:{technician_id}")
+    return find_van(session, technician_id)
+
+
+def assign_van(session: Session, *, user_id: UUID, warehouse_id: UUID | None) -> None:
+    """Release the van of `user_id`, and take `warehouse_id` over from its technician."""
+    if previous_van := lock_van_assignment(session, user_id):
+        previous_van.technician_id = None
+    if warehouse_id:
+        van = lock_record(session, Warehouse, warehouse_id)
+        if not van.is_active_van:
+            raise InvalidFieldsError({"vanId": "invalid"})
+        van.technician_id = user_id
+
+
+def assign_technician(session: Session, warehouse: Warehouse, technician_id: UUID | None) -> None:
+    if technician_id and technician_id != warehouse.technician_id:
+        if not warehouse.is_active_van:
+            raise InvalidFieldsError({"technicianId": "not_allowed"})
+        if not get_record(session, User, technician_id).active:
+            raise InvalidFieldsError({"technicianId": "user_disabled"})
+        if lock_van_assignment(session, technician_id):
+            raise InvalidFieldsError({"technicianId": "technician_has_van"})
+    warehouse.technician_id = technician_id
+
+
+def create_warehouse(session: Session, *, request: WarehouseCreate) -> Warehouse:
+    if warehouse := find_created_record(session, Warehouse, request):
+        return warehouse
+    warehouse = Warehouse(**request.get_fields(exclude={"technician_id"}))
+    assign_technician(session, warehouse, request.technician_id)
+    return add_record(session, warehouse)
+
+
+def require_empty_warehouse(session: Session, warehouse_id: UUID) -> None:
+    levels = select(StockLevel.id).where(
+        StockLevel.warehouse_id == warehouse_id, StockLevel.qty > 0
+    )
+    if session.scalar(levels.limit(1)):
+        raise ConflictError("warehouse_not_empty", f"Warehouse {warehouse_id} holds stock.")
+
+
+def update_warehouse(session: Session, *, warehouse_id: UUID, request: WarehouseUpdate) -> None:
+    warehouse = lock_record(session, Warehouse, warehouse_id)
+    if warehouse.is_main and (request.is_van or request.is_archived):
+        raise ConflictError(
+            "main_warehouse_required", "The main warehouse cannot be archived or become a van."
+        )
+    if request.is_archived:
+        require_empty_warehouse(session, warehouse_id)
+
+    values = request.get_sent_fields()
+    technician_id = values.pop("technician_id", warehouse.technician_id)
+    update_record(warehouse, values)
+    assign_technician(session, warehouse, technician_id)
+    if not warehouse.is_active_van:
+        warehouse.technician_id = None
