@@ -1,7 +1,7 @@
 from enum import StrEnum
 
-from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ARRAY, Text, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
 
 from serwo.core.models import TenantModel
 
@@ -26,6 +26,8 @@ class NumberSeries(TenantModel):
 
     document_type: Mapped[DocumentType]
     pattern: Mapped[str]
+    # Every pattern that has produced a number. Empty until the series' first use.
+    used_patterns: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
 
 
 class NumberCounter(TenantModel):

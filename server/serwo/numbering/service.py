@@ -14,15 +14,24 @@ def create_default_series(session: Session) -> None:
         session.add(NumberSeries(document_type=document_type, pattern=pattern))
 
 
+def lock_series(session: Session, document_type: DocumentType) -> NumberSeries:
+    return session.scalars(
+        select(NumberSeries)
+        .where(NumberSeries.document_type == document_type)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    ).one()
+
+
 def allocate_number(session: Session, *, document_type: DocumentType, issue_date: date) -> str:
     """Take the next number of the year of `issue_date`.
 
-    The counter row stays locked until the transaction ends, so a rollback leaves no gap.
+    The series stays locked until the transaction ends, so a rollback leaves no gap.
     Take this lock last.
     """
-    pattern = session.scalars(
-        select(NumberSeries.pattern).where(NumberSeries.document_type == document_type)
-    ).one()
+    series = lock_series(session, document_type)
+    if series.pattern not in series.used_patterns:
+        series.used_patterns = [*series.used_patterns, series.pattern]
     sequence_number = session.scalars(
         insert(NumberCounter)
         .values(
@@ -37,4 +46,4 @@ def allocate_number(session: Session, *, document_type: DocumentType, issue_date
         )
         .returning(NumberCounter.last_number)
     ).one()
-    return format_number(pattern, sequence_number=sequence_number, issue_date=issue_date)
+    return format_number(series.pattern, sequence_number=sequence_number, issue_date=issue_date)
