@@ -15,6 +15,7 @@ from serwo.invoices.corrected_state import apply_corrections, load_corrected_sta
 from serwo.invoices.corrections import CORRECTABLE_TYPES
 from serwo.invoices.models import Invoice, InvoiceLine, InvoiceType
 from serwo.invoices.schemas import InvoiceLineResponse, InvoiceReference, InvoiceResponse
+from serwo.invoices.stock_issues import find_stock_issue_id, has_parts_to_issue
 from serwo.invoices.totals import get_amount_columns
 from serwo.invoices.values import LineValues
 from serwo.orders.models import Order
@@ -80,6 +81,7 @@ def build_invoice_response(session: Session, invoice: Invoice) -> InvoiceRespons
         state = apply_corrections(original, [])
     customer = invoice.customer
     order = get_record(session, Order, invoice.order_id) if invoice.order_id else None
+    stock_document_id = find_stock_issue_id(session, invoice, state)
 
     fields = collect_fields(
         invoice,
@@ -101,5 +103,8 @@ def build_invoice_response(session: Session, invoice: Invoice) -> InvoiceRespons
         and invoice.type in CORRECTABLE_TYPES
         and not any(conversion.number for conversion in conversions),
         can_convert=not invoice.is_draft and invoice.type in CONVERTIBLE_TYPES and not conversions,
+        can_create_stock_issue=not stock_document_id
+        and has_parts_to_issue(session, invoice, state),
+        stock_document_id=stock_document_id,
     )
     return InvoiceResponse.model_validate(fields)

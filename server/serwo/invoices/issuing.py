@@ -11,6 +11,7 @@ from serwo.core.records import lock_record
 from serwo.invoices.balances import add_to_balance
 from serwo.invoices.corrections import lock_corrected_state, refresh_correction
 from serwo.invoices.drafts import refresh_draft
+from serwo.invoices.ksef.files import store_ksef_file
 from serwo.invoices.legal_checks import check_exempt_seller, check_required_fields
 from serwo.invoices.lines import sum_order_line_quantities
 from serwo.invoices.locks import lock_order
@@ -70,5 +71,6 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     invoice.issued_at = get_now()
     if invoice.is_receivable:
         add_to_balance(invoice, invoice.total_gross)
+    store_ksef_file(session, invoice, is_demo=company.is_demo)
     session.flush()
     return invoice

@@ -1,27 +1,37 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path, Query, Response
 
-from serwo.auth.actor import OFFICE_ROLES
+from serwo.auth.actor import OFFICE_ROLES, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.records import get_record
-from serwo.invoices import conversions, corrections, drafts, issuing, queries
+from serwo.invoices import conversions, corrections, drafts, emails, issuing, queries, stock_issues
 from serwo.invoices.details import build_invoice_response
+from serwo.invoices.ksef.router import router as ksef_router
 from serwo.invoices.models import Invoice
+from serwo.invoices.printout import build_print_document
 from serwo.invoices.schemas import (
     CorrectionCreate,
     CorrectionFields,
     InvoiceConversion,
     InvoiceCreate,
+    InvoiceEmailCreate,
     InvoiceQuery,
     InvoiceResponse,
     InvoiceSummary,
     InvoiceUpdate,
 )
+from serwo.messages.schemas import MessageResponse
+from serwo.messages.service import get_message
+from serwo.printing.responses import PDF_RESPONSES, create_pdf_response
+from serwo.printing.schemas import PrintDocument
+from serwo.stock.document_queries import get_stock_document
+from serwo.stock.document_schemas import StockDocumentResponse
 
 router = APIRouter(tags=["invoices"], dependencies=OFFICE_ROLES)
+router.include_router(ksef_router)
 
 InvoiceId = Annotated[UUID, Path(alias="invoiceId")]
 
@@ -87,3 +97,33 @@ def replace_correction(
     """Replace the content of the draft correction `invoiceId`."""
     correction = corrections.replace_correction(session, invoice_id=invoice_id, request=request)
     return build_invoice_response(session, correction)
+
+
+@router.get("/invoices/{invoiceId}/print-document")
+def get_invoice_print_document(session: SessionDependency, invoice_id: InvoiceId) -> PrintDocument:
+    return build_print_document(session, get_record(session, Invoice, invoice_id))
+
+
+@router.get("/invoices/{invoiceId}/pdf", response_class=Response, responses=PDF_RESPONSES)
+def get_invoice_pdf(session: SessionDependency, invoice_id: InvoiceId) -> Response:
+    return create_pdf_response(get_invoice_print_document(session, invoice_id))
+
+
+@router.post("/invoices/{invoiceId}/email", status_code=201)
+def email_invoice(
+    session: SessionDependency,
+    actor: CurrentActor,
+    invoice_id: InvoiceId,
+    request: InvoiceEmailCreate,
+) -> MessageResponse:
+    message = emails.email_invoice(session, actor=actor, invoice_id=invoice_id, request=request)
+    return get_message(session, actor=actor, message_id=message.id)
+
+
+@router.post("/invoices/{invoiceId}/stock-issue")
+def create_invoice_stock_issue(
+    session: SessionDependency, actor: CurrentActor, invoice_id: InvoiceId
+) -> StockDocumentResponse:
+    """Draft the WZ of a sale without an order, or return the existing one."""
+    document = stock_issues.create_stock_issue(session, invoice_id=invoice_id)
+    return get_stock_document(session, actor=actor, document_id=document.id)

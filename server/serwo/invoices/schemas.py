@@ -12,6 +12,8 @@ from serwo.core.fields import (
     MoneyInput,
     Name,
     OptionalCode,
+    OptionalEmail,
+    OptionalLongText,
     OptionalName,
     PositiveMoneyInput,
     QuantityInput,
@@ -95,6 +97,12 @@ class CorrectionFields(RequestModel):
 
 class CorrectionCreate(CorrectionFields, CreateRequest):
     pass
+
+
+class InvoiceEmailCreate(CreateRequest):
+    recipient: OptionalEmail = Field(None, description="Defaults to the customer's address.")
+    subject: OptionalName = None
+    body: OptionalLongText = None
 
 
 class PaymentStatus(StrEnum):
@@ -216,3 +224,5 @@ class InvoiceResponse(InvoiceSummary):
     is_receivable: bool = Field(description="The document accepts payments.")
     can_correct: bool
     can_convert: bool
+    can_create_stock_issue: bool
+    stock_document_id: UUID | None
