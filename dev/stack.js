@@ -6,6 +6,8 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const DEFAULT_DATABASE_URL = 'postgresql://postgres@127.0.0.1:5432';
 const DEFAULT_REDIS_URL = 'redis://127.0.0.1:6379';
+// With these, Expo's command line needs no account and no network.
+const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 /** Returns the path, relative to ROOT_DIRECTORY, of `name` in the server's virtual environment. */
 function getServerExecutable(name) {
@@ -80,6 +82,7 @@ function buildServerCommands({ dataDirectory, ports, apiOptions }) {
 }
 
 module.exports = {
+  EXPO_SETTINGS,
   LOOPBACK_ADDRESS,
   ROOT_DIRECTORY,
   buildServerCommands,

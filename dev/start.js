@@ -11,6 +11,7 @@ const { concurrently } = require('concurrently');
 
 const logins = require('./logins.json');
 const {
+  EXPO_SETTINGS,
   LOOPBACK_ADDRESS,
   ROOT_DIRECTORY,
   buildServerCommands,
@@ -80,7 +81,7 @@ function buildCommands({ isLan }) {
       'beat',
       '--schedule=dev/.data/celery-schedule',
     ],
-    expo: ['expo', 'start', 'dev', isLan ? '--lan' : '--localhost', `--port=${PORTS.preview}`],
+    expo: ['expo', 'start', 'dev', isLan ? '--lan' : '--localhost', '--port', PORTS.preview],
   };
 }
 
@@ -105,6 +106,7 @@ async function main() {
   const host = isLan ? findLanAddress() : LOOPBACK_ADDRESS;
   const apiUrl = `http://${host}:${PORTS.api}`;
   const env = {
+    ...EXPO_SETTINGS,
     ...buildServerEnvironment({
       databaseName: 'serwo_dev',
       dataDirectory: DATA_DIRECTORY,

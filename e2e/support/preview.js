@@ -6,7 +6,7 @@ import http from 'node:http';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { ROOT_DIRECTORY } from '../../dev/stack';
+import { EXPO_SETTINGS, ROOT_DIRECTORY } from '../../dev/stack';
 
 const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 const SOURCE_HASH_PATH = path.join(EXPORT_DIRECTORY, 'source-hash');
@@ -51,12 +51,12 @@ export async function exportPreview() {
     return;
   }
   // Each test stores its own server address, so one export serves every run.
-  const env = { ...process.env, API_URL: undefined, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  await promisify(execFile)(
-    'node_modules/.bin/expo',
-    ['export', 'dev', '--platform=web', '--no-minify'],
-    { cwd: ROOT_DIRECTORY, env },
-  );
+  const env = { ...process.env, API_URL: undefined, ...EXPO_SETTINGS };
+  const expo = path.join(ROOT_DIRECTORY, 'node_modules', '.bin', 'expo');
+  await promisify(execFile)(expo, ['export', '--platform', 'web', '--no-minify'], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
+    env,
+  });
   fs.writeFileSync(SOURCE_HASH_PATH, sourceHash);
 }
 
