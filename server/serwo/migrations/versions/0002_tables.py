@@ -87,6 +87,39 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_code", name=op.f("uq_companies_workspace_code")),
     )
     op.create_table(
+        "record_changes",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("table_name", sa.Text(collation="C"), nullable=False),
+        sa.Column("transaction_id", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "company_id", "record_id", "table_name", name=op.f("pk_record_changes")
+        ),
+    )
+    op.create_index(
+        "ix_record_changes_feed",
+        "record_changes",
+        ["company_id", "transaction_id", "table_name", "record_id"],
+        unique=False,
+    )
+    op.create_table(
+        "api_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column("last_characters", sa.Text(), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_api_keys_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_api_keys_company_id_id")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_api_keys_secret_hash")),
+    )
+    op.create_table(
         "applied_mutations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -142,6 +175,32 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "external_ids",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("entity", sa.Text(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_external_ids_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_external_ids")),
+        sa.UniqueConstraint(
+            "company_id",
+            "entity",
+            "external_id",
+            name=op.f("uq_external_ids_company_id_entity_external_id"),
+        ),
+        sa.UniqueConstraint(
+            "company_id",
+            "entity",
+            "record_id",
+            name=op.f("uq_external_ids_company_id_entity_record_id"),
+        ),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_external_ids_company_id_id")),
     )
     op.create_table(
         "message_templates",
@@ -361,6 +420,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("company_id", "email", name=op.f("uq_users_company_id_email")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_users_company_id_id")),
+    )
+    op.create_table(
+        "workspace_archives",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "ready", "failed", name="archivestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=True),
+        sa.Column("missing_photo_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_workspace_archives_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workspace_archives")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_workspace_archives_company_id_id")),
     )
     op.create_table(
         "contracts",

@@ -1,0 +1,67 @@
+"""The tables and columns that the change feed and the workspace archive hold."""
+
+import base64
+import re
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from serwo.core.models import Base
+
+BUSINESS_TABLES = (
+    "companies",
+    "contract_devices",
+    "contracts",
+    "customers",
+    "devices",
+    "external_ids",
+    "invoice_advances",
+    "invoice_ksef_files",
+    "invoice_lines",
+    "invoice_rate_totals",
+    "invoices",
+    "message_templates",
+    "messages",
+    "notes",
+    "number_series",
+    "order_lines",
+    "order_photos",
+    "order_signatures",
+    "order_status_changes",
+    "orders",
+    "payable_vat_amounts",
+    "payables",
+    "products",
+    "stock_document_lines",
+    "stock_documents",
+    "stock_levels",
+    "stock_movements",
+    "suppliers",
+    "users",
+    "warehouses",
+)
+
+# Credentials and the server's own state.
+EXCLUDED_TABLES = (
+    "api_keys",
+    "applied_mutations",
+    "number_counters",
+    "record_changes",
+    "refresh_tokens",
+    "workspace_archives",
+)
+
+# Matched by name, so that a credential in a column added later is left out by default.
+EXCLUDED_COLUMN_PATTERN = re.compile(r"password|secret|token|hash|^search_text$|^company_id$")
+
+
+def select_business_rows(table_name: str, company_id: UUID) -> Select[*tuple[Any, ...]]:
+    table = Base.metadata.tables[table_name]
+    columns = [column for column in table.c if not EXCLUDED_COLUMN_PATTERN.search(column.name)]
+    company_column = table.c.id if table_name == "companies" else table.c.company_id
+    return select(*columns).where(company_column == company_id)
+
+
+def encode_binary_value(value: object) -> object:
+    return base64.b64encode(value).decode() if isinstance(value, bytes) else value
