@@ -2,12 +2,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query, Response
 
-from serwo.auth.actor import ANY_ROLE, OWNER_ROLE, CurrentActor
+from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, OWNER_ROLE, CurrentActor
 from serwo.companies.service import get_company
 from serwo.core.csv_files import CSV_MEDIA_TYPE
 from serwo.core.database import SessionDependency
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page
+from serwo.customers.router import CustomerId
 from serwo.printing.responses import PDF_RESPONSES, create_file_response, create_pdf_response
 from serwo.printing.schemas import PrintDocument
 from serwo.reports import costs, files, sales, schemas, service_result, service_work, settlement
@@ -101,3 +102,10 @@ def get_report_pdf(
     session: SessionDependency, actor: CurrentActor, name: ReportName, query: ReportQuery
 ) -> Response:
     return create_pdf_response(get_report_print_document(session, actor, name, query))
+
+
+@router.get("/customers/{customerId}/financials", dependencies=OFFICE_ROLES)
+def get_customer_financials(
+    session: SessionDependency, customer_id: CustomerId
+) -> schemas.CustomerFinancials:
+    return sales.get_customer_financials(session, customer_id=customer_id)
