@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 import click
-from psycopg.errors import UndefinedTable
+from psycopg.errors import UndefinedColumn, UndefinedFunction, UndefinedTable
 from pydantic import ValidationError
 from sqlalchemy import exc
 
@@ -31,7 +31,7 @@ def report_errors() -> Iterator[None]:
     except ValidationError as error:
         raise click.ClickException(convert_validation_errors(error.errors()).message) from None
     except exc.DBAPIError as error:
-        if isinstance(error.orig, UndefinedTable):
+        if isinstance(error.orig, UndefinedColumn | UndefinedFunction | UndefinedTable):
             reason = "its schema is out of date; run `serwo migrate`."
         else:
             reason = str(error.orig).partition("\n")[0]

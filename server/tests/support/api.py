@@ -20,8 +20,8 @@ class UserClient:
         self.user = sign_in["user"]
         self.company = sign_in["company"]
 
-    def request(self, method, path, **options):
-        headers = {"Authorization": f"Bearer {self.access_token}"}
+    def request(self, method, path, *, headers=None, **options):
+        headers = {"Authorization": f"Bearer {self.access_token}", **(headers or {})}
         return self.anonymous_client.request(method, path, headers=headers, **options)
 
     get = partialmethod(request, "GET")

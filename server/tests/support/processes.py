@@ -1,11 +1,12 @@
 """Real API and worker processes on loopback. They inherit the test process's environment."""
 
+import json
 import os
 import socket
 import subprocess
 import sys
 import time
-from contextlib import contextmanager
+from contextlib import contextmanager, nullcontext
 
 import httpx2
 
@@ -40,14 +41,16 @@ def is_listening(process, port):
 
 
 @contextmanager
-def run_module(arguments, *, environment=None, output_file=None):
+def run_module(arguments, *, environment=None, log_path=None):
     """Run `python -m` with `arguments` until the block ends."""
-    with subprocess.Popen(
-        [sys.executable, "-m", *arguments],
-        env={**os.environ, **(environment or {})},
-        stdout=output_file,
-        stderr=subprocess.STDOUT,
-    ) as process:
+    with (
+        log_path.open("w") if log_path else nullcontext() as log_file,
+        subprocess.Popen(
+            [sys.executable, "-m", *arguments],
+            env={**os.environ, **(environment or {})},
+            stderr=log_file,
+        ) as process,
+    ):
         try:
             yield process
         finally:
@@ -55,12 +58,12 @@ def run_module(arguments, *, environment=None, output_file=None):
 
 
 @contextmanager
-def run_live_server(*, environment=None, output_file=None):
+def run_live_server(*, environment=None, log_path=None):
     """Start uvicorn and yield an anonymous HTTP client of it."""
     port = find_free_port()
     arguments = ["uvicorn", "--factory", "serwo.main:create_app", "--port", str(port)]
     with (
-        run_module(arguments, environment=environment, output_file=output_file) as process,
+        run_module(arguments, environment=environment, log_path=log_path) as process,
         httpx2.Client(
             base_url=f"http://{LOOPBACK_HOST}:{port}",
             timeout=TIMEOUT_SECONDS,
@@ -70,3 +73,9 @@ def run_live_server(*, environment=None, output_file=None):
     ):
         wait_until(lambda: is_listening(process, port))
         yield client
+
+
+def read_log_entries(log_path, response):
+    """Return the log entries that have the request id of `response`."""
+    request_id = response.headers["X-Request-ID"]
+    return [json.loads(line) for line in log_path.read_text().splitlines() if request_id in line]
