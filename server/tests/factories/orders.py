@@ -29,3 +29,8 @@ def change_order_status(client, order, *statuses):
     for status in statuses:
         order = read_json(client.post(f"/orders/{order['id']}/status", json={"status": status}))
     return order
+
+
+def get_line_path(order):
+    """Return the URL path of the first line of `order`."""
+    return f"/orders/{order['id']}/lines/{order['lines'][0]['id']}"

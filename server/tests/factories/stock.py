@@ -1,5 +1,10 @@
 import secrets
+from uuid import UUID
 
+from serwo.catalog.models import Product
+from serwo.catalog.schemas import ProductCreate
+from serwo.core.database import open_session
+from serwo.stock.opening_stock import post_opening_stock
 from tests.factories.orders import build_order_line
 from tests.support.api import read_items, read_json
 
@@ -18,6 +23,19 @@ def build_product(**fields):
 
 def create_product(client, **fields):
     return read_json(client.post("/products", json=build_product(**fields)))
+
+
+def insert_products(client, product_count):
+    """Store many parts without a request for each, and return their ids."""
+    requests = [ProductCreate.model_validate(build_product()) for _ in range(product_count)]
+    with open_session(UUID(client.company["id"])) as session:
+        session.add_all(Product(**request.get_fields()) for request in requests)
+    return [request.id for request in requests]
+
+
+def store_opening_stock(client, quantities):
+    with open_session(UUID(client.company["id"])) as session:
+        post_opening_stock(session, quantities=quantities)
 
 
 def get_product(client, product):
@@ -60,8 +78,12 @@ def create_stock_document(client, document_type, lines, warehouse=None, **fields
     return read_json(client.post("/stock-docs", json={**document, **fields}))
 
 
+def send_posting(client, document):
+    return client.post(f"/stock-docs/{document['id']}/post")
+
+
 def post_stock_document(client, document):
-    return read_json(client.post(f"/stock-docs/{document['id']}/post"))
+    return read_json(send_posting(client, document))
 
 
 def receive_stock(client, product, qty, warehouse=None, *, unit_cost="20.00", **fields):

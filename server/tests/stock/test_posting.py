@@ -17,12 +17,9 @@ from tests.factories.stock import (
     issue_stock,
     post_stock_document,
     receive_stock,
+    send_posting,
 )
 from tests.support.api import read_items, read_json, read_refusal, run_concurrently
-
-
-def send_posting(client, document):
-    return client.post(f"/stock-docs/{document['id']}/post")
 
 
 def test_draft_has_no_number_and_moves_no_stock(office_client):
