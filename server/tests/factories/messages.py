@@ -30,3 +30,16 @@ def run_delivery_task(client, message):
     """Run the delivery task of `message` in this process and return the updated message."""
     deliver_message(UUID(client.company["id"]), UUID(message["id"]))
     return get_message(client, message)
+
+
+def send_message(client, customer=None, **fields):
+    """Create a message, run its first delivery attempt and return it."""
+    return run_delivery_task(client, create_message(client, customer, **fields))
+
+
+def post_resend(client, message):
+    return client.post(f"/messages/{message['id']}/resend")
+
+
+def read_delivery_result(message):
+    return message["status"], message["failureCode"]
