@@ -9,7 +9,7 @@ from serwo.core.database import SessionDependency
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page, PageQuery
 from serwo.core.records import get_record
-from serwo.integration import api_keys, archives, feed
+from serwo.integration import api_keys, archives, feed, upserts
 from serwo.integration.models import WorkspaceArchive
 from serwo.integration.schemas import (
     ApiKeyCreate,
@@ -19,6 +19,13 @@ from serwo.integration.schemas import (
     CreatedApiKey,
     WorkspaceArchiveCreate,
     WorkspaceArchiveResponse,
+)
+from serwo.integration.upsert_schemas import (
+    CustomerUpsert,
+    DeviceUpsert,
+    ProductUpsert,
+    UpsertRequest,
+    UpsertResponse,
 )
 
 ZIP_MEDIA_TYPE = "application/zip"
@@ -90,6 +97,27 @@ def download_workspace_archive(session: SessionDependency, archive_id: ArchiveId
 @main_edition_router.get("/changes")
 def list_changes(session: SessionDependency, query: Annotated[ChangeQuery, Query()]) -> ChangePage:
     return feed.list_changes(session, query=query)
+
+
+@main_edition_router.put("/customers")
+def upsert_customers(
+    session: SessionDependency, request: UpsertRequest[CustomerUpsert]
+) -> UpsertResponse:
+    return upserts.upsert_customers(session, items=request.items)
+
+
+@main_edition_router.put("/devices")
+def upsert_devices(
+    session: SessionDependency, request: UpsertRequest[DeviceUpsert]
+) -> UpsertResponse:
+    return upserts.upsert_devices(session, items=request.items)
+
+
+@main_edition_router.put("/products")
+def upsert_products(
+    session: SessionDependency, request: UpsertRequest[ProductUpsert]
+) -> UpsertResponse:
+    return upserts.upsert_products(session, items=request.items)
 
 
 router = APIRouter(tags=["integration"])

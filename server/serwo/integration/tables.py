@@ -20,6 +20,7 @@ BUSINESS_TABLES = (
     "invoice_ksef_files",
     "invoice_lines",
     "invoice_rate_totals",
+    "invoice_reminders",
     "invoices",
     "message_templates",
     "messages",
@@ -32,6 +33,7 @@ BUSINESS_TABLES = (
     "orders",
     "payable_vat_amounts",
     "payables",
+    "payments",
     "products",
     "stock_document_lines",
     "stock_documents",
@@ -44,6 +46,7 @@ BUSINESS_TABLES = (
 
 # Credentials and the server's own state.
 EXCLUDED_TABLES = (
+    "account_codes",
     "api_keys",
     "applied_mutations",
     "number_counters",
