@@ -33,7 +33,7 @@ class NumberedCanvas(Canvas):
     """Defines the page count, which every footer references, once the last page is known."""
 
     def save(self) -> None:
-        self.beginForm(PAGE_COUNT_FORM, lowery=-styles.SMALL_SIZE)
+        self.beginForm(PAGE_COUNT_FORM, lowery=-round(styles.SMALL_SIZE))
         self.setFont(styles.REGULAR_FONT, styles.SMALL_SIZE)
         self.setFillColor(styles.SECONDARY_COLOR)
         self.drawString(0, 0, str(self.getPageNumber() - 1))

@@ -9,13 +9,16 @@ from typing import Any
 from reportlab.lib.enums import TA_CENTER, TA_LEFT, TA_RIGHT
 from reportlab.lib.units import mm
 from reportlab.pdfbase.pdfmetrics import stringWidth
-from reportlab.platypus import CondPageBreak, Flowable, Image, Table
+from reportlab.platypus import CondPageBreak, Flowable, Image, KeepInFrame, Table
 
 from serwo.printing import pdf_styles as styles
 from serwo.printing import schemas
 from serwo.printing.pdf_styles import create_caption, create_heading, create_paragraph
 from serwo.printing.pdf_tables import build_table, count_text_columns
 
+NAME_SIZE = 10
+TYPED_SIGNATURE_SIZE = 13
+QR_CODE_TEXT_SIZE = 8
 COLUMN_GAP = 18
 FIELD_LABEL_WIDTH = 120
 TOTALS_WIDTH = 260
@@ -66,7 +69,7 @@ class StrokedPath(Flowable):
 
 
 def create_grid(
-    rows: Sequence[Sequence[Any]], widths: Sequence[float], *commands: Any, can_split: bool = False
+    rows: Sequence[list[Any]], widths: Sequence[float], *commands: Any, can_split: bool = False
 ) -> Table:
     """Return a borderless table. With `can_split`, a row may continue on the next page."""
     base_commands = [
@@ -80,12 +83,23 @@ def create_grid(
     return Table(rows, widths, style=style, splitInRow=int(can_split), hAlign="RIGHT")
 
 
+def join_lines(text: str) -> str:
+    """Remove line breaks, which could make a block that cannot split taller than a page."""
+    return " ".join(text.splitlines())
+
+
+def build_named_lines(name: str, lines: list[str], *, size: float) -> list[Flowable]:
+    return [
+        create_paragraph(join_lines(name), size=NAME_SIZE, is_bold=True),
+        *(create_paragraph(join_lines(line), size=size) for line in lines),
+    ]
+
+
 def build_parties(block: schemas.PartiesBlock, width: float) -> Table:
     cells = [
         [
             create_heading(party.title, spaceAfter=3),
-            create_paragraph(party.name, size=10, is_bold=True),
-            *map(create_paragraph, party.lines),
+            *build_named_lines(party.name, party.lines, size=styles.BODY_SIZE),
         ]
         for party in block.parties
     ]
@@ -114,7 +128,7 @@ def build_total(field: schemas.PrintField) -> Table:
     padding = 6 if field.is_emphasized else 3
     commands += [(name, (0, 0), (-1, -1), padding) for name in ("TOPPADDING", "BOTTOMPADDING")]
     cells = [
-        create_paragraph(field.label, **style),
+        create_paragraph(join_lines(field.label), **style),
         create_paragraph(field.value, alignment=TA_RIGHT, **style),
     ]
     text_width = stringWidth(field.value, styles.BOLD_FONT, EMPHASIZED_TOTAL_SIZE)
@@ -166,8 +180,10 @@ def build_photos(block: schemas.PhotosBlock, width: float) -> Table:
 
 
 def build_signature(signature: schemas.PrintSignature, width: float) -> Table:
-    content: Flowable = create_paragraph(signature.typed_name or "", size=13, alignment=TA_CENTER)
-    top_padding = SIGNATURE_HEIGHT - (13 * styles.LINE_HEIGHT if signature.typed_name else 0)
+    typed_name = join_lines(signature.typed_name or "")
+    content: Flowable = create_paragraph(typed_name, size=TYPED_SIGNATURE_SIZE, alignment=TA_CENTER)
+    text_height = TYPED_SIGNATURE_SIZE * styles.LINE_HEIGHT if typed_name else 0
+    top_padding = SIGNATURE_HEIGHT - text_height
     if signature.path:
         top_padding = 0
         content = StrokedPath(
@@ -178,7 +194,7 @@ def build_signature(signature: schemas.PrintSignature, width: float) -> Table:
             is_rounded=True,
         )
     return create_grid(
-        [[content], [create_caption(signature.caption, alignment=TA_CENTER)]],
+        [[content], [create_caption(join_lines(signature.caption), alignment=TA_CENTER)]],
         [width],
         ("ALIGN", (0, 0), (0, 0), "CENTER"),
         ("TOPPADDING", (0, 0), (0, 0), top_padding),
@@ -198,10 +214,9 @@ def build_qr_code(block: schemas.QrCodeBlock, width: float) -> Table:
     qr_code = StrokedPath(
         block.path, view_box=(block.size, block.size), height=side, stroke_width=1, is_rounded=False
     )
-    texts = [
-        create_paragraph(block.heading, size=10, is_bold=True),
-        *(create_paragraph(line, size=8) for line in block.lines),
-    ]
+    # Long text shrinks to the height of the code, so that the code stays readable on a label.
+    lines = build_named_lines(block.heading, block.lines, size=QR_CODE_TEXT_SIZE)
+    texts = KeepInFrame(width - side, side, lines, mode="shrink")
     return create_grid(
         [[qr_code, texts]], [side, width - side], ("VALIGN", (0, 0), (-1, -1), "MIDDLE")
     )

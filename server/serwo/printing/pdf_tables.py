@@ -15,6 +15,8 @@ CELL_PADDING = 4
 MIN_TEXT_WIDTH = 110
 MAX_CODE_WIDTH = 80
 MIN_COMPACT_COLUMN_WIDTH = 65
+# A row continues on the next page only if each of its parts is at least this tall.
+MIN_SPLIT_HEIGHT = 60
 
 
 def measure_column(block: TableBlock, index: int) -> float:
@@ -96,5 +98,10 @@ def build_table(block: TableBlock, width: float) -> Table:
         if row.style is RowStyle.TOTAL
     ]
     return Table(
-        [header, *rows], column_widths, style=commands, repeatRows=1, splitInRow=1, hAlign="RIGHT"
+        [header, *rows],
+        column_widths,
+        style=commands,
+        repeatRows=1,
+        splitInRow=MIN_SPLIT_HEIGHT,
+        hAlign="RIGHT",
     )

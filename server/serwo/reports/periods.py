@@ -17,7 +17,7 @@ class Interval(StrEnum):
 
 
 # The longest period, in days, for which an interval is the default and for which it is allowed.
-MAX_DEFAULT_DAYS = {Interval.DAY: 14, Interval.WEEK: 62, Interval.MONTH: 731}
+MAX_DEFAULT_DAYS = {Interval.DAY: 14, Interval.WEEK: 56, Interval.MONTH: 731}
 MAX_ALLOWED_DAYS = {Interval.DAY: 366, Interval.WEEK: 5 * 366, Interval.MONTH: 30 * 366}
 
 
