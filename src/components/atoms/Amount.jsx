@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { formatMoney } from '../../utils/formatNumbers';
+import Text from './Text';
+
+/** An amount in złoty, with tabular digits. It never wraps or truncates. */
+export default function Amount({ value, style, ...props }) {
+  return (
+    <Text {...props} style={[styles.amount, style]}>
+      {formatMoney(value)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ amount: { flexShrink: 0, fontVariant: ['tabular-nums'] } });

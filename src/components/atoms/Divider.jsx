@@ -1,0 +1,5 @@
+import { Divider as PaperDivider } from 'react-native-paper';
+
+export default function Divider() {
+  return <PaperDivider bold />;
+}

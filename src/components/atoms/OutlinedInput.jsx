@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { TextInput, useTheme } from 'react-native-paper';
+
+import { radius, spacing, TOUCH_TARGET_SIZE, typography } from '../../themes';
+import FieldMessage from './FieldMessage';
+
+const INPUT_HEIGHT = 52;
+
+/** A text input outside a form. `trailing` is an icon, a button or a unit at its right edge. */
+export default function OutlinedInput({
+  label,
+  errorText,
+  hint,
+  trailing,
+  fill,
+  multiline,
+  ...props
+}) {
+  const { colors } = useTheme();
+  return (
+    <View style={fill && styles.fill}>
+      <TextInput
+        {...props}
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        error={Boolean(errorText)}
+        multiline={multiline}
+        outlineStyle={styles.outline}
+        contentStyle={[
+          multiline && styles.multilineContent,
+          trailing && styles.contentBeforeTrailing,
+        ]}
+        style={[styles.input, !multiline && styles.singleLine, { backgroundColor: colors.surface }]}
+      />
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      <FieldMessage errorText={errorText} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  input: { fontSize: typography.body.fontSize },
+  singleLine: { height: INPUT_HEIGHT },
+  multilineContent: { minHeight: 96, paddingTop: spacing.lg },
+  contentBeforeTrailing: { paddingRight: TOUCH_TARGET_SIZE + spacing.xs },
+  outline: { borderRadius: radius.input },
+  trailing: {
+    position: 'absolute',
+    top: 0,
+    right: spacing.xs,
+    height: INPUT_HEIGHT,
+    minWidth: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing, TOUCH_TARGET_SIZE } from '../../themes';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export default function TextButton({ label, icon, color = 'primary', onPress }) {
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { spacing } from '../../themes';
+import Column from '../atoms/Column';
+import Icon from '../atoms/Icon';
+import IconTile from '../atoms/IconTile';
+import Row from '../atoms/Row';
+import SyncMark from '../atoms/SyncMark';
+import Text from '../atoms/Text';
+
+/** A row of a list or card. One with `onPress` ends in a chevron, unless `trailing` is given. */
+export default function ListRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  syncState,
+  trailing,
+  onPress,
+  ...pressableProps
+}) {
+  const content = (
+    <View style={styles.row}>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <Column fill>
+        <Row gap="xs">
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <SyncMark syncState={syncState} />
+        </Row>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+    </View>
+  );
+  if (!onPress) return content;
+  return (
+    <TouchableRipple role="button" {...pressableProps} onPress={() => onPress()}>
+      {content}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 11,
+  },
+});

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { getToday } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import Badge from '../atoms/Badge';
+import ListRow from '../molecules/ListRow';
+
+/** Opens the device's card, unless `onPress` is given. */
+export default function DeviceRow({ device, showsOwner, ...props }) {
+  const { t } = useTranslation('devices');
+  const navigation = useNavigation();
+  const isUnderWarranty = Boolean(device.warrantyEnd) && device.warrantyEnd >= getToday();
+  return (
+    <ListRow
+      icon="devices"
+      title={device.name}
+      subtitle={joinDetails(
+        showsOwner ? device.customerName : device.kind,
+        device.serial && `S/N ${device.serial}`,
+      )}
+      syncState={device.syncState}
+      trailing={isUnderWarranty ? <Badge tone="green" label={t('warranty')} /> : undefined}
+      onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
+      {...props}
+    />
+  );
+}

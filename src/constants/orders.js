@@ -1,0 +1,19 @@
+// `test-vectors/rules.json` keeps the status flow in agreement with the server's.
+export const NEXT_STATUSES = {
+  new: ['in_progress', 'cancelled'],
+  assigned: ['in_progress', 'cancelled'],
+  in_progress: ['waiting_parts', 'done', 'cancelled'],
+  waiting_parts: ['in_progress', 'cancelled'],
+  done: ['in_progress', 'handed_over', 'cancelled'],
+  handed_over: [],
+  cancelled: [],
+};
+
+export const ORDER_STATUSES = Object.keys(NEXT_STATUSES);
+export const UNSTARTED_STATUSES = ['new', 'assigned'];
+export const UNFINISHED_STATUSES = [...UNSTARTED_STATUSES, 'in_progress', 'waiting_parts'];
+export const OPEN_STATUSES = [...UNFINISHED_STATUSES, 'done'];
+
+export const ORDER_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
+export const LOCATION_ICONS = { workshop: 'store-outline', mobile: 'van-utility' };
+export const PRIORITY_TONES = { high: 'amber', urgent: 'red' };

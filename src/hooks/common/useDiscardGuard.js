@@ -1,0 +1,11 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+
+import { confirmDiscard } from './useForm';
+
+/** Asks before the screen is left while `hasEdits` is true. */
+export function useDiscardGuard(hasEdits) {
+  const navigation = useNavigation();
+  usePreventRemove(hasEdits, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+}

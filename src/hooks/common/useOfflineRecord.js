@@ -1,0 +1,32 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { applyPendingMutations } from '../../sync/applyPendingMutations';
+import { findCachedRecord } from '../../sync/recordCache';
+import { useWriteQueue } from '../sync/useWriteQueue';
+
+/**
+ * Loads one record of an offline entity, in the shape that `QueryBoundary` takes: its newest
+ * downloaded copy with the queued mutations applied. Without `recordId` it loads nothing.
+ */
+export function useOfflineRecord({ entity, recordId, fetchRecord, relatedEntities }) {
+  const queryClient = useQueryClient();
+  const mutations = useWriteQueue((state) => state.mutations);
+  const isCreatePending = mutations.some(({ payload }) => payload.id === recordId);
+  const query = useQuery({
+    queryKey: [entity.name, 'detail', recordId],
+    queryFn: () => fetchRecord(recordId),
+    enabled: Boolean(recordId) && !isCreatePending,
+    meta: { entities: relatedEntities },
+  });
+  const { data: serverRecord, dataUpdatedAt } = query;
+
+  const data = useMemo(() => {
+    if (!recordId) return undefined;
+    const record = findCachedRecord(queryClient, entity, recordId, dataUpdatedAt) ?? serverRecord;
+    const records = applyPendingMutations(entity, record ? [record] : [], mutations);
+    return records.find(({ id }) => id === recordId);
+  }, [queryClient, entity, recordId, mutations, serverRecord, dataUpdatedAt]);
+
+  return { data, error: query.error, isStale: query.isStale, refetch: query.refetch };
+}

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import MoreScreen from '../screens/App/More/MoreScreen';
+import { useCurrentUser } from '../stores/sessionStore';
+import MainTabBar from './MainTabBar';
+import { listTabs } from './routes';
+
+const Tab = createBottomTabNavigator();
+const MORE_TAB = {
+  name: 'More',
+  component: MoreScreen,
+  tab: { icon: 'menu', labelKey: 'settings:more' },
+};
+
+export default function MainTabs() {
+  const tabs = [...listTabs(useCurrentUser().role), MORE_TAB];
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <MainTabBar {...props} tabs={tabs} />}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { CustomerPickerField, DeviceFields, FormScreen, QueryBoundary } from '../../../components';
+import { useForm } from '../../../hooks/common/useForm';
+import { useDevice, useDeviceWrites } from '../../../hooks/devices/useDevices';
+import { getInitialValues } from '../../../utils/formValues';
+import { deviceSchema, EMPTY_DEVICE, newDeviceSchema } from '../../../validation/devices';
+
+function NewDeviceForm({ initialCustomer = null, serial = '' }) {
+  const { t } = useTranslation('devices');
+  const navigation = useNavigation();
+  const { createDevice } = useDeviceWrites();
+  const form = useForm({
+    initialValues: { ...EMPTY_DEVICE, serial, customer: initialCustomer },
+    validationSchema: newDeviceSchema,
+    onSubmit: ({ customer, ...values }) => createDevice(customer, values),
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={t('new')}
+      submitLabel={t('save')}
+      successMessage={t('saved')}
+      onSubmitted={({ id }) => navigation.replace('DeviceDetail', { deviceId: id })}
+    >
+      <CustomerPickerField label={t('owner')} />
+      <DeviceFields />
+    </FormScreen>
+  );
+}
+
+function EditDeviceForm({ device }) {
+  const { t } = useTranslation('devices');
+  const { updateDevice } = useDeviceWrites();
+  const form = useForm({
+    initialValues: getInitialValues(EMPTY_DEVICE, device),
+    validationSchema: deviceSchema,
+    onSubmit: (_values, changes) => updateDevice(device, changes),
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={t('edit')}
+      subtitle={device.customerName}
+      submitLabel={t('save')}
+      successMessage={t('saved')}
+    >
+      <DeviceFields />
+    </FormScreen>
+  );
+}
+
+/** Params: `deviceId` to edit, or an optional `customer` and `serial` for a new device. */
+export default function DeviceEditorScreen({ route }) {
+  const { t } = useTranslation('devices');
+  const { deviceId, customer, serial } = route.params ?? {};
+  const deviceQuery = useDevice(deviceId);
+  if (!deviceId) return <NewDeviceForm initialCustomer={customer} serial={serial} />;
+  return (
+    <QueryBoundary query={deviceQuery} screenTitle={t('edit')}>
+      {(device) => <EditDeviceForm device={device} />}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import isNil from 'lodash/isNil';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, DetailRow, ListRow, Section } from '../../../components';
+import { spacing } from '../../../themes';
+import { formatDate, getToday } from '../../../utils/dates';
+import { formatQuantity } from '../../../utils/formatNumbers';
+
+export default function DeviceSummary({ device }) {
+  const { t } = useTranslation('devices');
+  const navigation = useNavigation();
+  const { customerId, warrantyEnd, counter } = device;
+  const warrantyText =
+    warrantyEnd &&
+    t(warrantyEnd >= getToday() ? 'warrantyUntil' : 'warrantyEnded', {
+      date: formatDate(warrantyEnd),
+    });
+
+  return (
+    <Column gap="md" style={styles.summary}>
+      <Card>
+        <DetailRow label={t('fields.kind')} value={device.kind} />
+        <DetailRow label={t('fields.make')} value={device.make} />
+        <DetailRow label={t('fields.model')} value={device.model} />
+        <DetailRow label={t('fields.serial')} value={device.serial} />
+        <DetailRow label={t('fields.counter')} value={!isNil(counter) && formatQuantity(counter)} />
+        <DetailRow label={t('warranty')} value={warrantyText} />
+      </Card>
+      <Card isList>
+        <ListRow
+          icon="account-outline"
+          title={device.customerName}
+          subtitle={t('owner')}
+          onPress={() => navigation.navigate('CustomerDetail', { customerId })}
+        />
+      </Card>
+      <Section title={t('serviceHistory')} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { padding: spacing.lg, paddingBottom: 0 } });

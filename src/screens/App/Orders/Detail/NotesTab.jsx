@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  ActionBar,
+  Button,
+  Card,
+  NoteSheet,
+  PagedList,
+  Row,
+  SyncMark,
+  Text,
+} from '../../../../components';
+import { useDisclosure } from '../../../../hooks/common/useDisclosure';
+import { useNoteList } from '../../../../hooks/notes/useNotes';
+import { spacing } from '../../../../themes';
+import { formatInstant } from '../../../../utils/dates';
+import { joinDetails } from '../../../../utils/text';
+
+function renderNote(note) {
+  return (
+    <Card style={styles.note}>
+      <Text selectable>{note.text}</Text>
+      <Row>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(note.authorName, formatInstant(note.createdAt))}
+        </Text>
+        <SyncMark syncState={note.syncState} />
+      </Row>
+    </Card>
+  );
+}
+
+export default function NotesTab({ order }) {
+  const { t } = useTranslation('orders');
+  const sheet = useDisclosure();
+  return (
+    <>
+      <PagedList
+        isPlain
+        list={useNoteList({ orderId: order.id })}
+        renderItem={renderNote}
+        emptyState={{
+          icon: 'note-text-outline',
+          title: t('notes.emptyTitle'),
+          message: t('notes.emptyMessage'),
+        }}
+      />
+      {order.canEdit && (
+        <ActionBar>
+          <Button icon="plus" label={t('notes.add')} onPress={sheet.open} />
+        </ActionBar>
+      )}
+      {sheet.isOpen && (
+        <NoteSheet
+          customer={{ id: order.customerId, name: order.customerName }}
+          order={order}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ note: { marginHorizontal: spacing.lg, marginTop: spacing.md } });

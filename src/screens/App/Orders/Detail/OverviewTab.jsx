@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar, Badge, Card, Row, ScrollContent, Text } from '../../../../components';
+import { PRIORITY_TONES } from '../../../../constants/orders';
+import { canEditFields } from '../../../../utils/orders';
+import CustomerCard from './CustomerCard';
+import PlanCard from './PlanCard';
+import StatusActions from './StatusActions';
+import StatusHistory from './StatusHistory';
+import StatusProgress from './StatusProgress';
+
+export default function OverviewTab({ order }) {
+  const { t } = useTranslation('orders');
+  const priorityTone = PRIORITY_TONES[order.priority];
+  return (
+    <>
+      <ScrollContent>
+        <StatusProgress order={order} />
+        <Card>
+          <Row wrap>
+            <Text fill role="heading" variant="heading">
+              {t('fields.fault')}
+            </Text>
+            {priorityTone && (
+              <Badge tone={priorityTone} label={t(`priorityBadges.${order.priority}`)} />
+            )}
+            <Badge label={t(`locations.${order.location}`)} />
+          </Row>
+          <Text selectable>{order.fault}</Text>
+        </Card>
+        <CustomerCard order={order} />
+        <PlanCard order={order} />
+        <StatusHistory order={order} />
+      </ScrollContent>
+      {canEditFields(order) && (
+        <ActionBar>
+          <StatusActions order={order} showsSecondary />
+        </ActionBar>
+      )}
+    </>
+  );
+}

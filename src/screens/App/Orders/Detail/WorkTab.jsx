@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar, Notice, ScrollContent, SegmentedControl, Totals } from '../../../../components';
+import { UNIT_PRICE_FIELDS } from '../../../../constants/pricing';
+import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
+import { showError } from '../../../../stores/feedbackStore';
+import { canEditFields, canEditLines } from '../../../../utils/orders';
+import LineSection from './LineSection';
+import StatusActions from './StatusActions';
+import WorkPerformedSection from './WorkPerformedSection';
+
+export default function WorkTab({ order }) {
+  const { t } = useTranslation('orders');
+  const { updateOrder } = useOrderWrites(order);
+  return (
+    <>
+      <ScrollContent>
+        {order.canEdit && !canEditLines(order) && (
+          <Notice
+            tone="gray"
+            icon="lock-outline"
+            text={t(order.status === 'done' ? 'errors.order_lines_locked' : 'errors.order_closed')}
+          />
+        )}
+        {canEditLines(order) && order.lines.length === 0 && (
+          <SegmentedControl
+            label={t('pricing.priceMode')}
+            options={Object.keys(UNIT_PRICE_FIELDS).map((value) => ({
+              value,
+              label: t(`pricing.priceModes.${value}`),
+            }))}
+            value={order.priceMode}
+            onChange={(priceMode) => updateOrder({ priceMode }).catch(showError)}
+          />
+        )}
+        <LineSection order={order} kind="labour" />
+        <LineSection order={order} kind="part" />
+        <WorkPerformedSection order={order} />
+      </ScrollContent>
+      <ActionBar>
+        <Totals totals={order} />
+        {canEditFields(order) && <StatusActions order={order} />}
+      </ActionBar>
+    </>
+  );
+}

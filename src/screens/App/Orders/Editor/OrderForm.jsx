@@ -1,0 +1,71 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  CustomerPickerField,
+  FormScreen,
+  SegmentedField,
+  TechnicianField,
+  TextField,
+  VisitField,
+} from '../../../../components';
+import { LOCATION_ICONS, ORDER_PRIORITIES, UNSTARTED_STATUSES } from '../../../../constants/orders';
+import { OFFICE_ROLES } from '../../../../constants/roles';
+import { useForm } from '../../../../hooks/common/useForm';
+import { useHasRole } from '../../../../stores/sessionStore';
+import { orderSchema } from '../../../../validation/orders';
+import DeviceChoiceField from './DeviceChoiceField';
+import DueDateField from './DueDateField';
+
+export default function OrderForm({
+  isNew,
+  status = 'new',
+  initialValues,
+  onSubmit,
+  ...screenProps
+}) {
+  const { t } = useTranslation('orders');
+  const canAssign = useHasRole(OFFICE_ROLES);
+  const faultRef = useRef(null);
+  const form = useForm({ initialValues, validationSchema: orderSchema, onSubmit });
+  const { customer, fault, location, scheduledAt } = form.values;
+  const isMobile = location === 'mobile';
+
+  return (
+    <FormScreen {...screenProps} form={form}>
+      <CustomerPickerField
+        disabled={!isNew}
+        onChange={() => form.setFieldValue('device', null, false)}
+      />
+      {customer && (
+        <DeviceChoiceField
+          key={customer.id}
+          customer={customer}
+          onSelect={() => !fault && faultRef.current.focus()}
+        />
+      )}
+      <TextField ref={faultRef} name="fault" multiline label={t('fields.faultDescription')} />
+      <SegmentedField
+        isLabelHidden
+        name="location"
+        label={t('fields.location')}
+        options={Object.entries(LOCATION_ICONS).map(([value, icon]) => ({
+          value,
+          icon,
+          label: t(`locations.${value}`),
+        }))}
+      />
+      {isMobile && (
+        <TextField name="siteAddress" label={t('fields.siteAddress')} hint={t('siteAddressHint')} />
+      )}
+      {(isMobile || scheduledAt) && <VisitField />}
+      <DueDateField />
+      <SegmentedField
+        name="priority"
+        label={t('fields.priority')}
+        options={ORDER_PRIORITIES.map((value) => ({ value, label: t(`priorities.${value}`) }))}
+      />
+      {canAssign && <TechnicianField isOptional={UNSTARTED_STATUSES.includes(status)} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { getInitialValues } from '../../../../utils/formValues';
+
+export const EMPTY_ORDER = {
+  customer: null,
+  device: null,
+  fault: '',
+  location: 'workshop',
+  siteAddress: '',
+  scheduledAt: null,
+  durationMinutes: 60,
+  dueDate: null,
+  priority: 'normal',
+  technicianId: null,
+};
+
+export function getOrderFormValues(order) {
+  return {
+    ...getInitialValues(EMPTY_ORDER, order),
+    customer: { id: order.customerId, name: order.customerName },
+    device: order.deviceId && {
+      id: order.deviceId,
+      name: order.deviceName,
+      serial: order.deviceSerial,
+    },
+  };
+}
+
+/** Splits all or some form values into API fields and the names to show until they are synced. */
+export function convertFormValues({ customer, device, ...fields }, staff) {
+  const relatedNames = {};
+  if (customer) {
+    fields.customerId = customer.id;
+    relatedNames.customerName = customer.name;
+  }
+  if (device !== undefined) {
+    fields.deviceId = device?.id ?? null;
+    relatedNames.deviceName = device?.name ?? null;
+    relatedNames.deviceSerial = device?.serial ?? null;
+  }
+  if (fields.technicianId !== undefined) {
+    relatedNames.technicianName = staff.find(({ id }) => id === fields.technicianId)?.name ?? null;
+  }
+  return { fields, relatedNames };
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryBoundary } from '../../../components';
+import { useOrder } from '../../../hooks/orders/useOrders';
+import { useCreateOrder, useOrderWrites } from '../../../hooks/orders/useOrderWrites';
+import { useStaff } from '../../../hooks/users/useStaff';
+import { useCompany, useCurrentUser } from '../../../stores/sessionStore';
+import OrderForm from './Editor/OrderForm';
+import { convertFormValues, EMPTY_ORDER, getOrderFormValues } from './Editor/orderFormValues';
+
+function NewOrderForm({ initialValues, onSubmitted }) {
+  const { t } = useTranslation('orders');
+  const user = useCurrentUser();
+  const staff = useStaff();
+  const priceMode = useCompany().defaultPriceMode;
+  const createOrder = useCreateOrder();
+  const technicianId = user.role === 'technician' ? user.id : null;
+
+  function submitOrder(values) {
+    const { fields, relatedNames } = convertFormValues(values, [user, ...staff]);
+    return createOrder({ ...fields, priceMode }, relatedNames);
+  }
+
+  return (
+    <OrderForm
+      isNew
+      title={t('new')}
+      submitLabel={t('create')}
+      successMessage={t('created')}
+      initialValues={{ ...EMPTY_ORDER, technicianId, ...initialValues }}
+      onSubmit={submitOrder}
+      onSubmitted={onSubmitted}
+    />
+  );
+}
+
+function EditOrderForm({ order }) {
+  const { t } = useTranslation('orders');
+  const staff = useStaff();
+  const { updateOrder } = useOrderWrites(order);
+
+  function submitChanges(_values, changedValues) {
+    const { fields, relatedNames } = convertFormValues(changedValues, staff);
+    return updateOrder(fields, relatedNames);
+  }
+
+  return (
+    <OrderForm
+      title={t('edit')}
+      subtitle={order.number}
+      successMessage={t('saved')}
+      status={order.status}
+      initialValues={getOrderFormValues(order)}
+      onSubmit={submitChanges}
+    />
+  );
+}
+
+/** Params: `orderId` to edit, or a new order's initial values, such as `customer` and `device`. */
+export default function OrderEditorScreen({ navigation, route }) {
+  const { t } = useTranslation('orders');
+  const { orderId, ...initialValues } = route.params ?? {};
+  const orderQuery = useOrder(orderId);
+
+  if (!orderId) {
+    return (
+      <NewOrderForm
+        initialValues={initialValues}
+        onSubmitted={({ id }) => navigation.replace('OrderDetail', { orderId: id })}
+      />
+    );
+  }
+  return (
+    <QueryBoundary query={orderQuery} screenTitle={t('edit')}>
+      {(order) => <EditOrderForm order={order} />}
+    </QueryBoundary>
+  );
+}

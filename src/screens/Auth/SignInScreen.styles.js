@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+
+import { radius, spacing } from '../../themes';
+
+export const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.header },
+    content: { flexGrow: 1 },
+    brand: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
+    panel: {
+      gap: spacing.lg,
+      paddingHorizontal: spacing.xl,
+      paddingTop: spacing.xxxl,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.surface,
+    },
+  });

@@ -1,0 +1,19 @@
+/** The server answered with a refusal. */
+export class ApiError extends Error {
+  constructor(status, { code, details = {} }) {
+    super(`The API refused the request with status ${status} and code ${code}.`);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** No answer came from the server. It may still have applied the request. */
+export class NetworkError extends Error {
+  constructor(cause) {
+    super('The API is unreachable.', { cause });
+    this.name = 'NetworkError';
+    this.code = 'server_unreachable';
+  }
+}

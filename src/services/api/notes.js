@@ -1,0 +1,8 @@
+import { sendRequest } from './client';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['Page_NoteResponse_']>} */
+export function listNotes(query) {
+  return sendRequest('GET', '/notes', { query });
+}

@@ -1,0 +1,3 @@
+export function compareNewestFirst(first, second) {
+  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
+}

@@ -1,0 +1,64 @@
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { Image } from 'expo-image';
+import differenceBy from 'lodash/differenceBy';
+
+import { getAdapters } from '../services/adapters';
+import { useSessionStore } from '../stores/sessionStore';
+import { createWriteQueueStore } from '../stores/writeQueueStore';
+import { isPhotoUpload } from './flushQueue';
+import { deletePhotoFile } from './photoFiles';
+import { createPrefixedStorage } from './prefixedStorage';
+import { createQueryClient } from './queryClient';
+import { createPersistOptions } from './queryPersistence';
+import { startSync } from './startSync';
+
+/** A photo's file is deleted only after its mutation has left the stored queue. */
+function deleteDequeuedPhotoFiles(state, previousState) {
+  differenceBy(previousState.mutations, state.mutations, 'id')
+    .filter(isPhotoUpload)
+    .forEach((mutation) => deletePhotoFile(mutation.payload.id));
+}
+
+/**
+ * Restores one user's cache and write queue, and keeps them in sync until `closeWorkspace`.
+ * Signing out clears the cache. The queue stays, and is sent at that user's next sign-in.
+ */
+export async function openWorkspace({ companyId, userId, role }) {
+  const { keyValueStorage } = getAdapters();
+  const cacheStorage = createPrefixedStorage(keyValueStorage, `cache:${companyId}:${userId}:`);
+  const writeQueue = createWriteQueueStore(
+    createPrefixedStorage(keyValueStorage, `user:${companyId}:${userId}:`),
+  );
+  const queryClient = createQueryClient();
+  const persistOptions = createPersistOptions({ queryClient, storage: cacheStorage, role });
+
+  await Promise.all([
+    writeQueue.getState().restoreMutations(),
+    // react-query removes a cache that it cannot read, and the server has that data.
+    persistQueryClientRestore(persistOptions).catch(() => undefined),
+  ]);
+
+  const controller = new AbortController();
+  const workspace = { queryClient, writeQueue, cacheStorage };
+  const requestFlush = startSync(workspace, controller.signal);
+  const cleanups = [
+    () => controller.abort(),
+    persistQueryClientSubscribe(persistOptions),
+    writeQueue.subscribe(deleteDequeuedPhotoFiles),
+    useSessionStore.subscribe(({ session }) => {
+      if (session) return;
+      closeWorkspace();
+      cacheStorage.destroyItems();
+      Image.clearDiskCache();
+    }),
+  ];
+
+  function closeWorkspace() {
+    cleanups.forEach((cleanup) => cleanup());
+  }
+
+  return { ...workspace, requestFlush, closeWorkspace };
+}

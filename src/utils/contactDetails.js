@@ -1,0 +1,31 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
+const NIP_PATTERN = /^[1-9](\d[1-9]|[1-9]\d)\d{7}$/;
+const NIP_WEIGHTS = [6, 5, 7, 2, 3, 4, 5, 6, 7];
+
+/** Returns the ten digits of a valid NIP in `text`, or null. */
+export function parseNip(text) {
+  const digits = text.replace(/[\s-]/g, '').replace(/^PL/i, '');
+  if (!NIP_PATTERN.test(digits)) return null;
+  const weightedSum = NIP_WEIGHTS.reduce((sum, weight, index) => sum + weight * digits[index], 0);
+  return weightedSum % 11 === Number(digits[9]) ? digits : null;
+}
+
+export function formatNip(nip) {
+  return nip.replace(/^(\d{3})(\d{3})(\d{2})(\d{2})$/, '$1-$2-$3-$4');
+}
+
+/** Returns the E.164 form of a valid phone number in `text`, or null. */
+export function parsePhone(text) {
+  const phoneNumber = parsePhoneNumberFromString(text, 'PL');
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+export function formatPhone(phone) {
+  return parsePhoneNumberFromString(phone, 'PL')?.formatInternational() ?? phone;
+}
+
+export function formatAddress({ address, postalCode, city }) {
+  const locality = [postalCode, city].filter(Boolean).join(' ');
+  return [address, locality].filter(Boolean).join(', ');
+}

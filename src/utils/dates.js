@@ -1,0 +1,81 @@
+// A date is a "YYYY-MM-DD" string and an instant is an ISO 8601 string, as in the API.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { pl } from 'date-fns/locale/pl';
+import { parseISO } from 'date-fns/parseISO';
+
+import { i18n } from '../i18n';
+
+const DATE_LOCALES = { pl, en: enGB };
+const RELATIVE_DAY_KEYS = { '-1': 'dates.yesterday', 0: 'dates.today', 1: 'dates.tomorrow' };
+
+const businessDateFormat = new Intl.DateTimeFormat('en-US', {
+  timeZone: 'Europe/Warsaw',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
+
+/** Returns the date that `instant` has in Warsaw. */
+export function getBusinessDate(instant) {
+  const [month, day, year] = businessDateFormat.format(new Date(instant)).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function getToday() {
+  return getBusinessDate(Date.now());
+}
+
+/** Returns the date of a `Date` object, such as a calendar's, in the phone's time zone. */
+export function serializeDate(dateObject) {
+  return format(dateObject, 'yyyy-MM-dd');
+}
+
+export function addDaysToDate(date, dayCount) {
+  return serializeDate(addDays(parseISO(date), dayCount));
+}
+
+/** Returns the number of days from today to `date`: negative in the past. */
+export function countDaysUntil(date) {
+  return differenceInCalendarDays(parseISO(date), parseISO(getToday()));
+}
+
+/** Formats a date or an instant with a date-fns `pattern`, in the app's language. */
+export function formatDate(value, pattern = 'd MMM yyyy') {
+  return format(parseISO(value), pattern, { locale: DATE_LOCALES[i18n.language] });
+}
+
+/** Leaves out the current year. */
+export function formatShortDate(date) {
+  return date.startsWith(getToday().slice(0, 4)) ? formatDate(date, 'd MMM') : formatDate(date);
+}
+
+/** "Yesterday", "Today", "Tomorrow" or the short date. */
+export function formatRelativeDate(date) {
+  const key = RELATIVE_DAY_KEYS[countDaysUntil(date)];
+  return key ? i18n.t(key) : formatShortDate(date);
+}
+
+export function formatTime(instant) {
+  return formatDate(instant, 'H:mm');
+}
+
+export function formatInstant(instant) {
+  return `${formatRelativeDate(serializeDate(parseISO(instant)))}, ${formatTime(instant)}`;
+}
+
+export function formatPeriod(dateFrom, dateTo) {
+  return dateFrom === dateTo
+    ? formatRelativeDate(dateFrom)
+    : `${formatShortDate(dateFrom)} – ${formatShortDate(dateTo)}`;
+}
+
+export function formatDuration(totalMinutes) {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours && i18n.t('dates.hours', { hours }), minutes && `${minutes} min`]
+    .filter(Boolean)
+    .join(' ');
+}
