@@ -1,8 +1,9 @@
 from sqlalchemy.orm import Session
 
 from serwo.auth.models import Role
-from serwo.companies.models import Company
+from serwo.companies.models import Company, VatFiling
 from serwo.companies.schemas import CompanyResponse, CompanyUpdate
+from serwo.core.money import VatRate
 from serwo.core.records import update_record
 from serwo.core.tenancy import get_company_id
 
@@ -14,6 +15,8 @@ def get_company(session: Session) -> Company:
 def update_company(session: Session, *, request: CompanyUpdate) -> Company:
     company = get_company(session)
     update_record(company, request.get_sent_fields())
+    if company.vat_filing is VatFiling.EXEMPT:
+        company.default_vat_rate = VatRate.EXEMPT
     return company
 
 

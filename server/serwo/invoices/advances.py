@@ -87,7 +87,7 @@ def calculate_advance(session: Session, advance: Invoice, order: Order) -> None:
     earlier_advances = find_open_advances(session, order)
     available = calculate_available_amounts(order, earlier_advances)
     store_totals(advance, allocate_advance(advance.total_gross, available))
-    advance.lines = build_order_lines(session, order)
+    advance.lines = build_order_lines(order)
     is_last_advance = advance.total_gross == sum_gross(available)
     link_advances(advance, earlier_advances if is_last_advance else {})
 

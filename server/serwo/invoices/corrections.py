@@ -22,7 +22,7 @@ from serwo.invoices import snapshots
 from serwo.invoices.advances import calculate_advance_difference
 from serwo.invoices.conversions import find_conversion
 from serwo.invoices.corrected_state import CorrectedState, load_corrected_state
-from serwo.invoices.lines import build_request_lines, copy_line_references
+from serwo.invoices.lines import build_request_lines, copy_line_references, copy_product_markers
 from serwo.invoices.locks import lock_draft, lock_order, require_issued
 from serwo.invoices.models import Invoice, InvoiceLine, InvoiceStatus, InvoiceType
 from serwo.invoices.schemas import BuyerCorrection, CorrectionCreate, CorrectionFields
@@ -48,7 +48,8 @@ def build_correction_lines(
     session: Session, state: CorrectedState, request: CorrectionFields
 ) -> list[InvoiceLine]:
     """Return the lines of `request` that change or extend `state`."""
-    lines = build_request_lines(session, request.lines, state.original.price_mode)
+    lines = build_request_lines(request.lines, state.original.price_mode)
+    copy_product_markers(session, lines)
     unmatched_lines = dict(state.lines)
     for index, line in enumerate(lines):
         if line.corrects_line_id is None:

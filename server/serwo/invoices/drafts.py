@@ -6,7 +6,6 @@ from sqlalchemy.orm import Session
 
 from serwo.companies.models import Company
 from serwo.companies.service import get_company
-from serwo.core.clock import get_business_date
 from serwo.core.errors import ConflictError, InvalidFieldsError
 from serwo.core.money import PriceMode
 from serwo.core.records import add_record, find_created_record, get_record
@@ -18,6 +17,7 @@ from serwo.invoices.lines import (
     build_order_lines,
     build_request_lines,
     copy_invoice_lines,
+    copy_product_markers,
     sum_order_line_quantities,
 )
 from serwo.invoices.locks import lock_draft, lock_issued_invoice, lock_order
@@ -97,14 +97,13 @@ def refresh_draft(
     snapshots.store_buyer(invoice, invoice.customer)
     snapshots.store_seller(invoice, company)
     calculate_amounts(session, invoice, order)
-    snapshots.resolve_dates(invoice, company)
+    copy_product_markers(session, invoice.lines)
+    snapshots.resolve_dates(invoice, company, order)
     snapshots.store_exemption_basis(invoice, company.vat_exemption_basis)
     snapshots.store_split_payment(invoice, gross=invoice.total_gross, lines=invoice.lines)
 
 
-def apply_request(
-    session: Session, invoice: Invoice, request: InvoiceCreate | InvoiceUpdate
-) -> None:
+def apply_request(invoice: Invoice, request: InvoiceCreate | InvoiceUpdate) -> None:
     is_advance = invoice.type is InvoiceType.ADVANCE
     for field_name in request.model_fields_set & REQUEST_COLUMNS.keys():
         setattr(invoice, REQUEST_COLUMNS[field_name], getattr(request, field_name))
@@ -116,7 +115,7 @@ def apply_request(
     if request.lines is not None:
         if is_advance or invoice.receipt_id:
             raise InvalidFieldsError({"lines": "not_allowed"})
-        invoice.lines = build_request_lines(session, request.lines, invoice.price_mode)
+        invoice.lines = build_request_lines(request.lines, invoice.price_mode)
     if request.advance_gross is not None:
         if not is_advance:
             raise InvalidFieldsError({"advanceGross": "not_allowed"})
@@ -132,14 +131,12 @@ def check_create_request(request: InvoiceCreate) -> None:
             raise InvalidFieldsError(field_codes)
 
 
-def apply_order_defaults(session: Session, invoice: Invoice, order: Order) -> None:
+def apply_order_defaults(invoice: Invoice, order: Order) -> None:
     """Take from `order` what the request left out."""
     invoice.customer_id = invoice.customer_id or order.customer_id
     if invoice.type is InvoiceType.ADVANCE:
         return
-    if invoice.requested_sale_date is None and order.finished_at:
-        invoice.requested_sale_date = get_business_date(order.finished_at)
-    invoice.lines = invoice.lines or build_order_lines(session, order)
+    invoice.lines = invoice.lines or build_order_lines(order)
     if not invoice.lines:
         raise ConflictError("nothing_to_invoice", f"Order {order.id} has no uninvoiced lines.")
 
@@ -159,9 +156,9 @@ def create_invoice(session: Session, *, request: InvoiceCreate) -> Invoice:
         price_mode=order.price_mode if order else PriceMode.NET,
         lines=[],
     )
-    apply_request(session, invoice, request)
+    apply_request(invoice, request)
     if order:
-        apply_order_defaults(session, invoice, order)
+        apply_order_defaults(invoice, order)
     refresh_draft(session, invoice, company=get_company(session), order=order)
     return add_record(session, invoice)
 
@@ -175,7 +172,7 @@ def update_invoice(session: Session, *, invoice_id: UUID, request: InvoiceUpdate
     order = lock_order(session, invoice.order_id)
     # An unknown customerId must reach its validation, not the foreign key.
     with session.no_autoflush:
-        apply_request(session, invoice, request)
+        apply_request(invoice, request)
         refresh_draft(session, invoice, company=get_company(session), order=order)
     session.flush()
     return invoice

@@ -54,18 +54,17 @@ def copy_priced_line(
 
 
 def build_request_lines(
-    session: Session, inputs: Sequence[PricedLineInput], price_mode: PriceMode
+    inputs: Sequence[PricedLineInput], price_mode: PriceMode
 ) -> list[InvoiceLine]:
     lines = []
     for index, line_input in enumerate(inputs):
         line = InvoiceLine(**line_input.get_fields(), position=index + 1)
         update_line_amounts(line, price_mode, path_prefix=f"lines.{index}.")
         lines.append(line)
-    copy_product_markers(session, lines)
     return lines
 
 
-def build_order_lines(session: Session, order: Order) -> list[InvoiceLine]:
+def build_order_lines(order: Order) -> list[InvoiceLine]:
     """Return what is not invoiced yet of `order`."""
     lines = []
     for position, source in enumerate(get_uninvoiced_lines(order), start=1):
@@ -74,7 +73,6 @@ def build_order_lines(session: Session, order: Order) -> list[InvoiceLine]:
         )
         line.product_id, line.order_line_id = source.product_id, source.id
         lines.append(line)
-    copy_product_markers(session, lines)
     return lines
 
 

@@ -41,7 +41,9 @@ InvoiceLineInputs = Annotated[list[InvoiceLineInput], Field(max_length=MAX_LINE_
 class InvoiceFields(RequestModel):
     customer_id: UUID | None = None
     issue_date: DateInput | None = Field(None, description="Null selects the day of issue.")
-    sale_date: DateInput | None = Field(None, description="Null selects the issue date.")
+    sale_date: DateInput | None = Field(
+        None, description="Null selects the day the order was finished, or the issue date."
+    )
     due_date: DateInput | None = Field(None, description="Null selects the payment term.")
     notes: InvoiceNotes = None
 

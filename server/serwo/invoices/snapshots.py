@@ -1,24 +1,31 @@
 """The dates, parties and legal notes that a document copies from the company and the customer."""
 
 from collections.abc import Iterable
-from datetime import timedelta
+from datetime import date, timedelta
 from decimal import Decimal
 
 from serwo.companies.models import Company
-from serwo.core.clock import get_today
+from serwo.core.clock import get_business_date, get_today
 from serwo.core.money import VatRate
 from serwo.customers.models import Customer
-from serwo.invoices.models import Invoice, InvoiceLine, PaymentMethod
+from serwo.invoices.models import Invoice, InvoiceLine, InvoiceType, PaymentMethod
 from serwo.invoices.values import Party
+from serwo.orders.models import Order
 
 SPLIT_PAYMENT_THRESHOLD = Decimal(15_000)
 
 
-def resolve_dates(invoice: Invoice, company: Company) -> None:
+def get_default_sale_date(invoice: Invoice, order: Order | None) -> date:
+    if order and order.finished_at and invoice.type is not InvoiceType.ADVANCE:
+        return get_business_date(order.finished_at)
+    return invoice.issue_date
+
+
+def resolve_dates(invoice: Invoice, company: Company, order: Order | None) -> None:
     is_transfer = invoice.payment_method is PaymentMethod.TRANSFER
     payment_term = timedelta(days=company.payment_term_days if is_transfer else 0)
     invoice.issue_date = invoice.requested_issue_date or get_today()
-    invoice.sale_date = invoice.requested_sale_date or invoice.issue_date
+    invoice.sale_date = invoice.requested_sale_date or get_default_sale_date(invoice, order)
     invoice.due_date = invoice.requested_due_date or invoice.issue_date + payment_term
 
 

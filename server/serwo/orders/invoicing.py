@@ -35,6 +35,10 @@ def calculate_uninvoiced_amounts(order: Order) -> list[tuple[VatRate, Amounts]]:
     ]
 
 
+def calculate_uninvoiced_gross(order: Order) -> Decimal:
+    return sum((amounts.gross for _, amounts in calculate_uninvoiced_amounts(order)), ZERO)
+
+
 def check_uninvoiced_qty(order: Order, *, line_id: UUID, name: str, qty: Decimal) -> None:
     """Refuse to invoice more of an order line than is left. A deleted line has nothing left."""
     available_qty = sum(

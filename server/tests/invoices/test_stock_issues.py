@@ -1,0 +1,75 @@
+import pytest
+
+from tests.factories.invoices import (
+    build_invoice_line,
+    convert_invoice,
+    create_issued_correction,
+    create_issued_invoice,
+    create_issued_order_invoice,
+    get_invoice,
+    issue_invoice,
+)
+from tests.factories.orders import create_order
+from tests.factories.stock import build_part_line, create_product, get_stock_qty, receive_stock
+from tests.support.api import read_json, read_refusal, run_concurrently
+
+
+@pytest.fixture
+def product(client):
+    return create_product(client)
+
+
+def sell_product(client, product, **fields):
+    lines = [build_invoice_line(productId=product["id"])]
+    return create_issued_invoice(client, lines=lines, **fields)
+
+
+def post_stock_issue(client, invoice):
+    return client.post(f"/invoices/{invoice['id']}/stock-issue")
+
+
+def test_invoice_moves_no_stock_and_offers_stock_issue(client, product):
+    receive_stock(client, product, 5)
+
+    invoice = sell_product(client, product)
+
+    assert (get_stock_qty(client, product), invoice["canCreateStockIssue"]) == ("5", True)
+
+
+def test_stock_issue_is_created_once(client, product):
+    invoice = sell_product(client, product)
+
+    documents = run_concurrently(lambda _: read_json(post_stock_issue(client, invoice)), range(2))
+
+    invoice = get_invoice(client, invoice)
+    assert {document["id"] for document in documents} == {invoice["stockDocumentId"]}
+    assert not invoice["canCreateStockIssue"]
+
+
+def test_stock_issue_takes_corrected_quantity(client, product):
+    invoice = sell_product(client, product)
+    create_issued_correction(client, invoice)
+
+    document = read_json(post_stock_issue(client, invoice))
+
+    assert [line["qty"] for line in document["lines"]] == ["1"]
+
+
+def test_order_invoice_has_no_stock_issue(client, product):
+    order = create_order(client, lines=[build_part_line(product, 1)])
+
+    response = post_stock_issue(client, create_issued_order_invoice(client, order))
+
+    assert read_refusal(response) == (409, "no_parts_to_issue")
+
+
+def test_invoice_to_receipt_has_no_stock_issue(client, product):
+    draft = convert_invoice(client, sell_product(client, product, type="receipt"))
+
+    response = post_stock_issue(client, issue_invoice(client, draft))
+
+    assert read_refusal(response) == (409, "no_parts_to_issue")
+
+
+def test_labour_offers_no_stock_issue(client):
+    assert not sell_product(client, create_product(client, kind="labour"))["canCreateStockIssue"]
