@@ -19,3 +19,13 @@ def put_ksef_number(client, invoice, ksef_number):
 def record_ksef_number(client, invoice):
     """Record a new KSeF number on `invoice` and return the number."""
     return read_json(put_ksef_number(client, invoice, build_ksef_number()))["ksefNumber"]
+
+
+def request_ksef_file(client, invoice):
+    return client.get(f"/invoices/{invoice['id']}/ksef-xml")
+
+
+def download_ksef_file(client, invoice):
+    response = request_ksef_file(client, invoice)
+    assert response.is_success, response.text
+    return response.content

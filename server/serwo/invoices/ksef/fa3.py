@@ -41,17 +41,15 @@ PAYMENT_METHOD_CODES = {PaymentMethod.CASH: 1, PaymentMethod.CARD: 2, PaymentMet
 BUYER_KEY = "1"
 
 
-def require_invoice_dates(invoice: Invoice, *, max_date: date) -> None:
+def require_invoice_dates(invoice: Invoice) -> None:
     """Refuse an issue or sale date that the schema cannot hold."""
-    for field_name, value in {
-        "issueDate": invoice.issue_date,
-        "saleDate": invoice.sale_date,
-    }.items():
-        if not MIN_DATE <= value <= max_date:
+    dates = {"issueDate": invoice.issue_date, "saleDate": invoice.sale_date}
+    for field_name, value in dates.items():
+        if not MIN_DATE <= value <= MAX_DATE:
             raise ConflictError(
                 "invoice_date_out_of_range",
-                f"{field_name} {value} is outside {MIN_DATE} to {max_date}.",
-                {"id": invoice.id, "field": field_name, "minDate": MIN_DATE, "maxDate": max_date},
+                f"{field_name} {value} is outside {MIN_DATE} to {MAX_DATE}.",
+                {"id": invoice.id, "field": field_name, "minDate": MIN_DATE, "maxDate": MAX_DATE},
             )
 
 
@@ -135,17 +133,22 @@ def build_advance_reference(advance: Invoice) -> Elements:
     return {"NrKSeFZN": YES, "NrFaZaliczkowej": advance.number}
 
 
-def build_line(
-    line: InvoiceLine, values: LineValues, *, line_number: int, price_mode: PriceMode
-) -> Elements:
-    is_net = price_mode is PriceMode.NET
+def build_line_values(values: LineValues, *, is_net: bool) -> Elements:
     return {
-        "NrWierszaFa": line_number,
         "P_7": values.name,
         "P_8A": values.unit,
         "P_8B": serialize_quantity(values.qty),
         "P_9A" if is_net else "P_9B": serialize_unit_price(values.unit_price),
         "P_11" if is_net else "P_11A": values.amounts.net if is_net else values.amounts.gross,
+    }
+
+
+def build_line(
+    line: InvoiceLine, values: LineValues, *, line_number: int, is_net: bool
+) -> Elements:
+    return {
+        "NrWierszaFa": line_number,
+        **build_line_values(values, is_net=is_net),
         "P_11Vat": values.amounts.vat,
         "P_12": get_rate_code(values.vat_rate),
         "P_12_Zal_15": YES if line.is_split_payment else None,
@@ -156,13 +159,24 @@ def build_line(
 def build_lines(invoice: Invoice) -> list[Elements]:
     """Return the lines. A corrected line is a pair: its state before, then after."""
     rows: list[Elements] = []
-    price_mode = invoice.price_mode
+    is_net = invoice.price_mode is PriceMode.NET
     for line_number, line in enumerate(invoice.lines, start=1):
         if before := line.before:
-            row = build_line(line, before, line_number=line_number, price_mode=price_mode)
+            row = build_line(line, before, line_number=line_number, is_net=is_net)
             rows.append({**row, "StanPrzed": YES})
-        rows.append(build_line(line, line.after, line_number=line_number, price_mode=price_mode))
+        rows.append(build_line(line, line.after, line_number=line_number, is_net=is_net))
     return rows
+
+
+def build_order_line_values(line: InvoiceLine) -> Elements:
+    return {
+        "P_7Z": line.name,
+        "P_8AZ": line.unit,
+        "P_8BZ": serialize_quantity(line.qty),
+        "P_9AZ": None if line.unit_net is None else serialize_unit_price(line.unit_net),
+        "P_11NettoZ": line.net,
+        "P_11VatZ": line.vat,
+    }
 
 
 def build_order(invoice: Invoice) -> Elements:
@@ -172,12 +186,7 @@ def build_order(invoice: Invoice) -> Elements:
     for line_number, line in enumerate(order_lines, start=1):
         row = {
             "NrWierszaZam": line_number,
-            "P_7Z": line.name,
-            "P_8AZ": line.unit,
-            "P_8BZ": serialize_quantity(line.qty),
-            "P_9AZ": None if line.unit_net is None else serialize_unit_price(line.unit_net),
-            "P_11NettoZ": line.net,
-            "P_11VatZ": line.vat,
+            **build_order_line_values(line),
             "P_12Z": get_rate_code(line.vat_rate),
             "P_12Z_Zal_15": YES if line.is_split_payment else None,
             "GTUZ": line.gtu_code and f"GTU_{line.gtu_code}",
@@ -223,7 +232,7 @@ def build_body(invoice: Invoice) -> Elements:
 
 def build_fa3_file(invoice: Invoice, *, is_test: bool) -> bytes:
     """Return the file. It names a referenced invoice with no KSeF number as issued outside KSeF."""
-    require_invoice_dates(invoice, max_date=MAX_DATE)
+    require_invoice_dates(invoice)
     elements = {
         "Naglowek": {
             "KodFormularza": WithAttributes(

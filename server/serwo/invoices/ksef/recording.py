@@ -21,7 +21,7 @@ class KsefNumberUpdate(RequestModel):
 
 def require_matching_number(session: Session, invoice: Invoice, ksef_number: str) -> None:
     if get_seller_nip(ksef_number) != invoice.seller_nip:
-        raise InvalidFieldsError({"ksefNumber": "ksef_number_wrong_nip"})
+        raise InvalidFieldsError({"ksefNumber": "ksef_nip_mismatch"})
     # KSeF rejects an invoice with a future issue date.
     if get_acceptance_date(ksef_number) < invoice.issue_date:
         raise InvalidFieldsError({"ksefNumber": "ksef_number_before_issue"})

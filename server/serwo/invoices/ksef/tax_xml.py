@@ -14,6 +14,7 @@ from xml.sax.saxutils import escape, quoteattr
 from serwo.core.errors import ConflictError
 from serwo.core.fields import serialize_money
 from serwo.core.money import Amounts, VatRate
+from serwo.printing.schemas import create_file_stem
 
 XML_MEDIA_TYPE = "application/xml"
 SYSTEM_NAME = "Serwo"
@@ -114,7 +115,5 @@ def get_system_name(*, is_test: bool) -> str:
     return TEST_WATERMARK if is_test else SYSTEM_NAME
 
 
-def build_file_name(stem: str, extension: str, *, is_test: bool) -> str:
-    """Return a name that is safe in a path and in a ZIP archive, with a prefix if `is_test`."""
-    safe_stem = re.sub(r"[^\w-]+", "-", stem)[:100].strip("-")
-    return f"{'TEST_' if is_test else ''}{safe_stem}.{extension}"
+def build_file_stem(name: str, *, is_test: bool) -> str:
+    return create_file_stem(f"TEST {name}" if is_test else name)
