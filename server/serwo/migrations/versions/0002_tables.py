@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -764,6 +765,72 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_contract_devices_device_id"), "contract_devices", ["device_id"], unique=False
+    )
+    op.create_table(
+        "export_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum(
+                "JPK_FA",
+                "JPK_V7",
+                "JPK_MAG",
+                "ksef_zip",
+                "csv_generic",
+                "insert_epp",
+                "comarch_optima",
+                "symfonia",
+                name="exportformat",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("period_from", sa.Date(), nullable=False),
+        sa.Column("period_to", sa.Date(), nullable=False),
+        sa.Column("warehouse_id", sa.Uuid(), nullable=True),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "ready", "failed", name="exportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("error", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("file_size", sa.BigInteger(), nullable=True),
+        sa.Column("document_count", sa.Integer(), nullable=True),
+        sa.Column("omitted_count", sa.Integer(), nullable=True),
+        sa.Column("missing_ksef_number_count", sa.Integer(), nullable=True),
+        sa.Column("vat_surplus", sa.Numeric(precision=22, scale=2), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "warehouse_id"],
+            ["warehouses.company_id", "warehouses.id"],
+            name=op.f("fk_export_jobs_company_id_warehouse_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_export_jobs_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_export_jobs")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_export_jobs_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_export_jobs_company_id_created_at_id"),
+        "export_jobs",
+        ["company_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_export_jobs_created_at"),
+        "export_jobs",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "orders",

@@ -1,0 +1,31 @@
+"""Writes an XML document to a file piece by piece."""
+
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
+from dataclasses import dataclass
+from typing import BinaryIO
+
+from serwo.invoices.ksef.tax_xml import Elements, render_document_start, render_elements
+
+
+@dataclass(frozen=True)
+class XmlWriter:
+    output_file: BinaryIO
+
+    def write_elements(self, elements: Elements) -> None:
+        self.output_file.write(render_elements(elements).encode())
+
+    @contextmanager
+    def open_element(self, name: str) -> Iterator[None]:
+        self.output_file.write(f"<{name}>\n".encode())
+        yield
+        self.output_file.write(f"</{name}>\n".encode())
+
+
+@contextmanager
+def open_xml_document(
+    output_file: BinaryIO, root_name: str, namespaces: Mapping[str, str], *, is_test: bool
+) -> Iterator[XmlWriter]:
+    output_file.write(render_document_start(root_name, namespaces, is_test=is_test).encode())
+    yield XmlWriter(output_file)
+    output_file.write(f"</{root_name}>\n".encode())
