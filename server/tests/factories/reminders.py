@@ -1,8 +1,7 @@
 from datetime import timedelta
 
-from tests.factories.invoices import create_issued_invoice
-
 from serwo.core.clock import get_today
+from tests.factories.invoices import create_issued_invoice
 from tests.support.api import read_json
 
 

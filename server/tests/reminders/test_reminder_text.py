@@ -1,9 +1,8 @@
-from tests.factories.invoices import create_issued_invoice
-from tests.factories.payments import create_payment
-
 from serwo.messages.sms_encoding import MAX_SMS_PART_COUNT, count_sms_parts
+from tests.factories.invoices import create_issued_invoice
 from tests.factories.ksef import record_ksef_number
 from tests.factories.messages import create_customer_with_contacts, run_delivery_task
+from tests.factories.payments import create_payment
 from tests.factories.reminders import (
     create_overdue_invoice,
     preview_reminders,

@@ -2,12 +2,12 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from tests.factories.invoices import create_issued_correction, create_issued_invoice
-from tests.factories.payments import create_payment
 
 from serwo.core.clock import get_day_start, get_now, get_today
 from tests.factories.customers import create_customer
+from tests.factories.invoices import create_issued_correction, create_issued_invoice
 from tests.factories.messages import create_customer_with_contacts, post_resend, run_delivery_task
+from tests.factories.payments import create_payment
 from tests.factories.reminders import (
     build_reminder_request,
     create_overdue_invoice,
