@@ -2,12 +2,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, CurrentActor
+from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.customers.router import CustomerId
-from serwo.timeline import service, summary
-from serwo.timeline.schemas import CustomerSummary, TimelineEntry, TimelineQuery
+from serwo.timeline import service
+from serwo.timeline.schemas import TimelineEntry, TimelineQuery
 
 router = APIRouter(tags=["timeline"], dependencies=ANY_ROLE)
 
@@ -20,8 +20,3 @@ def list_timeline_entries(
     query: Annotated[TimelineQuery, Query()],
 ) -> Page[TimelineEntry]:
     return service.list_timeline_entries(session, actor=actor, customer_id=customer_id, query=query)
-
-
-@router.get("/customers/{customerId}/summary", dependencies=OFFICE_ROLES)
-def get_customer_summary(session: SessionDependency, customer_id: CustomerId) -> CustomerSummary:
-    return summary.get_customer_summary(session, customer_id=customer_id)

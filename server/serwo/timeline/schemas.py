@@ -41,10 +41,3 @@ class TimelineEntry(ApiModel):
     line_count: int | None
     order_id: UUID | None
     author_name: str | None
-
-
-class CustomerSummary(ApiModel):
-    receivable_total: Money
-    overdue_total: Money
-    refund_total: Money
-    twelve_month_sales_net: Money
