@@ -15,6 +15,7 @@ class UserCreate(CreateRequest):
     role: Role
     commission_pct: PercentInput = ZERO
     active: bool = True
+    van_id: UUID | None = None
     password: NewPassword | None = Field(
         default=None, description="Without it, an invitation is e-mailed."
     )
@@ -29,6 +30,7 @@ class UserUpdate(ProfileUpdate):
     role: Role = OMITTED
     commission_pct: PercentInput = OMITTED
     active: bool = OMITTED
+    van_id: UUID | None = None
 
 
 class PasswordRequest(RequestModel):

@@ -26,6 +26,7 @@ from serwo.staff.accounts import get_account
 from serwo.staff.codes import issue_code, revoke_codes
 from serwo.staff.models import CodePurpose
 from serwo.staff.schemas import ProfileUpdate, UserCreate, UserUpdate
+from serwo.stock.warehouses import assign_van
 
 
 def lock_staff(session: Session) -> None:
@@ -58,11 +59,12 @@ def create_user(session: Session, *, request: UserCreate) -> User:
     lock_staff(session)
     require_unused_email(session, request.email)
     user = User(
-        **request.get_fields(exclude={"password"}),
+        **request.get_fields(exclude={"password", "van_id"}),
         password_hash=hash_password(request.password) if request.password else None,
         is_invited=request.password is None,
     )
     add_record(session, user)
+    assign_van(session, user_id=user.id, warehouse_id=request.van_id)
     if user.is_invited:
         send_invitation(session, user)
     return user
@@ -104,6 +106,8 @@ def update_user(session: Session, *, user_id: UUID, request: UserUpdate) -> None
     user = get_record(session, User, user_id)
     values = request.get_sent_fields()
     email = values.pop("email", user.email)
+    if "van_id" in values:
+        assign_van(session, user_id=user_id, warehouse_id=values.pop("van_id"))
     update_record(user, values)
     if not has_active_owner(session):
         raise ConflictError("last_owner", f"User {user_id} is the last active owner.")

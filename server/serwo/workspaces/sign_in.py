@@ -39,13 +39,15 @@ def grant_access(
 ) -> SignInResponse:
     if not user.active:
         raise AccountDisabledError
-    # A statement, unlike a changed attribute, publishes no live event.
-    session.execute(update(Company).filter_by(id=user.company_id).values(last_active_at=get_now()))
+    company = get_company(session)
+    if company.is_demo:
+        # Postpones the purge. A statement, unlike a changed attribute, publishes no live event.
+        session.execute(update(Company).filter_by(id=company.id).values(last_active_at=get_now()))
     return SignInResponse(
         access_token=create_access_token(refresh_token),
         refresh_token=secret,
         user=get_user(session, user_id=user.id),
-        company=build_company_response(get_company(session), reader_role=user.role),
+        company=build_company_response(company, reader_role=user.role),
     )
 
 

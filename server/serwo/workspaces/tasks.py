@@ -22,7 +22,7 @@ DEMO_RETENTION = timedelta(days=30)
 
 
 def select_inactive_demo_ids() -> Select[UUID]:
-    """A sign-in and each refresh of an access token update `last_active_at`."""
+    """In a demo, a sign-in and each refresh of an access token update `last_active_at`."""
     return select(Company.id).where(
         Company.is_demo, Company.last_active_at < get_now() - DEMO_RETENTION
     )
