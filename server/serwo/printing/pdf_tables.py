@@ -14,7 +14,9 @@ HEADER_FONT_SIZE = 7
 CELL_PADDING = 4
 MIN_TEXT_WIDTH = 110
 MAX_CODE_WIDTH = 80
-MIN_COMPACT_COLUMN_WIDTH = 65
+# A table with few columns has room to widen the narrow ones.
+MAX_SPARSE_COLUMN_COUNT = 6
+MIN_SPARSE_COLUMN_WIDTH = 65
 # A row continues on the next page only if each of its parts is at least this tall.
 MIN_SPLIT_HEIGHT = 60
 
@@ -42,8 +44,8 @@ def calculate_layout(block: TableBlock, available_width: float) -> tuple[list[fl
     """Return the column widths and a font scale, which is below 1 if amounts would not fit."""
     widths = [measure_column(block, index) for index in range(len(block.columns))]
     text_column_count = count_text_columns(block)
-    if not text_column_count:
-        widths = [max(width, MIN_COMPACT_COLUMN_WIDTH) for width in widths]
+    if len(widths) <= MAX_SPARSE_COLUMN_COUNT:
+        widths = [max(width, MIN_SPARSE_COLUMN_WIDTH) for width in widths]
     free_width = available_width - sum(widths)
     if free_width < 0:
         scale = available_width / sum(widths)
