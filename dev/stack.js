@@ -32,6 +32,9 @@ function buildServerEnvironment({ databaseName, dataDirectory, ports, publicUrl,
   return {
     ...process.env,
     PYTHONUNBUFFERED: '1',
+    // Containers run as root, about which Celery warns on every start.
+    PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
+    LOG_LEVEL: process.env.LOG_LEVEL || 'WARNING',
     DATABASE_URL: buildDatabaseUrl(databaseName),
     REDIS_URL: process.env.REDIS_URL || DEFAULT_REDIS_URL,
     REDIS_KEY_PREFIX: `${databaseName}:`,
@@ -47,8 +50,6 @@ function buildServerEnvironment({ databaseName, dataDirectory, ports, publicUrl,
     SMTP_SECURITY: 'none',
     SMTP_SENDER_ADDRESS: 'serwo@example.com',
     SMS_GATEWAY_URL: `http://${LOOPBACK_ADDRESS}:${ports.sms}/cgi-bin/sendsms`,
-    SMS_GATEWAY_USERNAME: 'fake',
-    SMS_GATEWAY_PASSWORD: 'fake',
     SMS_SENDER: 'Serwo',
   };
 }

@@ -18,8 +18,6 @@ import { createPreviewServer, exportPreview } from './preview';
 
 const API_START_TIMEOUT_MS = 120_000;
 const TEST_SETTINGS = {
-  // CI runs as root, about which Celery warns on every start.
-  PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
   PASSWORD_HASH_ROUNDS: '4',
   LOGIN_RATE_LIMIT: '100000/minute',
   ADDRESS_LOGIN_RATE_LIMIT: '100000/minute',
