@@ -6,9 +6,10 @@ from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
 from serwo.auth.models import User
-from serwo.core.errors import ConflictError, ForbiddenError
-from serwo.core.records import get_record, lock_record
-from serwo.orders.models import Order
+from serwo.core.errors import ConflictError, ForbiddenError, InvalidFieldsError
+from serwo.core.records import find_created_record, get_record, lock_record
+from serwo.core.schemas import CreateRequest
+from serwo.orders.models import Child, Order
 from serwo.orders.transitions import OPEN_STATUSES
 
 
@@ -26,6 +27,16 @@ def lock_editable_order(session: Session, *, actor: Actor, order_id: UUID) -> Or
             {"technicianName": technician.name if technician else None},
         )
     return order
+
+
+def find_created_child(
+    session: Session, order: Order, model: type[Child], request: CreateRequest
+) -> Child | None:
+    """Return the row that an earlier create with `request.id` stored on `order`."""
+    child = find_created_record(session, model, request)
+    if child and child.order_id != order.id:
+        raise InvalidFieldsError({"id": "already_exists"})
+    return child
 
 
 def require_open_order(order: Order) -> None:

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from decimal import Decimal
 from itertools import chain
-from typing import Any, TypeVar
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import SQLColumnExpression, select
@@ -16,8 +16,8 @@ from serwo.core.money import ZERO, sum_amounts
 from serwo.core.records import get_record
 from serwo.orders.access import can_edit_order
 from serwo.orders.models import (
+    Child,
     Order,
-    OrderChild,
     OrderLine,
     OrderPhoto,
     OrderSignature,
@@ -27,8 +27,6 @@ from serwo.orders.queries import select_orders
 from serwo.orders.schemas import OrderLineResponse, OrderResponse
 from serwo.orders.stock_queries import fetch_issued_quantities, fetch_pending_issues_by_order_id
 from serwo.orders.transitions import OrderStatus
-
-Child = TypeVar("Child", bound=OrderChild)
 
 SELECT_ORDERS = select_orders(OrderResponse)
 

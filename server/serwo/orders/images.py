@@ -18,13 +18,15 @@ def decode_image(upload: BinaryIO) -> Image.Image:
         image = Image.open(upload, formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
     except Image.DecompressionBombError:
         raise InvalidFieldsError({"file": "too_large"}) from None
     except (OSError, ValueError, SyntaxError):
         raise InvalidFieldsError({"file": "invalid_image"}) from None
-    upright_image.info.clear()  # EXIF and XMP can hold the location.
-    return upright_image
+    # A new image has no EXIF or XMP, which can hold the location. JPEG has no transparency.
+    opaque_image = Image.new("RGB", upright_image.size, "white")
+    opaque_image.paste(upright_image, mask=upright_image)
+    return opaque_image
 
 
 def save_jpeg(image: Image.Image, path: Path, *, max_side_pixels: int) -> None:

@@ -1,16 +1,17 @@
 """Labour and part lines of an order."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
-from serwo.catalog.models import Product
+from serwo.catalog.models import Product, ProductKind
 from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
 from serwo.core.priced_lines import MAX_LINE_COUNT, update_line_amounts
-from serwo.core.records import find_created_record, get_record, update_record
-from serwo.orders.access import lock_editable_order, require_open_order
+from serwo.core.records import update_record
+from serwo.orders.access import find_created_child, lock_editable_order, require_open_order
 from serwo.orders.models import Order, OrderLine, OrderSignature
 from serwo.orders.schemas import OrderLineCreate, OrderLineUpdate
 from serwo.orders.stock_documents import rebuild_stock_drafts
@@ -34,12 +35,30 @@ def require_editable_lines(order: Order) -> None:
         raise ConflictError("order_lines_locked", f"Order {order.id} is done; reopen it first.")
 
 
+def fetch_product_kinds(
+    session: Session, requests: Sequence[OrderLineCreate]
+) -> dict[UUID, ProductKind]:
+    """Return the kind of each product that `requests` name, in at most one query."""
+    product_ids = {request.product_id for request in requests if request.product_id}
+    if not product_ids:
+        return {}
+    products = session.execute(select(Product.id, Product.kind).where(Product.id.in_(product_ids)))
+    product_kinds = {product.id: product.kind for product in products}
+    if unknown_ids := product_ids - product_kinds.keys():
+        raise NotFoundError("Product", min(unknown_ids))
+    return product_kinds
+
+
 def append_line(
-    session: Session, order: Order, request: OrderLineCreate, *, path_prefix: str = ""
+    order: Order,
+    request: OrderLineCreate,
+    product_kinds: dict[UUID, ProductKind],
+    *,
+    path_prefix: str = "",
 ) -> OrderLine:
     if len(order.lines) >= MAX_LINE_COUNT:
         raise ConflictError("too_many_lines", f"An order has at most {MAX_LINE_COUNT} lines.")
-    if request.product_id and get_record(session, Product, request.product_id).kind != request.kind:
+    if request.product_id and product_kinds[request.product_id] is not request.kind:
         raise InvalidFieldsError({f"{path_prefix}kind": "invalid"})
 
     position = order.lines[-1].position + 1 if order.lines else 1
@@ -67,10 +86,10 @@ def create_order_line(
     session: Session, *, actor: Actor, order_id: UUID, request: OrderLineCreate
 ) -> OrderLine:
     order = lock_editable_order(session, actor=actor, order_id=order_id)
-    if line := find_created_record(session, OrderLine, request):
+    if line := find_created_child(session, order, OrderLine, request):
         return line
     require_editable_lines(order)
-    line = append_line(session, order, request)
+    line = append_line(order, request, fetch_product_kinds(session, [request]))
     complete_line_change(session, order, line)
     return line
 

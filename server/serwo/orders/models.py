@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import Index, UniqueConstraint, text
@@ -99,6 +100,9 @@ class OrderChild(TenantModel):
     event_id_attribute = "order_id"
 
     order_id: Mapped[UUID] = mapped_column(index=True)
+
+
+Child = TypeVar("Child", bound=OrderChild)
 
 
 class OrderLine(PricedLine, OrderChild):

@@ -13,9 +13,9 @@ from serwo.auth.actor import Actor
 from serwo.core.database import run_after_commit
 from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
 from serwo.core.files import get_company_directory
-from serwo.core.records import add_record, find_created_record
+from serwo.core.records import add_record
 from serwo.core.schemas import CreateRequest
-from serwo.orders.access import lock_editable_order
+from serwo.orders.access import find_created_child, lock_editable_order
 from serwo.orders.images import decode_image, save_jpeg
 from serwo.orders.models import OrderPhoto, PhotoStage
 
@@ -54,8 +54,8 @@ def get_order_photo(session: Session, *, order_id: UUID, photo_id: UUID) -> Orde
 def create_order_photo(
     session: Session, *, actor: Actor, order_id: UUID, request: OrderPhotoCreate
 ) -> OrderPhoto:
-    lock_editable_order(session, actor=actor, order_id=order_id)
-    if photo := find_created_record(session, OrderPhoto, request):
+    order = lock_editable_order(session, actor=actor, order_id=order_id)
+    if photo := find_created_child(session, order, OrderPhoto, request):
         return photo
     if (request.file.size or 0) > MAX_PHOTO_BYTES:
         raise InvalidFieldsError({"file": "too_large"})

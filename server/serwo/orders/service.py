@@ -16,7 +16,7 @@ from serwo.devices.models import Device
 from serwo.numbering.models import DocumentType
 from serwo.numbering.service import allocate_number
 from serwo.orders.access import can_edit_order, lock_editable_order, require_open_order
-from serwo.orders.lines import append_line
+from serwo.orders.lines import append_line, fetch_product_kinds
 from serwo.orders.models import Order, OrderLine
 from serwo.orders.schemas import OrderCreate, OrderLineCreate, OrderUpdate
 from serwo.orders.status import record_status
@@ -62,8 +62,9 @@ def create_order(
     check_device(session, device_id=order.device_id, customer_id=order.customer_id)
     check_technician(session, actor=actor, technician_id=order.technician_id)
     check_line_ids(session, request.lines)
+    product_kinds = fetch_product_kinds(session, request.lines)
     for index, line in enumerate(request.lines):
-        append_line(session, order, line, path_prefix=f"lines.{index}.")
+        append_line(order, line, product_kinds, path_prefix=f"lines.{index}.")
 
     order.status = get_unstarted_status(order.technician_id)
     order.number = allocate_number(

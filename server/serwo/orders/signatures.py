@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
-from serwo.core.records import add_record, find_created_record
-from serwo.orders.access import lock_editable_order
+from serwo.core.records import add_record
+from serwo.orders.access import find_created_child, lock_editable_order
 from serwo.orders.models import OrderSignature
 from serwo.orders.schemas import OrderSignatureCreate
 
@@ -19,7 +19,7 @@ def create_order_signature(
     occurred_at: datetime,
 ) -> OrderSignature:
     order = lock_editable_order(session, actor=actor, order_id=order_id)
-    if signature := find_created_record(session, OrderSignature, request):
+    if signature := find_created_child(session, order, OrderSignature, request):
         return signature
 
     # The totals differ when someone changed the lines while the signer's phone was offline.

@@ -1,0 +1,109 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from serwo.core.clock import get_now, get_today
+from tests.factories.customers import create_customer, create_device
+from tests.factories.orders import build_order_line, change_order_status, create_order
+from tests.support.api import read_field_errors, read_json
+
+
+def list_faults(client, **query):
+    """Follow the cursor through pages of two, and return each order's fault."""
+    page = read_json(client.get("/orders", params={**query, "limit": 2}))
+    faults = [order["fault"] for order in page["items"]]
+    if page["nextCursor"]:
+        faults += list_faults(client, **{**query, "cursor": page["nextCursor"]})
+    return faults
+
+
+def test_list_filters_by_field(office_client, technician_client):
+    customer = create_customer(office_client)
+    device = create_device(office_client, customer)
+    create_order(office_client, customer, fault="A", deviceId=device["id"])
+    create_order(technician_client, fault="B", location="mobile")
+    change_order_status(office_client, create_order(office_client, fault="C"), "cancelled")
+
+    assert list_faults(office_client, status=["new", "cancelled"]) == ["C", "A"]
+    assert list_faults(office_client, technicianId=technician_client.user["id"]) == ["B"]
+    assert list_faults(office_client, location="mobile") == ["B"]
+    assert list_faults(office_client, customerId=customer["id"]) == ["A"]
+    assert list_faults(office_client, deviceId=device["id"]) == ["A"]
+
+
+def test_period_includes_both_ends_in_warsaw_time(office_client):
+    create_order(office_client, fault="due", dueDate="2020-01-01")
+    create_order(office_client, fault="visit", scheduledAt="2020-01-31T23:30:00+01:00")
+    create_order(office_client, fault="next month", scheduledAt="2020-02-01T00:30:00+01:00")
+    create_order(office_client, fault="undated")
+
+    assert list_faults(office_client, dateFrom="2020-01-01", dateTo="2020-01-31") == [
+        "visit",
+        "due",
+    ]
+    assert list_faults(office_client, dateFrom="2021-01-01") == ["undated"]
+
+
+def test_today_includes_unfinished_overdue_orders(office_client):
+    today, yesterday = str(get_today()), str(get_today() - timedelta(days=1))
+    with time_machine.travel(get_now() - timedelta(days=3)):
+        create_order(office_client, fault="old")
+        create_order(office_client, fault="overdue", dueDate=yesterday)
+        create_order(office_client, fault="due", dueDate=today)
+        cancelled_order = create_order(office_client, dueDate=yesterday)
+        change_order_status(office_client, cancelled_order, "cancelled")
+    create_order(office_client, fault="created")
+
+    assert list_faults(office_client, isToday=True) == ["created", "due", "overdue"]
+
+
+def test_uninvoiced_lists_finished_chargeable_orders(office_client):
+    create_order(office_client, fault="open", lines=[build_order_line()])
+    for fault, price in (("chargeable", "100"), ("free", "0")):
+        order = create_order(office_client, fault=fault, lines=[build_order_line(unitNet=price)])
+        change_order_status(office_client, order, "in_progress", "done")
+
+    assert list_faults(office_client, isUninvoiced=True) == ["chargeable"]
+
+
+@pytest.mark.parametrize("search_text", ["zoltowski", "ŻÓ", "zs/1/", "a7r00", "600 100 200"])
+def test_search_matches_number_customer_or_device(office_client, other_company_client, search_text):
+    for client in (office_client, other_company_client):
+        customer = create_customer(client, name="Jan Żółtowski", phone="600100200")
+        device = create_device(client, customer, serial="A7R0021")
+        create_order(client, customer, fault="match", deviceId=device["id"])
+        create_order(client)
+
+    assert list_faults(office_client, q=search_text) == ["match"]
+
+
+@pytest.mark.parametrize("search_text", ["%", "___", "\\"])
+def test_search_treats_wildcards_as_text(office_client, search_text):
+    create_order(office_client)
+
+    assert list_faults(office_client, q=search_text) == []
+
+
+@pytest.mark.parametrize(
+    ("sort", "expected"), [("newest", "DCBA"), ("oldest", "ABCD"), ("due_date", "DACB")]
+)
+def test_pages_follow_sort_order(office_client, sort, expected):
+    due_dates = {"A": "2027-02-01", "B": None, "C": "2027-03-01", "D": "2027-01-01"}
+    for fault, due_date in due_dates.items():
+        create_order(office_client, fault=fault, dueDate=due_date)
+
+    assert list_faults(office_client, sort=sort) == list(expected)
+
+
+@pytest.mark.parametrize("sort", ["newest", "due_date"])
+def test_pages_return_each_tied_order_once(office_client, sort):
+    with time_machine.travel(get_now(), tick=False):
+        for fault in "ABCDE":
+            create_order(office_client, fault=fault)
+
+    assert sorted(list_faults(office_client, sort=sort)) == list("ABCDE")
+
+
+def test_list_refuses_invalid_cursor(office_client):
+    assert read_field_errors(office_client.get("/orders?cursor=abc")) == {"cursor": "invalid"}
