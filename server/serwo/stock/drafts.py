@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from serwo.catalog.models import Product, ProductKind
@@ -13,6 +13,7 @@ from serwo.core.clock import get_today
 from serwo.core.errors import InvalidFieldsError, NotFoundError
 from serwo.core.events import record_change
 from serwo.core.records import add_record
+from serwo.stock.bulk_inserts import build_bulk_insert
 from serwo.stock.models import StockDocument, StockDocumentLine
 
 
@@ -42,7 +43,6 @@ def insert_lines(session: Session, document: StockDocument, lines: Sequence[Draf
         rows.append(
             {
                 **vars(line),
-                "company_id": document.company_id,
                 "document_id": document.id,
                 "position": index + 1,
                 "sku": product.sku,
@@ -50,8 +50,7 @@ def insert_lines(session: Session, document: StockDocument, lines: Sequence[Draf
                 "unit": product.unit,
             }
         )
-    # Without `render_nulls`, rows that have different null columns go in separate statements.
-    session.execute(insert(StockDocumentLine).execution_options(render_nulls=True), rows)
+    session.execute(build_bulk_insert(StockDocumentLine, document.company_id, rows))
 
 
 def add_draft(

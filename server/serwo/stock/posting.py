@@ -10,7 +10,6 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import Select, select, update
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from serwo.catalog.costs import calculate_unit_cost
@@ -22,6 +21,7 @@ from serwo.core.money import ZERO, round_money
 from serwo.core.records import lock_record
 from serwo.numbering.models import DocumentType
 from serwo.numbering.service import allocate_number
+from serwo.stock.bulk_inserts import build_bulk_insert
 from serwo.stock.document_queries import LINE_UNIT_COST
 from serwo.stock.document_schemas import ProductQuantityInput
 from serwo.stock.models import (
@@ -144,20 +144,18 @@ def update_levels(
         differences[change.product_id, change.warehouse_id] += change.qty
     rows = [
         {
-            "company_id": document.company_id,
             "product_id": product_id,
             "warehouse_id": warehouse_id,
             "qty": levels[product_id][warehouse_id] + difference,
         }
         for (product_id, warehouse_id), difference in differences.items()
     ]
-    statement = insert(StockLevel)
+    statement = build_bulk_insert(StockLevel, document.company_id, rows)
     session.execute(
         statement.on_conflict_do_update(
             index_elements=["company_id", "product_id", "warehouse_id"],
             set_={"qty": statement.excluded.qty},
-        ),
-        rows,
+        )
     )
     record_change(session, "stockLevel")
 
@@ -169,7 +167,6 @@ def insert_movements(
         {
             **vars(change),
             "value": round_money(change.qty * change.unit_cost),
-            "company_id": document.company_id,
             "document_id": document.id,
             "document_type": document.type,
             "date": document.date,
@@ -177,7 +174,7 @@ def insert_movements(
         }
         for change in changes
     ]
-    session.execute(insert(StockMovement), rows)
+    session.execute(build_bulk_insert(StockMovement, document.company_id, rows))
 
 
 def post_stock_document(

@@ -139,5 +139,7 @@ def count_stocktake_queries(client, line_count):
     return len(statements)
 
 
-def test_stocktake_query_count_does_not_depend_on_line_count(office_client):
-    assert count_stocktake_queries(office_client, 500) == count_stocktake_queries(office_client, 3)
+def test_stocktake_query_count_does_not_depend_on_line_count(owner_client, other_company_client):
+    expected_count = count_stocktake_queries(other_company_client, 3)
+
+    assert count_stocktake_queries(owner_client, 500) == expected_count
