@@ -14,7 +14,7 @@ BLANK_MARKERS = {"", "-", "--", "–", "—", "brak", "b/d", "n/d", "n/a", "null
 FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|N/D!?|[A-ZĆŚ/0]+[!?]|#{2,})")
 # The two ways to keep a CSV value from being evaluated: ="0123" and '+48600100200.
 ESCAPED_TEXT_PATTERN = re.compile(r"=\"([^\"]*)\"|'([=+@0-9-].*)", re.DOTALL)
-SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+E\+?|E\+)[0-9]+", re.IGNORECASE)
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+E\+?|E\+)[0-9]{1,3}", re.IGNORECASE)
 # Excel keeps 15 digits of a number, and 6 of one that passed through scientific notation.
 ROUNDED_NUMBER_PATTERN = re.compile(r"[0-9]{16,}|[0-9]{6}0{6,}")
 ZERO_FRACTION_PATTERN = re.compile(r"^([0-9]+)[.,]00?$")

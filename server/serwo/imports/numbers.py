@@ -5,7 +5,7 @@ from collections.abc import Iterable, Set
 from decimal import Decimal
 
 from serwo.core.money import VatRate
-from serwo.imports.cells import fold_keyword, parse_text
+from serwo.imports.cells import SCIENTIFIC_NOTATION_PATTERN, fold_keyword, parse_text
 from serwo.imports.errors import InvalidCellError
 from serwo.imports.sheets import Cell
 
@@ -42,11 +42,22 @@ def convert_match(match: re.Match[str]) -> Decimal:
     return Decimal(f"{integer}.{match['fraction'] or ''}")
 
 
+def expand_scientific_notation(text: str, *, decimal_places: int) -> Decimal:
+    """Return the value of `text` if it spells every digit down to `decimal_places`."""
+    number = Decimal(text.replace(",", "."))
+    if int(number.as_tuple().exponent) > -decimal_places:
+        raise InvalidCellError("scientific_notation")
+    return number
+
+
 def parse_number(cell: Cell, decimal_separators: Set[str] = frozenset()) -> Decimal:
     """Read "1,234" only in a file whose other numbers all have that decimal separator."""
     if isinstance(cell, Decimal):
         return cell
-    matches = list_interpretations(parse_text(cell))
+    text = parse_text(cell)
+    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        return expand_scientific_notation(text, decimal_places=2)
+    matches = list_interpretations(text)
     if not matches:
         raise InvalidCellError("invalid_decimal")
     if len(matches) > 1 and decimal_separators != {matches[0]["point"]}:
@@ -56,6 +67,8 @@ def parse_number(cell: Cell, decimal_separators: Set[str] = frozenset()) -> Deci
 
 def parse_count(cell: Cell, decimal_separators: Set[str]) -> Decimal:
     """A count has no fraction, so "12.345" is 12345 unless the file has decimal points."""
+    if isinstance(cell, str) and SCIENTIFIC_NOTATION_PATTERN.fullmatch(cell):
+        return expand_scientific_notation(cell, decimal_places=0)
     matches = list_interpretations(cell) if isinstance(cell, str) else []
     if len(matches) > 1 and matches[0]["point"] not in decimal_separators:
         return convert_match(matches[1])

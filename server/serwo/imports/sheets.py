@@ -9,6 +9,7 @@ from datetime import date, time, timedelta
 from decimal import Decimal
 from functools import partial
 from io import BytesIO, StringIO
+from math import inf
 from typing import Any, BinaryIO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
 
@@ -59,8 +60,10 @@ def read_csv_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[Cell]]]
 
 def read_csv_sheets(content: bytes) -> list[Sheet]:
     """Return one reading of `content` for each delimiter."""
+    # A one-byte sample selects the first encoding that decodes all of `content`. A larger one is
+    # scored as prose, which refuses some tables and reads some UTF-8 as Windows-1250.
     match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1250"]
+        content, cp_isolation=["utf_8", "utf_16", "cp1250"], steps=1, chunk_size=1, threshold=inf
     ).best()
     if match is None:
         message = "The file is neither XLSX nor text in UTF-8, UTF-16 or Windows-1250."

@@ -17,6 +17,7 @@ from serwo.imports.sheets import (
     check_row_count,
 )
 
+ALPHANUMERIC_PATTERN = re.compile(r"[^\W_]")
 UNIT_SUFFIX_PATTERN = re.compile(r"\b(zł|pln|szt)\b[.)\]]{0,2}$", re.IGNORECASE)
 
 
@@ -84,11 +85,12 @@ def find_header(sheets: list[Sheet], field_by_column_name: Mapping[str, str]) ->
 
 
 def read_data_rows(header: Header) -> list[tuple[int, list[Cell]]]:
-    """Return the rows below `header`, without empty rows and repetitions of the header."""
+    """Return the rows below `header`, without empty rows, separators and repeated headers."""
     filled_rows = (
         (row_number, cells)
         for row_number, cells in islice(header.sheet.read_rows(), header.row_number, None)
-        if cells != header.column_names and any(cell != "" for cell in cells)
+        if cells != header.column_names
+        and any(ALPHANUMERIC_PATTERN.search(str(cell)) for cell in cells)
     )
     rows = list(islice(filled_rows, MAX_ROW_COUNT + 1))
     check_row_count(len(rows))

@@ -49,6 +49,7 @@ EXCLUDED_TABLES = (
     "account_codes",
     "api_keys",
     "applied_mutations",
+    "export_jobs",
     "number_counters",
     "record_changes",
     "refresh_tokens",

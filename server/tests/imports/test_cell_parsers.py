@@ -57,6 +57,7 @@ def test_parser_returns_value(parse_cell, cell, expected):
         (parse_postal_code, Decimal(950), "stored_as_number"),
         (parse_identifier, date(2027, 12, 10), "unexpected_date"),
         (parse_text, "#N/D!", "formula_error"),
+        (parse_number, "1,20E+03", "scientific_notation"),
         (parse_number, "1,2,3", "invalid_decimal"),
         (parse_number, "12 50", "invalid_decimal"),
         (parse_number, "zł", "invalid_decimal"),
@@ -68,7 +69,16 @@ def test_parser_refuses_cell(parse_cell, cell, expected_code):
 
 
 @pytest.mark.parametrize(
-    "cell", ["1200,5", "1200.50", "1\u00a0200,50 zł", "1.200,50", "1,200.50", "PLN 1'200.50"]
+    "cell",
+    [
+        "1200,5",
+        "1200.50",
+        "1\u00a0200,50 zł",
+        "1.200,50",
+        "1,200.50",
+        "PLN 1'200.50",
+        "1,20050E+03",
+    ],
 )
 def test_parse_number_reads_spelling(cell):
     assert parse_number(cell) == Decimal("1200.50")
@@ -84,8 +94,8 @@ def test_parse_number_refuses_ambiguous_separator(other_cells):
         parse_number("1,234", detect_decimal_separators(other_cells))
 
 
-@pytest.mark.parametrize("cell", ["12345", "12 345", "12.345", "12,345"])
-def test_parse_count_reads_digit_groups(cell):
+@pytest.mark.parametrize("cell", ["12345", "12 345", "12.345", "12,345", "1.2345E+04"])
+def test_parse_count_reads_spelling(cell):
     assert parse_count(cell, set()) == 12345
 
 

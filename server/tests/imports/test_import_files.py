@@ -23,6 +23,7 @@ PRODUCT_FILES = {
     "carriage returns": PRODUCT_CSV.replace("\n", "\r").encode(),
     "empty rows": PRODUCT_CSV.replace("\n", "\r\n;;\r\n\r\n").encode(),
     "title": f"sep=;\nCennik, styczeń\n\n{PRODUCT_CSV}".encode(),
+    "separator row": f"{PRODUCT_CSV}-----;=====".encode(),
     "repeated header": f"{PRODUCT_CSV}SKU;Nazwa;Cena netto".encode(),
     "English headers": "Net price (PLN), NAME ,sku\n129.90,Toner; żółty,T1".encode(),
     "tabs": "Symbol\tNazwa towaru\tCena netto\nT1\tToner; żółty\t129,90 zł".encode(),
@@ -55,6 +56,15 @@ def test_import_decodes_short_file(owner_client, name, encoding):
     read_json(post_import(owner_client, "customers", f"Nazwa\n{name}".encode(encoding)))
 
     assert read_items(owner_client.get("/customers"), "name") == [name]
+
+
+def test_import_decodes_table_of_mostly_digits(owner_client):
+    lines = [f"Firma Żółć {index};{600100000 + index};90-601;Łódź" for index in range(100)]
+    content = "\n".join(["Żółć", "Nazwa;Telefon;Kod pocztowy;Miasto", *lines]).encode("cp1250")
+
+    read_json(post_import(owner_client, "customers", content))
+
+    assert set(read_items(owner_client.get("/customers"), "city")) == {"Łódź"}
 
 
 def test_import_reports_columns(owner_client):
