@@ -27,6 +27,7 @@ class Settings(BaseSettings):
     public_url: str = Field(pattern=r"^https?://")
 
     redis_key_prefix: str = "serwo:"
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     registration_enabled: bool = False
     cors_origins: list[str] = []
     access_token_lifetime_seconds: int = 900

@@ -14,6 +14,8 @@ from typing import Any
 
 import psycopg
 
+from serwo.core.config import get_settings
+
 request_id_context: ContextVar[str | None] = ContextVar("request_id", default=None)
 
 
@@ -59,6 +61,7 @@ def exclude_websocket_handshake(record: logging.LogRecord) -> bool:
 
 
 def configure_logging() -> None:
+    log_level = get_settings().log_level
     disabled_logger = {"level": "CRITICAL", "handlers": [], "propagate": False}
     dictConfig(
         {
@@ -68,8 +71,8 @@ def configure_logging() -> None:
             "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
             "root": {"level": "WARNING", "handlers": ["stderr"]},
             "loggers": {
-                "serwo": {"level": "INFO"},
-                "celery.apps.worker": {"level": "INFO"},
+                "serwo": {"level": log_level},
+                "celery.apps.worker": {"level": log_level},
                 "uvicorn": {"handlers": [], "propagate": True},
                 "uvicorn.error": {"filters": [exclude_websocket_handshake]},
                 # These log URLs and exception messages. `middleware` and `job_logs` replace them.
