@@ -1,7 +1,7 @@
 """The tables of an invoice's printout."""
 
 from serwo.core.money import Amounts, PriceMode, sum_amounts
-from serwo.invoices.models import Invoice, InvoiceLine, InvoiceType
+from serwo.invoices.models import Invoice, InvoiceAdvance, InvoiceLine, InvoiceType
 from serwo.invoices.totals import RateAmounts, sum_documents, sum_lines
 from serwo.invoices.values import LineValues
 from serwo.printing.formatting import (
@@ -88,12 +88,17 @@ def describe_reference(invoice: Invoice) -> str:
     return f"{reference}, nr KSeF {invoice.ksef_number}" if invoice.ksef_number else reference
 
 
+def describe_advance(link: InvoiceAdvance) -> str:
+    reference = describe_reference(link.advance)
+    return reference if link.gross == link.advance.total_gross else f"{reference} (po korekcie)"
+
+
 def build_advance_table(title: str, invoice: Invoice) -> TableBlock:
     return TableBlock(
         title=title,
         columns=[PrintColumn(title="Faktura zaliczkowa", type=ColumnType.TEXT), *AMOUNT_COLUMNS],
         rows=[
-            PrintRow(cells=[describe_reference(link.advance), *format_amounts(link.amounts)])
+            PrintRow(cells=[describe_advance(link), *format_amounts(link.amounts)])
             for link in invoice.advances
         ],
     )

@@ -171,13 +171,14 @@ def build_print_document(session: Session, invoice: Invoice) -> PrintDocument:
         blocks.append(create_qr_code_block(url, heading="Sprawdź fakturę w KSeF", lines=[caption]))
 
     title = get_title(invoice)
-    marks = [DEMO_WATERMARK if is_demo else None, DRAFT_WATERMARK if invoice.is_draft else None]
+    document_name = f"{title} {invoice.number or '(szkic)'}"
+    draft_watermark = DRAFT_WATERMARK if invoice.is_draft else None
     return PrintDocument(
         title=title,
         subtitle=invoice.number or "Szkic, dokument niewystawiony",
-        file_stem=f"{title} {invoice.number or 'szkic'}",
+        file_stem=document_name,
         header_fields=build_header_fields(invoice),
         blocks=list(filter(None, blocks)),
-        footer=invoice.seller_name,
-        watermark=" ".join(filter(None, marks)) or None,
+        footer=document_name,
+        watermark=DEMO_WATERMARK if is_demo else draft_watermark,
     )

@@ -1,6 +1,6 @@
 """The invoice list: filters and search."""
 
-from sqlalchemy import ColumnElement, and_, or_, select, union
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
 from serwo.core.clock import match_date_period
@@ -10,7 +10,6 @@ from serwo.customers.models import Customer
 from serwo.invoices.conditions import match_missing_ksef_number, match_overdue
 from serwo.invoices.models import Invoice, InvoiceStatus
 from serwo.invoices.schemas import InvoiceQuery, InvoiceSummary, PaymentStatus
-from serwo.orders.queries import MIN_INDEXED_SEARCH_LENGTH
 
 SELECT_INVOICE_SUMMARIES = select(
     *get_item_columns(Invoice, InvoiceSummary), Customer.name.label("customer_name")
@@ -29,20 +28,6 @@ def match_payment_status(payment_status: PaymentStatus) -> ColumnElement[bool]:
             return Invoice.balance < 0
 
 
-def match_invoice_search(search_text: str) -> ColumnElement[bool]:
-    """Match the number, the buyer as printed, or the customer's current data."""
-    by_invoice = match_search_text(Invoice.search_text, search_text)
-    by_customer = match_search_text(Customer.search_text, search_text)
-    if len(search_text) < MIN_INDEXED_SEARCH_LENGTH:
-        return or_(by_invoice, by_customer)
-
-    invoice_ids = select(Invoice.id)
-    matches = union(
-        invoice_ids.where(by_invoice), invoice_ids.join(Invoice.customer).where(by_customer)
-    )
-    return Invoice.id.in_(select(matches.cte("matches").prefix_with("MATERIALIZED")))
-
-
 def build_invoice_conditions(query: InvoiceQuery) -> list[ColumnElement[bool]]:
     conditions = [match_date_period(Invoice.issue_date, query.date_from, query.date_to)]
     if query.type:
@@ -58,7 +43,7 @@ def build_invoice_conditions(query: InvoiceQuery) -> list[ColumnElement[bool]]:
     if query.is_ksef_number_missing:
         conditions.append(match_missing_ksef_number())
     if query.q:
-        conditions.append(match_invoice_search(query.q))
+        conditions.append(match_search_text(Invoice.search_text, query.q))
     return conditions
 
 

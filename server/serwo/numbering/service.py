@@ -8,6 +8,16 @@ from serwo.core.tenancy import get_company_id
 from serwo.numbering.models import DocumentType, NumberCounter, NumberSeries
 from serwo.numbering.patterns import DEFAULT_PATTERNS, format_number
 
+INCREMENT_COUNTER = (
+    insert(NumberCounter)
+    .values(last_number=1)
+    .on_conflict_do_update(
+        index_elements=["company_id", "document_type", "year"],
+        set_={"last_number": NumberCounter.last_number + 1},
+    )
+    .returning(NumberCounter.last_number)
+)
+
 
 def create_default_series(session: Session) -> None:
     for document_type, pattern in DEFAULT_PATTERNS.items():
@@ -32,18 +42,10 @@ def allocate_number(session: Session, *, document_type: DocumentType, issue_date
     series = lock_series(session, document_type)
     if series.pattern not in series.used_patterns:
         series.used_patterns = [*series.used_patterns, series.pattern]
-    sequence_number = session.scalars(
-        insert(NumberCounter)
-        .values(
-            company_id=get_company_id(session),
-            document_type=document_type,
-            year=issue_date.year,
-            last_number=1,
-        )
-        .on_conflict_do_update(
-            index_elements=["company_id", "document_type", "year"],
-            set_={"last_number": NumberCounter.last_number + 1},
-        )
-        .returning(NumberCounter.last_number)
-    ).one()
+    counter_key = {
+        "company_id": get_company_id(session),
+        "document_type": document_type,
+        "year": issue_date.year,
+    }
+    sequence_number = session.connection().execute(INCREMENT_COUNTER, counter_key).scalar_one()
     return format_number(series.pattern, sequence_number=sequence_number, issue_date=issue_date)
