@@ -8,6 +8,9 @@ const [xs, sm, md, lg, xl, xxl, xxxl] = tokens.spacing;
 export const spacing = { xs, sm, md, lg, xl, xxl, xxxl };
 export const { radius, orderStatusTones } = tokens;
 export const TOUCH_TARGET_SIZE = 44;
+export const FIELD_HEIGHT = 52;
+// Paper leaves this much room above an outlined input for its label. Picked fields match it.
+export const FIELD_LABEL_MARGIN = 6;
 
 // Each weight is its own family, because Android does not select a bundled font by weight.
 export const fontFamilies = {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../themes';
+import { FIELD_HEIGHT, FIELD_LABEL_MARGIN, radius, spacing } from '../../themes';
 import { useStyles } from '../../themes/useStyles';
 import Icon from './Icon';
 import Text from './Text';
@@ -27,7 +27,8 @@ export default function FieldFrame({ label, valueText, icon, hasError }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     frame: {
-      minHeight: 52,
+      minHeight: FIELD_HEIGHT,
+marginTop: FIELD_LABEL_MARGIN,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 
-import { radius, spacing, TOUCH_TARGET_SIZE, typography } from '../../themes';
+import { FIELD_HEIGHT, FIELD_LABEL_MARGIN, radius, spacing, TOUCH_TARGET_SIZE, typography } from '../../themes';
 import FieldMessage from './FieldMessage';
 
-const INPUT_HEIGHT = 52;
 
 /** A text input outside a form. `trailing` is an icon, a button or a unit at its right edge. */
 export default function OutlinedInput({
@@ -42,15 +41,15 @@ export default function OutlinedInput({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   input: { fontSize: typography.body.fontSize },
-  singleLine: { height: INPUT_HEIGHT },
+  singleLine: { height: FIELD_HEIGHT },
   multilineContent: { minHeight: 96, paddingTop: spacing.lg },
   contentBeforeTrailing: { paddingRight: TOUCH_TARGET_SIZE + spacing.xs },
   outline: { borderRadius: radius.input },
   trailing: {
     position: 'absolute',
-    top: 0,
+    top: FIELD_LABEL_MARGIN,
     right: spacing.xs,
-    height: INPUT_HEIGHT,
+    height: FIELD_HEIGHT,
     minWidth: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -13,6 +13,6 @@ export const createStyles = ({ colors }) =>
       backgroundColor: colors.surface,
     },
     header: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.xs },
-    content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   });

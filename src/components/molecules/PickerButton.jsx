@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../themes';
+import { FIELD_LABEL_MARGIN, spacing } from '../../themes';
 import FieldFrame from '../atoms/FieldFrame';
 import FieldMessage from '../atoms/FieldMessage';
 import IconButton from '../atoms/IconButton';
@@ -53,5 +53,5 @@ export default function PickerButton({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  clearButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  clearButton: { position: 'absolute', top: FIELD_LABEL_MARGIN + spacing.xs, right: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import PickerSelect from 'react-native-picker-select';
 
+import { FIELD_HEIGHT, FIELD_LABEL_MARGIN } from '../../themes';
 import FieldFrame from '../atoms/FieldFrame';
 
 /** The platform's picker over `options` of `{ value, label }`, drawn as an outlined field. */
@@ -39,7 +40,7 @@ export default function Select({ label, options, value, hasError, onChange }) {
           fixAndroidTouchableBug
           pickerProps={{ accessibilityLabel: label }}
           touchableWrapperProps={{
-            role: 'combobox',
+            accessibilityRole: 'combobox',
             'aria-label': label,
             'aria-valuetext': valueText,
           }}
@@ -53,6 +54,6 @@ export default function Select({ label, options, value, hasError, onChange }) {
 }
 
 const pickerStyles = StyleSheet.create({
-  touchTarget: { height: 52 },
-  inputWeb: { height: 52, opacity: 0 },
+  touchTarget: { height: FIELD_LABEL_MARGIN + FIELD_HEIGHT },
+  inputWeb: { height: FIELD_LABEL_MARGIN + FIELD_HEIGHT, opacity: 0 },
 });

@@ -17,7 +17,7 @@ export default function DeviceRow({ device, showsOwner, ...props }) {
       title={device.name}
       subtitle={joinDetails(
         showsOwner ? device.customerName : device.kind,
-        device.serial && `S/N ${device.serial}`,
+        device.serial && `S/N\u00A0${device.serial}`,
       )}
       syncState={device.syncState}
       trailing={isUnderWarranty ? <Badge tone="green" label={t('warranty')} /> : undefined}

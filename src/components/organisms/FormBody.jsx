@@ -36,5 +36,5 @@ export default function FormBody({ form, children, ...actionProps }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     scrollView: { flex: 1, backgroundColor: colors.surface },
-    content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+    content: { gap: spacing.md, padding: spacing.lg },
   });

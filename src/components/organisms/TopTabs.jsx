@@ -68,7 +68,7 @@ export default function TopTabs({ tabs, initialName, banner }) {
       initialRouteName={initialName}
       backBehavior="none"
       tabBar={renderTabBar}
-      screenOptions={{ lazy: true }}
+      screenOptions={{ lazy: true, animationEnabled: false }}
     >
       {visibleTabs.map(({ name, content, swipeEnabled = true }) => (
         <Tab.Screen key={name} name={name} options={{ swipeEnabled }}>

@@ -8,9 +8,9 @@ export const createStyles = ({ colors }) =>
     content: { flexGrow: 1 },
     brand: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
     panel: {
-      gap: spacing.lg,
+      gap: spacing.md,
       paddingHorizontal: spacing.xl,
-      paddingTop: spacing.xxxl,
+      paddingTop: spacing.xxl,
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,
       backgroundColor: colors.surface,

@@ -103,3 +103,9 @@ export async function sendRequest(method, route, options) {
     return sendWithAccessToken();
   }
 }
+
+/** Returns the bytes of the file that the GET `route` serves. */
+export async function downloadFile(route, options) {
+  const fileOptions = { ...options, parseAs: 'arrayBuffer', timeoutMs: FILE_TRANSFER_TIMEOUT_MS };
+  return new Uint8Array(await sendRequest('GET', route, fileOptions));
+}
