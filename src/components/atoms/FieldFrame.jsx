@@ -28,7 +28,7 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     frame: {
       minHeight: FIELD_HEIGHT,
-marginTop: FIELD_LABEL_MARGIN,
+      marginTop: FIELD_LABEL_MARGIN,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,

@@ -1,9 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 
-import { FIELD_HEIGHT, FIELD_LABEL_MARGIN, radius, spacing, TOUCH_TARGET_SIZE, typography } from '../../themes';
+import {
+  FIELD_HEIGHT,
+  FIELD_LABEL_MARGIN,
+  radius,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  typography,
+} from '../../themes';
 import FieldMessage from './FieldMessage';
-
 
 /** A text input outside a form. `trailing` is an icon, a button or a unit at its right edge. */
 export default function OutlinedInput({
