@@ -15,6 +15,8 @@ CUSTOMER_COLUMNS = {
         "Nazwa, Nazwa klienta, Nazwa firmy, Nazwa kontrahenta, Nazwa pełna, Klient, Kontrahent, "
         "Firma, Imię i nazwisko, Name, Customer, Customer name, Company, Company name, Full name"
     ),
+    "first_name": Column("Imię, First name"),
+    "last_name": Column("Nazwisko, Last name, Surname"),
     "nip": Column("NIP, Nr NIP, Numer NIP, Tax ID, VAT ID, VAT number", parse_digits),
     "email": Column("E-mail, Mail, Adres e-mail, E-mail address"),
     "phone": Column(
@@ -48,8 +50,17 @@ CUSTOMER_MATCH_RULES = (
 
 
 class CustomerRow(CustomerUpdate):
+    first_name: OptionalCode = None
+    last_name: OptionalCode = None
     building_number: OptionalCode = None
     unit_number: OptionalCode = None
+
+
+def join_name(row: Row) -> None:
+    """Name the customer after the person, unless the row has a company's name."""
+    names = [row.values.pop("first_name", None), row.values.pop("last_name", None)]
+    if any(names):
+        row.values.setdefault("name", " ".join(filter(None, names)))
 
 
 def join_address(row: Row) -> None:
@@ -67,6 +78,7 @@ def join_address(row: Row) -> None:
 
 def import_customers(session: Session, rows: Sequence[Row], *, dry_run: bool) -> None:
     for row in list_accepted_rows(rows):
+        join_name(row)
         join_address(row)
     stored_customers = fetch_stored_records(session, Customer, CUSTOMER_COLUMNS)
     match_rows(rows, stored_customers, CUSTOMER_MATCH_RULES)

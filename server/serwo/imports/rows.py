@@ -1,8 +1,9 @@
 """Turns the cells of each data row into values that the API's request models accept."""
 
+import re
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
-from functools import cached_property
+from functools import cache, cached_property
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -18,6 +19,7 @@ from serwo.imports.sheets import Cell
 from serwo.imports.tables import Header, read_data_rows
 
 SUMMARY_KEYWORDS = {"razem", "suma", "ogolem", "lacznie", "total", "subtotal", "grandtotal"}
+WORD_PATTERN = re.compile(r"[^\W\d]{4}")
 
 Values = dict[str, Any]
 CellParser = Callable[[Cell], Any]
@@ -77,6 +79,12 @@ def list_accepted_rows(rows: Sequence[Row]) -> list[Row]:
     return [row for row in rows if not row.errors]
 
 
+def is_summary_row(first_cell: Cell, *other_cells: Cell) -> bool:
+    """Total is also a brand, so a row with other words in it is a record."""
+    has_keyword = fold_keyword(str(first_cell)) in SUMMARY_KEYWORDS
+    return has_keyword and not any(WORD_PATTERN.search(str(cell)) for cell in other_cells)
+
+
 def build_row(header: Header, row_number: int, cells: list[Cell]) -> Row:
     filled_cells = {index: cell for index, cell in enumerate(cells) if not is_blank(cell)}
     row = Row(
@@ -89,7 +97,7 @@ def build_row(header: Header, row_number: int, cells: list[Cell]) -> Row:
     )
     if max(filled_cells, default=0) >= len(header.column_names):
         row.errors.append(Problem("too_many_cells"))
-    elif fold_keyword(str(next(iter(filled_cells.values()), ""))) in SUMMARY_KEYWORDS:
+    elif filled_cells and is_summary_row(*filled_cells.values()):
         row.errors.append(Problem("summary_row"))
     return row
 
@@ -132,7 +140,7 @@ def read_rows(
     rows = [build_row(header, row_number, cells) for row_number, cells in read_data_rows(header)]
     accepted_rows = list_accepted_rows(rows)
     parsers = {
-        name: build_cell_parser(columns[name], columns, accepted_rows)
+        name: cache(build_cell_parser(columns[name], columns, accepted_rows))
         for name in header.field_names.values()
     }
     for row in accepted_rows:

@@ -28,7 +28,7 @@ class Importer:
 
 IMPORTERS = {
     ImportEntityType.CUSTOMERS: Importer(
-        CUSTOMER_COLUMNS, CustomerRow, import_customers, ("name",)
+        CUSTOMER_COLUMNS, CustomerRow, import_customers, ("name", "first_name", "last_name")
     ),
     ImportEntityType.DEVICES: Importer(
         DEVICE_COLUMNS, DeviceRow, import_devices, ("kind", "make", "model", "serial")

@@ -123,7 +123,9 @@ def convert_workbook_cell(cell: Any) -> Cell:
         return ""
     if cell.data_type == "n":
         return convert_number(value, cell.number_format)
-    return value if isinstance(value, date | time | timedelta) else str(value).strip()
+    if isinstance(value, date | time | timedelta):
+        return value
+    return str(value).replace("_x000D_", "\r").strip()  # openpyxl leaves this escape in place.
 
 
 def read_worksheet_rows(worksheet: Any) -> Iterator[tuple[int, list[Cell]]]:

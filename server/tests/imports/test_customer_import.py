@@ -50,6 +50,17 @@ def test_import_joins_address_columns(owner_client, cells, expected):
     assert read_items(owner_client.get("/customers"), "address") == [expected]
 
 
+@pytest.mark.parametrize(("line", "expected"), [(";Jan;Lis", "Jan Lis"), ("Kłos;Jan;Lis", "Kłos")])
+def test_import_joins_name_columns(owner_client, line, expected):
+    import_lines(owner_client, "customers", "Firma;Imię;Nazwisko", line)
+
+    assert read_items(owner_client.get("/customers"), "name") == [expected]
+
+
+def test_import_accepts_customer_named_total(owner_client):
+    assert read_outcomes(import_customers(owner_client, "Total;;;;Polna 1")) == ["created"]
+
+
 def test_import_reports_each_invalid_cell(owner_client):
     result = import_customers(owner_client, "Lis;1,23456E+09;lis@;12", ";1234563218", "K\0os")
 

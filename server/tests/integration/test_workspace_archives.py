@@ -17,6 +17,7 @@ from serwo.core.jobs import celery_app
 from serwo.integration import archive_files, tasks
 from serwo.integration.tables import BUSINESS_TABLES
 from tests.factories.customers import create_customer
+from tests.factories.imports import post_import, read_outcomes
 from tests.factories.integration import create_api_key
 from tests.factories.orders import create_order
 from tests.support.api import read_items, read_json, read_refusal
@@ -77,6 +78,15 @@ def test_archive_escapes_formulas(owner_client):
     create_customer(owner_client, name="=1+1")
 
     assert read_column(download_archive(owner_client), "customers", "name") == ["'=1+1"]
+
+
+def test_archived_customers_import_unchanged(owner_client):
+    create_customer(owner_client, name="=1+1", phone="600100200")
+    content = download_archive(owner_client).read("customers.csv")
+
+    result = read_json(post_import(owner_client, "customers", content))
+
+    assert read_outcomes(result) == ["unchanged"]
 
 
 def test_archive_holds_no_credentials(owner_client):
