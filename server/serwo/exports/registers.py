@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, case, func, select
@@ -76,6 +77,10 @@ def build_party_code(nip: str | None, party_id: UUID | None) -> str:
     return nip or (f"K{party_id.hex[-16:].upper()}" if party_id else RETAIL_PARTY_CODE)
 
 
+def build_supplier_party(supplier: Supplier) -> Party:
+    return Party(supplier.name, supplier.nip, supplier.address, supplier.postal_code, supplier.city)
+
+
 def build_sales_entry(invoice: Invoice, gtu_codes: Sequence[str]) -> RegisterEntry:
     return RegisterEntry(
         id=invoice.id,
@@ -102,7 +107,6 @@ def build_purchase_entry(payable: Payable, supplier: Supplier) -> RegisterEntry:
     rows = payable.vat_amounts
     rate_amounts = {row.vat_rate: Amounts(row.net, row.vat) for row in rows}
     vat = sum_amounts(rate_amounts.values()).vat
-    address = (supplier.address, supplier.postal_code, supplier.city)
     return RegisterEntry(
         id=payable.id,
         is_sale=False,
@@ -111,7 +115,7 @@ def build_purchase_entry(payable: Payable, supplier: Supplier) -> RegisterEntry:
         issue_date=payable.issue_date,
         vat_date=payable.deduction_date or payable.issue_date,
         due_date=payable.due_date,
-        party=Party(supplier.name, supplier.nip, *address),
+        party=build_supplier_party(supplier),
         party_code=build_party_code(supplier.nip, supplier.id),
         totals=Amounts(payable.gross - vat, vat),
         rate_amounts=rate_amounts,
@@ -180,13 +184,42 @@ def stream_entries(context: ExportContext) -> Iterator[RegisterEntry]:
     yield from stream_purchases(context)
 
 
+def stream_buyers(context: ExportContext) -> Iterator[tuple[str, Party]]:
+    """Yield each version of a buyer's data, the most recently used first."""
+    columns = (
+        Invoice.customer_id,
+        Invoice.buyer_name,
+        Invoice.buyer_nip,
+        Invoice.buyer_address,
+        Invoice.buyer_postal_code,
+        Invoice.buyer_city,
+    )
+    statement = (
+        select(*columns)
+        .where(match_period_sales(context.period))
+        .group_by(*columns)
+        .order_by(func.max(Invoice.issued_at).desc())
+        .execution_options(yield_per=BATCH_SIZE)
+    )
+    for customer_id, name, nip, *address in context.session.execute(statement):
+        party = Party(name, nip, *address) if name else RETAIL_PARTY
+        yield build_party_code(nip, customer_id), party
+
+
+def stream_suppliers(context: ExportContext) -> Iterator[tuple[str, Party]]:
+    supplier_ids = select(Payable.supplier_id).where(match_period_purchases(context.period))
+    statement = select(Supplier).where(Supplier.id.in_(supplier_ids)).order_by(Supplier.name)
+    for supplier in context.session.scalars(statement.execution_options(yield_per=BATCH_SIZE)):
+        yield build_party_code(supplier.nip, supplier.id), build_supplier_party(supplier)
+
+
 def stream_parties(context: ExportContext) -> Iterator[tuple[str, Party]]:
     """Yield the code and the data of each counterparty once."""
     seen_codes = set()
-    for entry in stream_entries(context):
-        if entry.party_code not in seen_codes:
-            seen_codes.add(entry.party_code)
-            yield entry.party_code, entry.party
+    for code, party in chain(stream_buyers(context), stream_suppliers(context)):
+        if code not in seen_codes:
+            seen_codes.add(code)
+            yield code, party
 
 
 def summarize_registers(context: ExportContext, title: str) -> ExportSummary:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from serwo.exports.tasks import generate_export
+from serwo.exports.generation import run_export_job
 from tests.support.api import read_json
 from tests.support.xml import parse_xml
 
@@ -23,7 +23,7 @@ def get_export(client, job):
 
 
 def run_export_task(client, job):
-    generate_export(UUID(client.company["id"]), UUID(job["id"]))
+    run_export_job(UUID(client.company["id"]), UUID(job["id"]))
     return get_export(client, job)
 
 

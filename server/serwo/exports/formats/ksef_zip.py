@@ -4,11 +4,12 @@ from collections.abc import Sequence
 from contextlib import suppress
 from typing import BinaryIO
 from uuid import UUID
-from zipfile import ZIP_DEFLATED, ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
+from serwo.core.clock import BUSINESS_TIME_ZONE, get_now
 from serwo.core.database import open_session
 from serwo.core.errors import ConflictError
 from serwo.exports.context import ExportContext, ExportSummary
@@ -52,6 +53,8 @@ def write_export(context: ExportContext, output_file: BinaryIO) -> ExportSummary
     company = context.company
     invoices = select_invoices(match_invoice_scope(context))
     result = context.session.execute(invoices.with_only_columns(Invoice.id, Invoice.number))
+    # The archive keeps its directory in memory, so all entries share one timestamp tuple.
+    timestamp = get_now().astimezone(BUSINESS_TIME_ZONE).timetuple()[:6]
     file_count = 0
     withheld_numbers = []
     with ZipFile(output_file, "w", ZIP_DEFLATED) as archive:
@@ -64,7 +67,8 @@ def write_export(context: ExportContext, output_file: BinaryIO) -> ExportSummary
                 file_count += 1
                 # The index separates numbers that differ only in punctuation.
                 stem = build_file_stem(f"{file_count:06}_{number}", is_test=company.is_demo)
-                archive.writestr(f"{stem}.xml", contents[invoice_id])
+                entry = ZipInfo(f"{stem}.xml", timestamp)
+                archive.writestr(entry, contents[invoice_id], ZIP_DEFLATED)
         if withheld_numbers:
             archive.writestr(WITHHELD_FILE_NAME, "\r\n".join([WITHHELD_NOTE, *withheld_numbers]))
     omitted_count = count_out_of_scope(context) + len(withheld_numbers)
