@@ -86,6 +86,8 @@ const IMPORT_ZONES = [
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'server', 'src/services/api/schema.d.ts']),
   expoConfig,
+  // big.js documents `import Big from 'big.js'`, and also exports `Big` by name.
+  { rules: { 'import/no-named-as-default': 'off' } },
   {
     files: APP_FILES,
     rules: {

@@ -20,6 +20,7 @@ export function createTranslator(language) {
     lng: language,
     resources: { [language]: Object.fromEntries(namespaces) },
     defaultNS: 'common',
+    fallbackNS: 'common',
     interpolation: { escapeValue: false },
     parseMissingKeyHandler(key) {
       throw new Error(`The translation key "${key}" is missing in "${language}".`);
