@@ -6,20 +6,18 @@ from tests.factories.invoices import create_invoice, create_issued_invoice
 from tests.factories.messages import create_customer_with_contacts, run_delivery_task
 from tests.invoices.responses import read_pdf_text
 from tests.support.api import read_items, read_json, read_refusal
-from tests.support.smtp import read_email_text, run_smtp_server
+from tests.support.smtp import read_email_text
 
 
 def post_email(client, invoice, **fields):
     return client.post(f"/invoices/{invoice['id']}/email", json=fields)
 
 
-def test_email_carries_pdf_and_payment_details(client, override_settings):
+def test_email_carries_pdf_and_payment_details(client, smtp_server):
     customer = create_customer_with_contacts(client, name="Żółć & Gęś <Łódź>")
     invoice = create_issued_invoice(client, customer, issueDate="2026-03-10")
 
-    with run_smtp_server() as smtp_server:
-        override_settings(**smtp_server.get_settings())
-        run_delivery_task(client, read_json(post_email(client, invoice)))
+    run_delivery_task(client, read_json(post_email(client, invoice)))
 
     [email] = smtp_server.emails
     [attachment] = email.iter_attachments()
