@@ -1,8 +1,11 @@
+import { getStockQuantities } from '../services/api/stock';
 import { getWorkingSet } from '../services/api/sync';
 import { listUsers } from '../services/api/users';
+import { useSessionStore } from '../stores/sessionStore';
+import { downloadCatalog } from './catalogStorage';
 import { WORKING_SET_KEY } from './recordCache';
 
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 /** All staff, for the technician pickers. */
 export const staffQueryOptions = {
@@ -19,10 +22,28 @@ export const workingSetQueryOptions = {
   meta: { isPinned: true },
 };
 
-/** Downloads what the user needs for a day without signal. */
-export async function prefetchWorkingSet({ queryClient }) {
+/** `source` is `{ warehouseId }` or `{ technicianId }`. Only the user's own van is stored. */
+export function getStockQuantitiesQueryOptions(source) {
+  const isOwn = source.technicianId === useSessionStore.getState().user.id;
+  return {
+    queryKey: ['stockLevel', 'quantities', source],
+    queryFn: () => getStockQuantities(source),
+    meta: { entities: ['warehouse'], isPinned: isOwn, isTransient: !isOwn },
+  };
+}
+
+/** Downloads what the user needs for a day without signal, their orders first. */
+export async function prefetchWorkingSet(workspace) {
+  const { queryClient } = workspace;
+  const technicianId = useSessionStore.getState().user.id;
   await Promise.all([
     queryClient.fetchQuery(workingSetQueryOptions),
     queryClient.fetchQuery(staffQueryOptions),
   ]);
+  // The quantities are fetched again only after a live event or a reconnection invalidates them.
+  await queryClient.fetchQuery({
+    ...getStockQuantitiesQueryOptions({ technicianId }),
+    staleTime: Infinity,
+  });
+  await downloadCatalog(workspace);
 }

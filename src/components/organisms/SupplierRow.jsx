@@ -1,0 +1,14 @@
+import { formatNip } from '../../utils/contactDetails';
+import { joinDetails } from '../../utils/text';
+import ListRow from '../molecules/ListRow';
+
+export default function SupplierRow({ supplier: { name, nip, city }, ...props }) {
+  return (
+    <ListRow
+      icon="truck-delivery-outline"
+      title={name}
+      subtitle={joinDetails(nip && `NIP ${formatNip(nip)}`, city)}
+      {...props}
+    />
+  );
+}

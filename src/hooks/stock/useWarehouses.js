@@ -1,0 +1,26 @@
+import sortBy from 'lodash/sortBy';
+
+import { createWarehouse, listWarehouses, updateWarehouse } from '../../services/api/stock';
+import { MAX_PAGE_SIZE } from '../../sync/prefetchWorkingSet';
+import { usePagedList } from '../common/usePagedList';
+import { useSaveRecord } from '../common/useSaveRecord';
+
+/** Lists warehouses and vans, the main warehouse first. */
+export function useWarehouseList(filters) {
+  const list = usePagedList({
+    entity: 'warehouse',
+    filters: { ...filters, limit: MAX_PAGE_SIZE },
+    fetchPage: listWarehouses,
+    relatedEntities: ['stockLevel', 'user'],
+  });
+  return { ...list, items: list.items && sortBy(list.items, ({ isMain }) => !isMain) };
+}
+
+export function useSaveWarehouse(warehouse) {
+  return useSaveRecord({
+    entity: 'warehouse',
+    record: warehouse,
+    createRecord: createWarehouse,
+    updateRecord: updateWarehouse,
+  });
+}
