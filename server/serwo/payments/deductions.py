@@ -46,7 +46,7 @@ def find_vat_data_errors(payable: Payable, *, supplier_nip: str | None) -> dict[
     if payable.vat_amounts and not (payable.ksef_number or payable.ksef_marker):
         field_codes["ksefNumber"] = "required"
     if payable.ksef_number and get_seller_nip(payable.ksef_number) != supplier_nip:
-        field_codes["ksefNumber"] = "ksef_nip_mismatch"
+        field_codes["ksefNumber"] = "ksef_nip_mismatch" if supplier_nip else "supplier_has_no_nip"
     return field_codes
 
 

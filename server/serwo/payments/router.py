@@ -8,6 +8,7 @@ from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.payments import balances, open_documents, payable_queries, payables, schemas, service
 from serwo.payments.schemas import PayableResponse, PaymentNote, PaymentResponse
+from serwo.payments.snapshots import SnapshotSession
 
 router = APIRouter(tags=["payments"], dependencies=OFFICE_ROLES)
 
@@ -94,7 +95,7 @@ def list_payable_categories(session: SessionDependency) -> schemas.PayableCatego
 
 @router.get("/receivables")
 def list_receivables(
-    session: SessionDependency, query: Annotated[schemas.BalanceQuery, Query()]
+    session: SnapshotSession, query: Annotated[schemas.BalanceQuery, Query()]
 ) -> schemas.CustomerBalancePage:
     return balances.list_receivables(session, query=query)
 
@@ -108,7 +109,7 @@ def list_open_invoices(
 
 @router.get("/supplier-balances")
 def list_supplier_balances(
-    session: SessionDependency, query: Annotated[schemas.BalanceQuery, Query()]
+    session: SnapshotSession, query: Annotated[schemas.BalanceQuery, Query()]
 ) -> schemas.SupplierBalancePage:
     return balances.list_supplier_balances(session, query=query)
 

@@ -1,6 +1,7 @@
 """A report as a CSV file and as a `PrintDocument`."""
 
 from decimal import Decimal
+from itertools import chain
 
 from sqlalchemy.orm import Session
 
@@ -10,13 +11,14 @@ from serwo.companies.models import Company
 from serwo.companies.service import get_company
 from serwo.core.clock import get_now
 from serwo.core.csv_files import render_csv
+from serwo.invoices.ksef.tax_xml import TEST_WATERMARK, build_file_stem
 from serwo.printing import formatting
 from serwo.printing import schemas as printing
 from serwo.reports import tables
 from serwo.reports.access import get_settlement_scope
 from serwo.reports.costs import build_costs_report
 from serwo.reports.periods import ReportPeriods
-from serwo.reports.sales import build_sales_report, build_turnover_report
+from serwo.reports.sales import build_sales_report, build_turnover_report, iterate_turnover_rows
 from serwo.reports.schemas import DateRange, ReportName, ReportUnit
 from serwo.reports.service_result import build_service_result_report
 from serwo.reports.service_work import build_service_work_report
@@ -24,17 +26,24 @@ from serwo.reports.settlement import build_settlement_report
 from serwo.reports.tables import ReportLayout, format_date_range
 
 MAX_PRINTED_CUSTOMERS = 200
-DEMO_NOTICE = "PLIK TESTOWY z wersji demonstracyjnej Serwo"
+
+
+def load_turnover_layout(
+    session: Session, periods: ReportPeriods, *, is_complete: bool
+) -> ReportLayout:
+    if not is_complete:
+        report = build_turnover_report(session, periods=periods, limit=MAX_PRINTED_CUSTOMERS)
+        return tables.build_turnover_layout(report, report.rows, report.remainder)
+    # The rows are built one at a time, because a company can have tens of thousands.
+    report = build_turnover_report(session, periods=periods, limit=0)
+    rows = iterate_turnover_rows(session, periods.current, total_net=report.totals.net)
+    return tables.build_turnover_layout(report, rows, remainder=None)
 
 
 def build_report_layout(
-    session: Session,
-    *,
-    actor: Actor,
-    name: ReportName,
-    periods: ReportPeriods,
-    customer_limit: int | None,
+    session: Session, *, actor: Actor, name: ReportName, periods: ReportPeriods, is_complete: bool
 ) -> ReportLayout:
+    """Unless `is_complete`, customers beyond MAX_PRINTED_CUSTOMERS are summed in one row."""
     if name is not ReportName.TECHNICIAN_SETTLEMENT:
         require_role(actor, Role.OWNER)
     match name:
@@ -43,8 +52,7 @@ def build_report_layout(
         case ReportName.COSTS:
             return tables.build_costs_layout(build_costs_report(session, periods=periods))
         case ReportName.CUSTOMER_TURNOVER:
-            turnover = build_turnover_report(session, periods=periods, limit=customer_limit)
-            return tables.build_turnover_layout(turnover)
+            return load_turnover_layout(session, periods, is_complete=is_complete)
         case ReportName.SERVICE_WORK:
             work = build_service_work_report(session, periods=periods)
             return tables.build_service_work_layout(work)
@@ -59,15 +67,15 @@ def build_report_layout(
 
 def build_file_name(layout: ReportLayout, company: Company) -> str:
     name = f"{layout.title} {layout.report.date_from} {layout.report.date_to}"
-    return f"TEST {name}" if company.is_demo else name
+    return build_file_stem(name, is_test=company.is_demo)
 
 
 def render_report_csv(layout: ReportLayout, company: Company) -> bytes:
     table = layout.table
-    rows = [[*labels, *values] for labels, values in table.list_cells()]
-    if company.is_demo:
-        rows.append([DEMO_NOTICE])
-    return render_csv([*table.label_titles, *table.value_titles.values()], rows)
+    rows = ([*labels, *values] for labels, values in table.iterate_cells())
+    notice_rows = [[TEST_WATERMARK]] if company.is_demo else []
+    header = [*table.label_titles, *table.value_titles.values()]
+    return render_csv(header, chain(rows, notice_rows))
 
 
 def format_cell(value: Decimal | None) -> str:
@@ -82,7 +90,7 @@ def build_table_block(table: tables.Table) -> printing.TableBlock:
     columns += [printing.PrintColumn(title=title) for title in table.value_titles.values()]
     rows = [
         printing.PrintRow(cells=[*labels, *map(format_cell, values)])
-        for labels, values in table.list_cells()
+        for labels, values in table.iterate_cells()
     ]
     rows[-1].style = printing.RowStyle.TOTAL
     return printing.TableBlock(columns=columns, rows=rows)
@@ -109,7 +117,7 @@ def build_report_print_document(
     session: Session, *, actor: Actor, name: ReportName, periods: ReportPeriods
 ) -> printing.PrintDocument:
     layout = build_report_layout(
-        session, actor=actor, name=name, periods=periods, customer_limit=MAX_PRINTED_CUSTOMERS
+        session, actor=actor, name=name, periods=periods, is_complete=False
     )
     company = get_company(session)
     company_lines = [f"NIP {formatting.format_nip(company.nip)}"] if company.nip else []

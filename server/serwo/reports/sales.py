@@ -1,6 +1,7 @@
 """Sales and customer turnover: issued documents by sale date, with corrections netted."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -30,7 +31,6 @@ from serwo.reports.schemas import (
     SalesTotals,
     TurnoverReport,
     TurnoverRow,
-    TurnoverTotals,
     VatRateSales,
 )
 
@@ -40,10 +40,11 @@ def match_period_sales(periods: Sequence[Period]) -> ColumnElement[bool]:
 
 
 def select_sales_totals(periods: Sequence[Period]) -> Select[*tuple[Any, ...]]:
+    net, vat = func.sum(Invoice.total_net), func.sum(Invoice.total_vat)
     return select(
-        func.sum(Invoice.total_net).label("net"),
-        func.sum(Invoice.total_vat).label("vat"),
-        func.sum(Invoice.total_gross).label("gross"),
+        net.label("net"),
+        vat.label("vat"),
+        (net + vat).label("gross"),
         func.count().label("document_count"),
     ).where(match_period_sales(periods))
 
@@ -84,53 +85,41 @@ def build_sales_report(session: Session, *, periods: ReportPeriods) -> SalesRepo
     )
 
 
-def select_customer_sales(period: Period, limit: int | None) -> Select[*tuple[Any, ...]]:
-    """Select the `limit` largest customers. The `all_` columns hold the sums over all of them."""
+def iterate_turnover_rows(
+    session: Session, period: Period, *, total_net: Decimal, limit: int | None = None
+) -> Iterator[TurnoverRow]:
+    """Yield the `limit` largest customers, or all of them if it is `None`."""
     totals = select_sales_totals([period])
     sales = (
-        totals.add_columns(
-            Invoice.customer_id,
-            func.count().over().label("all_row_count"),
-            *(
-                func.sum(column).over().label(f"all_{name}")
-                for name, column in totals.selected_columns.items()
-            ),
-        )
+        totals.add_columns(Invoice.customer_id)
         .group_by(Invoice.customer_id)
         .order_by(totals.selected_columns.net.desc(), Invoice.customer_id)
         .limit(limit)
         .subquery()
     )
-    return (
+    statement = (
         select(sales, Customer.name.label("customer_name"))
         .outerjoin_from(sales, Customer, Customer.id == sales.c.customer_id)
         .order_by(sales.c.net.desc(), Customer.name)
     )
+    for row in session.execute(statement).mappings():
+        share_pct = calculate_ratio(row["net"] * 100, total_net)
+        yield TurnoverRow.model_validate({**row, "share_pct": share_pct})
 
 
 def build_turnover_report(
-    session: Session, *, periods: ReportPeriods, limit: int | None
+    session: Session, *, periods: ReportPeriods, limit: int
 ) -> TurnoverReport:
-    """List the `limit` largest customers, or all of them if it is `None`."""
-    records = session.execute(select_customer_sales(periods.current, limit)).mappings().all()
-    totals = TurnoverTotals.model_validate(
-        {name: records[0][f"all_{name}"] for name in TurnoverTotals.model_fields} if records else {}
-    )
-    rows = [
-        TurnoverRow.model_validate(
-            {**record, "share_pct": calculate_ratio(record["net"] * 100, totals.net)}
-        )
-        for record in records
-    ]
-    remainder = TurnoverTotals(
-        row_count=totals.row_count - len(rows),
-        **{name: getattr(totals, name) - value for name, value in sum_fields(SalesTotals, rows)},
-    )
     sales = sum_sales_by_period(session, periods.compared)
+    totals = sum_fields(SalesTotals, (sales[period] for period in periods.subperiods))
+    rows = list(iterate_turnover_rows(session, periods.current, total_net=totals.net, limit=limit))
+    remainder = SalesTotals(
+        **{name: getattr(totals, name) - value for name, value in sum_fields(SalesTotals, rows)}
+    )
     return TurnoverReport(
         **build_report_fields(periods, {period: sales[period].net for period in sales}),
         rows=rows,
-        remainder=remainder if remainder.row_count else None,
+        remainder=remainder if remainder.document_count else None,
         totals=totals,
     )
 

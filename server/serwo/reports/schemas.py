@@ -36,7 +36,7 @@ class PeriodQuery(ApiModel):
     @classmethod
     def check_date_order(cls, date_to: date, info: ValidationInfo) -> date:
         if date_to < info.data.get("date_from", date_to):
-            raise create_field_error("too_small")
+            raise create_field_error("end_before_start")
         return date_to
 
     @property
@@ -121,14 +121,10 @@ class TurnoverRow(SalesTotals):
     share_pct: Percent | None = Field(description="Of the total net. Null if that is 0.")
 
 
-class TurnoverTotals(SalesTotals):
-    row_count: int = 0
-
-
 class TurnoverReport(Report):
     rows: list[TurnoverRow]
-    remainder: TurnoverTotals | None = Field(description="The sum of the rows beyond `limit`.")
-    totals: TurnoverTotals
+    remainder: SalesTotals | None = Field(description="The sum of the rows beyond `limit`.")
+    totals: SalesTotals
 
 
 class CostKind(StrEnum):

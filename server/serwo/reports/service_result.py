@@ -7,13 +7,13 @@ from serwo.reports.costs import sum_costs_by_period
 from serwo.reports.periods import ReportPeriods
 from serwo.reports.sales import sum_sales_by_period
 from serwo.reports.schemas import ResultRow, ResultTotals, ServiceResultReport
-from serwo.reports.settlement import calculate_compared_commissions, sum_commissions_by_period
+from serwo.reports.settlement import calculate_commissions, sum_commissions_by_period
 
 
 def build_service_result_report(session: Session, *, periods: ReportPeriods) -> ServiceResultReport:
     sales = sum_sales_by_period(session, periods.compared)
     costs = sum_costs_by_period(session, periods.compared)
-    commissions = sum_commissions_by_period(calculate_compared_commissions(session, periods))
+    commissions = sum_commissions_by_period(calculate_commissions(session, periods))
     results = {
         period: sales[period].net - costs[period].total_cost - commissions[period]
         for period in periods.compared

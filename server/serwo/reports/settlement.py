@@ -85,22 +85,27 @@ def select_labour(
 
 
 def calculate_commissions(
-    session: Session, periods: Sequence[Period], *, technician_id: UUID | None = None
+    session: Session, periods: ReportPeriods, *, technician_id: UUID | None = None
 ) -> list[Commission]:
     periods_by_segment = {
-        segment: period for period in periods for segment in split_period(period, Interval.MONTH)
+        segment: period
+        for period in periods.compared
+        for segment in split_period(period, Interval.MONTH)
     }
     segments = list(periods_by_segment)
-    running_totals: defaultdict[tuple[UUID, date], Decimal] = defaultdict(Decimal)
+    running_totals: defaultdict[tuple[UUID, date, bool], Decimal] = defaultdict(Decimal)
     commissions = []
     for row in session.execute(select_labour(segments, technician_id)):
         segment = segments[row.period_index]
-        month_key = (row.technician_id, get_month_start(segment.date_from))
+        period = periods_by_segment[segment]
+        # The previous period is rounded separately, because it can end within the same month.
+        is_previous = period == periods.previous
+        month_key = (row.technician_id, get_month_start(segment.date_from), is_previous)
         previous_total = round_money(running_totals[month_key])
         running_totals[month_key] += row.labour_net * row.commission_pct / 100
         commissions.append(
             Commission(
-                period=periods_by_segment[segment],
+                period=period,
                 technician_id=row.technician_id,
                 commission_pct=row.commission_pct,
                 order_count=row.order_count,
@@ -109,16 +114,6 @@ def calculate_commissions(
             )
         )
     return commissions
-
-
-def calculate_compared_commissions(
-    session: Session, periods: ReportPeriods, *, technician_id: UUID | None = None
-) -> list[Commission]:
-    """The previous period is rounded separately, because it can end within the same month."""
-    return [
-        *calculate_commissions(session, [periods.previous], technician_id=technician_id),
-        *calculate_commissions(session, periods.subperiods, technician_id=technician_id),
-    ]
 
 
 def sum_commissions_by_period(commissions: list[Commission]) -> defaultdict[Period, Decimal]:
@@ -142,7 +137,7 @@ def build_settlement_report(
     session: Session, *, periods: ReportPeriods, technician_id: UUID | None
 ) -> SettlementReport:
     """Settle `technician_id`, or every technician if it is `None`."""
-    commissions = calculate_compared_commissions(session, periods, technician_id=technician_id)
+    commissions = calculate_commissions(session, periods, technician_id=technician_id)
     commissions_by_user = defaultdict(list)
     for commission in commissions:
         if commission.period != periods.previous:

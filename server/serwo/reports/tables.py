@@ -1,7 +1,9 @@
 """Each report as a table with Polish titles. The CSV file and the printout both show it."""
 
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from decimal import Decimal
+from itertools import chain
 
 from serwo.core.schemas import ApiModel
 from serwo.orders.models import OrderLocation
@@ -21,14 +23,14 @@ class Table:
 
     label_titles: list[str]
     value_titles: dict[str, str]
-    rows: list[tuple[list[str], ApiModel]]
+    rows: Iterable[tuple[list[str], ApiModel]]
     totals: ApiModel
 
-    def list_cells(self) -> list[tuple[list[str], list[Decimal | None]]]:
-        """Return the labels and values of each row, then of the totals."""
+    def iterate_cells(self) -> Iterator[tuple[list[str], list[Decimal | None]]]:
+        """Yield the labels and values of each row, then of the totals."""
         total_labels = [TOTAL_LABEL] + [""] * (len(self.label_titles) - 1)
-        rows = [*self.rows, (total_labels, self.totals)]
-        return [(labels, self.read_values(model)) for labels, model in rows]
+        for labels, model in chain(self.rows, [(total_labels, self.totals)]):
+            yield labels, self.read_values(model)
 
     def read_values(self, model: ApiModel) -> list[Decimal | None]:
         """Read the serialized fields, so that each value has the same decimals as in the API."""
@@ -75,12 +77,15 @@ def build_sales_layout(report: schemas.SalesReport) -> ReportLayout:
     )
 
 
-def build_turnover_layout(report: schemas.TurnoverReport) -> ReportLayout:
-    rows: list[tuple[list[str], ApiModel]] = [
-        ([row.customer_name or "Sprzedaż detaliczna"], row) for row in report.rows
-    ]
-    if report.remainder:
-        rows.append(([f"Pozostali ({report.remainder.row_count})"], report.remainder))
+def build_turnover_layout(
+    report: schemas.TurnoverReport,
+    customer_rows: Iterable[schemas.TurnoverRow],
+    remainder: schemas.SalesTotals | None,
+) -> ReportLayout:
+    rows = chain(
+        (([row.customer_name or "Sprzedaż detaliczna"], row) for row in customer_rows),
+        [(["Pozostali klienci"], remainder)] if remainder else [],
+    )
     return ReportLayout(
         report,
         title="Obroty z klientami",
@@ -91,7 +96,7 @@ def build_turnover_layout(report: schemas.TurnoverReport) -> ReportLayout:
 
 
 def build_costs_layout(report: schemas.CostsReport) -> ReportLayout:
-    rows: list[tuple[list[str], ApiModel]] = [
+    rows = [
         (["Zakupy i wydatki", row.category] if row.category else ["Wydane części", ""], row)
         for row in report.rows
     ]

@@ -109,6 +109,22 @@ def test_inconsistent_vat_data_names_field(owner_client, supplier, fields, expec
     assert read_field_errors(response) == expected_errors
 
 
+def test_ksef_number_needs_supplier_nip(owner_client):
+    supplier = create_supplier(owner_client)
+
+    response = post_payable(owner_client, supplier, ksefNumber=build_ksef_number())
+
+    assert read_field_errors(response) == {"ksefNumber": "supplier_has_no_nip"}
+
+
+def test_payable_is_cancelled_with_zero_gross(owner_client):
+    payable = create_payable(owner_client, **VAT_FIELDS)
+
+    payable = read_json(patch_payable(owner_client, payable, gross="0", vatAmounts=[]))
+
+    assert (payable["balance"], get_deduction(payable)) == ("0.00", ("0.00", None))
+
+
 def test_ksef_number_replaces_marker(owner_client, supplier):
     payable = create_payable(owner_client, supplier, **VAT_FIELDS)
     ksef_number = build_ksef_number(SUPPLIER_NIP)

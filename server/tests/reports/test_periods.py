@@ -54,7 +54,7 @@ def test_default_interval_suits_period(owner_client, date_to, expected_series):
 def test_reversed_period_is_refused(owner_client):
     response = request_report(owner_client, "sales", "2027-01-02", "2027-01-01")
 
-    assert read_field_errors(response) == {"dateTo": "too_small"}
+    assert read_field_errors(response) == {"dateTo": "end_before_start"}
 
 
 def test_interval_with_too_many_points_is_refused(owner_client):

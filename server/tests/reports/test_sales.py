@@ -1,3 +1,4 @@
+from serwo.reports import files, sales
 from tests.factories.customers import create_customer
 from tests.factories.invoices import (
     build_invoice_line,
@@ -11,7 +12,7 @@ from tests.factories.invoices import (
 )
 from tests.factories.orders import build_order_line, create_order
 from tests.factories.payments import create_payment
-from tests.factories.reports import get_report, read_columns, read_series
+from tests.factories.reports import get_report, read_columns, read_series, request_report
 from tests.support.api import read_json
 
 
@@ -90,10 +91,36 @@ def test_turnover_lists_largest_customers_with_totals_of_all(owner_client):
         ("Hotel", "600.00", "60"),
         (None, "200.00", "20"),
     ]
-    assert read_columns([report["remainder"], report["totals"]], "rowCount", "net") == [
+    assert read_columns([report["remainder"], report["totals"]], "documentCount", "net") == [
         (2, "200.00"),
         (4, "1000.00"),
     ]
+
+
+def test_printout_sums_smallest_customers_and_csv_lists_all(owner_client, monkeypatch):
+    monkeypatch.setattr(files, "MAX_PRINTED_CUSTOMERS", 1)
+    for _ in range(3):
+        create_issued_invoice(owner_client)
+
+    table = get_report(owner_client, "customer-turnover/print-document")["blocks"][1]
+    csv_text = request_report(owner_client, "customer-turnover/csv").text
+
+    assert table["rows"][1]["cells"][:3] == ["Pozostali klienci", "2", "400,00"]
+    assert csv_text.count("Piekarnia Kłos") == 3
+
+
+def test_invoice_issued_during_report_is_in_none_of_its_parts(owner_client, monkeypatch):
+    sum_sales_by_rate = sales.sum_sales_by_rate
+
+    def issue_before_summing(session, period):
+        create_issued_invoice(owner_client)
+        return sum_sales_by_rate(session, period)
+
+    monkeypatch.setattr(sales, "sum_sales_by_rate", issue_before_summing)
+
+    report = get_report(owner_client, "sales")
+
+    assert (report["totals"]["net"], report["rateTotals"]) == ("0.00", [])
 
 
 def test_customer_financials_cover_one_customer(office_client):
