@@ -34,6 +34,8 @@ from serwo.reports.schemas import (
     VatRateSales,
 )
 
+FETCH_BATCH_SIZE = 1000
+
 
 def match_period_sales(periods: Sequence[Period]) -> ColumnElement[bool]:
     return match_sales() & match_periods(Invoice.sale_date, periods)
@@ -102,7 +104,7 @@ def iterate_turnover_rows(
         .outerjoin_from(sales, Customer, Customer.id == sales.c.customer_id)
         .order_by(sales.c.net.desc(), Customer.name)
     )
-    for row in session.execute(statement).mappings():
+    for row in session.execute(statement).yield_per(FETCH_BATCH_SIZE).mappings():
         share_pct = calculate_ratio(row["net"] * 100, total_net)
         yield TurnoverRow.model_validate({**row, "share_pct": share_pct})
 
