@@ -9,9 +9,11 @@ from sqlalchemy.orm import Session
 from serwo.auth.actor import Actor
 from serwo.catalog.models import Product, ProductKind
 from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
+from serwo.core.money import ZERO
 from serwo.core.priced_lines import MAX_LINE_COUNT, update_line_amounts
 from serwo.core.records import update_record
 from serwo.orders.access import find_created_child, lock_editable_order, require_open_order
+from serwo.orders.invoicing import calculate_uninvoiced_gross
 from serwo.orders.models import Order, OrderLine, OrderSignature
 from serwo.orders.schemas import OrderLineCreate, OrderLineUpdate
 from serwo.orders.stock_documents import rebuild_stock_drafts
@@ -62,7 +64,7 @@ def append_line(
         raise InvalidFieldsError({f"{path_prefix}kind": "invalid"})
 
     position = order.lines[-1].position + 1 if order.lines else 1
-    line = OrderLine(**request.get_fields(), position=position)
+    line = OrderLine(**request.get_fields(), position=position, invoiced_qty=ZERO)
     update_line_amounts(line, order.price_mode, path_prefix=path_prefix)
     order.lines.append(line)
     return line
@@ -70,10 +72,10 @@ def append_line(
 
 def complete_line_change(session: Session, order: Order, changed_line: OrderLine) -> None:
     """Apply the rules that depend on all lines of `order`."""
-    if order.totals.gross < order.advance_gross:
+    if calculate_uninvoiced_gross(order) < order.advance_gross:
         raise ConflictError(
             "order_total_below_advances",
-            f"The order total {order.totals.gross} is below its advances.",
+            f"The uninvoiced total of order {order.id} is below its advances.",
         )
     session.execute(
         update(OrderSignature).where(OrderSignature.order_id == order.id).values(is_outdated=True)

@@ -73,7 +73,7 @@ class Order(TenantModel):
     scheduled_at: Mapped[datetime | None]
     duration_minutes: Mapped[int]
     price_mode: Mapped[PriceMode]
-    # The sum of the order's issued advance invoices, net of their corrections.
+    # The issued advances, net of corrections, that no final invoice has deducted yet.
     advance_gross: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     finished_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
