@@ -11,7 +11,13 @@ from psycopg.errors import NumericValueOutOfRange
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from serwo.core.errors import ConflictError, DomainError, InternalError, InvalidFieldsError
+from serwo.core.errors import (
+    ConflictError,
+    DomainError,
+    InternalError,
+    InvalidFieldsError,
+    ServiceUnavailableError,
+)
 from serwo.core.logs import request_id_context
 from serwo.core.middleware import REQUEST_ID_HEADER
 from serwo.core.schemas import ApiModel
@@ -99,7 +105,7 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_outage(_request: Request, error: Exception) -> Response:
         logger.error("Database operation failed.", exc_info=error)
         message = "The database is unavailable. Retry the request."
-        return build_refusal_response(503, DomainError("service_unavailable", message))
+        return build_refusal_response(503, ServiceUnavailableError("service_unavailable", message))
 
     for error_type in TRANSIENT_DATABASE_ERRORS:
         app.add_exception_handler(error_type, handle_database_outage)
