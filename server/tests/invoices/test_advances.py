@@ -151,6 +151,16 @@ def test_order_total_cannot_fall_below_advances(client, order):
     assert read_refusal(response) == (409, "order_total_below_advances")
 
 
+def test_invoiced_lines_do_not_cover_later_advance(client, order):
+    create_issued_order_invoice(client, order)
+    line = add_order_line(client, order, qty="1")
+    create_issued_advance(client, order, "100.00")
+
+    response = client.delete(f"/orders/{order['id']}/lines/{line['id']}")
+
+    assert read_refusal(response) == (409, "order_total_below_advances")
+
+
 def test_advance_correction_stores_difference(client, order):
     advance = create_issued_advance(client, order, "95.00")
 
