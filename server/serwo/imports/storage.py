@@ -4,19 +4,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from contextlib import contextmanager
 
 from psycopg.errors import UniqueViolation
-from pydantic_core import to_json
-from sqlalchemy import (
-    JSON,
-    TableValuedAlias,
-    cast,
-    column,
-    exc,
-    func,
-    insert,
-    literal,
-    select,
-    update,
-)
+from sqlalchemy import exc, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
 from serwo.core.errors import ConflictError
@@ -26,6 +14,7 @@ from serwo.core.records import acquire_transaction_lock
 from serwo.core.tenancy import get_company_id
 from serwo.imports.rows import Row, Values
 from serwo.imports.schemas import ImportOutcome
+from serwo.stock.bulk_inserts import build_record_set
 
 
 @contextmanager
@@ -47,16 +36,6 @@ def fetch_stored_records(
 ) -> list[Values]:
     columns = [getattr(model, name) for name in field_names if name in model.__table__.c]
     return [row._asdict() for row in session.execute(select(model.id, *columns))]
-
-
-def build_record_set(model: type[TenantModel], records: Sequence[Values]) -> TableValuedAlias:
-    """Send `records` as one JSON parameter, which is several times faster than executemany."""
-    field_names = set().union(*records)
-    columns = [
-        column(item.name, item.type) for item in model.__table__.c if item.name in field_names
-    ]
-    document = cast(literal(to_json(records).decode()), JSON)
-    return func.json_to_recordset(document).table_valued(*columns).render_derived(with_types=True)
 
 
 def insert_records(session: Session, model: type[TenantModel], records: Sequence[Values]) -> None:
