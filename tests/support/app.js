@@ -2,7 +2,7 @@
 // request or response that breaks the OpenAPI contract, or on a console error or warning.
 import {
   act,
-  cleanup,
+  cleanupAsync,
   configure,
   fireEvent,
   render,
@@ -17,9 +17,6 @@ import { useConnectionStore } from '../../src/stores/connectionStore';
 import { useFeedbackStore } from '../../src/stores/feedbackStore';
 import { createMemoryAdapters } from './memoryAdapters';
 
-// Responses and animations run on real timers, so their updates cannot be wrapped in `act`.
-const ACT_WARNING = /not wrapped in act/;
-
 configure({ asyncUtilTimeout: 15000 });
 
 export let server;
@@ -27,6 +24,8 @@ let consoleMessages;
 let pendingRequests;
 
 beforeEach(async () => {
+  // Responses and animations run on real timers, so their updates cannot be wrapped in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   server = await startMemoryServer(globalThis.nodeNetwork);
   consoleMessages = [];
   pendingRequests = [];
@@ -38,11 +37,11 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await server.closeServer();
   await Promise.allSettled(pendingRequests);
   expect(server.contractViolations).toEqual([]);
-  expect(consoleMessages.filter((message) => !ACT_WARNING.test(message))).toEqual([]);
+  expect(consoleMessages).toEqual([]);
 });
 
 async function createPhone(role, preferences) {
@@ -73,7 +72,7 @@ async function createPhone(role, preferences) {
 
 /** Terminates the app if it is running, and starts it on the phone that `adapters` stand for. */
 export async function restartApp(adapters) {
-  cleanup();
+  await cleanupAsync();
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useFeedbackStore.setState(useFeedbackStore.getInitialState());
   render(<App adapters={adapters} />);

@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+
+/** Creates an order for a new customer "Piekarnia Kłos", assigned to the technician. */
+export async function createAssignedOrder(workspace, fields) {
+  const customer = await workspace.office.post('/customers', { name: 'Piekarnia Kłos' });
+  return workspace.office.post('/orders', {
+    customerId: customer.id,
+    technicianId: workspace.technician.user.id,
+    location: 'mobile',
+    fault: 'Paper jams in tray 2',
+    ...fields,
+  });
+}
+
+export function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function clickTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function openListedOrder(page, order) {
+  await clickTab(page, 'Orders');
+  await page.getByRole('button', { name: order.number }).click();
+}
+
+export async function addLabour(page, { name, unitNet }) {
+  await clickTab(page, 'Work');
+  await clickButton(page, 'Add labour');
+  await clickButton(page, 'Custom item');
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await page.getByLabel('Net price', { exact: true }).fill(unitNet);
+  await clickButton(page, 'Add to order');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+export async function addNote(page, text) {
+  await clickTab(page, 'Notes');
+  await clickButton(page, 'Add note');
+  await page.getByLabel('Note', { exact: true }).fill(text);
+  await clickButton(page, 'Save note');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** Waits until the working set is in the device's persistent storage. */
+export async function waitForWorkingSet(page) {
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((text) => text.includes('workingSet')),
+  );
+}

@@ -1,0 +1,124 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { fillField, pressControl, renderApp, server } from '../support/app';
+import { addCustomer, addOrder, buildOrderLine } from '../support/records';
+
+const mockResize = jest.fn();
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: () => ({
+      resize: mockResize,
+      renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }) }),
+    }),
+  },
+}));
+
+async function openOrder(fields, tabName = 'Overview') {
+  const order = addOrder(fields);
+  const adapters = await renderApp({
+    role: 'technician',
+    route: 'OrderDetail',
+    params: { orderId: order.id, screen: tabName },
+  });
+  return { order, adapters };
+}
+
+test('Call dials the customer', async () => {
+  const { adapters } = await openOrder({ customer: addCustomer({ phone: '+48600100200' }) });
+
+  await pressControl('Call');
+
+  expect(adapters.system.openUrl).toHaveBeenCalledWith('tel:+48600100200');
+});
+
+test("Navigate prefers the visit address to the customer's", async () => {
+  const { adapters } = await openOrder({
+    siteAddress: 'Polna 1',
+    customer: addCustomer({ address: 'Zielona 5' }),
+  });
+
+  await pressControl('Navigate');
+
+  expect(adapters.system.openUrl).toHaveBeenCalledWith('maps://?daddr=Polna%201');
+});
+
+test('an order without lines cannot be marked as done', async () => {
+  await openOrder();
+
+  await pressControl('Mark as done');
+
+  expect(await screen.findByText('Add labour or a part before you finish.')).toBeOnTheScreen();
+});
+
+test('an on-site order is finished and handed over in one tap', async () => {
+  const { order } = await openOrder({ location: 'mobile', lines: [buildOrderLine()] });
+
+  await pressControl('Finish and hand over');
+
+  await waitFor(() => expect(order.status).toBe('handed_over'));
+});
+
+test('an invalid quantity is a field error and the input stays', async () => {
+  await openOrder({ lines: [buildOrderLine()] }, 'Work');
+  await pressControl(/^Service hour/);
+
+  await fillField('Quantity', '1,2,3');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Enter a number, such as 1,5.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('1,2,3')).toBeOnTheScreen();
+});
+
+test('a camera photo is downscaled before it is uploaded', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/large.jpg', width: 3000, height: 4000 }],
+  });
+  const { order } = await openOrder({}, 'Photos');
+
+  await pressControl('Take photo');
+
+  await waitFor(() => expect(order.photos).toHaveLength(1));
+  expect(mockResize).toHaveBeenCalledWith({ height: 1600 });
+});
+
+test('a denied camera offers the settings', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  const { adapters } = await openOrder({}, 'Photos');
+
+  await pressControl('Take photo');
+  await pressControl('Open settings');
+
+  expect(adapters.system.openSettings).toHaveBeenCalled();
+});
+
+test('a drawn signature is sent as a path', async () => {
+  const { order } = await openOrder({}, 'Signature');
+  await fillField("Signer's name", 'Jan Lis');
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('signaturePad'), [
+      { x: 10, y: 20 },
+      { x: 30, y: 40 },
+    ]),
+  );
+  await pressControl('Save signature');
+
+  await waitFor(() => expect(order.signature?.path).toBe('M10 20L10 20L30 40'));
+});
+
+test('an empty signature pad is a field error', async () => {
+  await openOrder({}, 'Signature');
+  await fillField("Signer's name", 'Jan Lis');
+
+  await pressControl('Save signature');
+
+  expect(await screen.findByText('Sign in the box first.')).toBeOnTheScreen();
+});

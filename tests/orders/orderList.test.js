@@ -1,0 +1,51 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { fillField, pressControl, renderApp, server } from '../support/app';
+import { addOrder } from '../support/records';
+
+async function openOrderList() {
+  await renderApp();
+  await pressControl('Orders', 'tab');
+}
+
+test('a dashboard tile opens the list with its filter', async () => {
+  await renderApp();
+
+  await pressControl(/^Waiting:/);
+
+  await waitFor(() =>
+    expect(server.listCalls('list_orders').map(({ query }) => String(query))).toContain(
+      'isToday=true&status=waiting_parts',
+    ),
+  );
+});
+
+test('a skeleton shows while the list loads', async () => {
+  server.delayOperation('list_orders');
+
+  await openOrderList();
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('Retry loads the list after a server error', async () => {
+  addOrder();
+  server.refuseOperation('list_orders', { status: 500, code: 'internal_error' });
+  await openOrderList();
+  await screen.findByText('Could not load this');
+  server.setHandler('list_orders', null);
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('ZS/1/2027')).toBeOnTheScreen();
+});
+
+test('Clear filters undoes a search without results', async () => {
+  addOrder();
+  await openOrderList();
+  await fillField('Number, customer or serial', 'no such order');
+
+  await pressControl('Clear filters');
+
+  expect(await screen.findByText('ZS/1/2027')).toBeOnTheScreen();
+});

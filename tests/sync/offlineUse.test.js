@@ -1,0 +1,246 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import logins from '../../dev/logins.json';
+import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
+import { addCustomer, addOrder, buildOrderLine } from '../support/records';
+
+async function openOrder(order) {
+  const adapters = await renderApp({
+    role: 'technician',
+    route: 'OrderDetail',
+    params: { orderId: order.id },
+  });
+  await screen.findByRole('tab', { name: 'Notes' });
+  return adapters;
+}
+
+async function addNote(text) {
+  await pressControl('Notes', 'tab');
+  await pressControl('Add note');
+  await fillField('Note', text);
+  await pressControl('Save note');
+  await screen.findByText(text);
+}
+
+async function increaseQuantity() {
+  await pressControl('Work', 'tab');
+  await pressControl('Increase: Service hour');
+  await screen.findByText('369,00 zł');
+}
+
+async function signIn(role) {
+  await fillField('Workspace code', logins.workspaceCode);
+  await fillField('E-mail', logins.users[role].email);
+  await fillField('Password', logins.password);
+  await pressControl('Sign in');
+  await screen.findByRole('tab', { name: 'Orders' });
+}
+
+async function readStoredText({ keyValueStorage }, keyPrefix) {
+  const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  return (await Promise.all(keys.map(keyValueStorage.getItem))).join();
+}
+
+function waitForCachedText(adapters, text) {
+  return waitFor(async () => expect(await readStoredText(adapters, 'cache:')).toContain(text));
+}
+
+async function restartOffline(adapters, cachedText) {
+  await waitForCachedText(adapters, cachedText);
+  server.setReachable(false);
+  await restartApp(adapters);
+}
+
+async function waitForEmptyQueue() {
+  await navigate('UnsyncedChanges');
+  await screen.findByText('Everything is synced');
+}
+
+describe('reading', () => {
+  test('an assigned order that was never opened is available after an offline start', async () => {
+    const order = addOrder({ lines: [buildOrderLine()] });
+    await restartOffline(await renderApp({ role: 'technician' }), 'Service hour');
+
+    await pressControl(/Piekarnia Kłos/);
+    await pressControl('Work', 'tab');
+
+    expect(await screen.findByText('Service hour')).toBeOnTheScreen();
+  });
+
+  test('a record that was not downloaded says so', async () => {
+    const order = addOrder({ technicianId: null });
+    server.setReachable(false);
+
+    await renderApp({ route: 'OrderDetail', params: { orderId: order.id } });
+
+    expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
+  });
+
+  test('offline search ignores the separators in a phone number', async () => {
+    addCustomer({ name: 'Adam Lis' });
+    addCustomer({ name: 'Jan Łoś', phone: '+48600100200' });
+    const adapters = await renderApp();
+    await pressControl('Customers', 'tab');
+    await restartOffline(adapters, 'Jan Łoś');
+    await pressControl('Customers', 'tab');
+
+    await fillField('Name, phone or NIP', '600 100');
+
+    await waitFor(() => expect(screen.queryAllByText('Adam Lis').length).toBe(0));
+    expect(screen.getByText('Jan Łoś')).toBeOnTheScreen();
+  });
+
+  test('a live event refetches only the queries that it affects', async () => {
+    const order = addOrder();
+    await waitForCachedText(await openOrder(order), 'workingSet');
+    const customerRequestCount = server.listCalls('get_customer').length;
+
+    order.fault = 'Streaks on colour prints';
+    server.publishChanges({ entity: 'order', id: order.id });
+
+    await screen.findByText('Streaks on colour prints');
+    expect(server.listCalls('get_customer')).toHaveLength(customerRequestCount);
+  });
+});
+
+describe('writing', () => {
+  test('a note shows, marked as unsynced, before the server answers', async () => {
+    await openOrder(addOrder());
+    server.delayOperation('sync_mutations');
+
+    await addNote('Gate code 1234');
+
+    expect(screen.getByLabelText('Not synced yet')).toBeOnTheScreen();
+  });
+
+  test('a dropped response leaves one change and an empty queue', async () => {
+    await openOrder(addOrder({ lines: [buildOrderLine()] }));
+    await pressControl('Work', 'tab');
+    server.dropNextResponse('sync_mutations');
+
+    await pressControl('Increase: Service hour');
+    await waitFor(() => expect(server.listCalls('sync_mutations')).toHaveLength(2));
+
+    await waitForEmptyQueue();
+    expect(server.listCalls('update_order_line')).toHaveLength(1);
+  });
+
+  test('after termination during a flush, the changes are sent again in order', async () => {
+    const adapters = await openOrder(addOrder({ lines: [buildOrderLine()] }));
+    server.delayOperation('sync_mutations');
+    await addNote('Roller replaced');
+    await increaseQuantity();
+    await pressControl('Mark as done');
+    await screen.findByRole('button', { name: 'Hand over' });
+
+    server.delayOperation('sync_mutations')();
+    await restartApp(adapters);
+
+    await waitForEmptyQueue();
+    const types = server
+      .listCalls('sync_mutations')
+      .flatMap(({ body }) => body.mutations.map(({ type }) => type));
+    expect(types).toEqual(['create_note', 'update_order_line', 'change_order_status']);
+  });
+});
+
+describe('a refused change', () => {
+  async function addRefusedNote(refusal) {
+    await openOrder(addOrder());
+    server.refuseOperation('create_note', refusal);
+    await addNote('Gate code 1234');
+    await screen.findByText('1 change needs your decision.');
+    await pressControl('View');
+  }
+
+  const REASSIGNED = {
+    status: 403,
+    code: 'order_not_assigned',
+    details: { technicianName: 'Ola Kowalska' },
+  };
+
+  test('names the new technician and keeps the text readable', async () => {
+    await addRefusedNote(REASSIGNED);
+
+    expect(await screen.findByText(/The office gave this order to Ola Kowalska/)).toBeOnTheScreen();
+    expect(screen.getByText('Gate code 1234')).toBeOnTheScreen();
+  });
+
+  test('is applied on Retry once the server accepts it', async () => {
+    await addRefusedNote(REASSIGNED);
+    server.setHandler('create_note', null);
+
+    await pressControl('Retry');
+
+    await screen.findByText('Everything is synced');
+    expect(server.listRecords('/notes')).toMatchObject([{ text: 'Gate code 1234' }]);
+  });
+
+  test('leaves the queue on a confirmed Discard', async () => {
+    await addRefusedNote(REASSIGNED);
+
+    await pressControl('Discard');
+    await screen.findByText('Discard this change?');
+    await pressControl('Discard');
+
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  });
+});
+
+describe('sessions', () => {
+  async function addNoteWithRevokedSession() {
+    const adapters = await openOrder(addOrder());
+    await waitForCachedText(adapters, 'Paper jams');
+    const releaseSync = server.delayOperation('sync_mutations');
+    await addNote('Gate code 1234');
+    server.accessTokens.clear();
+    server.refreshTokens.clear();
+    releaseSync();
+    await screen.findByText(/You were signed out/);
+    return adapters;
+  }
+
+  test('an expired access token is refreshed and the change is sent', async () => {
+    await openOrder(addOrder());
+    server.accessTokens.clear();
+
+    await addNote('Gate code 1234');
+
+    await waitFor(() => expect(server.listRecords('/notes')).toHaveLength(1));
+  });
+
+  test('the queue is sent when its user signs in again', async () => {
+    await addNoteWithRevokedSession();
+
+    await signIn('technician');
+
+    await waitFor(() => expect(server.listRecords('/notes')).toHaveLength(1));
+  });
+
+  test("another user on the same phone neither sees nor sends the first user's queue", async () => {
+    await addNoteWithRevokedSession();
+
+    await signIn('office');
+
+    await waitForEmptyQueue();
+    expect(server.listCalls('sync_mutations')).toEqual([]);
+  });
+
+  test('the end of a session removes the cache from the phone', async () => {
+    const adapters = await addNoteWithRevokedSession();
+
+    expect(await readStoredText(adapters, 'cache:')).toBe('');
+  });
+
+  test('signing out warns about unsynced changes', async () => {
+    await openOrder(addOrder());
+    server.setReachable(false);
+    await addNote('Gate code 1234');
+    await pressControl('Back');
+
+    await pressControl('More', 'tab');
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/1 change has not been sent/)).toBeOnTheScreen();
+  });
+});
