@@ -77,6 +77,9 @@ export async function loadApp(context, { stack, signIn, preferences, browserErro
 /** Opens the route `routeName` directly, with the arguments of React Navigation's `navigate`. */
 export async function navigate(page, routeName, params) {
   await page.waitForFunction(() => globalThis.navigationRef?.isReady());
+  // A production build ignores an unknown route without an error.
+  const routeNames = await page.evaluate(() => globalThis.navigationRef.getRootState().routeNames);
+  expect(routeNames, 'Routes of the root stack for this role').toContain(routeName);
   await page.evaluate((route) => globalThis.navigationRef.navigate(route.routeName, route.params), {
     routeName,
     params,
