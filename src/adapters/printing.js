@@ -6,17 +6,18 @@ import { getCacheFile } from './files';
 // iOS rejects with this code when the user closes the print dialog.
 const CANCELLED_ERROR_CODE = 'ERR_PRINT_INCOMPLETE';
 
-async function renderTemporaryPdf({ html, width, height }) {
+async function renderTemporaryPdf({ html, width, height, margins }) {
   // Android declares the page size as integers.
   const { uri } = await printToFileAsync({
     html,
     width: Math.round(width),
     height: Math.round(height),
+    margins,
   });
   return uri;
 }
 
-/** `width` and `height` are the page size in points. */
+/** `width` and `height` are the page size in points. Only iOS reads `margins`. */
 export const printing = {
   /** Resolves to the URI of a PDF named `fileName` in the cache directory. */
   async renderPdf({ fileName, ...page }) {

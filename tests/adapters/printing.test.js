@@ -39,6 +39,14 @@ test('the page size is passed in whole points', async () => {
   expect(printToFileAsync).toHaveBeenLastCalledWith({ html: PAGE.html, width: 595, height: 842 });
 });
 
+test('the page margins are passed on', async () => {
+  const margins = { top: 36, right: 36, bottom: 36, left: 36 };
+
+  await printing.renderPdf({ ...PAGE, margins, fileName: 'order.pdf' });
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ margins }));
+});
+
 test('printHtml prints the rendered file', async () => {
   await printing.printHtml(PAGE);
 
