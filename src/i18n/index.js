@@ -21,6 +21,7 @@ i18n.use(initReactI18next).init({
   defaultNS: 'common',
   fallbackNS: 'common',
   initAsync: false,
+  appendNamespaceToMissingKey: true,
   interpolation: { escapeValue: false },
 });
 

@@ -48,6 +48,7 @@ export async function openWorkspace({ companyId, userId, role }) {
     () => controller.abort(),
     persistQueryClientSubscribe(persistOptions),
     writeQueue.subscribe(deleteDequeuedPhotoFiles),
+    () => queryClient.clear(),
     useSessionStore.subscribe(({ session }) => {
       if (session) return;
       closeWorkspace();

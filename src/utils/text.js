@@ -4,7 +4,7 @@ const SEPARATED_NUMBER_PATTERN = /^(PL)?[\s+().-]*\d[\d\s().-]*$/i;
 
 export const compareNames = new Intl.Collator('pl').compare;
 
-function foldText(text) {
+export function foldText(text) {
   return deburr(text).toLowerCase();
 }
 

@@ -1,5 +1,6 @@
 import { contractRoutes } from './contractRoutes';
 import { customerRoutes } from './customerRoutes';
+import { dataRoutes } from './dataRoutes';
 import { invoiceRoutes } from './invoiceRoutes';
 import { messageRoutes } from './messageRoutes';
 import { orderRoutes } from './orderRoutes';
@@ -33,6 +34,7 @@ const ROUTES = [
   ...reportRoutes,
   ...settingsRoutes,
   ...messageRoutes,
+  ...dataRoutes,
 ];
 
 function listAllowedRoutes(role) {
