@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatMoney } from '../../utils/formatNumbers';
+import { formatMoney, formatVatRate } from '../../utils/formatNumbers';
 import Amount from '../atoms/Amount';
 import Column from '../atoms/Column';
 import Row from '../atoms/Row';
@@ -31,7 +31,17 @@ export default function Totals({ totals }) {
   return (
     <Column gap="xs">
       <TotalRow label={t('pricing.net')} value={totals.totalNet} />
-      <TotalRow label={t('pricing.vat')} value={totals.totalVat} />
+      {totals.rateTotals?.length > 0 ? (
+        totals.rateTotals.map(({ vatRate, vat }) => (
+          <TotalRow
+            key={vatRate}
+            label={`${t('pricing.vat')} ${formatVatRate(vatRate)}`}
+            value={vat}
+          />
+        ))
+      ) : (
+        <TotalRow label={t('pricing.vat')} value={totals.totalVat} />
+      )}
       <TotalRow isEmphasized label={t('pricing.total')} value={totals.totalGross} />
     </Column>
   );
