@@ -65,6 +65,8 @@ export { default as FormActions } from './organisms/FormActions';
 export { default as FormBody } from './organisms/FormBody';
 export { default as FormScreen } from './organisms/FormScreen';
 export { default as FormSheet } from './organisms/FormSheet';
+export { default as InvoiceRow } from './organisms/InvoiceRow';
+export { default as InvoiceTypeSheet } from './organisms/InvoiceTypeSheet';
 export { default as NoteSheet } from './organisms/NoteSheet';
 export { default as OrderPlanSheet } from './organisms/OrderPlanSheet';
 export { default as OrderRow } from './organisms/OrderRow';

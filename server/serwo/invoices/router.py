@@ -7,7 +7,16 @@ from serwo.auth.actor import OFFICE_ROLES, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.records import get_record
-from serwo.invoices import conversions, corrections, drafts, emails, issuing, queries, stock_issues
+from serwo.invoices import (
+    conversions,
+    corrections,
+    drafts,
+    emails,
+    issuing,
+    order_billing,
+    queries,
+    stock_issues,
+)
 from serwo.invoices.details import build_invoice_response
 from serwo.invoices.ksef.router import router as ksef_router
 from serwo.invoices.models import Invoice
@@ -22,6 +31,7 @@ from serwo.invoices.schemas import (
     InvoiceResponse,
     InvoiceSummary,
     InvoiceUpdate,
+    OrderBillingResponse,
 )
 from serwo.messages.schemas import MessageResponse
 from serwo.messages.service import get_message
@@ -127,3 +137,10 @@ def create_invoice_stock_issue(
     """Draft the WZ of a sale without an order, or return the existing one."""
     document = stock_issues.create_stock_issue(session, invoice_id=invoice_id)
     return get_stock_document(session, actor=actor, document_id=document.id)
+
+
+@router.get("/orders/{orderId}/billing")
+def get_order_billing(
+    session: SessionDependency, order_id: Annotated[UUID, Path(alias="orderId")]
+) -> OrderBillingResponse:
+    return order_billing.get_order_billing(session, order_id=order_id)

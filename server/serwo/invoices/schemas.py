@@ -228,3 +228,20 @@ class InvoiceResponse(InvoiceSummary):
     can_convert: bool
     can_create_stock_issue: bool
     stock_document_id: UUID | None
+
+
+class UninvoicedLineResponse(PricedLineResponse):
+    product_id: UUID | None
+    order_line_id: UUID
+
+
+class OrderBillingResponse(ApiModel):
+    order_id: UUID
+    order_number: str
+    customer_id: UUID
+    customer_name: str
+    price_mode: PriceMode
+    finished_at: datetime | None
+    lines: list[UninvoicedLineResponse]
+    advances: list[InvoiceAdvanceResponse] = Field(description="Those not deducted yet.")
+    available_gross: Money = Field(description="The gross of `lines` minus `advances`.")

@@ -1,0 +1,50 @@
+import Big from 'big.js';
+
+import { formatMoney, formatQuantity, formatVatRate } from './formatNumbers';
+import { calculateLineAmounts, calculateTotals, sumMoney } from './money';
+import { joinDetails } from './text';
+
+export function isDraft(invoice) {
+  return invoice.status === 'draft';
+}
+
+/** Returns the key under `invoices:types` that names `invoice`. */
+export function getInvoiceKind({ type, isFinal, receiptId }) {
+  if (type !== 'invoice') return type;
+  if (receiptId) return 'receiptInvoice';
+  return isFinal ? 'final' : type;
+}
+
+export function formatLinePrice({ qty, unit, unitNet, unitGross, vatRate }) {
+  return joinDetails(
+    `${formatQuantity(qty)} ${unit} × ${formatMoney(unitNet ?? unitGross)}`,
+    formatVatRate(vatRate),
+  );
+}
+
+export function negateAmounts({ net, vat, gross }) {
+  const negateMoney = (amount) => Big(0).minus(amount).toFixed(2);
+  return { net: negateMoney(net), vat: negateMoney(vat), gross: negateMoney(gross) };
+}
+
+/** Sums `lines`, minus `deductions`: an order's advances, or the lines before a correction. */
+export function calculateInvoiceTotals(lines, priceMode, deductions) {
+  return calculateTotals([
+    ...lines.map((line) => calculateLineAmounts(line, priceMode)),
+    ...deductions.map(negateAmounts),
+  ]);
+}
+
+export function hasUninvoicedLines(order) {
+  return order.lines.some(({ qty, invoicedQty }) => Big(qty).gt(invoicedQty ?? 0));
+}
+
+/** Whether an order's `invoices` include advances that wait for a final invoice. */
+export function hasOpenAdvances(invoices) {
+  const issuedInvoices = invoices.filter((invoice) => !isDraft(invoice));
+  const advances = issuedInvoices.filter(({ baseType }) => baseType === 'advance');
+  return (
+    Big(sumMoney(advances.map(({ totalGross }) => totalGross))).gt(0) &&
+    !issuedInvoices.some(({ isFinal }) => isFinal)
+  );
+}
