@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from serwo.core.models import MoneyColumn, TenantModel, create_tenant_foreign_key
+from serwo.core.models import MoneyColumn, TenantModel, UnitPriceColumn, create_tenant_foreign_key
+from serwo.core.money import VatRate
 from serwo.core.search import create_search_column
 
 
@@ -36,6 +37,8 @@ class Contract(TenantModel):
     start: Mapped[date]
     end: Mapped[date | None]
     monthly_net: Mapped[MoneyColumn]
+    # Null selects the company's default rate.
+    vat_rate: Mapped[VatRate | None]
     # The number of visits that the fee includes in each `visit_period`.
     included_visits: Mapped[int | None]
     visit_period: Mapped[VisitPeriod]
@@ -55,3 +58,18 @@ class ContractDevice(TenantModel):
 
     contract_id: Mapped[UUID]
     device_id: Mapped[UUID] = mapped_column(index=True)
+
+
+class ContractCounterPrice(TenantModel):
+    __tablename__ = "contract_counter_prices"
+    __table_args__ = (
+        create_tenant_foreign_key("contract_id", "contracts"),
+        create_tenant_foreign_key("counter_id", "device_counters"),
+        UniqueConstraint("contract_id", "counter_id"),
+    )
+
+    contract_id: Mapped[UUID]
+    counter_id: Mapped[UUID] = mapped_column(index=True)
+    # The usage that the fee includes in each month.
+    included_units: Mapped[int]
+    unit_net: Mapped[UnitPriceColumn]

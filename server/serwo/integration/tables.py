@@ -10,10 +10,17 @@ from sqlalchemy import Select, select
 from serwo.core.models import Base
 
 BUSINESS_TABLES = (
+    "billed_months",
+    "billed_usages",
+    "checklist_template_items",
+    "checklist_templates",
     "companies",
+    "contract_counter_prices",
     "contract_devices",
     "contracts",
+    "counter_readings",
     "customers",
+    "device_counters",
     "devices",
     "external_ids",
     "invoice_advances",
@@ -26,6 +33,9 @@ BUSINESS_TABLES = (
     "messages",
     "notes",
     "number_series",
+    "order_checklist_answers",
+    "order_estimate_lines",
+    "order_estimates",
     "order_lines",
     "order_photos",
     "order_signatures",
@@ -53,6 +63,7 @@ EXCLUDED_TABLES = (
     "number_counters",
     "record_changes",
     "refresh_tokens",
+    "status_links",
     "workspace_archives",
 )
 

@@ -46,6 +46,8 @@ class MessageTemplateKey(StrEnum):
     ON_MY_WAY = "on_my_way"
     WAITING_PARTS = "waiting_parts"
     READY_FOR_PICKUP = "ready_for_pickup"
+    ESTIMATE = "estimate"
+    SERVICE_DUE = "service_due"
     PAYMENT_REMINDER = "payment_reminder"
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from serwo.catalog.models import ProductKind
+from serwo.checklists.models import ChecklistItem
 from serwo.core.models import (
     MoneyColumn,
     PercentColumn,
@@ -32,6 +33,23 @@ class OrderPriority(StrEnum):
     URGENT = "urgent"
 
 
+class OrderCoverage(StrEnum):
+    PAID = "paid"
+    WARRANTY = "warranty"
+    CONTRACT = "contract"
+
+
+class EstimateStatus(StrEnum):
+    PENDING = "pending"
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
+
+
+class AnswerChannel(StrEnum):
+    STATUS_PAGE = "status_page"
+    PHONE = "phone"
+
+
 class PhotoStage(StrEnum):
     BEFORE = "before"
     AFTER = "after"
@@ -43,6 +61,7 @@ class Order(TenantModel):
         create_tenant_foreign_key("customer_id", "customers"),
         create_tenant_foreign_key("device_id", "devices"),
         create_tenant_foreign_key("technician_id", "users"),
+        create_tenant_foreign_key("contract_id", "contracts"),
         UniqueConstraint("company_id", "number"),
         Index(None, "company_id", "created_at", "id"),
         Index(None, "company_id", "status", "created_at", "id"),
@@ -55,6 +74,7 @@ class Order(TenantModel):
         ),
         Index(None, "company_id", "finished_at", postgresql_where=text("finished_at IS NOT NULL")),
         Index(None, "company_id", "closed_at", postgresql_where=text("closed_at IS NOT NULL")),
+        Index(None, "company_id", "contract_id", postgresql_where=text("contract_id IS NOT NULL")),
         create_search_index("orders"),
     )
     event_entity = "order"
@@ -73,6 +93,18 @@ class Order(TenantModel):
     scheduled_at: Mapped[datetime | None]
     duration_minutes: Mapped[int]
     price_mode: Mapped[PriceMode]
+    accessories: Mapped[str | None]
+    device_condition: Mapped[str | None]
+    cost_limit_gross: Mapped[MoneyColumn | None]
+    is_inspection: Mapped[bool] = mapped_column(default=False)
+    coverage: Mapped[OrderCoverage] = mapped_column(default=OrderCoverage.PAID)
+    # Both are set only under a contract. The date assigns the visit to a period of that contract.
+    contract_id: Mapped[UUID | None]
+    contract_visit_date: Mapped[date | None]
+    # Copied from the child rows, so that an order without such rows loads with no query for them.
+    estimate_status: Mapped[EstimateStatus | None]
+    has_checklist: Mapped[bool] = mapped_column(default=False)
+    is_returned_unrepaired: Mapped[bool] = mapped_column(default=False)
     # The issued advances, net of corrections, that no final invoice has deducted yet.
     advance_gross: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     finished_at: Mapped[datetime | None]
@@ -157,3 +189,59 @@ class OrderSignature(OrderChild):
     total_gross: Mapped[MoneyColumn]
     signed_at: Mapped[datetime]
     is_outdated: Mapped[bool]
+
+
+class OrderChecklistAnswer(ChecklistItem, OrderChild):
+    """Holds a copy of its item, so it does not depend on the template."""
+
+    __tablename__ = "order_checklist_answers"
+    __table_args__ = (
+        create_tenant_foreign_key("order_id", "orders"),
+        UniqueConstraint("order_id", "label"),
+    )
+
+    is_checked: Mapped[bool]
+    number_value: Mapped[QuantityColumn | None]
+    text_value: Mapped[str | None]
+
+
+class OrderEstimate(OrderChild):
+    """The highest revision is the order's estimate. Earlier ones stay as evidence."""
+
+    __tablename__ = "order_estimates"
+    __table_args__ = (
+        create_tenant_foreign_key("order_id", "orders"),
+        UniqueConstraint("order_id", "revision"),
+    )
+
+    revision: Mapped[int]
+    status: Mapped[EstimateStatus]
+    total_net: Mapped[MoneyColumn]
+    total_vat: Mapped[MoneyColumn]
+    total_gross: Mapped[MoneyColumn]
+    answered_at: Mapped[datetime | None]
+    answer_channel: Mapped[AnswerChannel | None]
+    # The user who recorded an answer given by phone.
+    recorded_by_name: Mapped[str | None]
+
+    lines: Mapped[list["OrderEstimateLine"]] = relationship(
+        foreign_keys="OrderEstimateLine.estimate_id", order_by="OrderEstimateLine.position"
+    )
+
+
+class OrderEstimateLine(PricedLine, TenantModel):
+    __tablename__ = "order_estimate_lines"
+    __table_args__ = (create_tenant_foreign_key("estimate_id", "order_estimates"),)
+
+    estimate_id: Mapped[UUID] = mapped_column(index=True)
+
+
+class StatusLink(TenantModel):
+    """A revoked row stays, so that staff can still scan the receipt that carries its token."""
+
+    __tablename__ = "status_links"
+    __table_args__ = (create_tenant_foreign_key("order_id", "orders"),)
+
+    order_id: Mapped[UUID] = mapped_column(index=True)
+    token: Mapped[str] = mapped_column(unique=True)
+    revoked_at: Mapped[datetime | None]

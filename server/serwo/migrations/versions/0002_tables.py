@@ -136,6 +136,18 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "checklist_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("device_kind", sa.Text(collation="pl-x-icu"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_checklist_templates_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_templates")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_checklist_templates_company_id_id")),
+    )
+    op.create_table(
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -214,6 +226,8 @@ def upgrade() -> None:
                 "on_my_way",
                 "waiting_parts",
                 "ready_for_pickup",
+                "estimate",
+                "service_due",
                 "payment_reminder",
                 name="messagetemplatekey",
                 native_enum=False,
@@ -445,6 +459,41 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_workspace_archives_company_id_id")),
     )
     op.create_table(
+        "checklist_template_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "tick", "number", "text", name="checklistitemtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "template_id"],
+            ["checklist_templates.company_id", "checklist_templates.id"],
+            name=op.f("fk_checklist_template_items_company_id_template_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_checklist_template_items_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_template_items")),
+        sa.UniqueConstraint(
+            "company_id", "id", name=op.f("uq_checklist_template_items_company_id_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_checklist_template_items_template_id"),
+        "checklist_template_items",
+        ["template_id"],
+        unique=False,
+    )
+    op.create_table(
         "contracts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -453,6 +502,11 @@ def upgrade() -> None:
         sa.Column("start", sa.Date(), nullable=False),
         sa.Column("end", sa.Date(), nullable=True),
         sa.Column("monthly_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column(
+            "vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=True,
+        ),
         sa.Column("included_visits", sa.Integer(), nullable=True),
         sa.Column(
             "visit_period",
@@ -509,6 +563,8 @@ def upgrade() -> None:
         sa.Column("serial", sa.Text(), nullable=True),
         sa.Column("counter", sa.Integer(), nullable=True),
         sa.Column("warranty_end", sa.Date(), nullable=True),
+        sa.Column("service_interval_months", sa.Integer(), nullable=True),
+        sa.Column("next_service_date", sa.Date(), nullable=True),
         sa.Column("is_archived", sa.Boolean(), nullable=False),
         sa.Column(
             "search_text",
@@ -541,6 +597,12 @@ def upgrade() -> None:
         op.f("ix_devices_company_id_customer_id_created_at_id"),
         "devices",
         ["company_id", "customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_devices_company_id_next_service_date_id"),
+        "devices",
+        ["company_id", "next_service_date", "id"],
         unique=False,
     )
     op.create_index(
@@ -767,6 +829,30 @@ def upgrade() -> None:
         op.f("ix_contract_devices_device_id"), "contract_devices", ["device_id"], unique=False
     )
     op.create_table(
+        "device_counters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("value", sa.Integer(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "device_id"],
+            ["devices.company_id", "devices.id"],
+            name=op.f("fk_device_counters_company_id_device_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_device_counters_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_counters")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_device_counters_company_id_id")),
+        sa.UniqueConstraint(
+            "device_id", "position", name=op.f("uq_device_counters_device_id_position")
+        ),
+    )
+    op.create_table(
         "export_jobs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -885,6 +971,33 @@ def upgrade() -> None:
             sa.Enum("net", "gross", name="pricemode", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("accessories", sa.Text(), nullable=True),
+        sa.Column("device_condition", sa.Text(), nullable=True),
+        sa.Column("cost_limit_gross", sa.Numeric(precision=22, scale=2), nullable=True),
+        sa.Column("is_inspection", sa.Boolean(), nullable=False),
+        sa.Column(
+            "coverage",
+            sa.Enum(
+                "paid", "warranty", "contract", name="ordercoverage", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("contract_id", sa.Uuid(), nullable=True),
+        sa.Column("contract_visit_date", sa.Date(), nullable=True),
+        sa.Column(
+            "estimate_status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                name="estimatestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("has_checklist", sa.Boolean(), nullable=False),
+        sa.Column("is_returned_unrepaired", sa.Boolean(), nullable=False),
         sa.Column("advance_gross", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
@@ -896,6 +1009,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "contract_id"],
+            ["contracts.company_id", "contracts.id"],
+            name=op.f("fk_orders_company_id_contract_id"),
+        ),
         sa.ForeignKeyConstraint(
             ["company_id", "customer_id"],
             ["customers.company_id", "customers.id"],
@@ -924,6 +1042,13 @@ def upgrade() -> None:
         ["company_id", "closed_at"],
         unique=False,
         postgresql_where=sa.text("closed_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_contract_id"),
+        "orders",
+        ["company_id", "contract_id"],
+        unique=False,
+        postgresql_where=sa.text("contract_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_orders_company_id_created_at_id"),
@@ -1015,6 +1140,72 @@ def upgrade() -> None:
         op.f("ix_stock_levels_company_id_warehouse_id"),
         "stock_levels",
         ["company_id", "warehouse_id"],
+        unique=False,
+    )
+    op.create_table(
+        "contract_counter_prices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("counter_id", sa.Uuid(), nullable=False),
+        sa.Column("included_units", sa.Integer(), nullable=False),
+        sa.Column("unit_net", sa.Numeric(precision=14, scale=4), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "contract_id"],
+            ["contracts.company_id", "contracts.id"],
+            name=op.f("fk_contract_counter_prices_company_id_contract_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "counter_id"],
+            ["device_counters.company_id", "device_counters.id"],
+            name=op.f("fk_contract_counter_prices_company_id_counter_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_contract_counter_prices_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract_counter_prices")),
+        sa.UniqueConstraint(
+            "company_id", "id", name=op.f("uq_contract_counter_prices_company_id_id")
+        ),
+        sa.UniqueConstraint(
+            "contract_id",
+            "counter_id",
+            name=op.f("uq_contract_counter_prices_contract_id_counter_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_contract_counter_prices_counter_id"),
+        "contract_counter_prices",
+        ["counter_id"],
+        unique=False,
+    )
+    op.create_table(
+        "counter_readings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("counter_id", sa.Uuid(), nullable=False),
+        sa.Column("value", sa.Integer(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_counter_replaced", sa.Boolean(), nullable=False),
+        sa.Column("initial_value", sa.Integer(), nullable=True),
+        sa.Column("author_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "counter_id"],
+            ["device_counters.company_id", "device_counters.id"],
+            name=op.f("fk_counter_readings_company_id_counter_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_counter_readings_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_counter_readings")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_counter_readings_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_counter_readings_counter_id_read_at_created_at"),
+        "counter_readings",
+        ["counter_id", "read_at", "created_at"],
         unique=False,
     )
     op.create_table(
@@ -1287,6 +1478,93 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "order_checklist_answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("is_checked", sa.Boolean(), nullable=False),
+        sa.Column("number_value", sa.Numeric(precision=16, scale=3), nullable=True),
+        sa.Column("text_value", sa.Text(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "tick", "number", "text", name="checklistitemtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("unit", sa.Text(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_order_checklist_answers_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_order_checklist_answers_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_checklist_answers")),
+        sa.UniqueConstraint(
+            "company_id", "id", name=op.f("uq_order_checklist_answers_company_id_id")
+        ),
+        sa.UniqueConstraint(
+            "order_id", "label", name=op.f("uq_order_checklist_answers_order_id_label")
+        ),
+    )
+    op.create_index(
+        op.f("ix_order_checklist_answers_order_id"),
+        "order_checklist_answers",
+        ["order_id"],
+        unique=False,
+    )
+    op.create_table(
+        "order_estimates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                name="estimatestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("total_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("total_vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("total_gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "answer_channel",
+            sa.Enum("status_page", "phone", name="answerchannel", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("recorded_by_name", sa.Text(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_order_estimates_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_order_estimates_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_estimates")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_order_estimates_company_id_id")),
+        sa.UniqueConstraint(
+            "order_id", "revision", name=op.f("uq_order_estimates_order_id_revision")
+        ),
+    )
+    op.create_index(
+        op.f("ix_order_estimates_order_id"), "order_estimates", ["order_id"], unique=False
+    )
+    op.create_table(
         "order_lines",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1425,6 +1703,27 @@ def upgrade() -> None:
         op.f("ix_order_status_changes_order_id"), "order_status_changes", ["order_id"], unique=False
     )
     op.create_table(
+        "status_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "order_id"],
+            ["orders.company_id", "orders.id"],
+            name=op.f("fk_status_links_company_id_order_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_status_links_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_status_links")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_status_links_company_id_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_status_links_token")),
+    )
+    op.create_index(op.f("ix_status_links_order_id"), "status_links", ["order_id"], unique=False)
+    op.create_table(
         "stock_documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -1547,6 +1846,75 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "billed_months",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("month_start", sa.Date(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "contract_id"],
+            ["contracts.company_id", "contracts.id"],
+            name=op.f("fk_billed_months_company_id_contract_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "invoice_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_billed_months_company_id_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_billed_months_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_billed_months")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_billed_months_company_id_id")),
+        sa.UniqueConstraint(
+            "contract_id", "month_start", name=op.f("uq_billed_months_contract_id_month_start")
+        ),
+        sa.UniqueConstraint("invoice_id", name=op.f("uq_billed_months_invoice_id")),
+    )
+    op.create_index(
+        op.f("ix_billed_months_company_id_month_start"),
+        "billed_months",
+        ["company_id", "month_start"],
+        unique=False,
+    )
+    op.create_table(
+        "billed_usages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("counter_id", sa.Uuid(), nullable=False),
+        sa.Column("date_from", sa.Date(), nullable=False),
+        sa.Column("date_to", sa.Date(), nullable=False),
+        sa.Column("opening_date", sa.Date(), nullable=False),
+        sa.Column("unit_count", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "counter_id"],
+            ["device_counters.company_id", "device_counters.id"],
+            name=op.f("fk_billed_usages_company_id_counter_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id", "invoice_id"],
+            ["invoices.company_id", "invoices.id"],
+            name=op.f("fk_billed_usages_company_id_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_billed_usages_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_billed_usages")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_billed_usages_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_billed_usages_counter_id"), "billed_usages", ["counter_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_billed_usages_invoice_id"), "billed_usages", ["invoice_id"], unique=False
     )
     op.create_table(
         "invoice_advances",
@@ -1716,6 +2084,43 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_invoice_reminders_invoice_id"), "invoice_reminders", ["invoice_id"], unique=False
+    )
+    op.create_table(
+        "order_estimate_lines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("estimate_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("unit_net", sa.Numeric(precision=14, scale=4), nullable=True),
+        sa.Column("unit_gross", sa.Numeric(precision=14, scale=4), nullable=True),
+        sa.Column(
+            "vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("vat", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "estimate_id"],
+            ["order_estimates.company_id", "order_estimates.id"],
+            name=op.f("fk_order_estimate_lines_company_id_estimate_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_order_estimate_lines_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_estimate_lines")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_order_estimate_lines_company_id_id")),
+    )
+    op.create_index(
+        op.f("ix_order_estimate_lines_estimate_id"),
+        "order_estimate_lines",
+        ["estimate_id"],
+        unique=False,
     )
     op.create_table(
         "payables",

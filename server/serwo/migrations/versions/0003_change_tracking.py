@@ -44,7 +44,7 @@ def upgrade() -> None:
                 SELECT conrelid::regclass FROM pg_constraint
                 WHERE confrelid = 'companies'::regclass AND conrelid::regclass::text NOT IN (
                     'account_codes', 'api_keys', 'applied_mutations', 'export_jobs',
-                    'number_counters', 'refresh_tokens', 'workspace_archives'
+                    'number_counters', 'refresh_tokens', 'status_links', 'workspace_archives'
                 )
             LOOP
                 CALL enable_change_tracking(tenant_table);

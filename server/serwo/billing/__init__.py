@@ -1,0 +1,1 @@
+"""Monthly invoices for contracts: the fee and the counter usage."""

@@ -1,0 +1,42 @@
+"""What has been billed. Deleting a draft invoice cascades to these rows and frees its month."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from serwo.core.models import TenantModel, create_tenant_foreign_key
+
+
+class BilledMonth(TenantModel):
+    __tablename__ = "billed_months"
+    __table_args__ = (
+        create_tenant_foreign_key("contract_id", "contracts"),
+        create_tenant_foreign_key("invoice_id", "invoices", ondelete="CASCADE"),
+        UniqueConstraint("contract_id", "month_start"),
+        Index(None, "company_id", "month_start"),
+    )
+
+    contract_id: Mapped[UUID]
+    month_start: Mapped[date]
+    invoice_id: Mapped[UUID] = mapped_column(unique=True)
+
+
+class BilledUsage(TenantModel):
+    """The usage of one counter that one invoice accounts for, included units too."""
+
+    __tablename__ = "billed_usages"
+    __table_args__ = (
+        create_tenant_foreign_key("counter_id", "device_counters"),
+        create_tenant_foreign_key("invoice_id", "invoices", ondelete="CASCADE"),
+    )
+
+    invoice_id: Mapped[UUID] = mapped_column(index=True)
+    counter_id: Mapped[UUID] = mapped_column(index=True)
+    date_from: Mapped[date]
+    date_to: Mapped[date]
+    # Readings before this date precede the contract.
+    opening_date: Mapped[date]
+    # Null if the period was billed without a reading.
+    unit_count: Mapped[int | None] = mapped_column(BigInteger)

@@ -1,0 +1,1 @@
+"""Checklist templates, one for each device kind."""
