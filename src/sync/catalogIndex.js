@@ -3,6 +3,8 @@ import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
+import { normalizeBarcode } from '../utils/products';
+
 function foldText(text) {
   return deburr(text).toLowerCase();
 }

@@ -4,6 +4,7 @@ import { useDeviceKinds } from '../../hooks/devices/useDevices';
 import Row from '../atoms/Row';
 import DateField from '../molecules/fields/DateField';
 import TextField from '../molecules/fields/TextField';
+import CodeField from './CodeField';
 
 /** The fields of `deviceSchema`. */
 export default function DeviceFields() {
@@ -20,7 +21,7 @@ export default function DeviceFields() {
         <TextField fill name="make" type="name" label={t('fields.make')} />
         <TextField fill name="model" type="name" label={t('fields.model')} />
       </Row>
-      <TextField name="serial" type="code" label={t('fields.serial')} />
+      <CodeField name="serial" label={t('fields.serial')} />
       <TextField name="counter" type="integer" label={t('fields.counter')} />
       <DateField isOptional name="warrantyEnd" label={t('fields.warrantyEnd')} />
     </>

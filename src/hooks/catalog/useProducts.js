@@ -35,18 +35,22 @@ export function useProductList(filters) {
   return { ...list, items: localItems ?? list.items };
 }
 
-/** Until the server answers, `data` is the catalogue's copy, which has no cost or minimum. */
 export function useProduct(productId) {
-  const { data, error, isStale, refetch } = useQuery({
+  return useQuery({
     queryKey: ['product', 'detail', productId],
     queryFn: () => getProduct(productId),
   });
+}
+
+/** Until the server answers, `data` is the catalogue's copy, which has no cost or minimum. */
+export function useOfflineProduct(productId) {
+  const { data, error, isStale, refetch } = useProduct(productId);
   const catalog = useCatalog();
   const product = useMemo(
     () => data ?? searchProducts(catalog ?? [], { predicate: ({ id }) => id === productId })[0],
     [data, catalog, productId],
   );
-  return { data: product, isComplete: Boolean(data), error, isStale, refetch };
+  return { data: product, error, isStale, refetch };
 }
 
 export function useProductUnits() {

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { useProductForm } from '../../hooks/catalog/useProductForm';
+import FormSheet from './FormSheet';
+import ProductFields from './ProductFields';
+
+/** Creates a part without leaving the order or document that needs it. */
+export default function NewPartSheet({ initialValues, onCreate, onClose }) {
+  const { t } = useTranslation('catalog');
+  const form = useProductForm({ initialValues, onSave: onCreate });
+  return (
+    <FormSheet
+      needsConnection
+      form={form}
+      title={t('new')}
+      submitLabel={t('save')}
+      onClose={onClose}
+    >
+      <ProductFields values={form.values} />
+    </FormSheet>
+  );
+}

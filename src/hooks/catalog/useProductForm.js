@@ -1,0 +1,37 @@
+import { DEFAULT_UNIT } from '../../constants/pricing';
+import { useCompany } from '../../stores/sessionStore';
+import { formatDecimalInput } from '../../utils/formatNumbers';
+import { getInitialValues } from '../../utils/formValues';
+import { productSchema } from '../../validation/products';
+import { useForm } from '../common/useForm';
+import { useSaveProduct } from './useProducts';
+
+const EMPTY_PRODUCT = {
+  kind: 'part',
+  name: '',
+  sku: '',
+  barcode: '',
+  unit: DEFAULT_UNIT,
+  gtuCode: null,
+  isSplitPayment: false,
+};
+
+/** The form that edits `product`, or creates one from `initialValues`. */
+export function useProductForm({ product, initialValues, onSave }) {
+  const vatRate = useCompany().defaultVatRate;
+  const saveProduct = useSaveProduct(product);
+  return useForm({
+    initialValues: {
+      ...getInitialValues({ ...EMPTY_PRODUCT, vatRate }, product ?? initialValues),
+      priceNet: formatDecimalInput(product?.priceNet),
+      costNet: formatDecimalInput(product?.costNet),
+      minStock: formatDecimalInput(product?.minStock),
+    },
+    validationSchema: productSchema,
+    async onSubmit(values, changedValues) {
+      const savedProduct = await saveProduct(values, changedValues);
+      await onSave?.(savedProduct);
+      return savedProduct;
+    },
+  });
+}

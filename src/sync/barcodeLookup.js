@@ -1,0 +1,71 @@
+// Finds the records that a scanned code identifies: on the server, or offline among the downloads.
+import unionBy from 'lodash/unionBy';
+
+import { OPEN_STATUSES } from '../constants/orders';
+import { PRODUCT_KINDS } from '../constants/stock';
+import { findBarcodeMatches } from '../services/api/barcodes';
+import { NetworkError } from '../services/api/errors';
+import { listOrders } from '../services/api/orders';
+import { useConnectionStore } from '../stores/connectionStore';
+import { applyPendingMutations } from './applyPendingMutations';
+import { findProductsByCode } from './catalogIndex';
+import { getCatalogQueryOptions } from './catalogStorage';
+import { deviceEntity } from './entities/deviceEntity';
+import { orderEntity } from './entities/orderEntity';
+import { listCachedRecords } from './recordCache';
+
+/** Resolves to the response of `sendRequest`, or to null if the server is unreachable. */
+async function requestIfOnline(sendRequest) {
+  if (useConnectionStore.getState().isOffline) return null;
+  try {
+    return await sendRequest();
+  } catch (error) {
+    if (error instanceof NetworkError) return null;
+    throw error;
+  }
+}
+
+function listLocalRecords({ queryClient, writeQueue }, entity) {
+  const { mutations } = writeQueue.getState();
+  return applyPendingMutations(entity, listCachedRecords(queryClient, entity), mutations);
+}
+
+async function findLocalRecords(workspace, code) {
+  const catalog = await workspace.queryClient.fetchQuery(getCatalogQueryOptions(workspace));
+  const matchesCode = (text) => text?.toLowerCase() === code.toLowerCase();
+  return {
+    products: findProductsByCode(catalog, code),
+    devices: listLocalRecords(workspace, deviceEntity).filter(
+      (device) => !device.isArchived && matchesCode(device.serial),
+    ),
+    orders: listLocalRecords(workspace, orderEntity).filter((order) => matchesCode(order.number)),
+  };
+}
+
+function listMatches({ products, devices, orders }, kinds) {
+  return [
+    ...orders.map((record) => ({ kind: 'order', record })),
+    ...devices.map((record) => ({ kind: 'device', record })),
+    ...products.map((record) => ({ kind: record.kind, record })),
+  ].filter(({ kind }) => kinds.includes(kind));
+}
+
+/** Returns the `{ kind, record }` matches among `kinds`: "part", "labour", "device" and "order". */
+export async function findMatches(workspace, { code, kinds }) {
+  const localMatches = listMatches(await findLocalRecords(workspace, code), kinds);
+  // The whole catalogue is on the phone, but only some of the devices and orders are.
+  const isComplete = localMatches.length > 0 && kinds.every((kind) => PRODUCT_KINDS.includes(kind));
+  const serverRecords = isComplete ? null : await requestIfOnline(() => findBarcodeMatches(code));
+  if (!serverRecords) return localMatches;
+  const unsyncedMatches = localMatches.filter(({ record }) => record.syncState);
+  return unionBy(unsyncedMatches, listMatches(serverRecords, kinds), 'record.id');
+}
+
+export async function findOpenOrders(workspace, deviceId) {
+  const filters = { deviceId, status: OPEN_STATUSES };
+  const page = await requestIfOnline(() => listOrders(filters));
+  const orders = page
+    ? applyPendingMutations(orderEntity, page.items, workspace.writeQueue.getState().mutations)
+    : listLocalRecords(workspace, orderEntity);
+  return orders.filter((order) => orderEntity.matchesFilters(order, filters));
+}

@@ -1,0 +1,71 @@
+// The editor's copy of a stock document. A change keeps the identity of every other line, so
+// memoised rows do not render again.
+import Big from 'big.js';
+import pick from 'lodash/pick';
+
+import { getAvailableQuantity } from './stock';
+
+const DOCUMENT_FIELDS = ['warehouseId', 'targetWarehouseId', 'referenceNumber', 'note'];
+const TYPE_LINE_FIELDS = { PZ: ['unitCost'], WZ: [], MM: [], INW: ['bookQty'] };
+
+/** `document` is a saved draft, or the `type`, warehouses and `lines` of a new one. */
+export function createDraft(document) {
+  const { type, supplierId, supplierName, customerId, customerName, lines = [] } = document;
+  return {
+    ...pick(document, DOCUMENT_FIELDS),
+    type,
+    supplier: supplierId ? { id: supplierId, name: supplierName } : null,
+    customer: customerId ? { id: customerId, name: customerName } : null,
+    lines,
+  };
+}
+
+/** Returns the fields that the create and update routes share. */
+export function serializeDraft(draft) {
+  const lineFields = ['productId', 'qty', ...TYPE_LINE_FIELDS[draft.type]];
+  return {
+    ...pick(draft, DOCUMENT_FIELDS),
+    supplierId: draft.supplier?.id ?? null,
+    customerId: draft.customer?.id ?? null,
+    lines: draft.lines.map((line) => pick(line, lineFields)),
+  };
+}
+
+/**
+ * Returns the line of `product`, or a new one with quantity 0. `bookQty` stays the level at the
+ * first count, so any later movement needs confirmation when a stocktake is posted.
+ */
+export function getProductLine(lines, { id, sku, name, unit }, stock) {
+  return (
+    lines.find(({ productId }) => productId === id) ?? {
+      id,
+      productId: id,
+      sku,
+      name,
+      unit,
+      qty: '0',
+      bookQty: getAvailableQuantity(stock, id),
+    }
+  );
+}
+
+export function removeLine(draft, line) {
+  return { ...draft, lines: draft.lines.filter(({ id }) => id !== line.id) };
+}
+
+export function upsertLine(draft, line) {
+  const lines = draft.lines.some(({ id }) => id === line.id)
+    ? draft.lines.map((otherLine) => (otherLine.id === line.id ? line : otherLine))
+    : [...draft.lines, line];
+  return { ...draft, lines };
+}
+
+/** Adds `delta` to the quantity that `line` has in `draft`. Only a stocktake keeps a line at 0. */
+export function stepLine(draft, line, delta) {
+  const currentLine = draft.lines.find(({ id }) => id === line.id) ?? { ...line, qty: '0' };
+  const qty = Big(currentLine.qty).plus(delta);
+  if (qty.gt(0)) return upsertLine(draft, { ...currentLine, qty: qty.toFixed() });
+  return draft.type === 'INW'
+    ? upsertLine(draft, { ...currentLine, qty: '0' })
+    : removeLine(draft, line);
+}
