@@ -4,6 +4,7 @@ import { OptionSheet, OrderRow, PagedList, Screen, SearchField } from '../../../
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
 import { useSearch } from '../../../hooks/common/useSearch';
 import { useOrderList } from '../../../hooks/orders/useOrders';
+import { useScanAction } from '../../../hooks/scanner/useScanAction';
 import OrderFilterBar from './OrderFilterBar';
 
 const SORT_ORDERS = ['newest', 'oldest', 'due_date'];
@@ -16,6 +17,7 @@ function renderOrder(order) {
 export default function OrderListScreen({ navigation, route }) {
   const { t } = useTranslation('orders');
   const search = useSearch();
+  const scanAction = useScanAction();
   const sortSheet = useDisclosure();
   const { sort, ...filters } = route.params?.filters ?? {};
   const list = useOrderList({ ...filters, sort, q: search.q });
@@ -35,7 +37,9 @@ export default function OrderListScreen({ navigation, route }) {
       isRoot
       title={t('title')}
       actions={[{ icon: 'sort', label: t('sort.title'), onPress: sortSheet.open }]}
-      headerContent={<SearchField search={search} placeholder={t('searchPlaceholder')} />}
+      headerContent={
+        <SearchField search={search} placeholder={t('searchPlaceholder')} action={scanAction} />
+      }
     >
       {(isFiltered || list.items?.length !== 0) && (
         <OrderFilterBar filters={filters} onChange={changeFilters} />

@@ -1,42 +1,77 @@
+import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Amount,
+  Button,
   Card,
   EmptyCard,
   LineRow,
+  LineScanner,
+  LineStepper,
   PricedLineSheet,
-  QuantityStepper,
+  ProductPicker,
   Section,
 } from '../../../../components';
+import { PRODUCT_KINDS } from '../../../../constants/stock';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
+import { useLineQuantities } from '../../../../hooks/orders/useLineQuantities';
 import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
+import { useTechnicianStock } from '../../../../hooks/stock/useStockLevels';
 import { showError } from '../../../../stores/feedbackStore';
 import { formatMoney, formatQuantity, formatVatRate } from '../../../../utils/formatNumbers';
 import { canEditLines } from '../../../../utils/orders';
+import { getAvailableQuantity } from '../../../../utils/stock';
 import { joinDetails } from '../../../../utils/text';
+
+function describePrice(line, detail = `VAT ${formatVatRate(line.vatRate)}`) {
+  return joinDetails(formatMoney(line.unitNet ?? line.unitGross), detail);
+}
 
 /** The order's lines of one `kind`: "labour" or "part". */
 export default function LineSection({ order, kind }) {
   const { t } = useTranslation('orders');
   const { createLine, updateLine, deleteLine } = useOrderWrites(order);
-  const newLineSheet = useDisclosure();
+  const { stepLine, addProduct } = useLineQuantities(order);
+  const stock = useTechnicianStock(order.technicianId);
+  const picker = useDisclosure();
+  const scanner = useDisclosure();
+  const [customLine, setCustomLine] = useState(null);
   const [editedLine, setEditedLine] = useState(null);
   const lines = order.lines.filter((line) => line.kind === kind);
   const isEditable = canEditLines(order);
 
-  function renderLine(line) {
-    const priceText = joinDetails(
-      formatMoney(line.unitNet ?? line.unitGross),
-      `VAT ${formatVatRate(line.vatRate)}`,
+  function describeStock(productId) {
+    const qty = formatQuantity(getAvailableQuantity(stock, productId));
+    return t('stock:order.available', { qty, warehouseName: stock.warehouseName });
+  }
+
+  function getSubtitleProps(line) {
+    if (!stock || line.kind !== 'part' || !line.productId) return { subtitle: describePrice(line) };
+    const unissuedQty = Big(line.qty).minus(line.issuedQty ?? 0);
+    if (unissuedQty.lte(0)) return { subtitle: describePrice(line, t('stock:order.issued')) };
+    return {
+      subtitle: describePrice(line, describeStock(line.productId)),
+      subtitleColor: unissuedQty.gt(getAvailableQuantity(stock, line.productId))
+        ? 'red'
+        : undefined,
+    };
+  }
+
+  function renderStepper(line) {
+    return (
+      <LineStepper line={line} onStep={(_line, delta) => stepLine(line, delta).catch(showError)} />
     );
+  }
+
+  function renderLine(line) {
     if (!isEditable) {
       return (
         <LineRow
           key={line.id}
           title={line.name}
-          subtitle={`${formatQuantity(line.qty)} ${line.unit} × ${priceText}`}
+          subtitle={`${formatQuantity(line.qty)} ${line.unit} × ${describePrice(line)}`}
           syncState={line.syncState}
         >
           <Amount value={line[order.priceMode]} />
@@ -47,39 +82,66 @@ export default function LineSection({ order, kind }) {
       <LineRow
         key={line.id}
         title={line.name}
-        subtitle={priceText}
+        {...getSubtitleProps(line)}
         syncState={line.syncState}
         onPress={() => setEditedLine(line)}
       >
-        <QuantityStepper
-          name={line.name}
-          value={line.qty}
-          onChange={(qty) => updateLine(line, { qty }).catch(showError)}
-          onRemove={() => deleteLine(line).catch(showError)}
-        />
+        {renderStepper(line)}
       </LineRow>
     );
   }
 
   return (
-    <Section
-      title={t(`lines.${kind}.title`)}
-      action={
-        isEditable && { icon: 'plus', label: t(`lines.${kind}.add`), onPress: newLineSheet.open }
-      }
-    >
-      {lines.length > 0 ? (
-        <Card isList>{lines.map(renderLine)}</Card>
-      ) : (
-        <EmptyCard message={t(`lines.${kind}.empty`)} />
+    <>
+      <Section
+        title={t(`lines.${kind}.title`)}
+        action={isEditable && { icon: 'plus', label: t(`lines.${kind}.add`), onPress: picker.open }}
+      >
+        {lines.length > 0 ? (
+          <Card isList>{lines.map(renderLine)}</Card>
+        ) : (
+          <EmptyCard message={t(`lines.${kind}.empty`)} />
+        )}
+      </Section>
+      {isEditable && kind === 'part' && (
+        <Button
+          variant="tonal"
+          icon="barcode-scan"
+          label={t('scanner:scanParts')}
+          onPress={scanner.open}
+        />
       )}
-      {newLineSheet.isOpen && (
+      {picker.isOpen && (
+        <ProductPicker
+          kind={kind}
+          getSubtitle={({ id, sku }) =>
+            joinDetails(sku, kind === 'part' && stock && describeStock(id))
+          }
+          onSelect={(product) => addProduct(product).catch(showError)}
+          onFreeText={(name) => setCustomLine({ name })}
+          onClose={picker.close}
+        />
+      )}
+      {scanner.isOpen && (
+        <LineScanner
+          kinds={PRODUCT_KINDS}
+          lines={order.lines}
+          getSubtitle={(line) => getSubtitleProps(line).subtitle}
+          renderStepper={renderStepper}
+          isCovered={Boolean(customLine)}
+          onAdd={addProduct}
+          onFreeText={(name) => setCustomLine({ name })}
+          onClose={scanner.close}
+        />
+      )}
+      {customLine && (
         <PricedLineSheet
           title={t(`lines.${kind}.add`)}
           submitLabel={t('lines.addToOrder')}
+          line={customLine}
           priceMode={order.priceMode}
           onSubmit={(values) => createLine({ ...values, kind })}
-          onClose={newLineSheet.close}
+          onClose={() => setCustomLine(null)}
         />
       )}
       {editedLine && (
@@ -92,6 +154,6 @@ export default function LineSection({ order, kind }) {
           onClose={() => setEditedLine(null)}
         />
       )}
-    </Section>
+    </>
   );
 }

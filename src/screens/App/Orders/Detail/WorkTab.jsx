@@ -7,6 +7,7 @@ import { showError } from '../../../../stores/feedbackStore';
 import { canEditFields, canEditLines } from '../../../../utils/orders';
 import LineSection from './LineSection';
 import StatusActions from './StatusActions';
+import StockIssueSection from './StockIssueSection';
 import WorkPerformedSection from './WorkPerformedSection';
 
 export default function WorkTab({ order }) {
@@ -35,6 +36,7 @@ export default function WorkTab({ order }) {
         )}
         <LineSection order={order} kind="labour" />
         <LineSection order={order} kind="part" />
+        <StockIssueSection order={order} />
         <WorkPerformedSection order={order} />
       </ScrollContent>
       <ActionBar>

@@ -1,7 +1,17 @@
 import unionBy from 'lodash/unionBy';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, DeviceRow, RecordPicker, Row, Section, useFormField } from '../../../../components';
+import {
+  Chip,
+  DeviceRow,
+  Overlay,
+  RecordPicker,
+  RecordScanner,
+  Row,
+  Section,
+  useFormField,
+} from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
 import { useDeviceList } from '../../../../hooks/devices/useDevices';
 import { joinDetails } from '../../../../utils/text';
@@ -19,15 +29,22 @@ export default function DeviceChoiceField({ customer, onSelect }) {
   const { t } = useTranslation('devices');
   const { value, setValue } = useFormField('device');
   const picker = useDisclosure();
-  const newDeviceSheet = useDisclosure();
+  const scanner = useDisclosure();
+  const [newDeviceSerial, setNewDeviceSerial] = useState(null);
   const filters = { customerId: customer.id };
   const devices = useDeviceList(filters).items ?? [];
   const chipDevices = unionBy(devices.slice(0, MAX_CHIP_COUNT), value ? [value] : [], 'id');
 
   function selectDevice(device) {
     picker.close();
+    scanner.close();
     setValue(device);
     onSelect();
+  }
+
+  function createScannedDevice(serial) {
+    scanner.close();
+    setNewDeviceSerial(serial);
   }
 
   return (
@@ -44,11 +61,12 @@ export default function DeviceChoiceField({ customer, onSelect }) {
         {devices.length > MAX_CHIP_COUNT && (
           <Chip icon="magnify" label={t('showAll')} onPress={picker.open} />
         )}
+        <Chip icon="barcode-scan" label={t('scanner:title')} onPress={scanner.open} />
         <Chip
           icon="plus"
           label={t('new')}
           isIconOnly={devices.length > 0}
-          onPress={newDeviceSheet.open}
+          onPress={() => setNewDeviceSerial('')}
         />
       </Row>
       {picker.isOpen && (
@@ -64,11 +82,25 @@ export default function DeviceChoiceField({ customer, onSelect }) {
           onClose={picker.close}
         />
       )}
-      {newDeviceSheet.isOpen && (
+      {scanner.isOpen && (
+        <Overlay label={t('scanner:scanSerial')} onClose={scanner.close}>
+          <RecordScanner
+            kinds={['device']}
+            title={t('scanner:scanSerial')}
+            notFoundTitle={t('scanner:notFound.device')}
+            filterMatch={({ record }) => record.customerId === customer.id}
+            createActions={[{ label: t('new'), onPress: createScannedDevice }]}
+            onMatch={({ record }) => selectDevice(record)}
+            onClose={scanner.close}
+          />
+        </Overlay>
+      )}
+      {newDeviceSerial !== null && (
         <NewDeviceSheet
           customer={customer}
+          serial={newDeviceSerial}
           onCreate={selectDevice}
-          onClose={newDeviceSheet.close}
+          onClose={() => setNewDeviceSerial(null)}
         />
       )}
     </Section>

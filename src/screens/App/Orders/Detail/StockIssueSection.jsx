@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorNotice, Notice, ShortageList, ShortageSheet } from '../../../../components';
+import { usePostOrderStockIssue } from '../../../../hooks/stock/useStockDocuments';
+import { showSnackbar } from '../../../../stores/feedbackStore';
+
+function PendingIssue({ issue: { documentId, warehouseName, shortItems } }) {
+  const { t } = useTranslation('stock');
+  const navigation = useNavigation();
+  const isShort = shortItems.length > 0;
+  return (
+    <>
+      <Notice
+        tone="amber"
+        icon="alert-outline"
+        text={t(isShort ? 'order.draftShort' : 'order.draftReady', { warehouseName })}
+        action={{
+          label: t('order.openDraft'),
+          onPress: () =>
+            navigation.navigate('StockDocumentDetail', { stockDocumentId: documentId }),
+        }}
+      />
+      {isShort && <ShortageList shortages={shortItems} />}
+    </>
+  );
+}
+
+/** The order's draft WZ, and the button that issues the parts not yet taken from stock. */
+export default function StockIssueSection({ order }) {
+  const { t } = useTranslation('stock');
+  const { mutate, error, isPending, reset } = usePostOrderStockIssue(order.id);
+  const hasUnissuedParts = order.lines.some(
+    ({ kind, productId, qty, issuedQty = 0 }) =>
+      kind === 'part' && productId && Big(qty).gt(issuedQty),
+  );
+
+  function postIssue() {
+    mutate(undefined, { onSuccess: ({ number }) => showSnackbar(t('posted', { number })) });
+  }
+
+  return (
+    <>
+      {order.pendingStockIssue && <PendingIssue issue={order.pendingStockIssue} />}
+      {error?.code === 'insufficient_stock' ? (
+        <ShortageSheet details={error.details} onClose={reset} />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
+      {hasUnissuedParts && order.canEdit && order.status !== 'cancelled' && (
+        <Button
+          needsConnection
+          variant="outlined"
+          icon="tray-arrow-up"
+          label={t('order.postIssue')}
+          isLoading={isPending}
+          onPress={postIssue}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ErrorNotice,
+  LineRow,
+  LineScanner,
+  LineStepper,
+  NewPartSheet,
+  ProductPicker,
+  Section,
+} from '../../../../components';
+import { MAX_STOCK_LINE_COUNT } from '../../../../constants/stock';
+import { useDisclosure } from '../../../../hooks/common/useDisclosure';
+import { useWarehouseStock } from '../../../../hooks/stock/useStockLevels';
+import { showError } from '../../../../stores/feedbackStore';
+import { getAvailableQuantity } from '../../../../utils/stock';
+import { getProductLine } from '../../../../utils/stockDrafts';
+import { describeLine } from '../describeLine';
+import DocumentLineList from '../DocumentLineList';
+import DraftLineSheet from './DraftLineSheet';
+
+const DraftLineRow = memo(function DraftLineRow({ line, type, availableQty, onEdit, onStep }) {
+  const { t } = useTranslation('stock');
+  const subtitleProps =
+    type === 'PZ' && !line.unitCost
+      ? { subtitle: t('lines.enterCost'), subtitleColor: 'primary' }
+      : describeLine(line, type, availableQty);
+  return (
+    <LineRow title={line.name} {...subtitleProps} onPress={() => onEdit(line)}>
+      <LineStepper line={line} allowsZero={type === 'INW'} onStep={onStep} />
+    </LineRow>
+  );
+});
+
+/** The lines of `draft` below `children`, with the picker, scanner and sheet that change them. */
+export default function DraftLines({ draft: { type, warehouseId, lines }, actions, children }) {
+  const { t } = useTranslation('stock');
+  const { data: stock, error, refetch } = useWarehouseStock(warehouseId);
+  const picker = useDisclosure();
+  const scanner = useDisclosure();
+  const [editedLine, setEditedLine] = useState(null);
+  const [newPartValues, setNewPartValues] = useState(null);
+  // A count is stored with the level at that moment, so it needs the levels.
+  const canAdd = type !== 'INW' || Boolean(stock);
+  const getAvailableQty = (line) => getAvailableQuantity(stock, line.productId);
+
+  async function getLine(product) {
+    const line = getProductLine(lines, product, stock);
+    if (lines.length >= MAX_STOCK_LINE_COUNT && !lines.includes(line)) {
+      throw Object.assign(new RangeError('lines exceeds MAX_STOCK_LINE_COUNT.'), {
+        code: 'too_many_lines',
+      });
+    }
+    return line;
+  }
+
+  const editProductLine = (product) => getLine(product).then(setEditedLine, showError);
+
+  return (
+    <>
+      <DocumentLineList
+        lines={lines}
+        renderLine={(line) => (
+          <DraftLineRow
+            line={line}
+            type={type}
+            availableQty={getAvailableQty(line)}
+            onEdit={setEditedLine}
+            onStep={actions.stepLine}
+          />
+        )}
+        emptyMessage={t(type === 'INW' ? 'lines.emptyCountMessage' : 'lines.emptyMessage')}
+        onRefresh={refetch}
+      >
+        {children}
+        {!canAdd && (
+          <ErrorNotice error={error} action={{ label: t('actions.retry'), onPress: refetch }} />
+        )}
+        <Button
+          variant="tonal"
+          icon="barcode-scan"
+          label={t('scanner:scanParts')}
+          disabled={!canAdd}
+          onPress={scanner.open}
+        />
+        <Section
+          title={t('items')}
+          action={canAdd && { icon: 'plus', label: t('lines.add'), onPress: picker.open }}
+        />
+      </DocumentLineList>
+      {picker.isOpen && (
+        <ProductPicker
+          kind="part"
+          freeTextLabel={t('catalog:new')}
+          onSelect={editProductLine}
+          onFreeText={(name) => setNewPartValues({ name })}
+          onClose={picker.close}
+        />
+      )}
+      {newPartValues && (
+        <NewPartSheet
+          initialValues={newPartValues}
+          onCreate={editProductLine}
+          onClose={() => setNewPartValues(null)}
+        />
+      )}
+      {scanner.isOpen && (
+        <LineScanner
+          kinds={['part']}
+          lines={lines}
+          getSubtitle={(line) => describeLine(line, type, getAvailableQty(line)).subtitle}
+          renderStepper={(line) => (
+            <LineStepper line={line} allowsZero={type === 'INW'} onStep={actions.stepLine} />
+          )}
+          onAdd={async (product) => actions.stepLine(await getLine(product), 1)}
+          onClose={scanner.close}
+        />
+      )}
+      {editedLine && (
+        <DraftLineSheet
+          line={editedLine}
+          type={type}
+          availableQty={getAvailableQty(editedLine)}
+          onSubmit={actions.upsertLine}
+          onRemove={lines.includes(editedLine) ? actions.removeLine : undefined}
+          onClose={() => setEditedLine(null)}
+        />
+      )}
+    </>
+  );
+}

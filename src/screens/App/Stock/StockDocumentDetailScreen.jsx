@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  ActionBar,
+  Amount,
+  Button,
+  Column,
+  LineRow,
+  QueryBoundary,
+  Screen,
+  Section,
+  Text,
+} from '../../../components';
+import { OFFICE_ROLES } from '../../../constants/roles';
+import {
+  useDeleteStockDocument,
+  usePostStockDocument,
+  useStockDocument,
+} from '../../../hooks/stock/useStockDocuments';
+import { requestConfirmation, showError, showSnackbar } from '../../../stores/feedbackStore';
+import { useHasRole } from '../../../stores/sessionStore';
+import { formatUnitQuantity } from '../../../utils/stock';
+import { joinDetails } from '../../../utils/text';
+import { describeLine } from './describeLine';
+import DocumentSummary from './Detail/DocumentSummary';
+import DocumentLineList from './DocumentLineList';
+import PostingRefusal from './PostingRefusal';
+
+function DocumentLineRow({ line, type, isDraft }) {
+  const navigation = useNavigation();
+  return (
+    <LineRow
+      title={line.name}
+      {...describeLine(line, type, isDraft ? line.availableQty : undefined)}
+      onPress={() => navigation.navigate('ProductDetail', { productId: line.productId })}
+    >
+      <Column align="flex-end">
+        <Text variant="bodyStrong">{formatUnitQuantity(line.qty, line.unit)}</Text>
+        {line.value && <Amount value={line.value} variant="caption" color="textSecondary" />}
+      </Column>
+    </LineRow>
+  );
+}
+
+function DocumentDetail({ document, onRefresh }) {
+  const { t } = useTranslation('stock');
+  const navigation = useNavigation();
+  const isOffice = useHasRole(OFFICE_ROLES);
+  const { id, type, number, orderId, lines } = document;
+  const posting = usePostStockDocument(id);
+  const deletion = useDeleteStockDocument(id);
+  const isDraft = document.status === 'draft';
+  const canPost = isDraft && isOffice;
+
+  function openEditor() {
+    posting.reset();
+    navigation.navigate('StockDocumentEditor', { stockDocumentId: id });
+  }
+
+  function postDocument(confirmedLevels) {
+    posting.mutate(confirmedLevels, {
+      onSuccess: (postedDocument) => showSnackbar(t('posted', { number: postedDocument.number })),
+    });
+  }
+
+  async function deleteDraft() {
+    const confirmation = {
+      title: t('deleteTitle'),
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    };
+    if (!(await requestConfirmation(confirmation))) return;
+    deletion.mutate(undefined, {
+      onSuccess() {
+        showSnackbar(t('draftDeleted'));
+        navigation.goBack();
+      },
+      onError: showError,
+    });
+  }
+
+  return (
+    <Screen
+      title={number ?? t(`types.${type}`)}
+      subtitle={joinDetails(
+        t(isDraft ? 'statuses.draft' : `types.${type}`),
+        t('itemCount', { count: lines.length }),
+      )}
+      actions={[
+        canPost &&
+          !orderId && { icon: 'pencil-outline', label: t('editDraft'), onPress: openEditor },
+      ]}
+      menuActions={[
+        canPost &&
+          !(orderId && type === 'WZ') && {
+            icon: 'trash-can-outline',
+            tone: 'red',
+            label: t('deleteDraft'),
+            needsConnection: true,
+            onPress: deleteDraft,
+          },
+      ]}
+    >
+      <DocumentLineList
+        lines={lines}
+        renderLine={(line) => <DocumentLineRow line={line} type={type} isDraft={isDraft} />}
+        onRefresh={onRefresh}
+      >
+        <DocumentSummary document={document} />
+        <Section title={t('items')} />
+      </DocumentLineList>
+      {canPost && (
+        <ActionBar>
+          <PostingRefusal
+            mutation={posting}
+            onConfirm={postDocument}
+            onEdit={orderId ? undefined : openEditor}
+          />
+          <Button
+            needsConnection
+            icon="check"
+            label={t('post')}
+            isLoading={posting.isPending}
+            onPress={postDocument}
+          />
+        </ActionBar>
+      )}
+    </Screen>
+  );
+}
+
+export default function StockDocumentDetailScreen({ route }) {
+  const { t } = useTranslation('stock');
+  const query = useStockDocument(route.params.stockDocumentId);
+  return (
+    <QueryBoundary query={query} screenTitle={t('documents.document')}>
+      {(document) => (
+        <DocumentDetail key={document.id} document={document} onRefresh={query.refetch} />
+      )}
+    </QueryBoundary>
+  );
+}
