@@ -1,0 +1,14 @@
+import { expect, test } from '../support';
+
+test('without camera permission the scanner shows manual entry and a settings link', async ({
+  openApp,
+}) => {
+  const page = await openApp('technician', { permissions: [] });
+
+  await page.getByRole('tab', { name: 'Stock' }).click();
+  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Camera is turned off' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await expect(page.getByLabel('Barcode or serial number')).toBeEditable();
+});
