@@ -35,6 +35,14 @@ export const files = {
     return URL.createObjectURL(new Blob([bytes], { type: mimeType }));
   },
 
+  async downloadCacheFile({ url, headers }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) {
+      throw new Error(`The download failed with status ${response.status}.`);
+    }
+    return URL.createObjectURL(await response.blob());
+  },
+
   async pickDocument(mimeTypes) {
     const result = await getDocumentAsync({ type: mimeTypes, base64: false });
     if (result.canceled) {

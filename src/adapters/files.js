@@ -40,6 +40,15 @@ export const files = {
     return file.uri;
   },
 
+  /** Streams `url` to disk, and resolves to the file's URI. */
+  async downloadCacheFile({ url, headers, fileName }) {
+    const file = await File.downloadFileAsync(url, getCacheFile(fileName), {
+      headers,
+      idempotent: true,
+    });
+    return file.uri;
+  },
+
   /** Resolves to the chosen file's name and FormData part, or to null if the user cancels. */
   async pickDocument(mimeTypes) {
     const result = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });

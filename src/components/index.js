@@ -71,6 +71,7 @@ export { default as FormSheet } from './organisms/FormSheet';
 export { default as Headline } from './organisms/Headline';
 export { default as InvoiceRow } from './organisms/InvoiceRow';
 export { default as InvoiceTypeSheet } from './organisms/InvoiceTypeSheet';
+export { default as JobStatusBadge } from './organisms/JobStatusBadge';
 export { default as LineScanner } from './organisms/LineScanner';
 export { default as LineStepper } from './organisms/LineStepper';
 export { default as NewPartSheet } from './organisms/NewPartSheet';

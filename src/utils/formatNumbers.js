@@ -35,3 +35,8 @@ export function formatDecimalInput(value) {
 export function formatVatRate(vatRate) {
   return vatRate === 'zw' ? 'zw.' : `${vatRate}%`;
 }
+
+export function formatFileSize(byteCount) {
+  if (byteCount < 1e6) return `${Math.ceil(byteCount / 1e3)}${NO_BREAK_SPACE}kB`;
+  return `${groupDigits((byteCount / 1e6).toFixed(1))}${NO_BREAK_SPACE}MB`;
+}

@@ -87,3 +87,17 @@ test('a cancelled document picker yields null', async () => {
 
   expect(await files.pickDocument(['text/csv'])).toBeNull();
 });
+
+test('a download sends its headers and may replace an earlier copy', async () => {
+  const download = jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockImplementation(async (_url, file) => file);
+  const headers = { Authorization: 'Bearer token' };
+
+  await files.downloadCacheFile({ url: 'http://127.0.0.1/file', headers, fileName: 'JPK.xml' });
+
+  expect(download).toHaveBeenCalledWith('http://127.0.0.1/file', expect.any(File), {
+    headers,
+    idempotent: true,
+  });
+});

@@ -21,6 +21,7 @@ export function createMemoryAdapters() {
       getPersistedFilePart: async (fileName) => persistedFiles.get(fileName) ?? null,
       deletePersistedFile: async (fileName) => void persistedFiles.delete(fileName),
       writeCacheFile: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
+      downloadCacheFile: jest.fn(async ({ fileName }) => `file:///cache/${fileName}`),
       pickDocument: jest.fn(async () => null),
     },
     printing: {

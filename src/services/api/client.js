@@ -4,7 +4,7 @@ import { setOffline } from '../../stores/connectionStore';
 import { getServerUrl } from '../../stores/preferencesStore';
 import { clearSession, getSession, storeSession } from '../../stores/sessionStore';
 import { getAdapters } from '../adapters';
-import { ApiError, NetworkError } from './errors';
+import { ApiError, DownloadError, NetworkError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15000;
 export const FILE_TRANSFER_TIMEOUT_MS = 120000;
@@ -108,4 +108,21 @@ export async function sendRequest(method, route, options) {
 export async function downloadFile(route, options) {
   const fileOptions = { ...options, parseAs: 'arrayBuffer', timeoutMs: FILE_TRANSFER_TIMEOUT_MS };
   return new Uint8Array(await sendRequest('GET', route, fileOptions));
+}
+
+/** Saves a file that may not fit in memory, and returns its URI. `fileUrl` is a path of the API. */
+export async function downloadFileToDisk({ fileUrl, fileName }) {
+  // The native download cannot refresh an expired access token.
+  await refreshSession();
+  const { serverUrl, accessToken } = getSession();
+  const headers = { Authorization: `Bearer ${accessToken}` };
+  try {
+    return await getAdapters().files.downloadCacheFile({
+      url: serverUrl + fileUrl,
+      headers,
+      fileName,
+    });
+  } catch (cause) {
+    throw new DownloadError(cause);
+  }
 }

@@ -17,3 +17,11 @@ export class NetworkError extends Error {
     this.code = 'server_unreachable';
   }
 }
+
+export class DownloadError extends Error {
+  constructor(cause) {
+    super('The file download failed.', { cause });
+    this.name = 'DownloadError';
+    this.code = 'download_failed';
+  }
+}

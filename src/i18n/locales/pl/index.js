@@ -9,6 +9,7 @@ import devices from './devices.json';
 import exportTexts from './exports.json';
 import imports from './imports.json';
 import intake from './intake.json';
+import integration from './integration.json';
 import invoices from './invoices.json';
 import messages from './messages.json';
 import orders from './orders.json';
@@ -33,6 +34,7 @@ export default {
   exports: exportTexts,
   imports,
   intake,
+  integration,
   invoices,
   messages,
   orders,

@@ -1,0 +1,30 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subMonths } from 'date-fns/subMonths';
+import upperFirst from 'lodash/upperFirst';
+
+import { formatDate, formatPeriod, getToday, serializeDate } from '../../../utils/dates';
+
+export const FORMAT_ICONS = {
+  JPK_V7: 'bank-outline',
+  JPK_FA: 'file-document-multiple-outline',
+  JPK_MAG: 'warehouse',
+  ksef_zip: 'folder-zip-outline',
+  csv_generic: 'file-table-outline',
+  insert_epp: 'calculator-variant-outline',
+  comarch_optima: 'calculator-variant-outline',
+  symfonia: 'calculator-variant-outline',
+};
+
+export function getMonthPeriod(monthsAgo, date = getToday()) {
+  const month = subMonths(parseISO(date), monthsAgo);
+  return { dateFrom: serializeDate(startOfMonth(month)), dateTo: serializeDate(endOfMonth(month)) };
+}
+
+/** Names a whole calendar month, and gives the dates of any other period. */
+export function formatExportPeriod(dateFrom, dateTo) {
+  const month = getMonthPeriod(0, dateFrom);
+  const isMonth = month.dateFrom === dateFrom && month.dateTo === dateTo;
+  return isMonth ? upperFirst(formatDate(dateFrom, 'LLLL yyyy')) : formatPeriod(dateFrom, dateTo);
+}
