@@ -1,13 +1,17 @@
-"""Half a year of closed orders, then the current ones. `workspace.orders` is oldest first."""
+"""Half a year of closed orders, then the current ones."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from random import Random
 
-from seed.clock import HISTORY_DAY_COUNT, get_relative_date, get_relative_instant, set_clock
-from seed.workspace import Record, Workspace, read_rows
+from seed.catalog import build_line
+from seed.clock import HISTORY_DAY_COUNT, get_relative_date, get_relative_instant
+from seed.drawings import PHOTO_RENDERERS, build_signature_path, encode_photo
+from seed.invoices import invoice_order, issue_advance
+from seed.messages import send_order_message
+from seed.workspace import ApiClient, Record, Workspace, read_rows
+from serwo.core.clock import get_now
 
 REPAIRS = {row["code"]: row for row in read_rows("repairs.csv")}
-TECHNICIAN_LOGINS = ["technician", "secondTechnician", "thirdTechnician"]
 TRANSITIONS_BY_STATUS = {
     "new": [],
     "assigned": [],
@@ -22,26 +26,20 @@ CANCELLATION_REASON = "Klient zrezygnował po wycenie"
 # `current_orders.csv` covers the days from this offset onwards.
 FIRST_CURRENT_DAY_OFFSET = -6
 SATURDAY = 5
+DAILY_ORDER_PROBABILITY = 0.3
+MESSAGE_TEMPLATE_BY_STATUS = {"waiting_parts": "waiting_parts", "done": "ready_for_pickup"}
 
 
-def build_line(kind: str, name: str, qty: str, unit: str, unit_net: str) -> Record:
-    return {
-        "kind": kind,
-        "name": name,
-        "qty": qty,
-        "unit": unit,
-        "unitNet": unit_net,
-        "vatRate": "23",
-    }
-
-
-def build_lines(repair: Record) -> list[Record]:
-    lines = [build_line("labour", "Roboczogodzina serwisowa", repair["hours"], "godz.", "140.00")]
+def build_lines(workspace: Workspace, repair: Record) -> list[Record]:
+    quantities = {"RBH": repair["hours"]}
     if repair["location"] == "mobile":
-        lines.append(build_line("labour", "Dojazd do klienta", "1", "usł.", "60.00"))
-    if "part" in repair:
-        lines.append(build_line("part", repair["part"], "1", "szt.", repair["partNet"]))
-    return lines
+        quantities["DOJ-M"] = "1"
+    if "sku" in repair:
+        quantities[repair["sku"]] = "1"
+    return [
+        build_line(workspace.products[sku], qty) | {"kind": workspace.products[sku]["kind"]}
+        for sku, qty in quantities.items()
+    ]
 
 
 def build_order(workspace: Workspace, row: Record) -> Record:
@@ -62,58 +60,92 @@ def build_order(workspace: Workspace, row: Record) -> Record:
         visit = get_relative_instant(due_day_offset, float(row["visitHour"]))
         order["scheduledAt"] = visit.isoformat()
     if "in_progress" in TRANSITIONS_BY_STATUS[row["status"]]:
-        order["lines"] = build_lines(repair)
+        order["lines"] = build_lines(workspace, repair)
     if "done" in TRANSITIONS_BY_STATUS[row["status"]]:
         order["workPerformed"] = repair["workPerformed"]
     return order
 
 
-def change_status(workspace: Workspace, order: Record, *, status: str, login: str) -> Record:
+def get_assignee(workspace: Workspace, row: Record) -> ApiClient:
+    return workspace.clients[row.get("technician", "office")]
+
+
+def change_status(workspace: Workspace, order: Record, row: Record, status: str) -> None:
+    path = f"/orders/{order['id']}"
     reason = CANCELLATION_REASON if status == "cancelled" else None
-    client = workspace.office if reason else workspace.clients[login]
-    return client.post(f"/orders/{order['id']}/status", {"status": status, "reason": reason})
+    client = workspace.office if reason else get_assignee(workspace, row)
+    if status == "done" and "signerName" in row:
+        signature = {"signerName": row["signerName"], "path": build_signature_path()}
+        client.post(f"{path}/signature", signature)
+    client.post(f"{path}/status", {"status": status, "reason": reason})
+    if status == "handed_over":
+        invoice_order(workspace, order)
 
 
-def create_order(workspace: Workspace, row: Record) -> None:
+def create_order(workspace: Workspace, row: Record) -> Record:
     """Create the order that `row` describes, in the columns of `current_orders.csv`."""
-    login = row.get("technician", "office")
-    instant = get_relative_instant(int(row["dayOffset"]), float(row["hour"]))
-    with set_clock(instant):
-        order = workspace.office.post("/orders", build_order(workspace, row))
-    for status in TRANSITIONS_BY_STATUS[row["status"]]:
-        instant += TRANSITION_INTERVAL
-        with set_clock(instant):
-            order = change_status(workspace, order, status=status, login=login)
+    order = workspace.office.post("/orders", build_order(workspace, row))
+    for index, status in enumerate(TRANSITIONS_BY_STATUS[row["status"]], start=1):
+        instant = get_now() + index * TRANSITION_INTERVAL
+        workspace.schedule_action(instant, change_status, order, row, status)
+    return order
+
+
+def upload_photos(workspace: Workspace, order: Record, row: Record) -> None:
+    for stage in ("before", "after"):
+        image = PHOTO_RENDERERS[row["repair"]](is_faulty=stage == "before")
+        get_assignee(workspace, row).post(
+            f"/orders/{order['id']}/photos",
+            data={"stage": stage},
+            files={"file": (f"{stage}.jpg", encode_photo(image))},
+        )
+
+
+def create_current_order(workspace: Workspace, row: Record) -> None:
+    order = create_order(workspace, row)
+    if "advanceGross" in row:
+        issue_advance(workspace, order, gross=row["advanceGross"])
+    if order["lines"] and row["repair"] in PHOTO_RENDERERS:
+        upload_photos(workspace, order, row)
     if "note" in row:
         note = {"customerId": order["customerId"], "orderId": order["id"], "text": row["note"]}
-        with set_clock(instant):
-            workspace.clients[login].post("/notes", note)
-    workspace.orders.append(order)
+        get_assignee(workspace, row).post("/notes", note)
+    if order["location"] == "workshop" and row["status"] in MESSAGE_TEMPLATE_BY_STATUS:
+        instant = get_now() + len(TRANSITIONS_BY_STATUS[row["status"]]) * TRANSITION_INTERVAL
+        template_key = MESSAGE_TEMPLATE_BY_STATUS[row["status"]]
+        workspace.schedule_action(instant, send_order_message, order, template_key)
 
 
 def generate_history_rows(workspace: Workspace) -> list[Record]:
-    """Return one closed order for each past working day."""
+    """Return at most one closed order for each past working day."""
     random = Random(1)
     rows = []
     for day_offset in range(-HISTORY_DAY_COUNT, FIRST_CURRENT_DAY_OFFSET):
-        if get_relative_date(day_offset).weekday() >= SATURDAY:
+        is_weekend = get_relative_date(day_offset).weekday() >= SATURDAY
+        if is_weekend or random.random() > DAILY_ORDER_PROBABILITY:
             continue
         device = random.choice(list(workspace.devices.values()))
-        repairs = [code for code, repair in REPAIRS.items() if repair["kind"] == device["kind"]]
+        repair = random.choice([row for row in REPAIRS.values() if row["kind"] == device["kind"]])
         rows.append(
             {
                 "dayOffset": day_offset,
                 "hour": random.uniform(8, 13),
                 "serial": device["serial"],
-                "repair": random.choice(repairs),
+                "repair": repair["code"],
                 "status": "cancelled" if random.random() < 0.04 else "handed_over",
-                "technician": random.choice(TECHNICIAN_LOGINS),
+                "technician": repair["technician"],
                 "dueDayOffset": day_offset + 2,
             }
         )
     return rows
 
 
+def get_creation_instant(row: Record) -> datetime:
+    return get_relative_instant(int(row["dayOffset"]), float(row["hour"]))
+
+
 def seed_orders(workspace: Workspace) -> None:
-    for row in generate_history_rows(workspace) + read_rows("current_orders.csv"):
-        create_order(workspace, row)
+    for row in generate_history_rows(workspace):
+        workspace.schedule_action(get_creation_instant(row), create_order, row)
+    for row in read_rows("current_orders.csv"):
+        workspace.schedule_action(get_creation_instant(row), create_current_order, row)
