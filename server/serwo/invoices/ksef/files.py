@@ -19,7 +19,8 @@ from serwo.core.records import lock_record
 from serwo.invoices.ksef.fa3 import build_fa3_file, list_advance_invoices
 from serwo.invoices.models import Invoice, InvoiceKsefFile
 
-REFERENCE_NUMBER_PATTERN = re.compile(r"<NrKSeFFa(?:Korygowanej|Zaliczkowej)>([^<]+)")
+# Captures a referenced KSeF number, or "" for a reference to an invoice issued outside KSeF.
+REFERENCE_NUMBER_PATTERN = re.compile(r"<NrKSeFFa(?:Korygowanej|Zaliczkowej)>([^<]+)|<NrKSeFZ?N>")
 
 
 def store_ksef_file(session: Session, invoice: Invoice, *, is_demo: bool) -> None:
@@ -49,8 +50,8 @@ def list_referenced_invoices(invoice: Invoice) -> list[Invoice]:
 
 def is_outdated(ksef_file: InvoiceKsefFile, invoice: Invoice) -> bool:
     """Whether `ksef_file` quotes other KSeF numbers than the referenced invoices have now."""
-    quoted_numbers = set(REFERENCE_NUMBER_PATTERN.findall(ksef_file.content.decode()))
-    current_numbers = {item.ksef_number for item in list_referenced_invoices(invoice)} - {None}
+    quoted_numbers = REFERENCE_NUMBER_PATTERN.findall(ksef_file.content.decode())
+    current_numbers = [item.ksef_number or "" for item in list_referenced_invoices(invoice)]
     return quoted_numbers != current_numbers
 
 

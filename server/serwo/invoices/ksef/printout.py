@@ -5,7 +5,7 @@ from base64 import urlsafe_b64encode
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from serwo.invoices.models import Invoice, InvoiceKsefFile
+from serwo.invoices.models import Invoice, InvoiceKsefFile, PaymentMethod
 
 PRODUCTION_QR_HOST = "qr.ksef.mf.gov.pl"
 TEST_QR_HOST = "qr-test.ksef.mf.gov.pl"
@@ -27,4 +27,6 @@ def get_ksef_note(invoice: Invoice) -> str | None:
         return None
     if invoice.ksef_number is None:
         return "Numer KSeF nie został jeszcze nadany. Ten wydruk jest potwierdzeniem transakcji."
+    if invoice.payment_method is not PaymentMethod.TRANSFER:
+        return None
     return f"W tytule przelewu podaj numer KSeF: {invoice.ksef_number}"
