@@ -8,9 +8,10 @@ from sqlalchemy.orm import Session
 
 from serwo.core.errors import ConflictError
 from serwo.core.fields import serialize_money
-from serwo.exports.context import ExportContext, Period
+from serwo.exports.context import ExportContext, match_period
 from serwo.exports.invoice_queries import count_invoices, count_out_of_scope, match_invoice_scope
 from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
+from serwo.reports.periods import Period
 
 MAX_LISTED_DRAFT_COUNT = 50
 
@@ -19,7 +20,7 @@ def require_no_drafts(session: Session, period: Period) -> None:
     is_blocking = and_(
         Invoice.status == InvoiceStatus.DRAFT,
         Invoice.type != InvoiceType.PROFORMA,
-        or_(period.match_date(Invoice.issue_date), period.match_date(Invoice.sale_date)),
+        or_(match_period(Invoice.issue_date, period), match_period(Invoice.sale_date, period)),
     )
     statement = select(Invoice).where(is_blocking).order_by(Invoice.issue_date, Invoice.created_at)
     drafts = [
@@ -35,17 +36,17 @@ def require_no_drafts(session: Session, period: Period) -> None:
     if drafts:
         raise ConflictError(
             "draft_invoices_in_period",
-            f"The period {period.start} to {period.end} has draft invoices.",
+            f"The period {period.date_from} to {period.date_to} has draft invoices.",
             {"invoices": drafts, "draftCount": count_invoices(session, is_blocking)},
         )
 
 
 def require_period_within(period: Period, limits: Period) -> None:
-    if period.start < limits.start or period.end > limits.end:
+    if period.date_from < limits.date_from or period.date_to > limits.date_to:
         raise ConflictError(
             "period_out_of_range",
-            f"The schema accepts periods from {limits.start} to {limits.end}.",
-            {"minDate": limits.start, "maxDate": limits.end},
+            f"The schema accepts periods from {limits.date_from} to {limits.date_to}.",
+            {"minDate": limits.date_from, "maxDate": limits.date_to},
         )
 
 
@@ -57,13 +58,13 @@ def require_dates_within(
     entity: str,
 ) -> None:
     """Refuse the first of `documents`, rows of id, number and date, that is outside `limits`."""
-    date_column = documents.selected_columns[2]
-    document = session.execute(documents.where(~limits.match_date(date_column)).limit(1)).first()
+    is_outside = ~match_period(documents.selected_columns[2], limits)
+    document = session.execute(documents.where(is_outside).limit(1)).first()
     if document is not None:
         document_id, number, document_date = document
         raise ConflictError(
             "document_date_out_of_range",
-            f"Date {document_date} of {number} is outside {limits.start} to {limits.end}.",
+            f"Date {document_date} of {number} is outside {limits.date_from} to {limits.date_to}.",
             {"entity": entity, "id": document_id, "number": number, "date": document_date},
         )
 

@@ -1,7 +1,6 @@
 """What a format module receives and returns."""
 
 from dataclasses import dataclass
-from datetime import date
 from decimal import Decimal
 from typing import Any
 
@@ -13,20 +12,10 @@ from serwo.companies.service import get_company
 from serwo.core.clock import match_date_period
 from serwo.exports.models import ExportJob
 from serwo.exports.schemas import ExportOptions
+from serwo.reports.periods import Period
 
 # The number of documents that an export holds in memory.
 BATCH_SIZE = 250
-
-
-@dataclass(frozen=True)
-class Period:
-    """Both dates are inclusive."""
-
-    start: date
-    end: date
-
-    def match_date(self, column: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-        return match_date_period(column, self.start, self.end)
 
 
 @dataclass(frozen=True)
@@ -55,3 +44,7 @@ def create_context(session: Session, job: ExportJob) -> ExportContext:
     period = Period(job.period_from, job.period_to)
     options = ExportOptions.model_validate(job.options)
     return ExportContext(session, get_company(session), job, period, options)
+
+
+def match_period(column: SQLColumnExpression[Any], period: Period) -> ColumnElement[bool]:
+    return match_date_period(column, period.date_from, period.date_to)

@@ -4,26 +4,22 @@ from sqlalchemy import ColumnElement, Select, and_, func, select
 from sqlalchemy.orm import Session
 
 from serwo.core.money import Amounts, VatRate
-from serwo.exports.context import BATCH_SIZE, ExportContext, Period
+from serwo.exports.context import BATCH_SIZE, ExportContext, match_period
 from serwo.exports.schemas import InvoiceScope
-from serwo.invoices.conditions import match_issued, match_sales, match_tax_invoices
+from serwo.invoices.conditions import match_issued, match_tax_invoices
 from serwo.invoices.models import Invoice, InvoiceRateTotal
-
-
-def match_period_sales(period: Period) -> ColumnElement[bool]:
-    """Match the documents that the sales report of `period` sums."""
-    return and_(match_sales(), period.match_date(Invoice.sale_date))
+from serwo.reports.periods import Period
 
 
 def match_receipt_invoices(period: Period) -> ColumnElement[bool]:
     """Match the invoices to receipts (FP) that were issued in `period`."""
     return and_(
-        match_issued(), Invoice.receipt_id.is_not(None), period.match_date(Invoice.issue_date)
+        match_issued(), Invoice.receipt_id.is_not(None), match_period(Invoice.issue_date, period)
     )
 
 
 def match_period_tax_invoices(period: Period) -> ColumnElement[bool]:
-    return and_(match_tax_invoices(), period.match_date(Invoice.issue_date))
+    return and_(match_tax_invoices(), match_period(Invoice.issue_date, period))
 
 
 def match_invoice_scope(context: ExportContext) -> ColumnElement[bool]:

@@ -10,16 +10,17 @@ from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import Session, selectinload
 
 from serwo.core.money import Amounts, VatRate, sum_amounts
-from serwo.exports.context import BATCH_SIZE, ExportContext, ExportSummary, Period
+from serwo.exports.context import BATCH_SIZE, ExportContext, ExportSummary, match_period
 from serwo.exports.invoice_queries import (
     count_invoices,
-    match_period_sales,
     match_receipt_invoices,
     select_invoices,
 )
 from serwo.invoices.models import Invoice, InvoiceLine, InvoiceType, PaymentMethod
 from serwo.invoices.values import Party
 from serwo.payments.models import KsefMarker, Payable
+from serwo.reports.periods import Period
+from serwo.reports.sales import match_period_sales
 from serwo.suppliers.models import Supplier
 
 RETAIL_PARTY = Party("Sprzedaż detaliczna", nip=None, address=None, postal_code=None, city=None)
@@ -168,11 +169,11 @@ def stream_payable_entries(
 
 
 def match_period_purchases(period: Period) -> ColumnElement[bool]:
-    return period.match_date(func.coalesce(Payable.deduction_date, Payable.issue_date))
+    return match_period(func.coalesce(Payable.deduction_date, Payable.issue_date), period)
 
 
 def stream_sales(context: ExportContext) -> Iterator[RegisterEntry]:
-    return stream_invoice_entries(context.session, match_period_sales(context.period))
+    return stream_invoice_entries(context.session, match_period_sales([context.period]))
 
 
 def stream_purchases(context: ExportContext) -> Iterator[RegisterEntry]:
@@ -196,7 +197,7 @@ def stream_buyers(context: ExportContext) -> Iterator[tuple[str, Party]]:
     )
     statement = (
         select(*columns)
-        .where(match_period_sales(context.period))
+        .where(match_period_sales([context.period]))
         .group_by(*columns)
         .order_by(func.max(Invoice.issued_at).desc())
         .execution_options(yield_per=BATCH_SIZE)
@@ -226,7 +227,7 @@ def summarize_registers(context: ExportContext, title: str) -> ExportSummary:
     """Count the entries. An invoice to a receipt is omitted, because the receipt is the sale."""
     session, period = context.session, context.period
     count_purchases = select(func.count(Payable.id)).where(match_period_purchases(period))
-    sales_count = count_invoices(session, match_period_sales(period))
+    sales_count = count_invoices(session, match_period_sales([period]))
     return ExportSummary(
         title,
         document_count=sales_count + session.scalars(count_purchases).one(),

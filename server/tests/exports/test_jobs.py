@@ -4,8 +4,10 @@ from unittest.mock import Mock, patch
 from uuid import UUID, uuid4
 
 import pytest
+import time_machine
 from sqlalchemy import exc
 
+from serwo.core.clock import get_now
 from serwo.core.files import get_company_directory
 from serwo.core.jobs import celery_app
 from serwo.exports.exporters import EXPORTERS
@@ -166,6 +168,31 @@ def test_interrupted_job_completes_on_next_delivery(owner_client, error):
     assert run_export_task(owner_client, job)["status"] == "ready"
 
 
+def test_partial_file_of_killed_worker_is_removed(owner_client):
+    job = create_export(owner_client)
+    job_directory = get_company_directory(owner_client.company["id"]) / "exports" / job["id"]
+    job_directory.mkdir(parents=True)
+    (job_directory / "partial.tmp").touch()
+
+    run_export_task(owner_client, job)
+
+    assert [path.name for path in job_directory.iterdir()] == ["content"]
+
+
+def test_finished_job_publishes_live_event(owner_client):
+    job = create_export(owner_client)
+    published_statuses = []
+
+    def record_status(_company_id, changed_ids):
+        if UUID(job["id"]) in changed_ids["exportJob"]:
+            published_statuses.append(get_export(owner_client, job)["status"])
+
+    with patch("serwo.core.events.publish_changes", record_status):
+        run_export_task(owner_client, job)
+
+    assert published_statuses[-1] == "ready"
+
+
 def test_repeatedly_interrupted_job_fails(owner_client):
     job = create_export(owner_client)
     for _ in range(MAX_ATTEMPT_COUNT):
@@ -214,6 +241,16 @@ def test_real_file_is_not_marked(reference_client, export_format):
 
     assert "TEST" not in job["fileName"]
     assert b"TEST" not in reference_client.get(job["fileUrl"]).content
+
+
+@pytest.mark.parametrize("export_format", list(ExportFormat))
+def test_file_does_not_depend_on_batch_size(reference_client, monkeypatch, export_format):
+    with time_machine.travel(get_now(), tick=False):
+        expected = export_file(reference_client, export_format)
+        for module_name in ("invoice_queries", "registers", "formats.jpk_mag"):
+            monkeypatch.setattr(f"serwo.exports.{module_name}.BATCH_SIZE", 2)
+
+        assert export_file(reference_client, export_format) == expected
 
 
 def count_export_queries(client):

@@ -78,8 +78,8 @@ def build_info(context: ExportContext) -> Record:
         4: get_system_name(is_test=company.is_demo),
         **build_party_fields(company.nip or "SERWO", sender, first_field=5, name_length=80),
         16: 1,  # The file covers a period.
-        17: context.period.start,
-        18: context.period.end,
+        17: context.period.date_from,
+        18: context.period.date_to,
         20: get_now().astimezone(BUSINESS_TIME_ZONE),
         21: "Polska",
         22: "PL",

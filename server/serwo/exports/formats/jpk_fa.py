@@ -15,7 +15,7 @@ from serwo.exports.checks import (
     require_period_within,
 )
 from serwo.exports.company_checks import require_company_fields
-from serwo.exports.context import ExportContext, ExportSummary, Period
+from serwo.exports.context import ExportContext, ExportSummary
 from serwo.exports.formats.jpk_header import COMPANY_FIELDS, build_company_address, build_header
 from serwo.exports.invoice_queries import count_out_of_scope, match_invoice_scope, select_invoices
 from serwo.exports.xml_writer import XmlWriter, open_xml_document
@@ -23,13 +23,14 @@ from serwo.invoices.ksef import fa3
 from serwo.invoices.ksef.tax_xml import Elements, RateElementNames, build_rate_elements
 from serwo.invoices.models import Invoice, InvoiceLine, InvoiceType
 from serwo.invoices.values import LineValues
+from serwo.reports.periods import Period
 
 NAMESPACES = {
     "xmlns": "http://jpk.mf.gov.pl/wzor/2022/02/17/02171/",
     "xmlns:etd": "http://crd.gov.pl/xml/schematy/dziedzinowe/mf/2018/08/24/eD/DefinicjeTypy/",
 }
 PERIOD_LIMITS = Period(date(2016, 7, 1), date(2030, 1, 1))
-SALE_DATE_LIMITS = Period(fa3.MIN_DATE, PERIOD_LIMITS.end)
+SALE_DATE_LIMITS = Period(fa3.MIN_DATE, PERIOD_LIMITS.date_to)
 RATE_ELEMENT_NAMES: RateElementNames = {**fa3.RATE_ELEMENT_NAMES, VatRate.RATE_0: ("P_13_6",)}
 
 

@@ -2,8 +2,8 @@
 
 from serwo.companies.models import Company
 from serwo.core.clock import get_now
-from serwo.exports.context import Period
 from serwo.invoices.ksef.tax_xml import Elements, WithAttributes
+from serwo.reports.periods import Period
 
 ADDRESS_FIELDS = {
     "etd:Wojewodztwo": "voivodeship",
@@ -25,8 +25,8 @@ def build_header(form_code: str, *, variant: int, period: Period) -> Elements:
         "WariantFormularza": variant,
         "CelZlozenia": 1,
         "DataWytworzeniaJPK": get_now(),
-        "DataOd": period.start,
-        "DataDo": period.end,
+        "DataOd": period.date_from,
+        "DataDo": period.date_to,
     }
 
 

@@ -14,10 +14,11 @@ from serwo.core.money import ZERO, round_money
 from serwo.customers.models import Customer
 from serwo.exports.checks import require_period_within
 from serwo.exports.company_checks import require_company_fields
-from serwo.exports.context import BATCH_SIZE, ExportContext, ExportSummary, Period
+from serwo.exports.context import BATCH_SIZE, ExportContext, ExportSummary, match_period
 from serwo.exports.formats.jpk_header import COMPANY_FIELDS, build_company_address, build_header
 from serwo.exports.xml_writer import open_xml_document
 from serwo.invoices.ksef.tax_xml import Elements
+from serwo.reports.periods import Period
 from serwo.stock.models import (
     StockDocument,
     StockDocumentLine,
@@ -33,7 +34,7 @@ NAMESPACES = {
 }
 PERIOD_LIMITS = Period(date(1900, 1, 1), date(2050, 12, 31))
 QUANTITY_AND_VALUE_METHOD = 1
-INBOUND_SECTIONS = ("PZ", "PW", "MMWE")
+INBOUND_DATE_NAMES = {"PZ": "DataOtrzymania", "PW": "DataOtrzymania", "MMWE": "DataPrzyjecia"}
 COUNTERPARTY_ELEMENT_NAMES = {
     "PZ": "Dostawca",
     "WZ": "OdbiorcaWZ",
@@ -79,7 +80,7 @@ def stream_documents(
         .outerjoin(Supplier, Supplier.id == StockDocument.supplier_id)
         .outerjoin(Customer, Customer.id == StockDocument.customer_id)
         .where(condition, StockDocument.status == StockDocumentStatus.POSTED)
-        .where(context.period.match_date(StockDocument.date))
+        .where(match_period(StockDocument.date, context.period))
         .order_by(StockDocument.posted_at, StockDocument.id)
         .options(selectinload(StockDocument.lines))
         .execution_options(yield_per=BATCH_SIZE)
@@ -92,13 +93,12 @@ def calculate_line_value(line: StockDocumentLine) -> Decimal:
 
 def build_movement_line(section: str, line_number: int, line: StockDocumentLine) -> Elements:
     item_noun = "Produktu" if section == "PW" else "Towaru"
+    qty_name = "IloscPrzyjeta" if section in INBOUND_DATE_NAMES else "IloscWydana"
     elements = {
         "NrWiersza": line_number,
         f"Kod{item_noun}": line.sku,
         f"Nazwa{item_noun}": line.name,
-        "IloscPrzyjeta" if section in INBOUND_SECTIONS else "IloscWydana": serialize_quantity(
-            line.qty
-        ),
+        qty_name: serialize_quantity(line.qty),
         "JednostkaMiary": line.unit,
         "CenaJedn": line.unit_cost,
         "WartoscPozycji": calculate_line_value(line),
@@ -109,9 +109,7 @@ def build_movement_line(section: str, line_number: int, line: StockDocumentLine)
 def build_movement(
     section: str, document: StockDocument, counterparty_name: str | None
 ) -> Elements:
-    date_name = {"PZ": "DataOtrzymania", "PW": "DataOtrzymania", "MMWE": "DataPrzyjecia"}.get(
-        section, "DataWydania"
-    )
+    date_name = INBOUND_DATE_NAMES.get(section, "DataWydania")
     elements: dict[str, object] = {
         f"Numer{section}": document.number,
         f"Data{section}": document.date,

@@ -13,7 +13,7 @@ from serwo.core.errors import ConflictError
 from serwo.core.fields import serialize_money
 from serwo.exports.checks import require_dates_within, require_no_drafts, require_period_within
 from serwo.exports.company_checks import require_company_fields
-from serwo.exports.context import ExportContext, ExportSummary, Period
+from serwo.exports.context import ExportContext, ExportSummary, match_period
 from serwo.exports.formats.jpk_v7_declaration import (
     build_declaration,
     calculate_declaration_fields,
@@ -28,6 +28,7 @@ from serwo.exports.models import ExportJob
 from serwo.exports.xml_writer import open_xml_document
 from serwo.invoices.ksef.tax_xml import Elements, WithAttributes, get_system_name
 from serwo.payments.models import Payable
+from serwo.reports.periods import Period
 
 # The form's name and its namespace.
 FORMS = {
@@ -36,14 +37,14 @@ FORMS = {
 }
 TYPES_NAMESPACE = "http://crd.gov.pl/xml/schematy/dziedzinowe/mf/2022/09/13/eD/DefinicjeTypy/"
 PERIOD_LIMITS = Period(date(2026, 2, 1), date(2050, 12, 31))
-PURCHASE_DATE_LIMITS = Period(date(2006, 1, 1), PERIOD_LIMITS.end)
+PURCHASE_DATE_LIMITS = Period(date(2006, 1, 1), PERIOD_LIMITS.date_to)
 COMPANY_FIELDS = ("nip", "tax_office_code", "email")
 SOLE_TRADER_FIELDS = (*COMPANY_FIELDS, "owner_first_name", "owner_last_name", "owner_birth_date")
 
 
 def require_calendar_month(period: Period) -> None:
-    _, day_count = monthrange(period.start.year, period.start.month)
-    if period != Period(period.start.replace(day=1), period.start.replace(day=day_count)):
+    _, day_count = monthrange(period.date_from.year, period.date_from.month)
+    if period != Period(period.date_from.replace(day=1), period.date_from.replace(day=day_count)):
         raise ConflictError(
             "period_not_calendar_month", "JPK_V7 covers exactly one calendar month."
         )
@@ -53,7 +54,7 @@ def require_carried_forward_vat(context: ExportContext, declaration_period: Peri
     """Ask for P_39 after an export that had a surplus. Only the user knows what was filed."""
     if context.options.carried_forward_vat is not None:
         return
-    previous_period_end = declaration_period.start - timedelta(days=1)
+    previous_period_end = declaration_period.date_from - timedelta(days=1)
     previous_surplus = context.session.scalar(
         select(ExportJob.vat_surplus)
         .where(
@@ -82,7 +83,7 @@ def check_export(context: ExportContext) -> None:
         require_carried_forward_vat(context, declaration_period)
     is_sole_trader = company.legal_form is LegalForm.SOLE_TRADER
     require_company_fields(company, SOLE_TRADER_FIELDS if is_sole_trader else COMPANY_FIELDS)
-    is_deducted = context.period.match_date(Payable.deduction_date)
+    is_deducted = match_period(Payable.deduction_date, context.period)
     for date_column in (Payable.issue_date, Payable.received_date):
         purchases = select(Payable.id, Payable.doc_number, date_column).where(is_deducted)
         require_dates_within(session, purchases, PURCHASE_DATE_LIMITS, entity="payable")
@@ -97,8 +98,8 @@ def build_header(context: ExportContext, form_name: str) -> Elements:
         "NazwaSystemu": get_system_name(is_test=context.company.is_demo),
         "CelZlozenia": WithAttributes(2 if context.options.is_replacement else 1, {"poz": "P_7"}),
         "KodUrzedu": context.company.tax_office_code,
-        "Rok": context.period.end.year,
-        "Miesiac": context.period.end.month,
+        "Rok": context.period.date_to.year,
+        "Miesiac": context.period.date_to.month,
     }
 
 

@@ -6,8 +6,8 @@ from sqlalchemy import func, select
 
 from serwo.companies.models import VatFiling
 from serwo.core.money import ZERO, VatRate
-from serwo.exports.context import ExportContext, Period
-from serwo.exports.invoice_queries import match_period_sales, sum_rate_amounts
+from serwo.exports.context import ExportContext, match_period
+from serwo.exports.invoice_queries import sum_rate_amounts
 from serwo.invoices.ksef.tax_xml import (
     Elements,
     RateElementNames,
@@ -15,6 +15,8 @@ from serwo.invoices.ksef.tax_xml import (
     build_rate_elements,
 )
 from serwo.payments.models import Payable
+from serwo.reports.periods import Period
+from serwo.reports.sales import match_period_sales
 
 RATE_ELEMENT_NAMES: RateElementNames = {
     VatRate.EXEMPT: ("P_10",),
@@ -30,9 +32,9 @@ def get_declaration_period(context: ExportContext) -> Period | None:
     month = context.period
     if context.company.vat_filing is VatFiling.MONTHLY:
         return month
-    if month.end.month % 3:
+    if month.date_to.month % 3:
         return None
-    return Period(month.start.replace(month=month.end.month - 2), month.end)
+    return Period(month.date_from.replace(month=month.date_to.month - 2), month.date_to)
 
 
 def round_to_zloty(amount: Decimal) -> int:
@@ -45,7 +47,7 @@ def sum_fields(fields: dict[str, int], *names: str) -> int:
 
 def calculate_declaration_fields(context: ExportContext, period: Period) -> dict[str, int]:
     """Return the P_ fields in schema order. Each is rounded, and totals add the rounded fields."""
-    sales = sum_rate_amounts(context.session, match_period_sales(period))
+    sales = sum_rate_amounts(context.session, match_period_sales([period]))
     sales_fields = build_rate_elements(sales, RATE_ELEMENT_NAMES)
     fields = {name: round_to_zloty(amount) for name, amount in sales_fields.items()}
     fields["P_37"] = sum_fields(fields, "P_10", "P_13", "P_15", "P_17", "P_19")
@@ -58,7 +60,7 @@ def calculate_declaration_fields(context: ExportContext, period: Period) -> dict
             func.sum(Payable.deductible_net),
             func.sum(Payable.deductible_vat),
         )
-        .where(period.match_date(Payable.deduction_date))
+        .where(match_period(Payable.deduction_date, period))
         .group_by(Payable.is_fixed_asset)
         .order_by(Payable.is_fixed_asset.desc())
     )
@@ -87,7 +89,7 @@ def build_declaration(context: ExportContext, fields: dict[str, int]) -> Element
         "Naglowek": {
             "KodFormularzaDekl": WithAttributes(form_code, attributes),
             "WariantFormularzaDekl": variant,
-            "Kwartal": context.period.end.month // 3 if is_quarterly else None,
+            "Kwartal": context.period.date_to.month // 3 if is_quarterly else None,
         },
         "PozycjeSzczegolowe": fields,
         "Pouczenia": 1,

@@ -7,10 +7,9 @@ from decimal import Decimal
 from sqlalchemy import or_
 
 from serwo.core.money import ZERO, VatRate, sum_amounts
-from serwo.exports.context import ExportContext
+from serwo.exports.context import ExportContext, match_period
 from serwo.exports.invoice_queries import (
     count_invoices,
-    match_period_sales,
     match_receipt_invoices,
     sum_rate_amounts,
 )
@@ -20,6 +19,7 @@ from serwo.invoices.conditions import match_missing_ksef_number, match_tax_invoi
 from serwo.invoices.ksef.tax_xml import Elements, RateElementNames, build_rate_elements
 from serwo.invoices.models import Invoice, InvoiceType
 from serwo.payments.models import KsefMarker, Payable
+from serwo.reports.sales import match_period_sales
 
 RATE_ELEMENT_NAMES: RateElementNames = {
     VatRate.EXEMPT: ("K_10",),
@@ -55,7 +55,7 @@ def build_invoice_row(entry: RegisterEntry, *, document_type: str | None = None)
 
 def stream_receipt_rows(context: ExportContext) -> Iterator[tuple[Elements, Decimal]]:
     """Yield the month's total of receipts, then the total of their corrections."""
-    month_end = context.period.end
+    month_end = context.period.date_to
     receipt_type = "RO" if context.company.has_cash_register else "WEW"
     for invoice_type, document_type, number_prefix in [
         (InvoiceType.RECEIPT, receipt_type, receipt_type),
@@ -63,7 +63,7 @@ def stream_receipt_rows(context: ExportContext) -> Iterator[tuple[Elements, Deci
     ]:
         rate_amounts = sum_rate_amounts(
             context.session,
-            match_period_sales(context.period),
+            match_period_sales([context.period]),
             Invoice.base_type == InvoiceType.RECEIPT,
             Invoice.type == invoice_type,
         )
@@ -83,7 +83,9 @@ def stream_receipt_rows(context: ExportContext) -> Iterator[tuple[Elements, Deci
 def stream_sales_rows(context: ExportContext) -> Iterator[tuple[Elements, Decimal]]:
     """Yield each row with the VAT that it adds to the control sum."""
     session, period = context.session, context.period
-    for entry in stream_invoice_entries(session, match_period_sales(period), match_tax_invoices()):
+    for entry in stream_invoice_entries(
+        session, match_period_sales([period]), match_tax_invoices()
+    ):
         yield build_invoice_row(entry), entry.totals.vat
     for entry in stream_invoice_entries(session, match_receipt_invoices(period)):
         yield build_invoice_row(entry, document_type="FP"), ZERO
@@ -93,7 +95,7 @@ def stream_sales_rows(context: ExportContext) -> Iterator[tuple[Elements, Decima
 def count_missing_ksef_numbers(context: ExportContext) -> int:
     return count_invoices(
         context.session,
-        or_(match_period_sales(context.period), match_receipt_invoices(context.period)),
+        or_(match_period_sales([context.period]), match_receipt_invoices(context.period)),
         match_missing_ksef_number(),
         Invoice.issue_date >= KSEF_MANDATE_DATE,
     )
@@ -125,7 +127,7 @@ def build_purchase_row(entry: RegisterEntry) -> Elements:
 
 
 def write_purchases(context: ExportContext, writer: XmlWriter) -> int:
-    is_deducted = context.period.match_date(Payable.deduction_date)
+    is_deducted = match_period(Payable.deduction_date, context.period)
     row_count, total_vat = 0, ZERO
     for entry in stream_payable_entries(context.session, is_deducted):
         row_count += 1
