@@ -1,13 +1,9 @@
 // Lookups in the downloaded catalogue, which is an array of indexed partitions.
-import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
 import { normalizeBarcode } from '../utils/products';
-
-function foldText(text) {
-  return deburr(text).toLowerCase();
-}
+import { foldText } from '../utils/text';
 
 function groupProducts(products, getKey) {
   const groups = new Map();

@@ -3,6 +3,8 @@
 import Big from 'big.js';
 import pick from 'lodash/pick';
 
+import { MAX_STOCK_LINE_COUNT } from '../constants/stock';
+import { ApiError } from '../services/api/errors';
 import { getAvailableQuantity } from './stock';
 
 const DOCUMENT_FIELDS = ['warehouseId', 'targetWarehouseId', 'referenceNumber', 'note'];
@@ -36,17 +38,10 @@ export function serializeDraft(draft) {
  * first count, so any later movement needs confirmation when a stocktake is posted.
  */
 export function getProductLine(lines, { id, sku, name, unit }, stock) {
-  return (
-    lines.find(({ productId }) => productId === id) ?? {
-      id,
-      productId: id,
-      sku,
-      name,
-      unit,
-      qty: '0',
-      bookQty: getAvailableQuantity(stock, id),
-    }
-  );
+  const line = lines.find(({ productId }) => productId === id);
+  if (line) return line;
+  if (lines.length >= MAX_STOCK_LINE_COUNT) throw new ApiError(409, { code: 'too_many_lines' });
+  return { id, productId: id, sku, name, unit, qty: '0', bookQty: getAvailableQuantity(stock, id) };
 }
 
 export function removeLine(draft, line) {

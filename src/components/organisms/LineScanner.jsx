@@ -63,6 +63,7 @@ export default function LineScanner({
       </Overlay>
       {newBarcode && (
         <NewPartSheet
+          isOverScanner
           initialValues={{ barcode: newBarcode }}
           onCreate={addProduct}
           onClose={() => setNewBarcode(null)}

@@ -5,7 +5,7 @@ import FormSheet from './FormSheet';
 import ProductFields from './ProductFields';
 
 /** Creates a part without leaving the order or document that needs it. */
-export default function NewPartSheet({ initialValues, onCreate, onClose }) {
+export default function NewPartSheet({ initialValues, isOverScanner, onCreate, onClose }) {
   const { t } = useTranslation('catalog');
   const form = useProductForm({ initialValues, onSave: onCreate });
   return (
@@ -16,7 +16,7 @@ export default function NewPartSheet({ initialValues, onCreate, onClose }) {
       submitLabel={t('save')}
       onClose={onClose}
     >
-      <ProductFields values={form.values} />
+      <ProductFields values={form.values} isOverScanner={isOverScanner} />
     </FormSheet>
   );
 }

@@ -16,9 +16,13 @@ const GTU_OPTIONS = range(1, 14)
   .map((number) => String(number).padStart(2, '0'))
   .map((value) => ({ value, label: `GTU_${value}` }));
 
-/** The fields of `useProductForm`, whose current `values` it takes. */
-export default function ProductFields({ values: { kind, priceNet, vatRate } }) {
+/**
+ * The fields of `useProductForm`, whose current `values` it takes. `isOverScanner` leaves out the
+ * scan button, because only one camera preview can run at a time.
+ */
+export default function ProductFields({ values: { kind, priceNet, vatRate }, isOverScanner }) {
   const { t } = useTranslation('catalog');
+  const BarcodeField = isOverScanner ? TextField : CodeField;
   const price = parseDecimal(priceNet);
   const grossPrice = price && formatMoney(calculateGrossPrice({ priceNet: price, vatRate }));
 
@@ -26,7 +30,7 @@ export default function ProductFields({ values: { kind, priceNet, vatRate } }) {
     <>
       <TextField name="name" label={t('pricing.name')} />
       <TextField name="sku" type="code" label={t('fields.sku')} hint={t('skuHint')} />
-      <CodeField name="barcode" label={t('fields.barcode')} />
+      <BarcodeField name="barcode" label={t('fields.barcode')} />
       <Row gap="md" align="flex-start">
         <TextField
           fill

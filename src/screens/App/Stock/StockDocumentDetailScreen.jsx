@@ -24,6 +24,7 @@ import { formatUnitQuantity } from '../../../utils/stock';
 import { joinDetails } from '../../../utils/text';
 import { describeLine } from './describeLine';
 import DocumentSummary from './Detail/DocumentSummary';
+import PayableAction from './Detail/PayableAction';
 import DocumentLineList from './DocumentLineList';
 import PostingRefusal from './PostingRefusal';
 
@@ -126,6 +127,7 @@ function DocumentDetail({ document, onRefresh }) {
           />
         </ActionBar>
       )}
+      {isOffice && !isDraft && document.supplierId && <PayableAction stockDocumentId={id} />}
     </Screen>
   );
 }

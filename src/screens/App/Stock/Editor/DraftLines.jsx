@@ -11,7 +11,6 @@ import {
   ProductPicker,
   Section,
 } from '../../../../components';
-import { MAX_STOCK_LINE_COUNT } from '../../../../constants/stock';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
 import { useWarehouseStock } from '../../../../hooks/stock/useStockLevels';
 import { showError } from '../../../../stores/feedbackStore';
@@ -45,17 +44,7 @@ export default function DraftLines({ draft: { type, warehouseId, lines }, action
   // A count is stored with the level at that moment, so it needs the levels.
   const canAdd = type !== 'INW' || Boolean(stock);
   const getAvailableQty = (line) => getAvailableQuantity(stock, line.productId);
-
-  async function getLine(product) {
-    const line = getProductLine(lines, product, stock);
-    if (lines.length >= MAX_STOCK_LINE_COUNT && !lines.includes(line)) {
-      throw Object.assign(new RangeError('lines exceeds MAX_STOCK_LINE_COUNT.'), {
-        code: 'too_many_lines',
-      });
-    }
-    return line;
-  }
-
+  const getLine = async (product) => getProductLine(lines, product, stock);
   const editProductLine = (product) => getLine(product).then(setEditedLine, showError);
 
   return (
