@@ -1,6 +1,8 @@
+import { StackActions } from '@react-navigation/native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
+import { navigationRef } from '../../navigation/navigationRef';
 import { ApiError } from '../../services/api/errors';
 import { showSnackbar } from '../../stores/feedbackStore';
 import { useOrderWrites } from './useOrderWrites';
@@ -9,6 +11,18 @@ import { useOrderWrites } from './useOrderWrites';
 export function useChangeOrderStatus(order) {
   const { t } = useTranslation('orders');
   const { changeStatus } = useOrderWrites(order);
+  // The snackbar can outlive the order's screen, so its action navigates from the root.
+  const notifyAction = {
+    label: t('messages:notifyCustomer'),
+    onPress: () =>
+      navigationRef.dispatch(
+        StackActions.push('MessageComposer', {
+          customerId: order.customerId,
+          orderId: order.id,
+          templateKind: 'ready_for_pickup',
+        }),
+      ),
+  };
 
   return async (statuses, reason) => {
     if (statuses.includes('done') && order.lines.length === 0) {
@@ -16,6 +30,11 @@ export function useChangeOrderStatus(order) {
     }
     await changeStatus(statuses, reason);
     notificationAsync(NotificationFeedbackType.Success);
-    showSnackbar(t(`statusConfirmations.${statuses.at(-1)}`));
+    const newStatus = statuses.at(-1);
+    const isReadyForPickup = newStatus === 'done' && order.location === 'workshop';
+    showSnackbar(
+      t(`statusConfirmations.${newStatus}`),
+      isReadyForPickup ? notifyAction : undefined,
+    );
   };
 }

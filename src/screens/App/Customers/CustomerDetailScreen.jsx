@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary, Screen, TopTabs } from '../../../components';
+import { CONTRACT_ICON } from '../../../constants/contracts';
 import { OFFICE_ROLES } from '../../../constants/roles';
 import { useArchiveAction } from '../../../hooks/common/useArchive';
 import { useCustomer, useCustomerWrites } from '../../../hooks/customers/useCustomers';
 import { useHasRole } from '../../../stores/sessionStore';
 import { formatNip } from '../../../utils/contactDetails';
 import { joinDetails } from '../../../utils/text';
+import ContractList from '../Contracts/ContractList';
 import CustomerDetailsTab from './CustomerDetailsTab';
 import CustomerDevicesTab from './CustomerDevicesTab';
+import HistoryTab from './History/HistoryTab';
 
 function CustomerCard({ customer }) {
   const { t } = useTranslation('customers');
@@ -33,11 +36,30 @@ function CustomerCard({ customer }) {
           onPress: () => navigation.navigate('CustomerEditor', { customerId: customer.id }),
         },
       ]}
-      menuActions={[canEdit && archiveAction]}
+      menuActions={[
+        {
+          icon: 'devices',
+          label: t('devices:new'),
+          onPress: () => navigation.navigate('DeviceEditor', { customer }),
+        },
+        canEdit && {
+          icon: CONTRACT_ICON,
+          label: t('contracts:new'),
+          needsConnection: true,
+          onPress: () => navigation.navigate('ContractEditor', { customer }),
+        },
+        canEdit && archiveAction,
+      ]}
       hasBanner={false}
     >
       <TopTabs
         tabs={[
+          {
+            name: 'History',
+            label: t('tabs.history'),
+            icon: 'timeline-text-outline',
+            content: <HistoryTab customer={customer} />,
+          },
           {
             name: 'Details',
             label: t('tabs.details'),
@@ -50,6 +72,12 @@ function CustomerCard({ customer }) {
             icon: 'devices',
             content: <CustomerDevicesTab customer={customer} />,
           },
+          {
+            name: 'CustomerContracts',
+            label: t('contracts:title'),
+            icon: CONTRACT_ICON,
+            content: <ContractList customer={customer} />,
+          },
         ]}
       />
     </Screen>
@@ -60,7 +88,7 @@ export default function CustomerDetailScreen({ route }) {
   const { t } = useTranslation('customers');
   return (
     <QueryBoundary query={useCustomer(route.params.customerId)} screenTitle={t('customer')}>
-      {(customer) => <CustomerCard customer={customer} />}
+      {(customer) => <CustomerCard key={customer.id} customer={customer} />}
     </QueryBoundary>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, ContactButtons, DetailRow, ScrollContent } from '../../../components';
+import { Card, ContactButtons, DetailRow, MessageButton, ScrollContent } from '../../../components';
 import { formatAddress, formatNip, formatPhone } from '../../../utils/contactDetails';
 import { formatDate } from '../../../utils/dates';
 
@@ -9,7 +9,9 @@ export default function CustomerDetailsTab({ customer }) {
   const address = formatAddress(customer);
   return (
     <ScrollContent>
-      <ContactButtons phone={customer.phone} address={address} />
+      <ContactButtons phone={customer.phone} address={address}>
+        <MessageButton customerId={customer.id} />
+      </ContactButtons>
       <Card>
         <DetailRow label={t('name')} value={customer.name} />
         <DetailRow label={t('contact.nip')} value={customer.nip && formatNip(customer.nip)} />

@@ -1,13 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ContactButtons, CustomerRow, DeviceRow } from '../../../../components';
+import {
+  Card,
+  ContactButtons,
+  CustomerRow,
+  DeviceRow,
+  MessageButton,
+  MessageRow,
+} from '../../../../components';
 import { useCustomer } from '../../../../hooks/customers/useCustomers';
 import { useDevice } from '../../../../hooks/devices/useDevices';
+import { useMessageList } from '../../../../hooks/messages/useMessages';
 import { spacing } from '../../../../themes';
+import { getSuggestedTemplateKey } from '../../../../utils/messages';
 import { getSiteAddress } from '../../../../utils/orders';
 
-/** The order's customer and device. The order's own copy of their names shows until they load. */
+/** The order's customer, device and last message. Its own copy of a name shows during loading. */
 export default function CustomerCard({ order }) {
   const navigation = useNavigation();
   const { customerId, deviceId } = order;
@@ -18,6 +27,7 @@ export default function CustomerCard({ order }) {
     serial: order.deviceSerial,
   };
   const address = getSiteAddress(order, customer);
+  const lastMessage = useMessageList({ orderId: order.id, limit: 1 }).items?.[0];
 
   return (
     <Card isList>
@@ -27,9 +37,16 @@ export default function CustomerCard({ order }) {
           {...(address && { subtitle: address })}
           onPress={() => navigation.navigate('CustomerDetail', { customerId })}
         />
-        <ContactButtons phone={customer.phone} address={address} style={styles.contactButtons} />
+        <ContactButtons phone={customer.phone} address={address} style={styles.contactButtons}>
+          <MessageButton
+            customerId={customerId}
+            orderId={order.id}
+            templateKind={getSuggestedTemplateKey(order)}
+          />
+        </ContactButtons>
       </View>
       {Boolean(deviceId) && <DeviceRow device={device} />}
+      {lastMessage && <MessageRow message={lastMessage} />}
     </Card>
   );
 }

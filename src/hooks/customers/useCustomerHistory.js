@@ -1,0 +1,112 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import dropRightWhile from 'lodash/dropRightWhile';
+import { useMemo } from 'react';
+
+import { getCustomerFinancials, listTimelineEntries } from '../../services/api/customerHistory';
+import { useIsOffline } from '../../stores/connectionStore';
+import { applyPendingMutations } from '../../sync/applyPendingMutations';
+import { deviceEntity } from '../../sync/entities/deviceEntity';
+import { noteEntity } from '../../sync/entities/noteEntity';
+import { orderEntity } from '../../sync/entities/orderEntity';
+import { listCachedRecords } from '../../sync/recordCache';
+import {
+  buildTimelineEntry,
+  markMonthBoundaries,
+  mergeTimelineEntries,
+} from '../../utils/timeline';
+import { usePagedList } from '../common/usePagedList';
+import { useWriteQueue } from '../sync/useWriteQueue';
+
+const LOCAL_ENTITIES = [orderEntity, deviceEntity, noteEntity];
+const TIMELINE_ENTITIES = [
+  'order',
+  'invoice',
+  'stockDocument',
+  'device',
+  'contract',
+  'note',
+  'message',
+];
+
+/** The server answers 404 for a customer whose creation is still in the write queue. */
+function useIsOnServer(customerId) {
+  return useWriteQueue(
+    ({ mutations }) => !mutations.some(({ payload }) => payload.id === customerId),
+  );
+}
+
+function useServerTimeline(filters) {
+  return usePagedList({
+    entity: 'timeline',
+    filters,
+    fetchPage: listTimelineEntries,
+    relatedEntities: TIMELINE_ENTITIES,
+    enabled: useIsOnServer(filters.customerId),
+  });
+}
+
+/** Returns the entries of the customer's downloaded and queued orders, devices and notes. */
+function listLocalEntries({ queryClient, mutations, customerId }) {
+  return LOCAL_ENTITIES.flatMap((entity) =>
+    applyPendingMutations(entity, listCachedRecords(queryClient, entity), mutations)
+      .filter((record) => record.customerId === customerId)
+      .map((record) => buildTimelineEntry(entity.name, record)),
+  );
+}
+
+/** The server's copy of a synced record stays. Entries past its last loaded page are left out. */
+function updateServerEntries({ serverEntries, localEntries, hasNextPage }) {
+  const unsyncedEntries = localEntries.filter((entry) => entry.syncState);
+  const entries = mergeTimelineEntries(unsyncedEntries, serverEntries, localEntries);
+  const serverIds = new Set(serverEntries.map(({ id }) => id));
+  return hasNextPage ? dropRightWhile(entries, ({ id }) => !serverIds.has(id)) : entries;
+}
+
+/**
+ * The customer's timeline of one `kind`, or of all, in the shape that `PagedList` takes. While the
+ * server has not answered or is unreachable, it is built from everything that was downloaded.
+ */
+export function useCustomerTimeline(customerId, kind) {
+  const queryClient = useQueryClient();
+  const mutations = useWriteQueue((state) => state.mutations);
+  const isOffline = useIsOffline();
+  const isOnServer = useIsOnServer(customerId);
+  const list = useServerTimeline({ customerId, kind });
+  const unfilteredEntries = useServerTimeline({ customerId }).items;
+  const serverEntries = list.isPlaceholderData ? undefined : list.items;
+  const { hasNextPage } = list;
+
+  const items = useMemo(() => {
+    const localEntries = listLocalEntries({ queryClient, mutations, customerId });
+    const entries =
+      serverEntries && !isOffline
+        ? updateServerEntries({ serverEntries, localEntries, hasNextPage })
+        : mergeTimelineEntries(localEntries, serverEntries, unfilteredEntries);
+    return markMonthBoundaries(entries.filter((entry) => !kind || entry.kind === kind));
+  }, [
+    queryClient,
+    mutations,
+    customerId,
+    kind,
+    serverEntries,
+    unfilteredEntries,
+    hasNextPage,
+    isOffline,
+  ]);
+
+  const isAwaitingServer = isOnServer && !isOffline && !serverEntries;
+  return {
+    ...list,
+    items: isAwaitingServer && (list.error || items.length === 0) ? undefined : items,
+    isIncomplete: isOnServer && isOffline && !serverEntries,
+  };
+}
+
+export function useCustomerFinancials(customerId) {
+  return useQuery({
+    queryKey: ['invoice', 'customerFinancials', customerId],
+    queryFn: () => getCustomerFinancials(customerId),
+    enabled: useIsOnServer(customerId),
+    meta: { entities: ['payment'] },
+  });
+}

@@ -1,0 +1,40 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import {
+  listMessageTemplates,
+  renderMessageTemplate,
+  resetMessageTemplate,
+  updateMessageTemplate,
+} from '../../services/api/messages';
+import { useServerMutation } from '../common/useServerMutation';
+import { useSyncRecords } from '../sync/useWriteQueue';
+
+export function useMessageTemplates() {
+  return useQuery({ queryKey: ['messageTemplate', 'all'], queryFn: listMessageTemplates });
+}
+
+/** A mutation that takes a template key. Its result is never cached, so an amount is current. */
+export function useRenderTemplate({ customerId, orderId, onSuccess }) {
+  const syncRecords = useSyncRecords();
+  return useMutation({
+    onSuccess,
+    async mutationFn(templateKey) {
+      await syncRecords(customerId, orderId);
+      return renderMessageTemplate(templateKey, { customerId, orderId });
+    },
+  });
+}
+
+export function useUpdateTemplate(templateKey) {
+  return useServerMutation({
+    entities: ['messageTemplate'],
+    mutationFn: (text) => updateMessageTemplate(templateKey, text),
+  });
+}
+
+export function useResetTemplate(templateKey) {
+  return useServerMutation({
+    entities: ['messageTemplate'],
+    mutationFn: () => resetMessageTemplate(templateKey),
+  });
+}

@@ -1,0 +1,103 @@
+import upperFirst from 'lodash/upperFirst';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Amount,
+  Card,
+  ContractStatusBadge,
+  ListRow,
+  MessageStatusBadge,
+  OrderStatusBadge,
+  Section,
+} from '../../../../components';
+import { CONTRACT_ICON, CONTRACT_STATUS_TONES } from '../../../../constants/contracts';
+import { CHANNEL_ICONS } from '../../../../constants/messages';
+import { orderStatusTones, spacing } from '../../../../themes';
+import { formatDate } from '../../../../utils/dates';
+import { formatQuantity } from '../../../../utils/formatNumbers';
+import { collapseWhitespace } from '../../../../utils/messages';
+import { abbreviateName, joinDetails } from '../../../../utils/text';
+
+function appendOtherLineCount(firstLine, { lineCount }) {
+  return lineCount > 1 ? `${firstLine}\u00A0(+${lineCount - 1})` : firstLine;
+}
+
+/** By kind: the entry's `ListRow` props, and the `detail` that follows its date. */
+const ROW_PROP_SELECTORS = {
+  order: ({ title, status, description }, t) => ({
+    icon: 'wrench-outline',
+    tone: orderStatusTones[status],
+    title: title ?? t('orders:numberPending'),
+    detail: description,
+    trailing: <OrderStatusBadge status={status} />,
+  }),
+  sale: (entry) => ({
+    icon: 'file-document-outline',
+    tone: 'blue',
+    detail: appendOtherLineCount(entry.description, entry),
+    trailing: <Amount value={entry.amount} variant="bodyStrong" />,
+  }),
+  delivery: (entry) => ({
+    icon: 'truck-delivery-outline',
+    tone: 'violet',
+    detail: appendOtherLineCount(
+      `${entry.description} ×\u00A0${formatQuantity(entry.firstLineQty)}`,
+      entry,
+    ),
+  }),
+  device: ({ description }, t) => ({
+    icon: 'devices',
+    detail: description ? `S/N\u00A0${description}` : t('devices:device'),
+  }),
+  contract: ({ status }, t) => ({
+    icon: CONTRACT_ICON,
+    tone: CONTRACT_STATUS_TONES[status],
+    detail: t('contracts:contract'),
+    trailing: <ContractStatusBadge status={status} />,
+  }),
+  note: ({ title, authorName }) => ({
+    icon: 'note-text-outline',
+    tone: 'amber',
+    title: collapseWhitespace(title),
+    detail: abbreviateName(authorName),
+  }),
+  message: (entry, t) => ({
+    icon: CHANNEL_ICONS[entry.channel],
+    title: t(`messages:channels.${entry.channel}`),
+    detail: collapseWhitespace(entry.title),
+    trailing: <MessageStatusBadge message={entry} />,
+  }),
+};
+
+/** Each row draws its own segment of the month's card, so that the list stays virtualised. */
+export default function TimelineRow({ entry, onPress }) {
+  const { t } = useTranslation('customers');
+  const { date, isFirstOfMonth, isLastOfMonth } = entry;
+  const { detail, ...rowProps } = ROW_PROP_SELECTORS[entry.kind](entry, t);
+  return (
+    <View style={[styles.row, isLastOfMonth && styles.lastRow]}>
+      {isFirstOfMonth && <Section isMinor title={upperFirst(formatDate(date, 'LLLL yyyy'))} />}
+      <Card
+        isList
+        style={[!isFirstOfMonth && styles.joinedTop, !isLastOfMonth && styles.joinedBottom]}
+      >
+        <ListRow
+          title={entry.title}
+          subtitle={joinDetails(formatDate(date, 'd MMM'), detail)}
+          syncState={entry.syncState}
+          trailing={null}
+          onPress={onPress}
+          {...rowProps}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg },
+  lastRow: { paddingBottom: spacing.sm },
+  joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});

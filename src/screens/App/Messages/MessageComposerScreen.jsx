@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, Notice, QueryBoundary, SegmentedField, TextField } from '../../../components';
+import { CHANNEL_ICONS, MESSAGE_CHANNELS } from '../../../constants/messages';
+import { useForm } from '../../../hooks/common/useForm';
+import { useCustomer } from '../../../hooks/customers/useCustomers';
+import { useSendMessage } from '../../../hooks/messages/useSendMessage';
+import { useTemplateSelection } from '../../../hooks/messages/useTemplateSelection';
+import { navigationRef } from '../../../navigation/navigationRef';
+import { showSnackbar } from '../../../stores/feedbackStore';
+import { useCompany } from '../../../stores/sessionStore';
+import { messageSchema } from '../../../validation/messages';
+import RecipientCard from './RecipientCard';
+import SmsCounter from './SmsCounter';
+import TemplateChips from './TemplateChips';
+
+function MessageForm({ customer, orderId, initialTemplateKey }) {
+  const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  const { isDemo } = useCompany();
+  const { sendMessage, getFallbackReason } = useSendMessage({ customer, orderId });
+  const form = useForm({
+    initialValues: {
+      channel: customer.email && !customer.phone ? 'email' : 'sms',
+      subject: '',
+      body: '',
+    },
+    validationSchema: messageSchema,
+    onSubmit: sendMessage,
+  });
+  const selection = useTemplateSelection({
+    form,
+    customerId: customer.id,
+    orderId,
+    initialTemplateKey,
+  });
+  const { channel, body } = form.values;
+  const fallbackReason = getFallbackReason(channel);
+
+  function leaveComposer(message) {
+    navigation.goBack();
+    if (!message) return;
+    showSnackbar(t(message.isSimulated ? 'composer.simulated' : 'composer.queued'), {
+      label: t('composer.view'),
+      onPress: () => navigationRef.navigate('MessageDetail', { messageId: message.id }),
+    });
+  }
+
+  return (
+    <FormScreen
+      form={{ ...form, dirty: selection.hasTypedText }}
+      title={t('new')}
+      submitLabel={t(fallbackReason ? `composer.openApp.${channel}` : `composer.send.${channel}`)}
+      onSubmitted={leaveComposer}
+    >
+      <SegmentedField
+        isLabelHidden
+        name="channel"
+        label={t('fields.channel')}
+        options={MESSAGE_CHANNELS.map((value) => ({
+          value,
+          label: t(`channels.${value}`),
+          icon: CHANNEL_ICONS[value],
+        }))}
+      />
+      <RecipientCard customer={customer} channel={channel} />
+      {fallbackReason && (
+        <Notice icon="cellphone" text={t(`composer.fallback.${fallbackReason}.${channel}`)} />
+      )}
+      {isDemo && !fallbackReason && <Notice icon="flask-outline" text={t('demoNotice')} />}
+      <TemplateChips selection={selection} />
+      {channel === 'email' && <TextField name="subject" label={t('fields.subject')} />}
+      <TextField name="body" multiline rows={8} label={t('fields.body')} />
+      {channel === 'sms' && <SmsCounter text={body.trim()} />}
+    </FormScreen>
+  );
+}
+
+/** Params: `customerId`, and optionally `orderId` and `templateKind`, the template to start from. */
+export default function MessageComposerScreen({ route }) {
+  const { t } = useTranslation('messages');
+  const { customerId, orderId, templateKind } = route.params;
+  return (
+    <QueryBoundary query={useCustomer(customerId)} screenTitle={t('new')}>
+      {(customer) => (
+        <MessageForm customer={customer} orderId={orderId} initialTemplateKey={templateKind} />
+      )}
+    </QueryBoundary>
+  );
+}

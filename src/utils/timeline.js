@@ -1,0 +1,44 @@
+import orderBy from 'lodash/orderBy';
+import unionBy from 'lodash/unionBy';
+
+import { getBusinessDate } from './dates';
+
+const ENTRY_FIELD_SELECTORS = {
+  order: ({ number, fault, status }) => ({ title: number, description: fault, status }),
+  device: ({ name, serial }) => ({ title: name, description: serial }),
+  note: ({ text, orderId, authorName }) => ({ title: text, orderId, authorName }),
+};
+
+/** Returns the timeline entry that the server gives an order, a device or a note. */
+export function buildTimelineEntry(kind, record) {
+  return {
+    kind,
+    id: record.id,
+    date: getBusinessDate(record.createdAt),
+    occurredAt: record.createdAt,
+    syncState: record.syncState,
+    ...ENTRY_FIELD_SELECTORS[kind](record),
+  };
+}
+
+/** Returns each entry once, newest first. Of two copies, the one in the earlier list stays. */
+export function mergeTimelineEntries(...entryLists) {
+  return orderBy(
+    unionBy(...entryLists, 'id'),
+    ['date', ({ occurredAt }) => Date.parse(occurredAt), 'id'],
+    ['desc', 'desc', 'desc'],
+  );
+}
+
+function getMonth(entry) {
+  return entry?.date.slice(0, 7);
+}
+
+/** Adds `isFirstOfMonth` and `isLastOfMonth`, by position in the sorted `entries`. */
+export function markMonthBoundaries(entries) {
+  return entries.map((entry, index) => ({
+    ...entry,
+    isFirstOfMonth: getMonth(entries[index - 1]) !== getMonth(entry),
+    isLastOfMonth: getMonth(entries[index + 1]) !== getMonth(entry),
+  }));
+}
