@@ -1,9 +1,91 @@
-import { defineScenes } from '../support';
+import { defineScenes, disconnectApi, waitForStableScreen } from '../support';
+
+function clickButton({ page, t }, key) {
+  return page
+    .getByRole('button', { name: t(key) })
+    .first()
+    .click();
+}
+
+function openMore({ page, t }) {
+  return page.getByRole('tab', { name: t('settings:more') }).click();
+}
+
+/** Returns steps that open `routeName`, and then press the button labelled `buttonKey`, if given. */
+function openRoute(routeName, buttonKey) {
+  return async (context) => {
+    await context.navigate(routeName);
+    if (buttonKey) await clickButton(context, buttonKey);
+  };
+}
+
+function openTechnician(routeName) {
+  return ({ navigate, workspace }) => navigate(routeName, { userId: workspace.technician.user.id });
+}
+
+defineScenes('dashboard', [
+  { name: 'office', role: 'office', height: 1300 },
+  { name: 'technician', role: 'technician' },
+  { name: 'first-steps', isEmpty: true },
+  {
+    name: 'offline',
+    role: 'technician',
+    async steps({ page, t }) {
+      await waitForStableScreen(page);
+      await disconnectApi(page);
+      await page.getByText(t('sync:banner.offline')).waitFor();
+    },
+  },
+]);
 
 defineScenes('settings', [
   { name: 'sign-in', role: null },
+  ...Object.entries({
+    registration: 'auth:registration.title',
+    'forgot-password': 'auth:reset.link',
+    code: 'auth:code.title',
+  }).map(([name, key]) => ({ name, role: null, steps: (context) => clickButton(context, key) })),
   {
-    name: 'more',
-    steps: ({ page, t }) => page.getByRole('tab', { name: t('settings:more') }).click(),
+    name: 'server-address',
+    role: null,
+    steps: ({ page }) => page.getByRole('button', { name: /http:/ }).click(),
   },
+  { name: 'more', steps: openMore },
+  { name: 'more-technician', role: 'technician', steps: openMore },
+  { name: 'preferences', steps: openRoute('Preferences') },
+  { name: 'company', height: 1900, steps: openRoute('CompanySettings') },
+  {
+    name: 'company-missing-fields',
+    isEmpty: true,
+    async steps({ page, api, navigate }) {
+      const emptyFields = { nip: null, buildingNumber: null, postalCode: null };
+      await api.patch('/company', { ...emptyFields, name: 'Rowery Szprycha' });
+      await page.getByText('Rowery Szprycha').waitFor();
+      await navigate('CompanySettings', { missingFields: Object.keys(emptyFields) });
+    },
+  },
+  { name: 'numbering', steps: openRoute('NumberingSettings') },
+  {
+    name: 'numbering-pattern',
+    isEmpty: true,
+    steps: openRoute('NumberingSettings', 'settings:numbering.documentTypes.invoice'),
+  },
+  { name: 'staff', steps: openRoute('Staff') },
+  { name: 'staff-new', steps: openRoute('StaffEditor') },
+  { name: 'staff-detail', steps: openTechnician('StaffDetail') },
+  { name: 'staff-editor', steps: openTechnician('StaffEditor') },
+  {
+    name: 'staff-invited',
+    isEmpty: true,
+    async steps({ api, navigate }) {
+      const user = await api.post('/users', {
+        name: 'Aleksandra Brzęczyszczykiewicz',
+        email: 'aleksandra.brzeczyszczykiewicz@example.com',
+        role: 'office',
+      });
+      await navigate('StaffDetail', { userId: user.id });
+    },
+  },
+  { name: 'profile', role: 'technician', steps: openRoute('Profile') },
+  { name: 'password', steps: openRoute('Profile', 'staff:password.change') },
 ]);

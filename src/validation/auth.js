@@ -2,10 +2,19 @@ import { object, string } from 'yup';
 
 import { createEmailRule, createNewPasswordRule, createTextRule, MAX_LENGTHS } from './rules';
 
-export const signInSchema = object({
+export const accountSchema = object({
   workspaceCode: createTextRule(MAX_LENGTHS.code).required('required'),
   email: createEmailRule().required('required'),
-  password: string().required('required'),
+});
+
+export const signInSchema = accountSchema.shape({ password: string().required('required') });
+
+export const accountCodeSchema = accountSchema.shape({
+  code: createTextRule()
+    .transform((value) => value && value.replace(/\s/g, ''))
+    .required('required')
+    .matches(/^\d{8}$/, 'invalid_code_format'),
+  password: createNewPasswordRule(),
 });
 
 export const registrationSchema = object({

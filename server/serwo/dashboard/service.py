@@ -4,10 +4,16 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
-from serwo.dashboard.schemas import DashboardResponse
+from serwo.auth.models import Role, User
+from serwo.companies.service import get_company
+from serwo.customers.models import Customer
+from serwo.dashboard.schemas import DashboardResponse, FirstSteps
 from serwo.orders.models import Order
 from serwo.orders.queries import match_today
+from serwo.orders.stock_queries import list_pending_stock_issues
 from serwo.orders.transitions import OPEN_STATUSES, OrderStatus
+from serwo.payments.balances import get_receivable_amounts
+from serwo.stock.levels import count_low_stock_products
 
 
 def count_today_orders(session: Session) -> dict[OrderStatus, int]:
@@ -22,8 +28,30 @@ def count_open_orders(session: Session, *, technician_id: UUID) -> int:
     return session.scalars(statement).one()
 
 
+def find_first_steps(session: Session, *, owner_id: UUID) -> FirstSteps | None:
+    """Return `None` once every step is complete."""
+    company = get_company(session)
+    other_users = select(User.id).where(User.id != owner_id)
+    steps = FirstSteps(
+        has_company_data=all([company.nip, company.address, company.postal_code, company.city]),
+        has_staff=session.scalar(other_users.limit(1)) is not None,
+        has_customer=session.scalar(select(Customer.id).limit(1)) is not None,
+        has_order=session.scalar(select(Order.id).limit(1)) is not None,
+    )
+    return None if all(steps.model_dump().values()) else steps
+
+
 def get_dashboard(session: Session, *, actor: Actor) -> DashboardResponse:
-    return DashboardResponse(
+    dashboard = DashboardResponse(
         today_order_counts=count_today_orders(session),
         my_open_order_count=count_open_orders(session, technician_id=actor.user_id),
+        low_stock_count=count_low_stock_products(session),
     )
+    if not actor.is_technician:
+        receivables = get_receivable_amounts(session)
+        dashboard.overdue_total = receivables.overdue_total
+        dashboard.overdue_count = receivables.overdue_count
+        dashboard.pending_stock_issues = list_pending_stock_issues(session)
+    if actor.role is Role.OWNER:
+        dashboard.first_steps = find_first_steps(session, owner_id=actor.user_id)
+    return dashboard

@@ -4,6 +4,8 @@ import {
   createDemoWorkspace,
   getAuthOptions,
   registerWorkspace,
+  requestPasswordReset,
+  setPasswordWithCode,
   signInUser,
   signOutUser,
 } from '../../services/api/auth';
@@ -12,7 +14,7 @@ import {
   updatePreferences,
   usePreferencesStore,
 } from '../../stores/preferencesStore';
-import { clearSession, getSession, storeSession } from '../../stores/sessionStore';
+import { clearSession, getSession, storeSession, useSessionStore } from '../../stores/sessionStore';
 
 export async function startSession(signIn) {
   const { user, company } = signIn;
@@ -29,9 +31,26 @@ export async function endSession() {
   await signOutUser(session).catch(() => undefined);
 }
 
+/** Stores a saved `record` as the session's "user" or "company", unless that session has ended. */
+export async function updateSessionRecord(entity, record) {
+  const { session, ...profile } = useSessionStore.getState();
+  if (session && profile[entity].id === record.id) {
+    await storeSession(session.serverUrl, { ...session, ...profile, [entity]: record });
+  }
+}
+
+/** Returns undefined if the build has no API_URL and the user has entered no address. */
+export function useServerUrl() {
+  return usePreferencesStore(getServerUrl);
+}
+
 export function useAuthOptions() {
-  const serverUrl = usePreferencesStore((state) => state.serverUrl);
-  return useQuery({ queryKey: ['authOptions', serverUrl], queryFn: getAuthOptions });
+  const serverUrl = useServerUrl();
+  return useQuery({
+    queryKey: ['authOptions', serverUrl],
+    queryFn: getAuthOptions,
+    enabled: Boolean(serverUrl),
+  });
 }
 
 export function useSignIn() {
@@ -40,6 +59,14 @@ export function useSignIn() {
 
 export function useStartDemo() {
   return useMutation({ mutationFn: createDemoWorkspace, onSuccess: startSession });
+}
+
+export function useRequestPasswordReset() {
+  return useMutation({ mutationFn: requestPasswordReset });
+}
+
+export function useSetPasswordWithCode() {
+  return useMutation({ mutationFn: setPasswordWithCode });
 }
 
 export function useRegisterWorkspace() {

@@ -1,6 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { getDashboard } from '../../services/api/dashboard';
+import { invalidateChanges } from '../../sync/invalidateChanges';
 
 const DASHBOARD_ENTITIES = [
   'order',
@@ -8,7 +9,9 @@ const DASHBOARD_ENTITIES = [
   'company',
   'user',
   'invoice',
+  'payment',
   'product',
+  'stockLevel',
   'stockDocument',
 ];
 
@@ -18,4 +21,10 @@ export function useDashboard() {
     queryFn: getDashboard,
     meta: { entities: DASHBOARD_ENTITIES, isPinned: true },
   });
+}
+
+/** Returns a function that refetches the figures and the order lists, which all depend on orders. */
+export function useRefreshDashboard() {
+  const queryClient = useQueryClient();
+  return () => invalidateChanges(queryClient, [{ entity: 'order' }]);
 }

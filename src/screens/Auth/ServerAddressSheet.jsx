@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, TextField } from '../../components';
+import { FormSheet, Notice, TextField } from '../../components';
+import { useServerUrl } from '../../hooks/auth/useAuth';
 import { useForm } from '../../hooks/common/useForm';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 import { serverAddressSchema } from '../../validation/auth';
@@ -8,6 +9,7 @@ import { serverAddressSchema } from '../../validation/auth';
 export default function ServerAddressSheet({ onClose }) {
   const { t } = useTranslation('auth');
   const serverUrl = usePreferencesStore((state) => state.serverUrl);
+  const hasServer = Boolean(useServerUrl());
   const form = useForm({
     initialValues: { serverUrl: serverUrl ?? '' },
     validationSchema: serverAddressSchema,
@@ -15,7 +17,13 @@ export default function ServerAddressSheet({ onClose }) {
   });
   return (
     <FormSheet form={form} icon="server-outline" title={t('server.title')} onClose={onClose}>
-      <TextField name="serverUrl" type="url" label={t('server.address')} hint={t('server.hint')} />
+      {!hasServer && <Notice text={t('server.missing')} />}
+      <TextField
+        name="serverUrl"
+        type="url"
+        label={t('server.address')}
+        hint={t(hasServer ? 'server.hint' : 'server.example')}
+      />
     </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -8,21 +9,20 @@ import {
   Column,
   ErrorNotice,
   Form,
-  Icon,
   Logo,
   PasswordField,
   Row,
   Text,
   TextButton,
-  TextField,
 } from '../../components';
-import { useAuthOptions, useSignIn, useStartDemo } from '../../hooks/auth/useAuth';
-import { useDisclosure } from '../../hooks/common/useDisclosure';
+import { useAuthOptions, useServerUrl, useSignIn, useStartDemo } from '../../hooks/auth/useAuth';
 import { useForm } from '../../hooks/common/useForm';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useStyles } from '../../themes/useStyles';
 import { signInSchema } from '../../validation/auth';
+import AccountFields from './AccountFields';
+import ServerAddressButton from './ServerAddressButton';
 import ServerAddressSheet from './ServerAddressSheet';
 import { createStyles } from './SignInScreen.styles';
 
@@ -33,9 +33,10 @@ export default function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { workspaceCode, email, serverUrl } = usePreferencesStore();
+  const { workspaceCode, email } = usePreferencesStore();
   const signOutCode = useSessionStore((state) => state.signOutCode);
-  const serverSheet = useDisclosure();
+  const hasServer = Boolean(useServerUrl());
+  const [isServerSheetOpen, setIsServerSheetOpen] = useState(!hasServer);
   const canRegister = useAuthOptions().data?.registrationEnabled;
   const signIn = useSignIn();
   const demo = useStartDemo();
@@ -48,10 +49,17 @@ export default function SignInScreen({ navigation }) {
     },
   });
 
+  const openServerSheet = () => setIsServerSheetOpen(true);
+  const requireServer = (action) => (hasServer ? action : openServerSheet);
+  const openAccountScreen = (routeName) =>
+    navigation.navigate(routeName, {
+      account: { workspaceCode: form.values.workspaceCode, email: form.values.email },
+    });
+
   const error = demo.error ?? signIn.error ?? (signOutCode && { code: signOutCode });
   const retryAction = error?.code === 'server_unreachable' && {
     label: t('actions.retry'),
-    onPress: demo.error ? demo.mutate : form.submitOnce,
+    onPress: requireServer(demo.error ? demo.mutate : form.submitOnce),
   };
 
   return (
@@ -73,34 +81,37 @@ export default function SignInScreen({ navigation }) {
         </Column>
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <Form form={form}>
-            <TextField
-              name="workspaceCode"
-              type="verbatim"
-              label={t('workspaceCode')}
-              trailing={<Icon name="domain" />}
-            />
-            <TextField
-              name="email"
-              type="email"
-              autoComplete="username"
-              label={t('contact.email')}
-            />
+            <AccountFields />
             <PasswordField
               name="password"
               label={t('password')}
               enterKeyHint="go"
-              onSubmitEditing={form.submitOnce}
+              onSubmitEditing={requireServer(form.submitOnce)}
             />
           </Form>
+          <Row justify="space-between" wrap style={styles.accountLinks}>
+            <TextButton
+              label={t('code.title')}
+              onPress={requireServer(() => openAccountScreen('SetPassword'))}
+            />
+            <TextButton
+              label={t('reset.link')}
+              onPress={requireServer(() => openAccountScreen('ForgotPassword'))}
+            />
+          </Row>
           <ErrorNotice error={error} action={retryAction} />
           <Column gap="md">
-            <Button label={t('signIn')} isLoading={form.isSubmitting} onPress={form.submitOnce} />
+            <Button
+              label={t('signIn')}
+              isLoading={form.isSubmitting}
+              onPress={requireServer(form.submitOnce)}
+            />
             <Button
               variant="outlined"
               icon="play-circle-outline"
               label={t('tryDemo')}
               isLoading={demo.isPending}
-              onPress={demo.mutate}
+              onPress={requireServer(demo.mutate)}
             />
           </Column>
           <Column>
@@ -111,20 +122,15 @@ export default function SignInScreen({ navigation }) {
                 </Text>
                 <TextButton
                   label={t('registration.title')}
-                  onPress={() => navigation.navigate('Registration')}
+                  onPress={requireServer(() => navigation.navigate('Registration'))}
                 />
               </Row>
             )}
-            <TextButton
-              icon="server-outline"
-              color="textSecondary"
-              label={serverUrl ? t('server.current', { serverUrl }) : t('server.title')}
-              onPress={serverSheet.open}
-            />
+            <ServerAddressButton onPress={openServerSheet} />
           </Column>
         </View>
       </KeyboardAwareScrollView>
-      {serverSheet.isOpen && <ServerAddressSheet onClose={serverSheet.close} />}
+      {isServerSheetOpen && <ServerAddressSheet onClose={() => setIsServerSheetOpen(false)} />}
     </View>
   );
 }

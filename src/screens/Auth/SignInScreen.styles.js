@@ -7,6 +7,7 @@ export const createStyles = ({ colors }) =>
     screen: { flex: 1, backgroundColor: colors.header },
     content: { flexGrow: 1 },
     brand: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
+    accountLinks: { marginVertical: -spacing.sm },
     panel: {
       gap: spacing.md,
       paddingHorizontal: spacing.xl,

@@ -22,6 +22,16 @@ export function registerWorkspace(body) {
   return sendPublicRequest('POST', '/auth/register', { body });
 }
 
+/** @param {Schemas['AccountRequest']} body */
+export function requestPasswordReset(body) {
+  return sendPublicRequest('POST', '/auth/forgot-password', { body });
+}
+
+/** @type {(body: Schemas['SetPasswordRequest']) => Promise<Schemas['SignInResponse']>} */
+export function setPasswordWithCode(body) {
+  return sendPublicRequest('POST', '/auth/set-password', { body });
+}
+
 export function signOutUser({ serverUrl, refreshToken }) {
   return sendPublicRequest('POST', '/auth/logout', { baseUrl: serverUrl, body: { refreshToken } });
 }

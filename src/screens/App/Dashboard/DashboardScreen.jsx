@@ -2,17 +2,20 @@ import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
 
 import { CreateButton, Screen, ScrollContent } from '../../../components';
-import { OPEN_STATUSES } from '../../../constants/orders';
 import { useRefetchOnFocus } from '../../../hooks/common/useRefresh';
-import { useDashboard } from '../../../hooks/dashboard/useDashboard';
-import { useOrderList } from '../../../hooks/orders/useOrders';
+import { useDashboard, useRefreshDashboard } from '../../../hooks/dashboard/useDashboard';
+import { useNextVisit } from '../../../hooks/dashboard/useNextVisit';
 import { useWriteQueue } from '../../../hooks/sync/useWriteQueue';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { useCompany, useCurrentUser } from '../../../stores/sessionStore';
+import { useCompany } from '../../../stores/sessionStore';
 import { formatDate, getToday } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import FirstStepsSection from './FirstStepsSection';
+import NextVisitCard from './NextVisitCard';
 import OpenJobsSection from './OpenJobsSection';
+import PendingIssuesSection from './PendingIssuesSection';
 import StatusCounts from './StatusCounts';
+import SummaryTiles from './SummaryTiles';
 
 function useSyncIcon() {
   const hasUnsyncedChanges = useWriteQueue((state) => state.mutations.length > 0);
@@ -23,15 +26,11 @@ function useSyncIcon() {
 export default function DashboardScreen({ navigation }) {
   const { t } = useTranslation('dashboard');
   const dashboardQuery = useDashboard();
-  const openJobFilters = {
-    technicianId: useCurrentUser().id,
-    status: OPEN_STATUSES,
-    sort: 'due_date',
-  };
-  const openJobs = useOrderList(openJobFilters);
+  const nextVisit = useNextVisit();
+  const refreshDashboard = useRefreshDashboard();
   useRefetchOnFocus(dashboardQuery);
-  useRefetchOnFocus(openJobs);
-  const openOrderList = (filters) => navigation.navigate('Orders', { filters });
+  useRefetchOnFocus(nextVisit);
+  const { todayOrderCounts, firstSteps, pendingStockIssues } = dashboardQuery.data ?? {};
 
   return (
     <Screen
@@ -39,6 +38,7 @@ export default function DashboardScreen({ navigation }) {
       title={t('title')}
       subtitle={joinDetails(upperFirst(formatDate(getToday(), 'EEEE, d MMMM')), useCompany().name)}
       actions={[
+        { icon: 'barcode-scan', label: t('scan'), onPress: () => navigation.navigate('Scanner') },
         {
           icon: useSyncIcon(),
           label: t('sync:title'),
@@ -47,20 +47,19 @@ export default function DashboardScreen({ navigation }) {
       ]}
       headerContent={
         <StatusCounts
-          counts={dashboardQuery.data?.todayOrderCounts}
-          onSelect={(status) => openOrderList({ isToday: true, status })}
+          counts={todayOrderCounts}
+          onSelect={(status) =>
+            navigation.navigate('Orders', { filters: { isToday: true, status } })
+          }
         />
       }
     >
-      <ScrollContent
-        hasCreateButton
-        onRefresh={() => Promise.all([dashboardQuery.refetch(), openJobs.refetch()])}
-      >
-        <OpenJobsSection
-          list={openJobs}
-          totalCount={dashboardQuery.data?.myOpenOrderCount}
-          onSeeAll={() => openOrderList(openJobFilters)}
-        />
+      <ScrollContent hasCreateButton onRefresh={refreshDashboard}>
+        {firstSteps && <FirstStepsSection firstSteps={firstSteps} />}
+        <SummaryTiles query={dashboardQuery} />
+        {nextVisit.visit && <NextVisitCard visit={nextVisit.visit} />}
+        {pendingStockIssues?.length > 0 && <PendingIssuesSection issues={pendingStockIssues} />}
+        <OpenJobsSection dashboard={dashboardQuery.data} />
       </ScrollContent>
       <CreateButton
         isExtended

@@ -1,39 +1,49 @@
+import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyCard, ErrorNotice, OrderRow, Section, Skeleton } from '../../../components';
+import { OPEN_STATUSES } from '../../../constants/orders';
+import { OFFICE_ROLES } from '../../../constants/roles';
+import { useRefetchOnFocus } from '../../../hooks/common/useRefresh';
+import { useOrderList } from '../../../hooks/orders/useOrders';
+import { useCurrentUser, useHasRole } from '../../../stores/sessionStore';
+import OrderSection from './OrderSection';
 
-const MAX_ROW_COUNT = 8;
+const OPEN_ORDER_FILTERS = { status: OPEN_STATUSES, sort: 'due_date' };
 
-function OpenJobs({ list }) {
+function TodayOrdersSection({ counts }) {
   const { t } = useTranslation('dashboard');
-  if (!list.items && list.error)
-    return (
-      <ErrorNotice
-        error={list.error}
-        action={{ label: t('actions.retry'), onPress: list.refetch }}
-      />
-    );
-  if (!list.items) return <Skeleton rowCount={3} />;
-  if (list.items.length === 0) return <EmptyCard message={t('noOpenJobs')} />;
+  const filters = { isToday: true, ...OPEN_ORDER_FILTERS };
+  const list = useOrderList(filters);
+  useRefetchOnFocus(list);
   return (
-    <Card isList>
-      {list.items.slice(0, MAX_ROW_COUNT).map((order) => (
-        <OrderRow key={order.id} order={order} />
-      ))}
-    </Card>
+    <OrderSection
+      title={t('todayOrders')}
+      list={list}
+      filters={filters}
+      totalCount={sumBy(OPEN_STATUSES, (status) => counts?.[status])}
+      emptyMessage={t('noTodayOrders')}
+    />
   );
 }
 
-export default function OpenJobsSection({ list, totalCount, onSeeAll }) {
+/** The user's open orders. An office user who has none gets the company's orders of today. */
+export default function OpenJobsSection({ dashboard }) {
   const { t } = useTranslation('dashboard');
-  // A complete list also counts the orders that are not synced yet.
-  const jobCount = list.hasNextPage ? totalCount : list.items?.length;
+  const isOfficeUser = useHasRole(OFFICE_ROLES);
+  const filters = { technicianId: useCurrentUser().id, ...OPEN_ORDER_FILTERS };
+  const list = useOrderList(filters);
+  useRefetchOnFocus(list);
+
+  if (isOfficeUser && list.items?.length === 0) {
+    return <TodayOrdersSection counts={dashboard?.todayOrderCounts} />;
+  }
   return (
-    <Section
+    <OrderSection
       title={t('openJobs')}
-      action={jobCount > 0 && { label: t('seeAll', { jobCount }), onPress: onSeeAll }}
-    >
-      <OpenJobs list={list} />
-    </Section>
+      list={list}
+      filters={filters}
+      totalCount={dashboard?.myOpenOrderCount}
+      emptyMessage={t('noOpenJobs')}
+    />
   );
 }

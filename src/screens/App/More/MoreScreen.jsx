@@ -49,6 +49,7 @@ export default function MoreScreen({ navigation }) {
             icon="account-outline"
             title={user.name}
             subtitle={joinDetails(t(`roles.${user.role}`), user.email)}
+            onPress={() => navigation.navigate('Profile')}
           />
           <ListRow
             icon="domain"

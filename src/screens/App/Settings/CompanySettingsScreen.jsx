@@ -1,0 +1,71 @@
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, Notice } from '../../../components';
+import { useForm } from '../../../hooks/common/useForm';
+import { useUpdateCompany } from '../../../hooks/settings/useSettings';
+import { useCompany } from '../../../stores/sessionStore';
+import { formatDate } from '../../../utils/dates';
+import { companySchema } from '../../../validation/settings';
+import CompanyFields from './CompanyFields';
+
+const CHOICE_FIELDS = [
+  'legalForm',
+  'vatFiling',
+  'defaultVatRate',
+  'defaultPriceMode',
+  'hasCashRegister',
+];
+
+function getFormValues(company) {
+  const { ownerBirthDate, bankAccount } = company;
+  return {
+    ...mapValues(companySchema.fields, (_rule, name) => String(company[name] ?? '')),
+    ...pick(company, CHOICE_FIELDS),
+    ownerBirthDate: ownerBirthDate ? formatDate(ownerBirthDate, 'dd.MM.yyyy') : '',
+    bankAccount: bankAccount?.replace(/.{4}(?!$)/g, '$& ') ?? '',
+  };
+}
+
+/**
+ * `missingFields` names the fields that a refusal listed. Each is marked until it is edited, and
+ * none blocks saving, so the owner can enter the values that they have at hand.
+ */
+export default function CompanySettingsScreen({ route }) {
+  const { t } = useTranslation('settings');
+  const missingFields = route.params?.missingFields ?? [];
+  const company = useCompany();
+  const companyUpdate = useUpdateCompany();
+  const form = useForm({
+    initialValues: getFormValues(company),
+    validationSchema: companySchema,
+    onSubmit: (_values, changes) => companyUpdate.mutateAsync(changes),
+  });
+  const { values, initialValues } = form;
+  const markedFields = missingFields.filter((name) => values[name] === initialValues[name]);
+  const getLabel = (name) => t(`company.fields.${name}`);
+
+  function getFieldProps(name) {
+    const errorText = t(values[name] ? 'fieldErrors.unknown' : 'fieldErrors.required');
+    return { name, label: getLabel(name), ...(markedFields.includes(name) && { errorText }) };
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      needsConnection
+      title={t('company.title')}
+      successMessage={t('company.saved')}
+    >
+      {missingFields.length > 0 && (
+        <Notice
+          tone="amber"
+          icon="alert-outline"
+          text={t('company.missingFields', { fieldList: missingFields.map(getLabel).join(', ') })}
+        />
+      )}
+      <CompanyFields form={form} getFieldProps={getFieldProps} />
+    </FormScreen>
+  );
+}

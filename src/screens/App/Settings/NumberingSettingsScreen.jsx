@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow, QueryBoundary, Screen, ScrollContent, Section } from '../../../components';
+import { STOCK_DOCUMENT_TYPES } from '../../../constants/stock';
+import { useNumberSeries } from '../../../hooks/settings/useSettings';
+import NumberSeriesSheet from './NumberSeriesSheet';
+
+const DOCUMENT_TYPES_BY_GROUP = {
+  service: ['order'],
+  finance: ['invoice', 'correction', 'advance', 'proforma', 'receipt'],
+  stock: STOCK_DOCUMENT_TYPES,
+};
+
+export default function NumberingSettingsScreen() {
+  const { t } = useTranslation('settings');
+  const seriesQuery = useNumberSeries();
+  const [editedSeries, setEditedSeries] = useState(null);
+
+  const renderSeries = (series) => (
+    <ListRow
+      key={series.documentType}
+      title={t(`numbering.documentTypes.${series.documentType}`)}
+      subtitle={t('numbering.next', { number: series.example })}
+      onPress={() => setEditedSeries(series)}
+    />
+  );
+
+  return (
+    <Screen title={t('numbering.title')}>
+      <QueryBoundary query={seriesQuery}>
+        {({ items }) => (
+          <ScrollContent onRefresh={seriesQuery.refetch}>
+            {Object.entries(DOCUMENT_TYPES_BY_GROUP).map(([group, documentTypes]) => (
+              <Section key={group} isMinor title={t(`groups.${group}`)}>
+                <Card isList>
+                  {items
+                    .filter(({ documentType }) => documentTypes.includes(documentType))
+                    .map(renderSeries)}
+                </Card>
+              </Section>
+            ))}
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+      {editedSeries && (
+        <NumberSeriesSheet series={editedSeries} onClose={() => setEditedSeries(null)} />
+      )}
+    </Screen>
+  );
+}

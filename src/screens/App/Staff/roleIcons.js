@@ -1,0 +1,5 @@
+export const ROLE_ICONS = {
+  owner: 'shield-account-outline',
+  office: 'card-account-details-outline',
+  technician: 'account-wrench-outline',
+};
