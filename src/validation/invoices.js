@@ -1,5 +1,6 @@
-import { mapValues } from 'lodash';
-import { object } from 'yup';
+import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
+import { array, object } from 'yup';
 
 import { customerSchema } from './customers';
 import { pricedLineSchema } from './orders';
@@ -11,6 +12,7 @@ import {
   createTextRule,
   MAX_LENGTHS,
 } from './rules';
+import { companySchema } from './settings';
 
 export const CORRECTABLE_BUYER_FIELDS = ['name', 'address', 'postalCode', 'city'];
 
@@ -18,14 +20,16 @@ const notesRule = createTextRule(2000);
 
 export const buyerChoiceSchema = object({ customer: createRequiredRule() });
 
-const invoiceSchema = buyerChoiceSchema.shape({ notes: notesRule });
+const receiptSchema = object({ lines: array().min(1, 'invoice_lines_required'), notes: notesRule });
+const invoiceSchema = receiptSchema.concat(buyerChoiceSchema);
 
 export const INVOICE_SCHEMAS = {
   invoice: invoiceSchema,
   proforma: invoiceSchema,
-  receipt: object({ notes: notesRule }),
-  advance: invoiceSchema.shape({
+  receipt: receiptSchema,
+  advance: buyerChoiceSchema.shape({
     advanceGross: createMoneyRule({ isPositive: true }).required('required'),
+    notes: notesRule,
   }),
 };
 
@@ -33,13 +37,23 @@ export const correctedLineSchema = pricedLineSchema.shape({
   qty: createQuantityRule({ isPositive: false }).required('required'),
 });
 
+function requireFields(schema, fieldNames) {
+  return mapValues(pick(schema.fields, fieldNames), (rule) => rule.required('required'));
+}
+
+export function createMissingDataSchema(companyFields, customerFields) {
+  return object({
+    company: companySchema.pick(['street']).shape(requireFields(companySchema, companyFields)),
+    customer: object(requireFields(customerSchema, customerFields)),
+  });
+}
+
 /** A correction can change a field of `currentBuyer`, but cannot empty it. */
 function createBuyerSchema(currentBuyer) {
-  return object(
-    mapValues(customerSchema.pick(CORRECTABLE_BUYER_FIELDS).fields, (rule, fieldName) =>
-      currentBuyer[fieldName] ? rule.required('required') : rule,
-    ),
-  );
+  const filledFields = CORRECTABLE_BUYER_FIELDS.filter((fieldName) => currentBuyer[fieldName]);
+  return customerSchema
+    .pick(CORRECTABLE_BUYER_FIELDS)
+    .shape(requireFields(customerSchema, filledFields));
 }
 
 export function createCorrectionSchema({ baseType, currentBuyer }) {
@@ -47,7 +61,10 @@ export function createCorrectionSchema({ baseType, currentBuyer }) {
     reason: createTextRule().required('required'),
     notes: notesRule,
     ...(baseType === 'advance' && { advanceGross: createMoneyRule().required('required') }),
-    ...(currentBuyer && { buyer: createBuyerSchema(currentBuyer) }),
+    buyer: object().when('correctsBuyer', {
+      is: true,
+      then: () => createBuyerSchema(currentBuyer),
+    }),
   });
 }
 

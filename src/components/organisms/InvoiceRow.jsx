@@ -11,28 +11,15 @@ import Amount from '../atoms/Amount';
 import Badge from '../atoms/Badge';
 import Column from '../atoms/Column';
 import ListRow from '../molecules/ListRow';
+import BalanceBadge from './BalanceBadge';
 
-const STATUS_TONES = {
-  draft: 'gray',
-  unpaid: 'blue',
-  partially_paid: 'amber',
-  overdue: 'red',
-  paid: 'green',
-  settled: 'gray',
-  to_refund: 'violet',
-};
-
-/** Returns null for a document that holds no balance, and for a reference, which omits it. */
-function getBadgeStatus(invoice) {
-  if (isDraft(invoice)) return 'draft';
-  if (invoice.balance === undefined) return null;
-  const balance = Big(invoice.balance);
-  const hasPayments = Big(invoice.paid).gt(0);
-  if (invoice.isOverdue) return 'overdue';
-  if (balance.lt(0)) return 'to_refund';
-  if (balance.gt(0)) return hasPayments ? 'partially_paid' : 'unpaid';
-  if (invoice.status === 'paid') return hasPayments ? 'paid' : 'settled';
-  return null;
+function StatusBadge({ invoice }) {
+  const { t } = useTranslation('invoices');
+  if (isDraft(invoice)) return <Badge label={t('statuses.draft')} />;
+  const { status, paid, balance, dueDate } = invoice;
+  // A reference omits `balance`. A document that takes no payments stays "issued" at 0.
+  if (balance === undefined || (status === 'issued' && Big(balance).eq(0))) return null;
+  return <BalanceBadge paid={paid} balance={balance} dueDate={dueDate} />;
 }
 
 /** A sales document in a list or a card. It opens the document. */
@@ -41,7 +28,6 @@ export default memo(function InvoiceRow({ invoice, showsCustomer }) {
   const navigation = useNavigation();
   const typeName = t(`types.${getInvoiceKind(invoice)}`);
   const documentName = invoice.number ?? typeName;
-  const badgeStatus = getBadgeStatus(invoice);
   return (
     <ListRow
       {...INVOICE_ICONS[invoice.type]}
@@ -53,9 +39,7 @@ export default memo(function InvoiceRow({ invoice, showsCustomer }) {
       trailing={
         <Column align="flex-end">
           <Amount variant="bodyStrong" value={invoice.totalGross} />
-          {badgeStatus && (
-            <Badge tone={STATUS_TONES[badgeStatus]} label={t(`statuses.${badgeStatus}`)} />
-          )}
+          <StatusBadge invoice={invoice} />
         </Column>
       }
       onPress={() => navigation.push('InvoiceDetail', { invoiceId: invoice.id })}

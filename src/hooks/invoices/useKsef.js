@@ -1,4 +1,4 @@
-import { deburr } from 'lodash';
+import deburr from 'lodash/deburr';
 import { useTranslation } from 'react-i18next';
 
 import { downloadKsefFile, rebuildKsefFile, recordKsefNumber } from '../../services/api/invoices';

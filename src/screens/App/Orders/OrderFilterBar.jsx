@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, FilterChip } from '../../../components';
+import { Chip, ChipRow, FilterChip } from '../../../components';
 import { LOCATION_ICONS, ORDER_STATUSES } from '../../../constants/orders';
+import { OFFICE_ROLES } from '../../../constants/roles';
 import { useStaff } from '../../../hooks/users/useStaff';
+import { useHasRole } from '../../../stores/sessionStore';
 import OrderDateFilter from './OrderDateFilter';
 
 export default function OrderFilterBar({ filters, onChange }) {
   const { t } = useTranslation('orders');
   const staff = useStaff();
+  const canInvoice = useHasRole(OFFICE_ROLES);
   return (
     <ChipRow>
       <FilterChip
@@ -17,6 +20,13 @@ export default function OrderFilterBar({ filters, onChange }) {
         value={filters.status}
         onChange={(status) => onChange({ status })}
       />
+      {canInvoice && (
+        <Chip
+          label={t('invoices:order.uninvoiced')}
+          isSelected={Boolean(filters.isUninvoiced)}
+          onPress={() => onChange({ isUninvoiced: !filters.isUninvoiced || undefined })}
+        />
+      )}
       <FilterChip
         label={t('fields.technician')}
         options={staff.map(({ id, name }) => ({ value: id, label: name }))}

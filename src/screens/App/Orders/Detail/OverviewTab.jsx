@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Badge, Card, Row, ScrollContent, Text } from '../../../../components';
-import { PRIORITY_TONES } from '../../../../constants/orders';
+import { PRIORITY_TONES, UNFINISHED_STATUSES } from '../../../../constants/orders';
+import { OFFICE_ROLES } from '../../../../constants/roles';
+import { useHasRole } from '../../../../stores/sessionStore';
 import { canEditFields } from '../../../../utils/orders';
 import CustomerCard from './CustomerCard';
+import InvoicesSection from './InvoicesSection';
 import PlanCard from './PlanCard';
 import StatusActions from './StatusActions';
 import StatusHistory from './StatusHistory';
@@ -12,10 +15,13 @@ import StatusProgress from './StatusProgress';
 export default function OverviewTab({ order }) {
   const { t } = useTranslation('orders');
   const priorityTone = PRIORITY_TONES[order.priority];
+  const invoicesSection = useHasRole(OFFICE_ROLES) && <InvoicesSection order={order} />;
+  const isUnfinished = UNFINISHED_STATUSES.includes(order.status);
   return (
     <>
       <ScrollContent>
         <StatusProgress order={order} />
+        {!isUnfinished && invoicesSection}
         <Card>
           <Row wrap>
             <Text fill role="heading" variant="heading">
@@ -30,6 +36,7 @@ export default function OverviewTab({ order }) {
         </Card>
         <CustomerCard order={order} />
         <PlanCard order={order} />
+        {isUnfinished && invoicesSection}
         <StatusHistory order={order} />
       </ScrollContent>
       {canEditFields(order) && (

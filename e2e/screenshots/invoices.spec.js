@@ -1,0 +1,139 @@
+import { defineScenes, disconnectApi } from '../support';
+import {
+  createBuyer,
+  createDoneOrder,
+  createDraftInvoice,
+  createIssuedInvoice,
+  fillField,
+  LABOUR_LINE,
+  openInvoice,
+} from '../support/invoices';
+import { clickButton, clickTab } from '../support/orders';
+
+const LINES = [
+  LABOUR_LINE,
+  {
+    name: 'Urządzenie wielofunkcyjne A3 z podajnikiem i finiszerem',
+    qty: '12',
+    unitNet: '11890.50',
+    vatRate: '23',
+  },
+  { name: 'Instrukcja serwisowa', qty: '1', unitNet: '48', vatRate: '5' },
+];
+
+function openList({ page, t }) {
+  return clickTab(page, t('invoices:title'));
+}
+
+async function openPartlyPaidInvoice({ page, api }) {
+  const buyer = await createBuyer(api, {
+    name: 'Przedsiębiorstwo Handlowo-Usługowe Żuraw sp. z o.o.',
+    email: 'zuraw@example.com',
+  });
+  const invoice = await createIssuedInvoice(api, { customerId: buyer.id, lines: LINES });
+  await api.post('/payments', { invoiceId: invoice.id, amount: '60000', method: 'transfer' });
+  await openInvoice(page, invoice);
+}
+
+async function createOrderWithAdvance(api) {
+  const { id: orderId } = await createDoneOrder(api);
+  await createIssuedInvoice(api, { type: 'advance', orderId, advanceGross: '95' });
+  return orderId;
+}
+
+function defineDetailScene(name, buttonKey) {
+  return {
+    name,
+    async steps({ page, api, t }) {
+      await openPartlyPaidInvoice({ page, api });
+      await page.getByRole('button', { name: t(buttonKey) }).click();
+    },
+  };
+}
+
+defineScenes('invoices', [
+  { name: 'list', steps: openList },
+  { name: 'list-empty', isEmpty: true, steps: openList },
+  { name: 'detail', height: 1400, steps: openPartlyPaidInvoice },
+  defineDetailScene('menu', 'actions.more'),
+  defineDetailScene('ksef', 'invoices:ksef.states.missing'),
+  defineDetailScene('email', 'contact.email'),
+  {
+    name: 'draft-offline',
+    async steps({ page, api, t }) {
+      await openInvoice(page, await createDraftInvoice(api, { type: 'proforma' }));
+      await page.getByRole('button', { name: t('invoices:detail.edit') }).waitFor();
+      await disconnectApi(page);
+      await page.getByRole('button', { name: t('states.needsConnection') }).waitFor();
+    },
+  },
+  { name: 'editor-empty', steps: ({ navigate }) => navigate('InvoiceEditor', { type: 'receipt' }) },
+  {
+    name: 'order',
+    steps: async ({ api, navigate }) =>
+      navigate('OrderDetail', { orderId: await createOrderWithAdvance(api) }),
+  },
+  {
+    name: 'types',
+    async steps({ page, api, navigate, t }) {
+      await navigate('OrderDetail', { orderId: (await createDoneOrder(api)).id });
+      await clickButton(page, t('invoices:order.create'));
+    },
+  },
+  {
+    name: 'advance-editor',
+    async steps({ page, api, navigate, t }) {
+      await navigate('InvoiceEditor', {
+        type: 'advance',
+        orderId: (await createDoneOrder(api)).id,
+      });
+      await fillField(page, t('invoices:fields.advanceGross'), '95');
+    },
+  },
+  {
+    name: 'final-editor',
+    height: 1200,
+    steps: async ({ api, navigate }) =>
+      navigate('InvoiceEditor', { orderId: await createOrderWithAdvance(api) }),
+  },
+  {
+    name: 'final',
+    height: 1200,
+    async steps({ page, api }) {
+      const orderId = await createOrderWithAdvance(api);
+      await openInvoice(page, await createIssuedInvoice(api, { orderId }));
+    },
+  },
+  {
+    name: 'missing-data',
+    isEmpty: true,
+    async steps({ page, api, navigate, t }) {
+      await api.patch('/company', { nip: null });
+      const order = await createDoneOrder(api, { address: null, postalCode: null, city: null });
+      await navigate('InvoiceEditor', { orderId: order.id });
+      await clickButton(page, t('invoices:editor.issue.invoice'));
+    },
+  },
+  {
+    name: 'correction-editor',
+    height: 1200,
+    async steps({ page, api, navigate, t }) {
+      const invoice = await createIssuedInvoice(api, { lines: LINES });
+      await navigate('InvoiceEditor', { correctsId: invoice.id });
+      await clickButton(page, t('stepper.decrease', { name: LINES[1].name }));
+    },
+  },
+  {
+    name: 'correction',
+    height: 1200,
+    async steps({ page, api }) {
+      const invoice = await createIssuedInvoice(api);
+      const draft = await api.post(`/invoices/${invoice.id}/corrections`, {
+        reason: 'Błędna ilość i adres',
+        lines: [{ ...LABOUR_LINE, qty: '1', correctsLineId: invoice.lines[0].id }],
+        buyer: { address: 'ul. Zielona 15' },
+      });
+      await openInvoice(page, await api.post(`/invoices/${draft.id}/issue`));
+    },
+  },
+]);

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Card, CustomerRow, ListRow } from '../../../../components';
+import { formatAddress, formatNip } from '../../../../utils/contactDetails';
+import { isDraft } from '../../../../utils/invoices';
+import { joinDetails } from '../../../../utils/text';
+import KsefRow from './KsefRow';
+
+/** The buyer as the document names them, its order, and its KSeF state. */
+export default function ReferencesCard({ invoice }) {
+  const { t } = useTranslation('invoices');
+  const navigation = useNavigation();
+  const { buyer, customerId, orderId } = invoice;
+  return (
+    <Card isList>
+      {buyer ? (
+        <CustomerRow
+          customer={buyer}
+          subtitle={joinDetails(buyer.nip && `NIP ${formatNip(buyer.nip)}`, formatAddress(buyer))}
+          onPress={() => navigation.navigate('CustomerDetail', { customerId })}
+        />
+      ) : (
+        <ListRow icon="account-outline" title={t('retailBuyer')} />
+      )}
+      {Boolean(orderId) && (
+        <ListRow
+          icon="wrench-outline"
+          title={invoice.orderNumber}
+          subtitle={t('orders:order')}
+          onPress={() => navigation.navigate('OrderDetail', { orderId })}
+        />
+      )}
+      {invoice.isTaxInvoice && !isDraft(invoice) && <KsefRow invoice={invoice} />}
+    </Card>
+  );
+}

@@ -1,0 +1,130 @@
+import Big from 'big.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, CheckboxField, Row, Section, TextField, Totals } from '../../../../components';
+import { useSubmitCorrection } from '../../../../hooks/invoices/useSubmitInvoice';
+import { formatMoney } from '../../../../utils/formatNumbers';
+import { calculateInvoiceTotals } from '../../../../utils/invoices';
+import { parseDecimal } from '../../../../utils/money';
+import { joinDetails } from '../../../../utils/text';
+import { createCorrectionSchema } from '../../../../validation/invoices';
+import { buildCorrectionFields, getCorrectionValues, isLineChanged } from './correctionFormValues';
+import DocumentFormScreen from './DocumentFormScreen';
+import IssueDateField from './IssueDateField';
+import LinesField from './LinesField';
+import { useDocumentForm } from './useDocumentForm';
+
+const REASON_KEYS = ['return', 'discount', 'mistake', 'buyer'];
+
+function calculateLineDifference(lines, priceMode) {
+  const changedLines = lines.filter(isLineChanged);
+  const previousLines = changedLines.flatMap((line) => line.before ?? []);
+  return calculateInvoiceTotals(changedLines, priceMode, previousLines);
+}
+
+function calculateAdvanceDifference(advanceGrossText, currentGross) {
+  const newGross = Big(parseDecimal(advanceGrossText) ?? currentGross);
+  return { totalGross: newGross.minus(currentGross).toFixed(2) };
+}
+
+function BuyerFields() {
+  const { t } = useTranslation('invoices');
+  return (
+    <>
+      <TextField
+        name="buyer.name"
+        type="name"
+        label={t('customers:nameLabel')}
+        hint={t('correction.nipHint')}
+      />
+      <TextField name="buyer.address" label={t('contact.street')} />
+      <Row gap="md" align="flex-start">
+        <TextField fill name="buyer.postalCode" type="postalCode" label={t('contact.postalCode')} />
+        <TextField fill name="buyer.city" type="name" label={t('contact.city')} />
+      </Row>
+    </>
+  );
+}
+
+/** `invoice` is the document to correct, or its draft correction. */
+export default function CorrectionForm({ invoice }) {
+  const { t } = useTranslation('invoices');
+  const { baseType, priceMode, currentGross, correctsId } = invoice;
+  const original = invoice.relatedDocuments.find(({ id }) => id === correctsId) ?? invoice;
+  const submitCorrection = useSubmitCorrection({
+    draftId: correctsId ? invoice.id : undefined,
+    originalId: original.id,
+  });
+  const [initialValues] = useState(() => getCorrectionValues(invoice));
+  const form = useDocumentForm({
+    initialValues,
+    validationSchema: createCorrectionSchema(invoice),
+    onSubmit: ({ values, isIssuing }) =>
+      submitCorrection({ fields: buildCorrectionFields(values, baseType), isIssuing }),
+  });
+
+  const { lines, advanceGross, correctsBuyer } = form.values;
+  const isAdvance = baseType === 'advance';
+  const difference = isAdvance
+    ? calculateAdvanceDifference(advanceGross, currentGross)
+    : calculateLineDifference(lines, priceMode);
+  const hasIncrease = Object.values(difference).some((amount) => Big(amount).gt(0));
+
+  function correctToZero() {
+    const originalLines = lines.filter((line) => line.before);
+    form.setFieldValue(
+      'lines',
+      originalLines.map((line) => ({ ...line, qty: '0' })),
+    );
+  }
+
+  return (
+    <DocumentFormScreen
+      form={form}
+      type="correction"
+      title={t('types.correction')}
+      subtitle={joinDetails(original.number, invoice.customerName)}
+      totalGross={difference.totalGross}
+    >
+      <TextField
+        name="reason"
+        label={t('correction.reason')}
+        suggestions={REASON_KEYS.map((key) => t(`correction.reasons.${key}`))}
+      />
+      {isAdvance ? (
+        <TextField
+          name="advanceGross"
+          type="decimal"
+          suffix="zł"
+          label={t('fields.advanceGross')}
+          hint={t('correction.advanceHint', { amount: formatMoney(currentGross) })}
+        />
+      ) : (
+        <>
+          <LinesField priceMode={priceMode} />
+          <Section
+            title={t('correction.difference')}
+            action={{ label: t('correction.correctToZero'), onPress: correctToZero }}
+          >
+            <Card>
+              <Totals totals={difference} />
+            </Card>
+          </Section>
+        </>
+      )}
+      {hasIncrease && (
+        <CheckboxField
+          name="isErrorCorrection"
+          label={t('correction.isErrorCorrection')}
+          hint={t('correction.errorCorrectionHint')}
+        />
+      )}
+      {invoice.currentBuyer && (
+        <CheckboxField name="correctsBuyer" label={t('correction.correctBuyer')} />
+      )}
+      {correctsBuyer && <BuyerFields />}
+      <IssueDateField />
+    </DocumentFormScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+
+import { useForm } from '../../../../hooks/common/useForm';
+
+/**
+ * `useForm` for a document that `submitOnce` issues and `saveDraft` only saves.
+ * `onSubmit` gets `{ values, changedValues, isIssuing }`. `missingData` holds the details of a
+ * `missing_invoice_data` refusal until it is cleared.
+ */
+export function useDocumentForm({ onSubmit, ...formOptions }) {
+  const isIssuingRef = useRef(false);
+  const [missingData, setMissingData] = useState(null);
+  const form = useForm({
+    ...formOptions,
+    async onSubmit(values, changedValues) {
+      try {
+        return await onSubmit({ values, changedValues, isIssuing: isIssuingRef.current });
+      } catch (error) {
+        if (error.code === 'missing_invoice_data') setMissingData(error.details);
+        throw error;
+      }
+    },
+  });
+
+  function submitDocument(isIssuing) {
+    if (form.isSubmitting || form.submission) return;
+    isIssuingRef.current = isIssuing;
+    form.submitOnce();
+  }
+
+  return {
+    ...form,
+    submitOnce: () => submitDocument(true),
+    saveDraft: () => submitDocument(false),
+    missingData,
+    clearMissingData: () => setMissingData(null),
+  };
+}
