@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from decimal import Decimal
 from enum import StrEnum
 from typing import TypeVar
 from uuid import UUID
@@ -107,6 +108,9 @@ class Order(TenantModel):
     is_returned_unrepaired: Mapped[bool] = mapped_column(default=False)
     # The issued advances, net of corrections, that no final invoice has deducted yet.
     advance_gross: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    # Sums of the lines for reports, stored when the order is done.
+    labour_net: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    parts_net: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     finished_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
     # The technician's rate, stored at the handover.
@@ -122,6 +126,13 @@ class Order(TenantModel):
     @property
     def totals(self) -> Amounts:
         return sum_amounts(line.amounts for line in self.lines)
+
+    @property
+    def is_covered(self) -> bool:
+        return self.coverage is not OrderCoverage.PAID
+
+    def sum_line_net(self, kind: ProductKind) -> Decimal:
+        return sum((line.net for line in self.lines if line.kind is kind), ZERO)
 
 
 class OrderChild(TenantModel):
@@ -142,6 +153,12 @@ class OrderLine(PricedLine, OrderChild):
     __table_args__ = (
         create_tenant_foreign_key("order_id", "orders"),
         create_tenant_foreign_key("product_id", "products"),
+        Index(
+            "ix_order_lines_uninvoiced",
+            "company_id",
+            "order_id",
+            postgresql_where=text("invoiced_qty < qty AND gross > 0"),
+        ),
     )
 
     kind: Mapped[ProductKind]

@@ -3,10 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
 from serwo.auth.models import User
+from serwo.catalog.models import ProductKind
 from serwo.core.errors import ConflictError
 from serwo.core.records import get_record
 from serwo.orders.access import lock_editable_order
@@ -37,6 +39,12 @@ def record_status(
     )
 
 
+def get_opening_time(session: Session, order: Order) -> datetime:
+    """Return the time of the first history entry. Offline, it precedes `created_at`."""
+    statement = select(func.min(OrderStatusChange.occurred_at)).filter_by(order_id=order.id)
+    return session.scalar(statement) or order.created_at
+
+
 def check_transition(order: Order, request: OrderStatusRequest) -> None:
     is_stale = request.from_status not in (None, order.status)
     if is_stale or request.status not in NEXT_STATUSES[order.status]:
@@ -62,6 +70,7 @@ def change_order_status(
     if order.status is request.status:
         return order
     check_transition(order, request)
+    occurred_at = max(occurred_at, get_opening_time(session, order))
 
     order.status = request.status
     if order.status is OrderStatus.IN_PROGRESS:
@@ -69,6 +78,8 @@ def change_order_status(
         order.finished_at = None
     elif order.status is OrderStatus.DONE:
         order.finished_at = occurred_at
+        order.labour_net = order.sum_line_net(ProductKind.LABOUR)
+        order.parts_net = order.sum_line_net(ProductKind.PART)
         issue_fitted_parts(session, order)
     elif order.status is OrderStatus.CANCELLED:
         rebuild_stock_drafts(session, order)

@@ -9,10 +9,8 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from serwo.catalog.models import ProductKind
-from serwo.orders.models import Order, OrderLine, OrderLocation
+from serwo.orders.models import Order, OrderLocation
 from serwo.reports import aggregation
-from serwo.reports.closed_orders import get_user_names, sum_line_net
 from serwo.reports.periods import Period, ReportPeriods
 from serwo.reports.schemas import (
     LocationWork,
@@ -22,6 +20,7 @@ from serwo.reports.schemas import (
     WorkRow,
     WorkTotals,
 )
+from serwo.reports.user_names import get_user_names
 
 SECONDS_PER_DAY = 24 * 60 * 60
 
@@ -51,26 +50,27 @@ def sum_work(session: Session, periods: ReportPeriods) -> tuple[WorkGroups, Coun
     for technician_id, location, order_count in session.execute(opened_orders):
         groups[technician_id, location].opened_count = order_count
 
-    line_sums = (sum_line_net(ProductKind.LABOUR), sum_line_net(ProductKind.PART))
-    lines = select_groups(Order.closed_at, [periods.current], *line_sums).join_from(
-        Order, OrderLine, OrderLine.order_id == Order.id
-    )
-    for technician_id, location, labour_net, parts_net in session.execute(lines):
-        groups[technician_id, location].labour_net = labour_net
-        groups[technician_id, location].parts_net = parts_net
-
     compared_periods = periods.compared
     period_index = aggregation.build_period_index(Order.closed_at, compared_periods)
-    turnaround = func.extract("epoch", func.sum(Order.closed_at - Order.created_at))
     closed_orders = select_groups(
-        Order.closed_at, compared_periods, period_index, func.count(), turnaround
+        Order.closed_at,
+        compared_periods,
+        period_index,
+        func.count().label("order_count"),
+        func.extract("epoch", func.sum(Order.closed_at - Order.created_at)).label("seconds"),
+        func.sum(Order.labour_net).label("labour_net"),
+        func.sum(Order.parts_net).label("parts_net"),
     ).group_by(period_index)
     closed_counts: Counter[Period] = Counter()
-    for technician_id, location, index, order_count, seconds in session.execute(closed_orders):
-        closed_counts[compared_periods[index]] += order_count
-        if compared_periods[index] != periods.previous:
-            groups[technician_id, location].closed_count += order_count
-            groups[technician_id, location].turnaround_seconds += seconds
+    for row in session.execute(closed_orders):
+        period = compared_periods[row.period_index]
+        closed_counts[period] += row.order_count
+        if period != periods.previous:
+            sums = groups[row.technician_id, row.location]
+            sums.closed_count += row.order_count
+            sums.turnaround_seconds += row.seconds
+            sums.labour_net += row.labour_net
+            sums.parts_net += row.parts_net
     return groups, closed_counts
 
 

@@ -15,19 +15,17 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Session
 
-from serwo.catalog.models import ProductKind
 from serwo.core.money import ZERO, round_money
 from serwo.core.pagination import Page, fetch_page
 from serwo.core.search import match_search_text
 from serwo.customers.models import Customer
-from serwo.orders.models import Order, OrderLine
+from serwo.orders.models import Order
 from serwo.reports.aggregation import (
     build_period_index,
     build_report_fields,
     match_periods,
     sum_fields,
 )
-from serwo.reports.closed_orders import get_user_names, sum_line_net
 from serwo.reports.periods import Interval, Period, ReportPeriods, get_month_start, split_period
 from serwo.reports.schemas import (
     SettlementOrder,
@@ -36,6 +34,7 @@ from serwo.reports.schemas import (
     SettlementRow,
     SettlementTotals,
 )
+from serwo.reports.user_names import get_user_names
 
 
 @dataclass(frozen=True)
@@ -63,24 +62,12 @@ def select_labour(
 ) -> Select[*tuple[Any, ...]]:
     """Select the order count and the labour per period index, technician and rate."""
     keys = (build_period_index(Order.closed_at, periods), Order.technician_id, Order.commission_pct)
-    groups = select(*keys).where(match_settled_orders(periods, technician_id)).group_by(*keys)
-    # Two aggregates are faster than one count(DISTINCT) over the joined lines.
-    counts = groups.add_columns(func.count().label("order_count")).subquery()
-    labour = (
-        groups.add_columns(func.sum(OrderLine.net).label("net"))
-        .join_from(Order, OrderLine, OrderLine.order_id == Order.id)
-        .where(OrderLine.kind == ProductKind.LABOUR)
-        .subquery()
-    )
-    is_same_group = (
-        (labour.c.period_index == counts.c.period_index)
-        & (labour.c.technician_id == counts.c.technician_id)
-        & (labour.c.commission_pct == counts.c.commission_pct)
-    )
+    sums = (func.count().label("order_count"), func.sum(Order.labour_net).label("labour_net"))
     return (
-        select(counts, func.coalesce(labour.c.net, ZERO).label("labour_net"))
-        .outerjoin_from(counts, labour, is_same_group)
-        .order_by(counts.c.period_index)
+        select(*keys, *sums)
+        .where(match_settled_orders(periods, technician_id))
+        .group_by(*keys)
+        .order_by(*keys)
     )
 
 
@@ -157,8 +144,7 @@ def build_settlement_report(
 def list_settlement_orders(
     session: Session, *, query: SettlementOrderQuery
 ) -> Page[SettlementOrder]:
-    labour_net = sum_line_net(ProductKind.LABOUR)
-    exact_amount = labour_net * Order.commission_pct * Decimal("0.01")
+    exact_amount = Order.labour_net * Order.commission_pct * Decimal("0.01")
     running_total = func.sum(exact_amount).over(
         partition_by=build_period_index(
             Order.closed_at, split_period(query.period, Interval.MONTH)
@@ -174,12 +160,10 @@ def list_settlement_orders(
             Order.closed_at,
             Order.commission_pct,
             Order.search_text,
-            labour_net.label("labour_net"),
+            Order.labour_net,
             commission_amount.label("commission_amount"),
         )
-        .outerjoin_from(Order, OrderLine, OrderLine.order_id == Order.id)
         .where(match_settled_orders([query.period], query.technician_id))
-        .group_by(Order.id)
         .subquery()
     )
     statement = select(orders, Customer.name.label("customer_name")).join_from(

@@ -999,6 +999,8 @@ def upgrade() -> None:
         sa.Column("has_checklist", sa.Boolean(), nullable=False),
         sa.Column("is_returned_unrepaired", sa.Boolean(), nullable=False),
         sa.Column("advance_gross", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("labour_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("parts_net", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("commission_pct", sa.Numeric(precision=5, scale=2), nullable=True),
@@ -1608,6 +1610,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_order_lines_company_id_id")),
     )
     op.create_index(op.f("ix_order_lines_order_id"), "order_lines", ["order_id"], unique=False)
+    op.create_index(
+        "ix_order_lines_uninvoiced",
+        "order_lines",
+        ["company_id", "order_id"],
+        unique=False,
+        postgresql_where=sa.text("invoiced_qty < qty AND gross > 0"),
+    )
     op.create_table(
         "order_photos",
         sa.Column("id", sa.Uuid(), nullable=False),
