@@ -25,9 +25,11 @@ from serwo.payments.schemas import (
     BalanceTotals,
     CustomerBalance,
     CustomerBalancePage,
+    CustomerBalanceQuery,
     PartyBalance,
     SupplierBalance,
     SupplierBalancePage,
+    SupplierBalanceQuery,
 )
 from serwo.suppliers.models import Supplier
 
@@ -113,7 +115,7 @@ def fetch_balances(
     return page, BalanceTotals.model_validate({**sums, "buckets": buckets})
 
 
-def list_receivables(session: Session, *, query: BalanceQuery) -> CustomerBalancePage:
+def list_receivables(session: Session, *, query: CustomerBalanceQuery) -> CustomerBalancePage:
     balances = group_by_party(Invoice, Invoice.customer_id.label("party_id"))
     parties = select(
         Customer.id.label("customer_id"),
@@ -121,6 +123,10 @@ def list_receivables(session: Session, *, query: BalanceQuery) -> CustomerBalanc
         Customer.email.is_not(None).label("has_email"),
         Customer.phone.is_not(None).label("has_phone"),
     ).outerjoin_from(balances, Customer, Customer.id == balances.c.party_id)
+    if query.customer_id:
+        parties = parties.where(balances.c.party_id == query.customer_id)
+    if query.has_customer is not None:
+        parties = parties.where(balances.c.party_id.is_not(None) == query.has_customer)
     if query.q:
         parties = parties.where(match_search_text(Customer.search_text, query.q))
     page, totals = fetch_balances(
@@ -129,11 +135,13 @@ def list_receivables(session: Session, *, query: BalanceQuery) -> CustomerBalanc
     return CustomerBalancePage(items=page.items, next_cursor=page.next_cursor, totals=totals)
 
 
-def list_supplier_balances(session: Session, *, query: BalanceQuery) -> SupplierBalancePage:
+def list_supplier_balances(session: Session, *, query: SupplierBalanceQuery) -> SupplierBalancePage:
     balances = group_by_party(Payable, Payable.supplier_id.label("party_id"))
     parties = select(
         Supplier.id.label("supplier_id"), Supplier.name.label("supplier_name")
     ).join_from(balances, Supplier, Supplier.id == balances.c.party_id)
+    if query.supplier_id:
+        parties = parties.where(balances.c.party_id == query.supplier_id)
     if query.q:
         parties = parties.where(match_search_text(Supplier.search_text, query.q))
     page, totals = fetch_balances(

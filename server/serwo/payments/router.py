@@ -95,7 +95,7 @@ def list_payable_categories(session: SessionDependency) -> schemas.PayableCatego
 
 @router.get("/receivables")
 def list_receivables(
-    session: SnapshotSession, query: Annotated[schemas.BalanceQuery, Query()]
+    session: SnapshotSession, query: Annotated[schemas.CustomerBalanceQuery, Query()]
 ) -> schemas.CustomerBalancePage:
     return balances.list_receivables(session, query=query)
 
@@ -109,7 +109,7 @@ def list_open_invoices(
 
 @router.get("/supplier-balances")
 def list_supplier_balances(
-    session: SnapshotSession, query: Annotated[schemas.BalanceQuery, Query()]
+    session: SnapshotSession, query: Annotated[schemas.SupplierBalanceQuery, Query()]
 ) -> schemas.SupplierBalancePage:
     return balances.list_supplier_balances(session, query=query)
 

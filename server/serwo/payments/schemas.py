@@ -177,6 +177,15 @@ class BalanceQuery(PageQuery):
     is_overdue: bool | None = None
 
 
+class CustomerBalanceQuery(BalanceQuery):
+    customer_id: UUID | None = None
+    has_customer: bool | None = None
+
+
+class SupplierBalanceQuery(BalanceQuery):
+    supplier_id: UUID | None = None
+
+
 class BucketTotal(ApiModel):
     bucket: AgeingBucket
     amount: Money

@@ -10,7 +10,7 @@ from serwo.core.schemas import ApiModel, RequestModel
 from serwo.messages.models import MessageChannel
 from serwo.messages.schemas import MessageResponse, MessageText
 
-MAX_CUSTOMER_COUNT = 1000
+MAX_CUSTOMER_COUNT = 20_000
 
 
 class ReminderSkipCode(StrEnum):

@@ -64,6 +64,19 @@ def test_bucket_boundaries(demo_client, ledger):
     assert amounts == ["246.00", "492.00", "492.00", "492.00", "246.00"]
 
 
+@pytest.mark.parametrize(
+    ("ledger", "id_field"), [(RECEIVABLES, "customerId"), (PAYABLES, "supplierId")]
+)
+def test_party_filter_limits_totals(demo_client, ledger, id_field):
+    party = ledger.create_party(demo_client, name="Selected party")
+    ledger.create_document(demo_client, party)
+    ledger.create_document(demo_client)
+
+    totals = get_totals(demo_client, ledger, **{id_field: party["id"]})
+
+    assert totals["outstandingTotal"] == "246.00"
+
+
 def test_document_becomes_overdue_at_warsaw_midnight(demo_client, ledger, time_machine):
     ledger.create_document(demo_client, dueDate=get_due_date(0))
     midnight = get_day_start(get_today() + timedelta(days=1))
@@ -159,4 +172,5 @@ def test_unpaid_receipt_without_customer_has_own_row(demo_client):
 
     assert customer_ids == [invoice["customerId"], None]
     assert get_totals(demo_client)["outstandingTotal"] == "492.00"
+    assert get_totals(demo_client, hasCustomer=False)["outstandingTotal"] == "246.00"
     assert read_items(documents, "id") == [receipt["id"]]

@@ -1,0 +1,69 @@
+import { defineScenes } from '../support';
+import { clickButton, clickTab } from '../support/orders';
+
+const REPORT_NAMES = [
+  'sales',
+  'costs',
+  'customer-turnover',
+  'service-work',
+  'technician-settlement',
+  'service-result',
+];
+
+async function openReport({ page, navigate, t }, reportName) {
+  await navigate('Reports');
+  await clickTab(page, t(`reports:${reportName}.tab`));
+}
+
+defineScenes('reports', [
+  ...REPORT_NAMES.map((name) => ({
+    name,
+    height: 1150,
+    steps: (context) => openReport(context, name),
+  })),
+  { name: 'empty', isEmpty: true, steps: ({ navigate }) => navigate('Reports') },
+  {
+    name: 'previous-year',
+    async steps({ page, navigate, t }) {
+      await navigate('Reports');
+      await page.getByRole('radio', { name: t('reports:period.year') }).click();
+      await clickButton(page, t('reports:period.previous'));
+    },
+  },
+  {
+    name: 'negative-result',
+    isEmpty: true,
+    async steps(context) {
+      const supplier = await context.api.post('/suppliers', { name: 'Hurt-Tech' });
+      await context.api.post('/payables', {
+        supplierId: supplier.id,
+        docNumber: 'FZ/7',
+        category: 'Czynsz',
+        dueDate: new Date().toISOString().slice(0, 10),
+        gross: '1254300.00',
+      });
+      await openReport(context, 'service-result');
+    },
+  },
+  {
+    name: 'share',
+    async steps({ page, navigate, t }) {
+      await navigate('Reports');
+      await clickButton(page, t('reports:share.title'));
+    },
+  },
+  {
+    name: 'own-settlement',
+    role: 'technician',
+    steps: ({ navigate }) => navigate('OwnSettlement'),
+  },
+  {
+    name: 'settlement-orders',
+    async steps(context) {
+      await openReport(context, 'technician-settlement');
+      await context.page
+        .getByRole('button', { name: context.workspace.technician.user.name })
+        .click();
+    },
+  },
+]);

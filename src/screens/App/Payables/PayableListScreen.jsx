@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Amount,
+  BalanceBadge,
+  ChipRow,
+  Column,
+  FilterChip,
+  ListRow,
+  PagedList,
+  Screen,
+  SearchField,
+} from '../../../components';
+import { useSearch } from '../../../hooks/common/useSearch';
+import { usePayableCategories, usePayableList } from '../../../hooks/payments/usePayables';
+import { formatShortDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+
+const STATUS_FILTERS = {
+  open: { isOpen: true },
+  overdue: { isOverdue: true },
+  settled: { isOpen: false },
+};
+
+function PayableRow({ payable, onPress }) {
+  const { supplierName, docNumber, issueDate, category, gross, paid, balance, dueDate } = payable;
+  return (
+    <ListRow
+      title={supplierName}
+      subtitle={`${docNumber}\n${joinDetails(formatShortDate(issueDate), category)}`}
+      trailing={
+        <Column align="flex-end">
+          <Amount value={gross} variant="bodyStrong" />
+          <BalanceBadge paid={paid} balance={balance} dueDate={dueDate} />
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export default function PayableListScreen({ navigation }) {
+  const { t } = useTranslation('payments');
+  const search = useSearch();
+  const categories = usePayableCategories();
+  const [status, setStatus] = useState();
+  const [category, setCategory] = useState();
+  const list = usePayableList({ ...STATUS_FILTERS[status], category, q: search.q });
+  const isFiltered = Boolean(search.q || status || category);
+
+  function clearFilters() {
+    search.changeText('');
+    setStatus(undefined);
+    setCategory(undefined);
+  }
+
+  return (
+    <Screen
+      title={t('payable.listTitle')}
+      headerContent={<SearchField search={search} placeholder={t('payable.searchPlaceholder')} />}
+    >
+      {(isFiltered || list.items?.length !== 0) && (
+        <ChipRow>
+          <FilterChip
+            label={t('payable.status')}
+            options={Object.keys(STATUS_FILTERS).map((value) => ({
+              value,
+              label: t(`payable.statusFilters.${value}`),
+            }))}
+            value={status}
+            onChange={setStatus}
+          />
+          <FilterChip
+            label={t('payable.category')}
+            options={categories.map((value) => ({ value, label: value }))}
+            value={category}
+            onChange={setCategory}
+          />
+        </ChipRow>
+      )}
+      <PagedList
+        list={list}
+        renderItem={(payable) => (
+          <PayableRow
+            payable={payable}
+            onPress={() => navigation.navigate('PayableDetail', { payableId: payable.id })}
+          />
+        )}
+        emptyState={{
+          icon: 'cart-outline',
+          title: t('payable.emptyTitle'),
+          message: t('payable.emptyMessage'),
+        }}
+        createAction={{
+          label: t('payable.new'),
+          onPress: () => navigation.navigate('PayableEditor'),
+        }}
+        onClearFilters={isFiltered ? clearFilters : undefined}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { Big } from 'big.js';
+import truncate from 'lodash/truncate';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card, Headline, Notice, Text } from '../../../components';
+import { formatDate } from '../../../utils/dates';
+import { formatMoney, formatQuantity } from '../../../utils/formatNumbers';
+import { formatReportPeriod, includesToday } from '../../../utils/reportPeriods';
+import { joinDetails } from '../../../utils/text';
+import ReportChart from './ReportChart';
+
+const AXIS_DATE_PATTERNS = { day: 'd MMM', week: 'd MMM', month: 'LLL', year: 'yyyy' };
+const CHARTED_CUSTOMER_COUNT = 5;
+const CUSTOMER_LABEL_OPTIONS = { length: 7, omission: '…' };
+
+function listSeriesPoints({ series, interval }) {
+  const hasRepeatedMonths = interval === 'month' && series.length > 12;
+  return series.map((point) => ({
+    label: formatDate(point.dateFrom, hasRepeatedMonths ? 'LLL yy' : AXIS_DATE_PATTERNS[interval]),
+    value: point.value,
+    isCurrent: includesToday(point),
+  }));
+}
+
+function listCustomerPoints({ rows }, t) {
+  return rows.slice(0, CHARTED_CUSTOMER_COUNT).map(({ customerName, net }) => ({
+    label: truncate(customerName ?? t('retailSales'), CUSTOMER_LABEL_OPTIONS),
+    value: net,
+  }));
+}
+
+function ChangeBadge({ changePct, isLowerBetter }) {
+  const change = Big(changePct);
+  if (change.eq(0)) return <Badge label="0%" />;
+  return (
+    <Badge
+      tone={change.lt(0) === isLowerBetter ? 'green' : 'red'}
+      label={`${change.gt(0) ? '▲' : '▼'} ${formatQuantity(change.abs())}%`}
+    />
+  );
+}
+
+/** The headline figure of `report` against the previous period, and its chart. */
+export default function ReportSummary({ reportName, report }) {
+  const { t } = useTranslation('reports');
+  const { value, previousValue, changePct, previousDateFrom, previousDateTo } = report.headline;
+  const formatValue = report.unit === 'money' ? formatMoney : formatQuantity;
+  const label = t(`${reportName}.headline`);
+  const points =
+    reportName === 'customer-turnover' ? listCustomerPoints(report, t) : listSeriesPoints(report);
+
+  return (
+    <Card>
+      <Headline
+        label={joinDetails(label, includesToday(report) && t('period.inProgress'))}
+        value={formatValue(value)}
+        badge={
+          changePct !== null && (
+            <ChangeBadge changePct={changePct} isLowerBetter={reportName === 'costs'} />
+          )
+        }
+      />
+      <Text variant="caption" color="textSecondary">
+        {t('previousValue', {
+          value: formatValue(previousValue),
+          period: formatReportPeriod({ dateFrom: previousDateFrom, dateTo: previousDateTo }),
+        })}
+      </Text>
+      {points.every((point) => Big(point.value).eq(0)) ? (
+        <Notice tone="gray" icon="chart-bar" text={t('emptyChart')} />
+      ) : (
+        <ReportChart label={t('chart', { label })} points={points} />
+      )}
+    </Card>
+  );
+}
