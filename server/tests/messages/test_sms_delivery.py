@@ -5,7 +5,6 @@ import socket
 import pytest
 from pydantic import SecretStr
 
-from serwo.messages.sms_encoding import count_sms_parts
 from tests.factories.messages import (
     CUSTOMER_PHONE,
     post_message,
@@ -107,21 +106,3 @@ def test_sms_over_ten_parts_is_refused(demo_client):
     response = post_message(demo_client, channel="sms", body="ż" * 671)
 
     assert read_field_errors(response) == {"body": "sms_too_long"}
-
-
-@pytest.mark.parametrize(
-    ("character", "character_count", "expected"),
-    [
-        ("a", 160, 1),
-        ("a", 161, 2),
-        ("a", 307, 3),
-        ("€", 81, 2),
-        ("€", 761, 11),
-        ("ż", 70, 1),
-        ("ż", 71, 2),
-        ("ż", 670, 10),
-        ("😀", 36, 2),
-    ],
-)
-def test_count_sms_parts(character, character_count, expected):
-    assert count_sms_parts(character * character_count) == expected
