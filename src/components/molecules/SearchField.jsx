@@ -10,7 +10,7 @@ import IconButton from '../atoms/IconButton';
 import Row from '../atoms/Row';
 
 /** The header's search field. `search` comes from `useSearch`; `action` is an icon button. */
-export default function SearchField({ search, placeholder, action }) {
+export default function SearchField({ search, placeholder, action, autoFocus }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
@@ -26,6 +26,7 @@ export default function SearchField({ search, placeholder, action }) {
         placeholderTextColor={colors.onHeaderSecondary}
         selectionColor={colors.accent}
         maxLength={MAX_LENGTHS.name}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
