@@ -47,6 +47,7 @@ function ConfirmationDialog({
 /** Shows what `showSnackbar` and `requestConfirmation` ask for, above every screen. */
 export default function FeedbackHost() {
   const { snackbar, confirmation } = useFeedbackStore();
+  if (!snackbar && !confirmation) return null;
   return (
     <Portal>
       {snackbar && (

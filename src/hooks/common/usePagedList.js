@@ -20,7 +20,8 @@ export function usePagedList({
 }) {
   const query = useInfiniteQuery({
     queryKey: [entity, name, filters],
-    queryFn: ({ pageParam }) => fetchPage({ ...filters, cursor: pageParam }),
+    // react-query stops a cancelled refetch between pages only if the query function takes `signal`.
+    queryFn: ({ pageParam, signal: _signal }) => fetchPage({ ...filters, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,

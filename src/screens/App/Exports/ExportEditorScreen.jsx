@@ -49,7 +49,10 @@ export default function ExportEditorScreen({ navigation, route }) {
       onSubmitted={({ id }) => navigation.replace('ExportDetail', { exportId: id })}
     >
       <ExportPeriodField isMonthOnly={format === 'JPK_V7'} />
-      <ExportOptionFields format={format} />
+      <ExportOptionFields
+        format={format}
+        previousSurplus={creation.error?.details?.previousSurplus}
+      />
       {isDemo && <Notice icon="flask-outline" text={t('notices.demo')} />}
       <Notice
         tone="gray"

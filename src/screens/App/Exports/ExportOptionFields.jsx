@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField, SegmentedField, SelectField, Text, TextField } from '../../../components';
 import { useWarehouseList } from '../../../hooks/stock/useWarehouses';
+import { parseDecimal } from '../../../utils/money';
 import { ACCOUNT_OPTIONS } from '../../../validation/exports';
 
 const INVOICE_SCOPES = ['all', 'without_ksef_number'];
@@ -24,7 +25,7 @@ function WarehouseField() {
 }
 
 /** The fields that are particular to one export `format`. */
-export default function ExportOptionFields({ format }) {
+export default function ExportOptionFields({ format, previousSurplus }) {
   const { t } = useTranslation('exports');
   switch (format) {
     case 'JPK_MAG':
@@ -47,6 +48,7 @@ export default function ExportOptionFields({ format }) {
             suffix="zł"
             label={t('fields.carriedForwardVat')}
             hint={t('hints.carriedForwardVat')}
+            suggestions={previousSurplus && [parseDecimal(previousSurplus), '0']}
           />
           <CheckboxField name="options.isReplacement" label={t('fields.isReplacement')} />
         </>
