@@ -10,7 +10,6 @@ from serwo.messages import service, templates
 from serwo.messages.models import MessageTemplateKey
 from serwo.messages.schemas import (
     MessageChannelsResponse,
-    MessageCreate,
     MessageQuery,
     MessageResponse,
     MessageTemplateResponse,
@@ -28,14 +27,6 @@ def list_messages(
     session: SessionDependency, actor: CurrentActor, query: Annotated[MessageQuery, Query()]
 ) -> Page[MessageResponse]:
     return service.list_messages(session, actor=actor, query=query)
-
-
-@router.post("/messages", status_code=201)
-def create_message(
-    session: SessionDependency, actor: CurrentActor, request: MessageCreate
-) -> MessageResponse:
-    message = service.create_message(session, actor=actor, request=request)
-    return service.get_message(session, actor=actor, message_id=message.id)
 
 
 @router.get("/messages/{messageId}")

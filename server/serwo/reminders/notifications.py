@@ -1,5 +1,7 @@
 """Renders a template for the composer, with the values of a customer and an order."""
 
+from uuid import UUID
+
 from sqlalchemy.orm import Session
 
 from serwo.auth.models import User
@@ -15,6 +17,16 @@ from serwo.messages.templates import get_template
 from serwo.orders.models import Order
 from serwo.printing.formatting import format_date, format_money
 from serwo.reminders.schemas import RenderedTemplate, TemplateRenderQuery
+
+
+def get_message_order(
+    session: Session, *, order_id: UUID | None, customer_id: UUID | None
+) -> Order | None:
+    """Return the order that a message is about. It must belong to `customer_id`, if that is set."""
+    order = get_record(session, Order, order_id) if order_id else None
+    if order and customer_id not in (None, order.customer_id):
+        raise InvalidFieldsError({"orderId": "order_of_other_customer"})
+    return order
 
 
 def build_order_values(session: Session, order: Order) -> PlaceholderValues:
@@ -35,12 +47,10 @@ def render_notification(
     template = get_template(session, key=key)
     if template.kind is not MessageKind.GENERAL:
         raise InvalidFieldsError({"templateKey": "invalid"})
-    order = get_record(session, Order, query.order_id) if query.order_id else None
+    order = get_message_order(session, order_id=query.order_id, customer_id=query.customer_id)
     customer_id = order.customer_id if order else query.customer_id
     if customer_id is None:
         raise InvalidFieldsError({"customerId": "required"})
-    if query.customer_id not in (None, customer_id):
-        raise InvalidFieldsError({"orderId": "order_of_other_customer"})
     customer = get_record(session, Customer, customer_id)
 
     common_values = build_common_values(get_company(session), customer)

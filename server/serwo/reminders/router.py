@@ -5,11 +5,11 @@ from fastapi import APIRouter, Query
 
 from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, CurrentActor
 from serwo.core.database import SessionDependency
+from serwo.messages import service as messages
 from serwo.messages.router import MessageId, TemplateKey
-from serwo.messages.schemas import MessageResponse
-from serwo.messages.service import get_message
+from serwo.messages.schemas import MessageCreate, MessageResponse
 from serwo.reminders import eligibility, service
-from serwo.reminders.notifications import render_notification
+from serwo.reminders.notifications import get_message_order, render_notification
 from serwo.reminders.planning import plan_reminders
 from serwo.reminders.schemas import (
     ReminderPreview,
@@ -43,12 +43,21 @@ def list_reminder_statuses(
     return eligibility.list_reminder_statuses(session, customer_id=customer_id)
 
 
+@router.post("/messages", status_code=201)
+def create_message(
+    session: SessionDependency, actor: CurrentActor, request: MessageCreate
+) -> MessageResponse:
+    get_message_order(session, order_id=request.order_id, customer_id=request.customer_id)
+    message = messages.create_message(session, actor=actor, request=request)
+    return messages.get_message(session, actor=actor, message_id=message.id)
+
+
 @router.post("/messages/{messageId}/resend")
 def resend_message(
     session: SessionDependency, actor: CurrentActor, message_id: MessageId
 ) -> MessageResponse:
     service.resend_message(session, actor=actor, message_id=message_id)
-    return get_message(session, actor=actor, message_id=message_id)
+    return messages.get_message(session, actor=actor, message_id=message_id)
 
 
 @router.get("/message-templates/{templateKey}/render")

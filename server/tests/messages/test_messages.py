@@ -15,7 +15,13 @@ from tests.factories.messages import (
     send_message,
 )
 from tests.factories.orders import create_order
-from tests.support.api import read_items, read_json, read_refusal, run_concurrently
+from tests.support.api import (
+    read_field_errors,
+    read_items,
+    read_json,
+    read_refusal,
+    run_concurrently,
+)
 
 pytestmark = pytest.mark.usefixtures("smtp_server")
 
@@ -143,3 +149,9 @@ def test_other_company_cannot_access_message(owner_client, other_company_client)
     assert other_company_client.get(f"/messages/{message['id']}").status_code == 404
     assert post_resend(other_company_client, message).status_code == 404
     assert read_items(other_company_client.get("/messages?q=gotowy"), "id") == []
+
+
+def test_order_of_other_customer_is_refused(demo_client):
+    response = post_message(demo_client, orderId=create_order(demo_client)["id"])
+
+    assert read_field_errors(response) == {"orderId": "order_of_other_customer"}
