@@ -40,6 +40,7 @@ def pytest_sessionstart(session):
         file_directory=resources.enter_context(TemporaryDirectory()),
     )
     os.environ.update(session.config.stash[ENVIRONMENT_KEY])
+    session.config.pluginmanager.import_plugin("tests.support.sample_fixtures")
 
 
 def discard_redis_clients():

@@ -10,10 +10,12 @@ class MainEditionClient:
         self.headers = {"X-API-Key": api_key["secret"]}
         self.cursor = ""
 
+    def request(self, method, path, *, headers=None, **options):
+        headers = {**self.headers, **(headers or {})}
+        return self.anonymous_client.request(method, path, headers=headers, **options)
+
     def get_changes(self, **parameters):
-        return self.anonymous_client.get(
-            "/integration/changes", params=parameters, headers=self.headers
-        )
+        return self.request("GET", "/integration/changes", params=parameters)
 
     def pull_page(self, **parameters):
         page = read_json(self.get_changes(cursor=self.cursor, **parameters))
@@ -29,9 +31,7 @@ class MainEditionClient:
         return [change for change in changes if entity in (None, change["entity"])]
 
     def upsert_records(self, entity, *items):
-        return self.anonymous_client.put(
-            f"/integration/{entity}", json={"items": items}, headers=self.headers
-        )
+        return self.request("PUT", f"/integration/{entity}", json={"items": items})
 
 
 def create_api_key(owner_client, **fields):

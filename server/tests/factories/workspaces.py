@@ -26,9 +26,9 @@ def create_demo_workspace(anonymous_client):
 
 def create_user_client(owner_client, *, role, name="Marek Wójcik", **fields):
     """Add a user to the workspace of `owner_client` and sign them in."""
-    credentials = generate_credentials()
-    user = {"name": name, "role": role, **credentials, **fields}
+    user = {"name": name, "role": role, **generate_credentials(), **fields}
     read_json(owner_client.post("/users", json=user))
+    credentials = {"email": user["email"], "password": user["password"]}
     login = {"workspaceCode": owner_client.company["workspaceCode"], **credentials}
     anonymous_client = owner_client.anonymous_client
     return UserClient(anonymous_client, read_json(anonymous_client.post("/auth/login", json=login)))

@@ -20,8 +20,12 @@ class UserClient:
         self.user = sign_in["user"]
         self.company = sign_in["company"]
 
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.access_token}"}
+
     def request(self, method, path, *, headers=None, **options):
-        headers = {"Authorization": f"Bearer {self.access_token}", **(headers or {})}
+        headers = {**self.headers, **(headers or {})}
         return self.anonymous_client.request(method, path, headers=headers, **options)
 
     get = partialmethod(request, "GET")

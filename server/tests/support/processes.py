@@ -17,11 +17,11 @@ TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.05
 
 
-def wait_until(get_value):
+def wait_until(get_value, timeout_seconds=TIMEOUT_SECONDS):
     """Poll `get_value` and return its first truthy result."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+    deadline = time.monotonic() + timeout_seconds
     while not (value := get_value()):
-        assert time.monotonic() < deadline, f"No result within {TIMEOUT_SECONDS} seconds."
+        assert time.monotonic() < deadline, f"No result within {timeout_seconds} seconds."
         time.sleep(POLL_INTERVAL_SECONDS)
     return value
 
