@@ -14,7 +14,7 @@ import {
   LABOUR_LINE,
   openInvoice,
 } from '../support/invoices';
-import { clickButton, openListedOrder } from '../support/orders';
+import { clickButton, clickTab, openListedOrder } from '../support/orders';
 
 async function addCustomLine(page, { qty, unitNet }) {
   await clickButton(page, 'Add line');
@@ -215,4 +215,28 @@ test('a draft correction of a line and the buyer is reopened and issued', async 
     balance: '369.00',
     currentBuyer: { city: 'Zgierz' },
   });
+});
+
+test('a part sold on a receipt gets a WZ', async ({ workspace, openApp }) => {
+  await workspace.office.post('/products', {
+    kind: 'part',
+    sku: 'RL-1',
+    name: 'Rolka pobierająca',
+    priceNet: '48',
+    vatRate: '23',
+  });
+  const page = await openApp('office');
+  await clickTab(page, 'Invoices');
+  await clickButton(page, 'New document');
+  await clickSheetAction(page, 'Receipt');
+  await page.getByRole('radio', { name: 'Gross prices' }).click();
+  await clickButton(page, 'Add line');
+  await clickSheetAction(page, 'Rolka pobierająca');
+  await clickButton(page, 'Issue receipt');
+  await expect(page.getByText('59,04 zł of 59,04 zł paid')).toBeVisible();
+
+  await clickMenuAction(page, 'Create WZ');
+
+  await expect(page.getByRole('heading', { name: 'PAR/1/' })).toBeHidden();
+  expect((await workspace.office.get('/stock-docs')).items).toMatchObject([{ type: 'WZ' }]);
 });

@@ -10,6 +10,7 @@ import AmountCard from './Detail/AmountCard';
 import CorrectionCard from './Detail/CorrectionCard';
 import InvoiceActionBar from './Detail/InvoiceActionBar';
 import LinesCard from './Detail/LinesCard';
+import MessagesSection from './Detail/MessagesSection';
 import ReceiptBuyerSheet from './Detail/ReceiptBuyerSheet';
 import ReferencesCard from './Detail/ReferencesCard';
 import RelatedDocuments from './Detail/RelatedDocuments';
@@ -35,6 +36,7 @@ function InvoiceDetail({ invoice, onRefresh }) {
         <LinesCard invoice={invoice} />
         {invoice.isReceivable && <PaymentList invoiceId={invoice.id} />}
         <RelatedDocuments invoice={invoice} />
+        <MessagesSection invoiceId={invoice.id} />
         <TermsSection invoice={invoice} />
       </ScrollContent>
       <InvoiceActionBar invoice={invoice} actions={actions} />

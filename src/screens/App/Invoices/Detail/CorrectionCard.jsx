@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, DetailRow } from '../../../../components';
+import { Card, LineRow } from '../../../../components';
 import { formatAddress } from '../../../../utils/contactDetails';
 
 function formatBuyer(buyer) {
@@ -11,14 +11,12 @@ export default function CorrectionCard({ correction }) {
   const { t } = useTranslation('invoices');
   const { correctionReason, previousBuyer, buyer } = correction;
   return (
-    <Card>
-      <DetailRow label={t('correction.reason')} value={correctionReason} />
+    <Card isList>
+      <LineRow title={t('correction.reason')} subtitle={correctionReason} />
       {previousBuyer && (
-        <>
-          <DetailRow label={t('correction.previousBuyer')} value={formatBuyer(previousBuyer)} />
-          <DetailRow label={t('correction.newBuyer')} value={formatBuyer(buyer)} />
-        </>
+        <LineRow title={t('correction.previousBuyer')} subtitle={formatBuyer(previousBuyer)} />
       )}
+      {previousBuyer && <LineRow title={t('correction.newBuyer')} subtitle={formatBuyer(buyer)} />}
     </Card>
   );
 }

@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Card, CustomerRow, ListRow } from '../../../../components';
 import { formatAddress, formatNip } from '../../../../utils/contactDetails';
 import { isDraft } from '../../../../utils/invoices';
-import { joinDetails } from '../../../../utils/text';
 import KsefRow from './KsefRow';
+
+function formatBuyerDetails(buyer) {
+  return [buyer.nip && `NIP ${formatNip(buyer.nip)}`, formatAddress(buyer)]
+    .filter(Boolean)
+    .join('\n');
+}
 
 /** The buyer as the document names them, its order, and its KSeF state. */
 export default function ReferencesCard({ invoice }) {
@@ -17,7 +22,7 @@ export default function ReferencesCard({ invoice }) {
       {buyer ? (
         <CustomerRow
           customer={buyer}
-          subtitle={joinDetails(buyer.nip && `NIP ${formatNip(buyer.nip)}`, formatAddress(buyer))}
+          subtitle={formatBuyerDetails(buyer)}
           onPress={() => navigation.navigate('CustomerDetail', { customerId })}
         />
       ) : (

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { useFormikContext } from 'formik';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,13 @@ import { correctedLineSchema } from '../../../../validation/invoices';
 import EditableLineRow from './EditableLineRow';
 import { buildFormLine } from './invoiceFormValues';
 
+/** Returns the lines that replace `line`: none at 0, unless a correction starts from it. */
+function addQuantity(line, delta) {
+  const qty = Big(line.qty).plus(delta);
+  if (qty.gt(0)) return [{ ...line, qty: qty.toFixed() }];
+  return line.before ? [{ ...line, qty: '0' }] : [];
+}
+
 /** The form's `lines`. `children` are further rows of their card. */
 export default function LinesField({ priceMode, children }) {
   const { t } = useTranslation('invoices');
@@ -28,21 +36,16 @@ export default function LinesField({ priceMode, children }) {
   const [editedLine, setEditedLine] = useState(null);
 
   const addLine = (line) => setLines([...lines, buildFormLine(line)]);
+  const removeLine = ({ key }) => setLines(lines.filter((line) => line.key !== key));
+  const updateLine = ({ key }, changes) =>
+    setLines(lines.map((line) => (line.key === key ? { ...line, ...changes } : line)));
 
-  // Both callbacks are stable, so a change to the form renders only the row that it concerns.
-  const updateLine = useCallback(
-    ({ key }, changes) =>
+  // Rows get only stable callbacks, so a change to the form renders only the row that it concerns.
+  const stepLine = useCallback(
+    ({ key }, delta) =>
       setValues((values) => ({
         ...values,
-        lines: values.lines.map((line) => (line.key === key ? { ...line, ...changes } : line)),
-      })),
-    [setValues],
-  );
-  const removeLine = useCallback(
-    ({ key }) =>
-      setValues((values) => ({
-        ...values,
-        lines: values.lines.filter((line) => line.key !== key),
+        lines: values.lines.flatMap((line) => (line.key === key ? addQuantity(line, delta) : line)),
       })),
     [setValues],
   );
@@ -56,13 +59,7 @@ export default function LinesField({ priceMode, children }) {
       {lines.length > 0 ? (
         <Card isList>
           {lines.map((line) => (
-            <EditableLineRow
-              key={line.key}
-              line={line}
-              onEdit={setEditedLine}
-              onChange={updateLine}
-              onRemove={removeLine}
-            />
+            <EditableLineRow key={line.key} line={line} onEdit={setEditedLine} onStep={stepLine} />
           ))}
           {children}
         </Card>
