@@ -4,8 +4,8 @@ import os from 'node:os';
 import path from 'node:path';
 
 const FRAME = { width: 640, height: 480 };
-const MODULE_WIDTH = 3;
-const BAR_HEIGHT = 120;
+const MODULE_WIDTH = 2;
+const BAR_HEIGHT = 80;
 // The seven modules of each digit in set A. Set C is their complement, and set B is C reversed.
 const SET_A = [0x0d, 0x19, 0x13, 0x3d, 0x23, 0x31, 0x2f, 0x3b, 0x37, 0x0b];
 // The sets of digits 2 to 7 encode the first digit.

@@ -11,12 +11,12 @@ import LineRow from '../molecules/LineRow';
 export default function ShortageList({ shortages }) {
   const { t } = useTranslation('stock');
 
-  function describeShortage({ requiredQty, availableQty, otherWarehouses }) {
+  function describeShortage({ requiredQty, availableQty, unit, otherWarehouses }) {
     return joinDetails(
       t('shortage.required', { qty: formatQuantity(requiredQty) }),
       t('shortage.available', { qty: formatQuantity(availableQty) }),
       ...otherWarehouses.map(({ qty, warehouseName }) =>
-        t('shortage.elsewhere', { qty: formatQuantity(qty), warehouseName }),
+        t('shortage.elsewhere', { qty: formatQuantity(qty), unit, warehouseName }),
       ),
     );
   }

@@ -42,9 +42,9 @@ export default function LineSection({ order, kind }) {
   const lines = order.lines.filter((line) => line.kind === kind);
   const isEditable = canEditLines(order);
 
-  function describeStock(productId) {
+  function describeStock(productId, unit) {
     const qty = formatQuantity(getAvailableQuantity(stock, productId));
-    return t('stock:order.available', { qty, warehouseName: stock.warehouseName });
+    return t('stock:order.available', { qty, unit, warehouseName: stock.warehouseName });
   }
 
   function getSubtitleProps(line) {
@@ -52,7 +52,7 @@ export default function LineSection({ order, kind }) {
     const unissuedQty = Big(line.qty).minus(line.issuedQty ?? 0);
     if (unissuedQty.lte(0)) return { subtitle: describePrice(line, t('stock:order.issued')) };
     return {
-      subtitle: describePrice(line, describeStock(line.productId)),
+      subtitle: describePrice(line, describeStock(line.productId, line.unit)),
       subtitleColor: unissuedQty.gt(getAvailableQuantity(stock, line.productId))
         ? 'red'
         : undefined,
@@ -114,8 +114,8 @@ export default function LineSection({ order, kind }) {
       {picker.isOpen && (
         <ProductPicker
           kind={kind}
-          getSubtitle={({ id, sku }) =>
-            joinDetails(sku, kind === 'part' && stock && describeStock(id))
+          getSubtitle={({ id, sku, unit }) =>
+            joinDetails(sku, kind === 'part' && stock && describeStock(id, unit))
           }
           onSelect={(product) => addProduct(product).catch(showError)}
           onFreeText={(name) => setCustomLine({ name })}
