@@ -80,12 +80,13 @@ describe('numbering', () => {
   });
 
   test('the starting number is saved', async () => {
+    server.setHandler('update_number_series', () => ({ example: 'FV/120/2027' }));
     await openSeries();
     await fillField('Starting number', '120');
 
     await pressControl('Save');
 
-    await screen.findByText(/^Saved/);
+    await screen.findByText('Saved. Next number: FV/120/2027');
     expect(listBodies('update_number_series')).toEqual([{ nextNumber: 120 }]);
   });
 
@@ -160,6 +161,7 @@ describe('staff', () => {
   });
 
   test('the refusal to demote the last owner is explained', async () => {
+    server.users.owner.commissionPct = '0';
     server.refuseOperation('update_user', { code: 'last_owner' });
     await renderApp({ route: 'StaffEditor', params: { userId: server.users.owner.id } });
     await pressControl('Office', 'radio');
