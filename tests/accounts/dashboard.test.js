@@ -74,6 +74,20 @@ test("an office user without jobs gets today's orders", async () => {
   expect(await screen.findByText('ZS/1/2027')).toBeOnTheScreen();
 });
 
+test.each([
+  [/Overdue/, { name: 'Balances' }],
+  [/Low stock/, { name: 'StockLevels', params: { isLow: true } }],
+])('the tile %s opens its list', async (tileName, expectedRoute) => {
+  setDashboard({ overdueTotal: '0.00', overdueCount: 0 });
+  await renderApp();
+
+  await pressControl(tileName);
+
+  await waitFor(() =>
+    expect(navigationRef.getRootState().routes.at(-1)).toMatchObject(expectedRoute),
+  );
+});
+
 describe('next visit', () => {
   test("an office user without visits gets the company's earliest one that has not ended", async () => {
     addVisit('Later', 5);

@@ -1,18 +1,16 @@
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 
-import { OPEN_STATUSES } from '../../../constants/orders';
+import { OPEN_STATUSES, UNFINISHED_STATUSES } from '../../../constants/orders';
 import { OFFICE_ROLES } from '../../../constants/roles';
 import { useRefetchOnFocus } from '../../../hooks/common/useRefresh';
 import { useOrderList } from '../../../hooks/orders/useOrders';
 import { useCurrentUser, useHasRole } from '../../../stores/sessionStore';
 import OrderSection from './OrderSection';
 
-const OPEN_ORDER_FILTERS = { status: OPEN_STATUSES, sort: 'due_date' };
-
 function TodayOrdersSection({ counts }) {
   const { t } = useTranslation('dashboard');
-  const filters = { isToday: true, ...OPEN_ORDER_FILTERS };
+  const filters = { isToday: true, status: UNFINISHED_STATUSES, sort: 'due_date' };
   const list = useOrderList(filters);
   useRefetchOnFocus(list);
   return (
@@ -20,17 +18,17 @@ function TodayOrdersSection({ counts }) {
       title={t('todayOrders')}
       list={list}
       filters={filters}
-      totalCount={sumBy(OPEN_STATUSES, (status) => counts?.[status])}
+      totalCount={sumBy(UNFINISHED_STATUSES, (status) => counts?.[status])}
       emptyMessage={t('noTodayOrders')}
     />
   );
 }
 
-/** The user's open orders. An office user who has none gets the company's orders of today. */
+/** The user's open orders. An office user who has none gets today's unfinished orders. */
 export default function OpenJobsSection({ dashboard }) {
   const { t } = useTranslation('dashboard');
   const isOfficeUser = useHasRole(OFFICE_ROLES);
-  const filters = { technicianId: useCurrentUser().id, ...OPEN_ORDER_FILTERS };
+  const filters = { technicianId: useCurrentUser().id, status: OPEN_STATUSES, sort: 'due_date' };
   const list = useOrderList(filters);
   useRefetchOnFocus(list);
 

@@ -6,6 +6,7 @@ import { FormScreen, Notice } from '../../../components';
 import { useForm } from '../../../hooks/common/useForm';
 import { useUpdateCompany } from '../../../hooks/settings/useSettings';
 import { useCompany } from '../../../stores/sessionStore';
+import { formatPhone } from '../../../utils/contactDetails';
 import { formatDate } from '../../../utils/dates';
 import { companySchema } from '../../../validation/settings';
 import CompanyFields from './CompanyFields';
@@ -19,10 +20,11 @@ const CHOICE_FIELDS = [
 ];
 
 function getFormValues(company) {
-  const { ownerBirthDate, bankAccount } = company;
+  const { phone, ownerBirthDate, bankAccount } = company;
   return {
     ...mapValues(companySchema.fields, (_rule, name) => String(company[name] ?? '')),
     ...pick(company, CHOICE_FIELDS),
+    phone: phone ? formatPhone(phone) : '',
     ownerBirthDate: ownerBirthDate ? formatDate(ownerBirthDate, 'dd.MM.yyyy') : '',
     bankAccount: bankAccount?.replace(/.{4}(?!$)/g, '$& ') ?? '',
   };

@@ -15,9 +15,11 @@ export default function UserCard({ user }) {
           <IconTile icon={ROLE_ICONS[user.role]} size={52} />
           <Column fill>
             <Text variant="heading">{user.name}</Text>
-            <Text color="textSecondary">{t(`roles.${user.role}`)}</Text>
+            <Row wrap>
+              <Text color="textSecondary">{t(`roles.${user.role}`)}</Text>
+              <UserStatusBadge user={user} />
+            </Row>
           </Column>
-          <UserStatusBadge user={user} />
         </Row>
         <Divider />
         <DetailRow label={t('auth:workspaceCode')} value={useCompany().workspaceCode} />
