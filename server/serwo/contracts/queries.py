@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, case, select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
+from serwo.contracts.counter_prices import fetch_counter_prices
 from serwo.contracts.models import Contract, ContractDevice, ContractStatus
 from serwo.contracts.schemas import ContractQuery, ContractResponse, CoveredDevice
 from serwo.core.clock import get_today
@@ -26,9 +27,9 @@ def build_status_column() -> ColumnElement[str]:
     )
 
 
-def select_contracts(actor: Actor) -> Select[*tuple[Any, ...]]:
+def select_contracts(*, has_fees: bool) -> Select[*tuple[Any, ...]]:
     columns = get_item_columns(Contract, ContractResponse)
-    if actor.is_technician:
+    if not has_fees:
         columns = [column for column in columns if column is not Contract.monthly_net]
     return select(
         *columns, Customer.name.label("customer_name"), build_status_column().label("status")
@@ -47,19 +48,44 @@ def load_covered_devices(session: Session, contracts: Sequence[ContractResponse]
         contracts_by_id[row.contract_id].devices.append(CoveredDevice.model_validate(row))
 
 
+def load_counter_prices(
+    session: Session, contracts: Sequence[ContractResponse], *, actor: Actor
+) -> None:
+    if actor.is_technician:
+        return
+    prices = fetch_counter_prices(session, [contract.id for contract in contracts])
+    for contract in contracts:
+        contract.counter_prices = prices[contract.id]
+
+
+def list_active_coverage(session: Session, *, customer_ids: set[UUID]) -> list[ContractResponse]:
+    """Return the active contracts of `customer_ids`, without fees or prices."""
+    statement = select_contracts(has_fees=False).where(
+        Contract.customer_id.in_(customer_ids), build_status_column() == ContractStatus.ACTIVE.value
+    )
+    contracts = fetch_items(
+        session, statement.order_by(Contract.start, Contract.id), ContractResponse
+    )
+    load_covered_devices(session, contracts)
+    return contracts
+
+
 def get_contract(session: Session, *, actor: Actor, contract_id: UUID) -> ContractResponse:
-    statement = select_contracts(actor).where(Contract.id == contract_id)
+    statement = select_contracts(has_fees=not actor.is_technician).where(Contract.id == contract_id)
     contracts = fetch_items(session, statement, ContractResponse)
     if not contracts:
         raise NotFoundError(Contract.__name__, contract_id)
     load_covered_devices(session, contracts)
+    load_counter_prices(session, contracts, actor=actor)
     return contracts[0]
 
 
 def list_contracts(
     session: Session, *, actor: Actor, query: ContractQuery
 ) -> Page[ContractResponse]:
-    statement = select_contracts(actor).where(Contract.is_archived == query.is_archived)
+    statement = select_contracts(has_fees=not actor.is_technician).where(
+        Contract.is_archived == query.is_archived
+    )
     if query.customer_id:
         statement = statement.where(Contract.customer_id == query.customer_id)
     if query.device_id:
@@ -81,4 +107,5 @@ def list_contracts(
         descending=True,
     )
     load_covered_devices(session, page.items)
+    load_counter_prices(session, page.items, actor=actor)
     return page

@@ -5,11 +5,33 @@ from uuid import UUID
 from pydantic import Field
 
 from serwo.contracts.models import ContractStatus, VisitPeriod
-from serwo.core.fields import CountInput, DateInput, Money, MoneyInput, Name
+from serwo.core.fields import (
+    CountInput,
+    DateInput,
+    Money,
+    MoneyInput,
+    Name,
+    OptionalCode,
+    UnitPrice,
+    UnitPriceInput,
+)
+from serwo.core.money import VatRate
 from serwo.core.pagination import PageQuery
+from serwo.core.priced_lines import MAX_LINE_COUNT
 from serwo.core.schemas import OMITTED, RESTRICTED, ApiModel, CreateRequest, RequestModel
 
 MAX_DEVICE_COUNT = 500
+# The invoice has one line for the fee and one for each counter.
+MAX_PRICE_COUNT = MAX_LINE_COUNT - 1
+
+
+class CounterPriceInput(RequestModel):
+    device_id: UUID
+    counter_name: OptionalCode = Field(
+        default=None, description="Null selects the first counter. A new name adds a counter."
+    )
+    included_units: CountInput = Field(default=0, description="Included in each month's fee.")
+    unit_net: UnitPriceInput
 
 
 class ContractFields(RequestModel):
@@ -17,6 +39,10 @@ class ContractFields(RequestModel):
     included_visits: CountInput | None = None
     visit_period: VisitPeriod = VisitPeriod.MONTH
     device_ids: Annotated[list[UUID], Field(default_factory=list, max_length=MAX_DEVICE_COUNT)]
+    vat_rate: VatRate | None = Field(default=None, description="Null selects the company's rate.")
+    counter_prices: list[CounterPriceInput] = Field(
+        default_factory=list, max_length=MAX_PRICE_COUNT
+    )
 
 
 class ContractCreate(ContractFields, CreateRequest):
@@ -46,6 +72,17 @@ class CoveredDevice(ApiModel):
     serial: str | None
 
 
+class CounterPriceResponse(ApiModel):
+    contract_id: UUID
+    counter_id: UUID
+    counter_name: str
+    device_id: UUID
+    device_name: str
+    device_serial: str | None
+    included_units: int
+    unit_net: UnitPrice
+
+
 class ContractResponse(ApiModel):
     id: UUID
     customer_id: UUID
@@ -55,6 +92,8 @@ class ContractResponse(ApiModel):
     end: date | None
     status: ContractStatus
     monthly_net: Money | None = RESTRICTED
+    counter_prices: list[CounterPriceResponse] | None = RESTRICTED
+    vat_rate: VatRate | None = None
     included_visits: int | None
     visit_period: VisitPeriod
     devices: list[CoveredDevice] = Field(default_factory=list)

@@ -3,17 +3,23 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from serwo.contracts.counter_prices import (
+    check_price_overlap,
+    delete_uncovered_prices,
+    replace_counter_prices,
+)
 from serwo.contracts.models import Contract, ContractDevice
 from serwo.contracts.schemas import ContractCreate, ContractUpdate
 from serwo.core.errors import InvalidFieldsError, NotFoundError
 from serwo.core.events import record_change
 from serwo.core.records import (
+    acquire_transaction_lock,
     add_record,
     find_created_record,
     get_record,
-    lock_record,
     update_record,
 )
+from serwo.core.tenancy import get_company_id
 from serwo.customers.models import Customer
 from serwo.devices.models import Device
 
@@ -36,22 +42,35 @@ def replace_covered_devices(session: Session, contract: Contract, device_ids: se
     record_change(session, "contract", contract.id)
 
 
+def lock_contracts(session: Session) -> None:
+    """Serialize the company's contract edits and billing runs."""
+    acquire_transaction_lock(session, f"contracts:{get_company_id(session)}")
+
+
 def create_contract(session: Session, *, request: ContractCreate) -> Contract:
+    lock_contracts(session)
     if contract := find_created_record(session, Contract, request):
         return contract
     get_record(session, Customer, request.customer_id)
-    contract = Contract(**request.get_fields(exclude={"device_ids"}))
+    contract = Contract(**request.get_fields(exclude={"device_ids", "counter_prices"}))
     validate_period(contract)
     add_record(session, contract)
     replace_covered_devices(session, contract, set(request.device_ids))
+    replace_counter_prices(session, contract, request.counter_prices)
+    check_price_overlap(session, contract)
     return contract
 
 
 def update_contract(session: Session, *, contract_id: UUID, request: ContractUpdate) -> Contract:
-    contract = lock_record(session, Contract, contract_id)
+    lock_contracts(session)
+    contract = get_record(session, Contract, contract_id)
     values = request.get_sent_fields()
     if "device_ids" in values:
         replace_covered_devices(session, contract, set(values.pop("device_ids")))
+        delete_uncovered_prices(session, contract)
+    if "counter_prices" in values:
+        replace_counter_prices(session, contract, values.pop("counter_prices"))
     update_record(contract, values)
     validate_period(contract)
+    check_price_overlap(session, contract)
     return contract

@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session
 
 from serwo.core.fields import OptionalEmail, OptionalName, OptionalNip, OptionalPhone
 from serwo.customers.models import Customer
+from serwo.devices.bulk_readings import record_bulk_readings
 from serwo.devices.models import Device
 from serwo.devices.schemas import DeviceCreate, DeviceUpdate
 from serwo.imports.cells import parse_digits, parse_identifier
@@ -91,3 +92,4 @@ def import_devices(session: Session, rows: Sequence[Row], *, dry_run: bool) -> N
     complete_new_rows(rows, DeviceCreate)
     if not dry_run:
         store_rows(session, rows, model=Device)
+        record_bulk_readings(session)

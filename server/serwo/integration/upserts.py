@@ -13,6 +13,7 @@ from serwo.core.errors import NotFoundError
 from serwo.core.records import Record, update_record
 from serwo.core.tenancy import get_company_id
 from serwo.customers.models import Customer
+from serwo.devices.bulk_readings import record_bulk_readings
 from serwo.devices.models import Device
 from serwo.imports.products import fetch_stock_totals
 from serwo.imports.storage import serialize_bulk_write
@@ -130,7 +131,9 @@ def upsert_devices(session: Session, *, items: Sequence[DeviceUpsert]) -> Upsert
                 upsert.values["customer_id"] = customer_id
             elif upsert.stored_record.customer_id != customer_id:
                 raise InvalidItemError(index, "customerId", "immutable")
-        return apply_upserts(session, Device, upserts)
+        response = apply_upserts(session, Device, upserts)
+        record_bulk_readings(session)
+        return response
 
 
 def upsert_products(session: Session, *, items: Sequence[ProductUpsert]) -> UpsertResponse:

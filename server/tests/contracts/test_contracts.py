@@ -108,7 +108,7 @@ def test_list_omits_archived_contract(owner_client, contract):
 
 
 def test_technician_reads_coverage_without_fee(technician_client, contract):
-    expected = {name: value for name, value in contract.items() if name != "monthlyNet"}
+    expected = {name: contract[name] for name in contract.keys() - {"monthlyNet", "counterPrices"}}
 
     assert read_json(technician_client.get(f"/contracts/{contract['id']}")) == expected
     assert read_json(technician_client.get("/contracts"))["items"] == [expected]

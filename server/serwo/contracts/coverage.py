@@ -1,0 +1,34 @@
+"""Which days and devices a contract covers."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.orm import Session
+
+from serwo.contracts.models import Contract, ContractDevice, VisitPeriod
+from serwo.devices.service_dates import add_months
+
+
+def match_contracts_in_period(date_from: date, date_to: date) -> ColumnElement[bool]:
+    """Match the contracts that are in force on at least one day of the period."""
+    end = func.coalesce(Contract.end, date.max)
+    return and_(~Contract.is_archived, Contract.start <= date_to, end >= date_from)
+
+
+def fetch_listed_device_ids(session: Session, contract: Contract) -> set[UUID]:
+    return set(session.scalars(select(ContractDevice.device_id).filter_by(contract_id=contract.id)))
+
+
+def is_device_covered(device_id: UUID, listed_device_ids: set[UUID]) -> bool:
+    """A contract that lists no device covers every device of its customer."""
+    return not listed_device_ids or device_id in listed_device_ids
+
+
+def get_visit_period_start(contract: Contract, day: date) -> date:
+    """Return the start of the calendar month or the contract year that contains `day`."""
+    if contract.visit_period is VisitPeriod.MONTH:
+        return day.replace(day=1)
+    month_count = 12 * (day.year - contract.start.year)
+    anniversary = add_months(contract.start, month_count)
+    return anniversary if anniversary <= day else add_months(contract.start, month_count - 12)
