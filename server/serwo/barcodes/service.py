@@ -1,7 +1,7 @@
 import re
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_, select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
@@ -14,9 +14,10 @@ from serwo.core.search import match_substring
 from serwo.devices.models import Device
 from serwo.devices.schemas import DeviceResponse
 from serwo.devices.service import SELECT_DEVICES
-from serwo.orders.models import Order
+from serwo.orders.models import Order, StatusLink
 from serwo.orders.queries import SELECT_ORDER_SUMMARIES
 from serwo.orders.schemas import OrderSummary
+from serwo.orders.status_links import parse_status_token
 
 MAX_MATCH_COUNT = 50
 UPC_PATTERN = re.compile(r"0?([0-9]{12})")
@@ -35,6 +36,13 @@ def match_code(
     return and_(func.lower(column) == func.lower(code), match_substring(search_column, code))
 
 
+def match_order_code(code: str) -> ColumnElement[bool]:
+    """A device label carries the order's number, and an intake receipt its status link."""
+    if token := parse_status_token(code):
+        return Order.id.in_(select(StatusLink.order_id).filter_by(token=token))
+    return match_code(Order.number, Order.search_text, code)
+
+
 def find_barcode_matches(session: Session, *, actor: Actor, code: str) -> BarcodeMatches:
     has_barcode = Product.barcode.in_(list_equivalent_barcodes(code))
     has_sku = match_code(Product.sku, Product.search_text, code)
@@ -46,7 +54,7 @@ def find_barcode_matches(session: Session, *, actor: Actor, code: str) -> Barcod
     devices = SELECT_DEVICES.where(
         ~Device.is_archived, match_code(Device.serial, Device.search_text, code)
     ).order_by(Device.created_at.desc())
-    orders = SELECT_ORDER_SUMMARIES.where(match_code(Order.number, Order.search_text, code))
+    orders = SELECT_ORDER_SUMMARIES.where(match_order_code(code))
     return BarcodeMatches(
         products=fetch_items(session, products.limit(MAX_MATCH_COUNT), ProductResponse),
         devices=fetch_items(session, devices.limit(MAX_MATCH_COUNT), DeviceResponse),

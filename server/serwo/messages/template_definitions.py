@@ -5,7 +5,16 @@ from dataclasses import dataclass
 from serwo.messages.models import MessageKind, MessageTemplateKey
 
 COMMON_PLACEHOLDERS = ("customerName", "companyName", "companyPhone", "companyAddress")
-ORDER_PLACEHOLDERS = ("orderNumber", "deviceName", "technicianName", "dueDate", "orderTotal")
+ORDER_PLACEHOLDERS = (
+    "orderNumber",
+    "deviceName",
+    "technicianName",
+    "dueDate",
+    "orderTotal",
+    "estimateTotal",
+    "statusLink",
+)
+DEVICE_PLACEHOLDERS = ("deviceName", "serviceDate")
 REMINDER_PLACEHOLDERS = ("invoiceList", "overdueTotal", "bankAccount")
 
 GREETING = "Dzień dobry,"
@@ -34,6 +43,7 @@ TEMPLATE_DEFINITIONS = {
             "Numer zlecenia: {orderNumber}",
             "Urządzenie: {deviceName}",
             "Planowany termin: {dueDate}",
+            "Status zlecenia: {statusLink}",
         ),
     ),
     MessageTemplateKey.ON_MY_WAY: TemplateDefinition(
@@ -47,6 +57,7 @@ TEMPLATE_DEFINITIONS = {
         body=build_body(
             "czekamy na części potrzebne do naprawy. Wznowimy pracę, gdy tylko dotrą.",
             "Numer zlecenia: {orderNumber}",
+            "Status zlecenia: {statusLink}",
         ),
     ),
     MessageTemplateKey.READY_FOR_PICKUP: TemplateDefinition(
@@ -57,6 +68,24 @@ TEMPLATE_DEFINITIONS = {
             "Koszt: {orderTotal}",
             "Adres: {companyAddress}",
         ),
+    ),
+    MessageTemplateKey.ESTIMATE: TemplateDefinition(
+        subject="Kosztorys do zlecenia {orderNumber}",
+        body=build_body(
+            "przygotowaliśmy kosztorys naprawy i prosimy o decyzję.",
+            "Numer zlecenia: {orderNumber}",
+            "Koszt brutto: {estimateTotal}",
+            "Szczegóły i odpowiedź: {statusLink}",
+        ),
+    ),
+    MessageTemplateKey.SERVICE_DUE: TemplateDefinition(
+        subject="Czas na przegląd – {companyName}",
+        body=build_body(
+            "przypominamy o przeglądzie okresowym. Prosimy o kontakt, aby umówić wizytę.",
+            "Urządzenie: {deviceName}",
+            "Termin przeglądu: {serviceDate}",
+        ),
+        placeholders=COMMON_PLACEHOLDERS + DEVICE_PLACEHOLDERS,
     ),
     MessageTemplateKey.PAYMENT_REMINDER: TemplateDefinition(
         subject="Przypomnienie o płatności – {companyName}",

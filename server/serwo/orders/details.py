@@ -15,9 +15,14 @@ from serwo.core.errors import NotFoundError
 from serwo.core.money import ZERO, sum_amounts
 from serwo.core.records import get_record
 from serwo.orders.access import can_edit_order
+from serwo.orders.coverage import fetch_contract_visits
+from serwo.orders.estimate_schemas import EstimateResponse
+from serwo.orders.estimates import fetch_current_estimates
 from serwo.orders.models import (
     Child,
     Order,
+    OrderChecklistAnswer,
+    OrderEstimate,
     OrderLine,
     OrderPhoto,
     OrderSignature,
@@ -28,17 +33,19 @@ from serwo.orders.schemas import OrderLineResponse, OrderResponse
 from serwo.orders.stock_queries import fetch_issued_quantities, fetch_pending_issues_by_order_id
 from serwo.orders.transitions import OrderStatus
 
-SELECT_ORDERS = select_orders(OrderResponse)
+SELECT_ORDERS = select_orders(OrderResponse).add_columns(Order.has_checklist)
 
 
 def fetch_children(
     session: Session,
     model: type[Child],
     order_ids: Sequence[UUID],
-    sort_column: SQLColumnExpression[Any],
+    *sort_columns: SQLColumnExpression[Any],
 ) -> defaultdict[UUID, list[Child]]:
-    children_by_order_id = defaultdict(list)
-    statement = select(model).where(model.order_id.in_(order_ids)).order_by(sort_column)
+    children_by_order_id: defaultdict[UUID, list[Child]] = defaultdict(list)
+    if not order_ids:
+        return children_by_order_id
+    statement = select(model).where(model.order_id.in_(order_ids)).order_by(*sort_columns)
     for child in session.scalars(statement):
         children_by_order_id[child.order_id].append(child)
     return children_by_order_id
@@ -49,6 +56,12 @@ def build_line_response(
 ) -> OrderLineResponse:
     response = OrderLineResponse.model_validate(line)
     response.issued_qty = issued_quantities.get(line.id, ZERO)
+    return response
+
+
+def build_estimate_response(estimate: OrderEstimate, order_gross: Decimal) -> EstimateResponse:
+    response = EstimateResponse.model_validate(estimate)
+    response.is_outdated = estimate.total_gross != order_gross
     return response
 
 
@@ -74,15 +87,28 @@ def fetch_orders(
         and any(change.status is OrderStatus.DONE for change in history[row.id])
     ]
     pending_issues = fetch_pending_issues_by_order_id(session, candidate_ids)
+    estimates = fetch_current_estimates(session, [row.id for row in rows if row.estimate_status])
+    contract_visits = fetch_contract_visits(session, [row.id for row in rows if row.contract_id])
+    checklist_answers = fetch_children(
+        session,
+        OrderChecklistAnswer,
+        [row.id for row in rows if row.has_checklist],
+        OrderChecklistAnswer.position,
+        OrderChecklistAnswer.label,
+    )
 
     orders = []
     for row in rows:
         totals = sum_amounts(line.amounts for line in lines[row.id])
+        estimate = estimates.get(row.id)
         fields = {
             **row._asdict(),
             "can_edit": can_edit_order(actor, technician_id=row.technician_id),
             "lines": [build_line_response(line, issued_quantities) for line in lines[row.id]],
             "pending_stock_issue": pending_issues.get(row.id),
+            "estimate": build_estimate_response(estimate, totals.gross) if estimate else None,
+            "contract_visit": contract_visits.get(row.id),
+            "checklist_answers": checklist_answers[row.id],
             "status_history": history[row.id],
             "photos": photos[row.id],
             "signature": signatures[row.id][-1] if signatures[row.id] else None,

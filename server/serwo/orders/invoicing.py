@@ -10,12 +10,23 @@ from serwo.core.money import ZERO, Amounts, VatRate, calculate_line_amounts
 from serwo.orders.models import Order, OrderLine
 
 
+def require_paid_order(order: Order) -> None:
+    if order.is_covered:
+        raise ConflictError(
+            "order_is_covered",
+            f"Order {order.id} has {order.coverage} coverage, so its lines are not chargeable.",
+            {"coverage": order.coverage},
+        )
+
+
 def get_uninvoiced_qty(line: OrderLine) -> Decimal:
     """A correction can raise the invoiced quantity above the ordered one, hence the floor of 0."""
     return max(line.qty - line.invoiced_qty, ZERO)
 
 
 def get_uninvoiced_lines(order: Order) -> list[OrderLine]:
+    """Return the lines that an invoice or an advance can take. A covered order is refused."""
+    require_paid_order(order)
     return [line for line in order.lines if get_uninvoiced_qty(line)]
 
 
@@ -41,6 +52,7 @@ def calculate_uninvoiced_gross(order: Order) -> Decimal:
 
 def check_uninvoiced_qty(order: Order, *, line_id: UUID, name: str, qty: Decimal) -> None:
     """Refuse to invoice more of an order line than is left. A deleted line has nothing left."""
+    require_paid_order(order)
     available_qty = sum(
         (get_uninvoiced_qty(line) for line in order.lines if line.id == line_id), ZERO
     )

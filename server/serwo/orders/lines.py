@@ -72,7 +72,7 @@ def append_line(
 
 def complete_line_change(session: Session, order: Order, changed_line: OrderLine) -> None:
     """Apply the rules that depend on all lines of `order`."""
-    if calculate_uninvoiced_gross(order) < order.advance_gross:
+    if order.advance_gross and calculate_uninvoiced_gross(order) < order.advance_gross:
         raise ConflictError(
             "order_total_below_advances",
             f"The uninvoiced total of order {order.id} is below its advances.",

@@ -1,9 +1,19 @@
 """Order lists: filters, search and sorting."""
 
-from datetime import date
+from datetime import UTC, date, datetime
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select, union
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    case,
+    func,
+    or_,
+    select,
+    union,
+)
 from sqlalchemy.orm import Session
 
 from serwo.auth.models import User
@@ -13,12 +23,28 @@ from serwo.core.schemas import ApiModel
 from serwo.core.search import match_search_text
 from serwo.customers.models import Customer
 from serwo.devices.models import Device
-from serwo.orders.models import Order, OrderLine
+from serwo.orders.models import Order, OrderCoverage, OrderLine, OrderLocation
 from serwo.orders.schemas import OrderQuery, OrderSort, OrderSummary
 from serwo.orders.transitions import UNFINISHED_STATUSES, OrderStatus
 
 # A trigram index needs three characters.
 MIN_INDEXED_SEARCH_LENGTH = 3
+
+EQUALITY_FILTERS = {"technician_id", "customer_id", "device_id", "contract_id", "location"}
+# A null date sorts last.
+SORT_COLUMNS: dict[OrderSort, SQLColumnExpression[Any]] = {
+    OrderSort.NEWEST: Order.created_at,
+    OrderSort.OLDEST: Order.created_at,
+    OrderSort.DUE_DATE: func.coalesce(Order.due_date, date.max),
+    OrderSort.SCHEDULED_AT: func.coalesce(Order.scheduled_at, datetime.max.replace(tzinfo=UTC)),
+}
+
+
+def build_visit_address_column() -> ColumnElement[str]:
+    locality = func.nullif(func.concat_ws(" ", Customer.postal_code, Customer.city), "")
+    customer_address = func.nullif(func.concat_ws(", ", Customer.address, locality), "")
+    is_on_site = Order.location == OrderLocation.MOBILE
+    return case((is_on_site, func.coalesce(Order.site_address, customer_address)))
 
 
 def select_orders(item_model: type[ApiModel]) -> Select[*tuple[Any, ...]]:
@@ -30,6 +56,7 @@ def select_orders(item_model: type[ApiModel]) -> Select[*tuple[Any, ...]]:
             Device.name.label("device_name"),
             Device.serial.label("device_serial"),
             User.name.label("technician_name"),
+            build_visit_address_column().label("visit_address"),
         )
         .join_from(Order, Customer, Customer.id == Order.customer_id)
         .outerjoin(Device, Device.id == Order.device_id)
@@ -57,6 +84,7 @@ def match_uninvoiced() -> ColumnElement[bool]:
     unbilled_order_ids = select(OrderLine.order_id).where(OrderLine.invoiced_qty < OrderLine.qty)
     return and_(
         Order.status.in_([OrderStatus.DONE, OrderStatus.HANDED_OVER]),
+        Order.coverage == OrderCoverage.PAID,
         Order.id.in_(unbilled_order_ids.where(OrderLine.gross > 0)),
     )
 
@@ -95,19 +123,19 @@ def match_order_search(search_text: str) -> ColumnElement[bool]:
 
 
 def build_order_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = []
+    values = query.model_dump(include=EQUALITY_FILTERS, exclude_none=True, by_alias=False)
+    conditions = [getattr(Order, name) == value for name, value in values.items()]
     if query.status:
         conditions.append(Order.status.in_(query.status))
-    if query.technician_id:
-        conditions.append(Order.technician_id == query.technician_id)
-    if query.customer_id:
-        conditions.append(Order.customer_id == query.customer_id)
-    if query.device_id:
-        conditions.append(Order.device_id == query.device_id)
-    if query.location:
-        conditions.append(Order.location == query.location)
     if query.date_from or query.date_to:
         conditions.append(match_order_period(query.date_from, query.date_to))
+    if query.scheduled_from or query.scheduled_to:
+        conditions.append(
+            match_instant_period(Order.scheduled_at, query.scheduled_from, query.scheduled_to)
+        )
+    if query.is_scheduled is not None:
+        is_scheduled = Order.scheduled_at.is_not(None)
+        conditions.append(is_scheduled if query.is_scheduled else ~is_scheduled)
     if query.is_today:
         conditions.append(match_today())
     if query.is_uninvoiced:
@@ -118,15 +146,11 @@ def build_order_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
 
 
 def list_orders(session: Session, *, query: OrderQuery) -> Page[OrderSummary]:
-    is_sorted_by_due_date = query.sort is OrderSort.DUE_DATE
-    sort_column = (
-        func.coalesce(Order.due_date, date.max) if is_sorted_by_due_date else Order.created_at
-    )
     return fetch_page(
         session,
         SELECT_ORDER_SUMMARIES.where(*build_order_conditions(query)),
         item_model=OrderSummary,
         query=query,
-        sort_key=(sort_column, Order.id),
+        sort_key=(SORT_COLUMNS[query.sort], Order.id),
         descending=query.sort is OrderSort.NEWEST,
     )

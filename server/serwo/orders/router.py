@@ -7,18 +7,25 @@ from fastapi.responses import FileResponse
 from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.core.clock import OccurredAt
 from serwo.core.database import SessionDependency
+from serwo.core.errors import ConflictError
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page
 from serwo.orders import (
+    checklists,
     details,
+    estimates,
     lines,
     photos,
     queries,
     service,
     signatures,
     status,
+    status_links,
     stock_documents,
 )
+from serwo.orders.access import lock_editable_order
+from serwo.orders.checklist_schemas import OrderChecklistUpdate
+from serwo.orders.estimate_schemas import EstimateAnswer, EstimateCreate
 from serwo.orders.photos import OrderPhotoCreate, PhotoSize
 from serwo.orders.schemas import (
     OrderCreate,
@@ -33,6 +40,7 @@ from serwo.orders.schemas import (
     OrderStatusRequest,
     OrderSummary,
     OrderUpdate,
+    StatusLinkResponse,
 )
 from serwo.stock.document_queries import get_stock_document
 from serwo.stock.document_schemas import StockDocumentResponse
@@ -42,6 +50,7 @@ router = APIRouter(tags=["orders"], dependencies=ANY_ROLE)
 OrderId = Annotated[UUID, Path(alias="orderId")]
 LineId = Annotated[UUID, Path(alias="lineId")]
 PhotoId = Annotated[UUID, Path(alias="photoId")]
+EstimateId = Annotated[UUID, Path(alias="estimateId")]
 
 
 @router.get("/orders")
@@ -174,3 +183,66 @@ def delete_order_photo(
     session: SessionDependency, actor: CurrentActor, order_id: OrderId, photo_id: PhotoId
 ) -> None:
     photos.delete_order_photo(session, actor=actor, order_id=order_id, photo_id=photo_id)
+
+
+@router.patch("/orders/{orderId}/checklist")
+def update_order_checklist(
+    session: SessionDependency,
+    actor: CurrentActor,
+    order_id: OrderId,
+    request: OrderChecklistUpdate,
+) -> OrderResponse:
+    checklists.update_order_checklist(session, actor=actor, order_id=order_id, request=request)
+    return details.get_order(session, actor=actor, order_id=order_id)
+
+
+@router.post("/orders/{orderId}/estimates", status_code=201)
+def create_order_estimate(
+    session: SessionDependency, actor: CurrentActor, order_id: OrderId, request: EstimateCreate
+) -> OrderResponse:
+    """Store the current lines as the order's estimate, and return the order."""
+    estimates.create_estimate(session, actor=actor, order_id=order_id, request=request)
+    return details.get_order(session, actor=actor, order_id=order_id)
+
+
+@router.post("/orders/{orderId}/estimates/{estimateId}/answer")
+def answer_order_estimate(
+    session: SessionDependency,
+    actor: CurrentActor,
+    order_id: OrderId,
+    estimate_id: EstimateId,
+    request: EstimateAnswer,
+    occurred_at: OccurredAt,
+) -> OrderResponse:
+    """Record an answer that the customer gave by phone."""
+    estimates.answer_estimate(
+        session,
+        lock_editable_order(session, actor=actor, order_id=order_id),
+        estimate_id=estimate_id,
+        is_accepted=request.is_accepted,
+        answered_at=occurred_at,
+        recorded_by=actor,
+    )
+    return details.get_order(session, actor=actor, order_id=order_id)
+
+
+@router.post("/orders/{orderId}/return-unrepaired")
+def return_order_unrepaired(
+    session: SessionDependency, actor: CurrentActor, order_id: OrderId, occurred_at: OccurredAt
+) -> OrderResponse:
+    estimates.return_unrepaired(session, actor=actor, order_id=order_id, occurred_at=occurred_at)
+    return details.get_order(session, actor=actor, order_id=order_id)
+
+
+@router.post("/orders/{orderId}/status-link")
+def create_status_link(session: SessionDependency, order_id: OrderId) -> StatusLinkResponse:
+    """Return the order's link. If it has none that is valid, create one."""
+    link = status_links.get_or_create_status_link(session, order_id=order_id)
+    if link is None:
+        raise ConflictError("status_link_expired", f"The links of order {order_id} have expired.")
+    return link
+
+
+@router.delete("/orders/{orderId}/status-link", status_code=204)
+def revoke_status_link(session: SessionDependency, actor: CurrentActor, order_id: OrderId) -> None:
+    status_links.revoke_status_link(session, actor=actor, order_id=order_id)

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from serwo.catalog.models import ProductKind
+from serwo.contracts.models import VisitPeriod
 from serwo.core.fields import (
     Code,
     DateInput,
@@ -24,7 +25,15 @@ from serwo.core.money import ZERO, PriceMode, VatRate
 from serwo.core.pagination import PageQuery
 from serwo.core.priced_lines import MAX_LINE_COUNT, PricedLineInput, PricedLineResponse
 from serwo.core.schemas import OMITTED, ApiModel, CreateRequest, RequestModel
-from serwo.orders.models import OrderLocation, OrderPriority, PhotoStage
+from serwo.orders.checklist_schemas import ChecklistAnswerResponse
+from serwo.orders.estimate_schemas import EstimateResponse
+from serwo.orders.models import (
+    EstimateStatus,
+    OrderCoverage,
+    OrderLocation,
+    OrderPriority,
+    PhotoStage,
+)
 from serwo.orders.transitions import OrderStatus
 from serwo.stock.schemas import Shortage
 
@@ -61,6 +70,14 @@ class OrderFields(RequestModel):
     site_address: OptionalName = None
     work_performed: OptionalLongText = None
     price_mode: PriceMode = PriceMode.NET
+    accessories: OptionalLongText = None
+    device_condition: OptionalLongText = None
+    cost_limit_gross: MoneyInput | None = None
+    is_inspection: bool = Field(
+        default=False, description="The handover sets the device's next service date."
+    )
+    coverage: OrderCoverage = OrderCoverage.PAID
+    contract_id: UUID | None = Field(default=None, description="Required for contract coverage.")
 
 
 class OrderCreate(OrderFields, CreateRequest):
@@ -96,19 +113,24 @@ class OrderSort(StrEnum):
     NEWEST = "newest"
     OLDEST = "oldest"
     DUE_DATE = "due_date"
+    SCHEDULED_AT = "scheduled_at"
 
 
 class OrderQuery(PageQuery):
-    status: list[OrderStatus] = Field(default_factory=list)
+    status: list[OrderStatus] = Field(default_factory=list, max_length=len(OrderStatus))
     technician_id: UUID | None = None
     customer_id: UUID | None = None
     device_id: UUID | None = None
+    contract_id: UUID | None = None
     location: OrderLocation | None = None
     date_from: DateInput | None = Field(
         default=None,
         description="Matches the visit or due date, or the creation date if neither is set.",
     )
     date_to: DateInput | None = None
+    scheduled_from: DateInput | None = Field(default=None, description="The earliest visit date.")
+    scheduled_to: DateInput | None = Field(default=None, description="The latest visit date.")
+    is_scheduled: bool | None = None
     is_today: bool = Field(default=False, description="Only the dashboard's orders of today.")
     is_uninvoiced: bool = Field(default=False, description="Only finished, unbilled work.")
     sort: OrderSort = OrderSort.NEWEST
@@ -134,6 +156,12 @@ class OrderSummary(ApiModel):
     created_at: datetime
     finished_at: datetime | None
     closed_at: datetime | None
+    visit_address: str | None = Field(
+        default=None, description="On site only: `siteAddress`, or else the customer's address."
+    )
+    coverage: OrderCoverage = OrderCoverage.PAID
+    is_inspection: bool = False
+    estimate_status: EstimateStatus | None = None
 
 
 class OrderLineResponse(PricedLineResponse):
@@ -181,11 +209,28 @@ class PendingStockIssue(ApiModel):
     short_items: list[Shortage]
 
 
+class ContractVisit(ApiModel):
+    """`visitNumber` can exceed `includedVisits`. A cancelled order has none."""
+
+    contract_title: str
+    visit_number: int | None
+    included_visits: int | None
+    visit_period: VisitPeriod
+
+
 class OrderResponse(OrderSummary):
     can_edit: bool
     site_address: str | None
     work_performed: str | None
     price_mode: PriceMode
+    accessories: str | None = None
+    device_condition: str | None = None
+    cost_limit_gross: Money | None = None
+    is_returned_unrepaired: bool = False
+    contract_id: UUID | None = None
+    contract_visit: ContractVisit | None = None
+    estimate: EstimateResponse | None = None
+    checklist_answers: list[ChecklistAnswerResponse] = Field(default_factory=list)
     lines: list[OrderLineResponse]
     status_history: list[OrderStatusChangeResponse]
     photos: list[OrderPhotoResponse]
@@ -194,3 +239,8 @@ class OrderResponse(OrderSummary):
     total_net: Money
     total_vat: Money
     total_gross: Money
+
+
+class StatusLinkResponse(ApiModel):
+    url: str
+    expires_at: datetime | None = Field(description="Null while the order is open.")

@@ -16,11 +16,16 @@ from serwo.devices.models import Device
 from serwo.numbering.models import DocumentType
 from serwo.numbering.service import allocate_number
 from serwo.orders.access import can_edit_order, lock_editable_order, require_open_order
+from serwo.orders.coverage import apply_coverage
 from serwo.orders.lines import append_line, fetch_product_kinds
-from serwo.orders.models import Order, OrderLine
+from serwo.orders.models import Order, OrderCoverage, OrderLine
 from serwo.orders.schemas import OrderCreate, OrderLineCreate, OrderUpdate
 from serwo.orders.status import record_status
 from serwo.orders.transitions import UNSTARTED_STATUSES, OrderStatus
+
+COVERAGE_FIELDS = {"coverage", "contract_id"}
+# The fields on which the validity of an order's coverage depends.
+COVERAGE_INPUT_FIELDS = COVERAGE_FIELDS | {"device_id", "scheduled_at"}
 
 
 def check_device(session: Session, *, device_id: UUID | None, customer_id: UUID) -> None:
@@ -66,6 +71,8 @@ def create_order(
     for index, line in enumerate(request.lines):
         append_line(order, line, product_kinds, path_prefix=f"lines.{index}.")
 
+    apply_coverage(session, order, occurred_at=occurred_at)
+
     order.status = get_unstarted_status(order.technician_id)
     order.number = allocate_number(
         session, document_type=DocumentType.ORDER, issue_date=get_today()
@@ -93,12 +100,23 @@ def assign_technician(
         record_status(session, order, actor=actor, occurred_at=occurred_at)
 
 
+def is_coverage_correction(order: Order, *, actor: Actor, request: OrderUpdate) -> bool:
+    """The office may change who pays after the handover, which is when it invoices."""
+    is_handed_over = order.status is OrderStatus.HANDED_OVER
+    return (
+        is_handed_over and not actor.is_technician and request.model_fields_set <= COVERAGE_FIELDS
+    )
+
+
 def update_order(
     session: Session, *, actor: Actor, order_id: UUID, request: OrderUpdate, occurred_at: datetime
 ) -> Order:
     order = lock_editable_order(session, actor=actor, order_id=order_id)
-    require_open_order(order)
+    if not is_coverage_correction(order, actor=actor, request=request):
+        require_open_order(order)
     values = request.get_sent_fields()
+    if values.get("coverage", order.coverage) is not OrderCoverage.CONTRACT:
+        values.setdefault("contract_id", None)
 
     check_device(session, device_id=request.device_id, customer_id=order.customer_id)
     if values.get("price_mode", order.price_mode) is not order.price_mode and order.lines:
@@ -108,5 +126,10 @@ def update_order(
         assign_technician(
             session, order, actor=actor, technician_id=technician_id, occurred_at=occurred_at
         )
-    update_record(order, values)
+    changed_fields = {name for name, value in values.items() if value != getattr(order, name)}
+    # An unknown contractId must reach its validation, not the foreign key.
+    with session.no_autoflush:
+        update_record(order, values)
+        if changed_fields & COVERAGE_INPUT_FIELDS:
+            apply_coverage(session, order, occurred_at=occurred_at)
     return order

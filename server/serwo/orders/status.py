@@ -9,8 +9,11 @@ from sqlalchemy.orm import Session
 from serwo.auth.actor import Actor
 from serwo.auth.models import User
 from serwo.catalog.models import ProductKind
+from serwo.core.clock import get_business_date
 from serwo.core.errors import ConflictError
-from serwo.core.records import get_record
+from serwo.core.records import get_record, lock_record
+from serwo.devices.models import Device
+from serwo.devices.service_dates import schedule_next_service
 from serwo.orders.access import lock_editable_order
 from serwo.orders.models import Order, OrderStatusChange
 from serwo.orders.schemas import OrderStatusRequest
@@ -45,6 +48,11 @@ def get_opening_time(session: Session, order: Order) -> datetime:
     return session.scalar(statement) or order.created_at
 
 
+def require_lines(order: Order) -> None:
+    if not order.lines:
+        raise ConflictError("order_has_no_lines", f"Order {order.id} has no lines.")
+
+
 def check_transition(order: Order, request: OrderStatusRequest) -> None:
     is_stale = request.from_status not in (None, order.status)
     if is_stale or request.status not in NEXT_STATUSES[order.status]:
@@ -54,8 +62,17 @@ def check_transition(order: Order, request: OrderStatusRequest) -> None:
             f"{request.from_status or order.status} to {request.status}.",
             {"status": order.status},
         )
-    if request.status is OrderStatus.DONE and not order.lines:
-        raise ConflictError("order_has_no_lines", f"Order {order.id} has no lines.")
+    if request.status is OrderStatus.DONE:
+        require_lines(order)
+
+
+def hand_over_order(session: Session, order: Order, *, occurred_at: datetime) -> None:
+    order.closed_at = occurred_at
+    if order.technician_id:
+        order.commission_pct = get_record(session, User, order.technician_id).commission_pct
+    if order.is_inspection and order.device_id:
+        device = lock_record(session, Device, order.device_id)
+        schedule_next_service(device, last_service_date=get_business_date(occurred_at))
 
 
 def change_order_status(
@@ -84,8 +101,6 @@ def change_order_status(
     elif order.status is OrderStatus.CANCELLED:
         rebuild_stock_drafts(session, order)
     elif order.status is OrderStatus.HANDED_OVER:
-        order.closed_at = occurred_at
-        if order.technician_id:
-            order.commission_pct = get_record(session, User, order.technician_id).commission_pct
+        hand_over_order(session, order, occurred_at=occurred_at)
     record_status(session, order, actor=actor, occurred_at=occurred_at, reason=request.reason)
     return order

@@ -63,6 +63,7 @@ class ReminderStatus(ApiModel):
 class TemplateRenderQuery(ApiModel):
     customer_id: UUID | None = None
     order_id: UUID | None = None
+    device_id: UUID | None = Field(default=None, description="Defaults to the order's device.")
 
 
 class RenderedTemplate(MessageText):

@@ -29,6 +29,7 @@ QUEUEABLE_ENDPOINTS: list[Endpoint] = [
     customers.update_customer,
     devices.create_device,
     devices.update_device,
+    devices.create_counter_reading,
     notes.create_note,
     orders.create_order,
     orders.update_order,
@@ -38,6 +39,9 @@ QUEUEABLE_ENDPOINTS: list[Endpoint] = [
     orders.delete_order_line,
     orders.create_order_signature,
     orders.delete_order_photo,
+    orders.update_order_checklist,
+    orders.answer_order_estimate,
+    orders.return_order_unrepaired,
 ]
 ENDPOINTS_BY_TYPE = {endpoint.__name__: endpoint for endpoint in QUEUEABLE_ENDPOINTS}
 

@@ -4,6 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from serwo.checklists.schemas import ChecklistTemplateResponse
+from serwo.contracts.schemas import ContractResponse
 from serwo.core.error_handlers import Refusal
 from serwo.core.fields import Code, InstantInput
 from serwo.core.schemas import ApiModel, RequestModel
@@ -52,3 +54,7 @@ class SyncResponse(ApiModel):
 
 class WorkingSet(RecordSet):
     history_orders: list[OrderSummary]
+    contracts: list[ContractResponse] = Field(
+        default_factory=list, description="The active contracts of `customers`, without fees."
+    )
+    checklist_templates: list[ChecklistTemplateResponse] = Field(default_factory=list)

@@ -186,3 +186,12 @@ def test_database_outage_fails_request_for_retry(technician_client, order, monke
     response = technician_client.post("/sync", json={"mutations": [build_note_mutation(order)]})
 
     assert read_refusal(response) == (503, "service_unavailable")
+
+
+def test_status_change_is_not_dated_before_opening(technician_client, order):
+    mutation = build_mutation("change_order_status", orderId=order["id"], status="in_progress")
+
+    response = sync_mutations(technician_client, {**mutation, "occurredAt": "2001-01-01T00:00:00Z"})
+
+    opening, change = response["records"]["orders"][0]["statusHistory"]
+    assert change["occurredAt"] == opening["occurredAt"]

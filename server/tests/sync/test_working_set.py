@@ -1,3 +1,4 @@
+from tests.factories.contracts import create_contract
 from tests.factories.customers import create_customer, create_device
 from tests.factories.notes import create_note
 from tests.factories.orders import build_order_line, change_order_status, create_order
@@ -79,3 +80,14 @@ def test_query_count_does_not_grow_with_orders(technician_client):
         create_order(technician_client, lines=[build_order_line()])
 
     assert count_queries(technician_client) == expected_count
+
+
+def test_working_set_holds_active_contracts_without_fees(owner_client, order):
+    customer = {"id": order["customerId"]}
+    expected_id = create_contract(owner_client, customer)["id"]
+    create_contract(owner_client, customer, end="2026-01-31")
+
+    [contract] = get_working_set(owner_client)["contracts"]
+
+    assert contract["id"] == expected_id
+    assert not contract.keys() & {"monthlyNet", "counterPrices"}
