@@ -1,0 +1,1 @@
+"""The list of devices that are due for service."""

@@ -1,0 +1,1 @@
+"""The status page that a customer opens without signing in."""

@@ -1,0 +1,126 @@
+from itertools import permutations
+
+import pytest
+
+from tests.factories.billing import bill_month, create_metered_contract, run_billing
+from tests.factories.counters import create_reading
+
+
+def bill_usage(client, month):
+    [usage] = bill_month(client, month)["usages"]
+    return usage["unitCount"], usage["allowance"]
+
+
+@pytest.mark.usefixtures("contract")
+def test_usage_within_allowance_bills_only_fee(client, device):
+    create_reading(client, device, 10_900, "2026-01-31")
+
+    assert bill_month(client, "2026-01")["totalNet"] == "300.00"
+
+
+def test_partial_month_counts_from_opening_reading(client, device):
+    create_metered_contract(client, device, start="2026-02-15")
+    create_reading(client, device, 20_000, "2026-02-13")
+    create_reading(client, device, 20_700, "2026-02-28")
+
+    assert bill_usage(client, "2026-02") == (700, 500)
+
+
+@pytest.mark.usefixtures("contract")
+def test_contract_without_reading_is_skipped(client, device):
+    [skipped] = run_billing(client, "2026-01")["skippedContracts"]
+
+    [missing] = skipped["missingReadings"]
+    assert skipped["code"] == "missing_readings"
+    assert (missing["deviceId"], missing["isOpeningMissing"]) == (device["id"], False)
+
+
+def test_usage_before_contract_is_not_billed(client, device):
+    create_metered_contract(client, device, start="2026-03-01")
+    create_reading(client, device, 50_000, "2026-03-31")
+
+    [skipped] = run_billing(client, "2026-03")["skippedContracts"]
+
+    assert skipped["missingReadings"][0]["isOpeningMissing"]
+
+
+@pytest.mark.parametrize("months", list(permutations(["2026-01", "2026-02", "2026-03"])))
+@pytest.mark.usefixtures("contract")
+def test_months_can_be_billed_in_any_order(client, device, months):
+    for value, day in [(12_000, "2026-01-31"), (15_000, "2026-02-28"), (19_000, "2026-03-31")]:
+        create_reading(client, device, value, day)
+
+    usages = {month: bill_usage(client, month) for month in months}
+
+    assert usages == {"2026-01": (2000, 1000), "2026-02": (3000, 1000), "2026-03": (4000, 1000)}
+
+
+@pytest.mark.usefixtures("contract")
+def test_deleting_draft_frees_month_and_usage(client, device):
+    create_reading(client, device, 12_000, "2026-01-31")
+    create_reading(client, device, 15_000, "2026-02-28")
+    draft = bill_month(client, "2026-01")
+    bill_month(client, "2026-02")
+
+    client.delete(f"/invoices/{draft['id']}")
+
+    assert bill_usage(client, "2026-01") == (2000, 1000)
+
+
+@pytest.mark.usefixtures("contract")
+def test_deferred_usage_keeps_its_allowance(client, device):
+    bill_month(client, "2026-01", allowMissingReadings=True)
+    create_reading(client, device, 15_000, "2026-02-28")
+
+    assert bill_usage(client, "2026-02") == (5000, 2000)
+
+
+@pytest.mark.usefixtures("contract")
+def test_late_reading_is_billed_next_month(client, device):
+    create_reading(client, device, 12_000, "2026-01-20")
+    bill_month(client, "2026-01")
+    create_reading(client, device, 12_500, "2026-01-30")
+    create_reading(client, device, 15_000, "2026-02-28")
+
+    assert bill_usage(client, "2026-02") == (3000, 1000)
+
+
+@pytest.mark.usefixtures("contract")
+def test_backdated_reading_bills_no_unit_twice(client, device):
+    create_reading(client, device, 15_000, "2026-02-28")
+    bill_month(client, "2026-02")
+    create_reading(client, device, 13_000, "2026-01-31")
+
+    assert bill_usage(client, "2026-01") == (0, 1000)
+
+
+@pytest.mark.parametrize(("initial_value", "expected_count"), [(None, 2800), (500, 2300)])
+@pytest.mark.usefixtures("contract")
+def test_usage_spans_counter_replacement(client, device, initial_value, expected_count):
+    create_reading(client, device, 12_000, "2026-01-15")
+    create_reading(
+        client, device, 800, "2026-01-31", isCounterReplaced=True, initialValue=initial_value
+    )
+
+    assert bill_usage(client, "2026-01") == (expected_count, 1000)
+
+
+def test_renewal_continues_from_last_reading(client, device):
+    create_metered_contract(client, device, end="2026-01-31")
+    create_metered_contract(client, device, start="2026-02-01")
+    create_reading(client, device, 12_000, "2026-01-15")
+    create_reading(client, device, 15_000, "2026-02-28")
+    bill_month(client, "2026-01")
+
+    assert bill_usage(client, "2026-02") == (3000, 1000)
+
+
+def test_extended_contract_drops_no_usage(client, device):
+    contract = create_metered_contract(client, device, end="2026-01-15")
+    for value, day in [(12_000, "2026-01-15"), (13_000, "2026-01-31"), (15_000, "2026-02-28")]:
+        create_reading(client, device, value, day)
+    bill_month(client, "2026-01")
+
+    client.patch(f"/contracts/{contract['id']}", json={"end": None})
+
+    assert bill_usage(client, "2026-02") == (3000, 1516)
