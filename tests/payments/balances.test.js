@@ -11,6 +11,8 @@ const SKIPPED_CUSTOMER = {
   code: 'missing_contact',
 };
 
+beforeEach(() => server.setHandler('list_reminder_statuses', () => []));
+
 async function openReminderPreview() {
   server.setHandler('get_message_channels', () => ({ availableChannels: ['email'] }));
   server.setHandler('preview_reminders', () => ({

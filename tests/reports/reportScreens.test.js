@@ -37,6 +37,8 @@ test('a single negative value is charted', async () => {
 });
 
 test('Share as CSV exports the report of the active tab', async () => {
+  const totals = { partsCost: '0.00', payablesCost: '0.00', totalCost: '0.00' };
+  server.setHandler('get_costs_report', () => ({ totals }));
   const { sharing } = await renderApp({ route: 'Reports' });
   await pressControl('Costs', 'tab');
   await screen.findByText('Parts issued');

@@ -55,7 +55,8 @@ export default function PaymentList({ invoiceId, payableId }) {
       </Section>
     );
   }
-  if (!list.items?.length) return null;
+  // Placeholder rows belong to the previously shown document.
+  if (!list.items?.length || list.isPlaceholderData) return null;
   return (
     <Section
       title={t('list.title')}

@@ -42,7 +42,7 @@ export default function VatSection({ payable }) {
           />
           <DetailRow label={t('vat.ksefNumber')} value={ksefNumber} />
           <DetailRow
-            label={t('vat.ksefMarker')}
+            label={t('vat.jpkMarker')}
             value={ksefMarker && t(`vat.ksefMarkers.${ksefMarker}`)}
           />
         </Card>

@@ -17,7 +17,7 @@ function TableRow({ label, details, cells, widths, variant = 'caption', color, o
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible onPress={onPress} style={styles.row}>
-      <Row>
+      <Row gap="md">
         <Row fill gap="none">
           <Text variant="label" color={onPress ? 'primary' : color}>
             {label}
