@@ -73,6 +73,15 @@ defineScenes('payments', [
   },
   { name: 'receivables-empty', isEmpty: true, steps: ({ navigate }) => navigate('Balances') },
   {
+    name: 'receivables-search',
+    async steps({ page, navigate, t }) {
+      await navigate('Balances');
+      await clickButton(page, t('payments:search.open'));
+      await page.getByRole('searchbox').fill('auto-czesci');
+      await page.getByText(t('payments:search.total')).waitFor();
+    },
+  },
+  {
     name: 'party-balance',
     async steps({ api, navigate }) {
       const [{ customerId, customerName }] = (await api.get('/receivables')).items;

@@ -31,6 +31,19 @@ defineScenes('reports', [
     },
   },
   {
+    name: 'custom-period',
+    async steps({ page, navigate, t }) {
+      const today = new Date();
+      const dayTestIdPrefix = `react-native-paper-dates-day-${today.getFullYear()}-${today.getMonth()}`;
+      await navigate('Reports');
+      await page.getByRole('radio', { name: t('reports:period.month'), exact: true }).click();
+      await page.getByRole('radio', { name: t('filters.customPeriod') }).click();
+      await page.getByTestId(`${dayTestIdPrefix}-1`).click();
+      await page.getByTestId(`${dayTestIdPrefix}-14`).click();
+      await page.getByTestId('react-native-paper-dates-save').click();
+    },
+  },
+  {
     name: 'negative-result',
     isEmpty: true,
     async steps(context) {
