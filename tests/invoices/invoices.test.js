@@ -9,6 +9,8 @@ jest.mock('../../src/components/molecules/LineRow', () => ({
   default: jest.fn(),
 }));
 
+const KSEF_NUMBER = '7250001004-20270108-0100001AF629-AF';
+
 beforeEach(() => {
   LineRow.mockImplementation(jest.requireActual('../../src/components/molecules/LineRow').default);
 });
@@ -185,6 +187,19 @@ describe('detail', () => {
     expect(server.listRecords('/invoices')).toEqual([]);
   });
 
+  test('a saved KSeF number shows on the invoice', async () => {
+    await openInvoice();
+    server.setHandler('record_ksef_number', ({ path, body }) =>
+      Object.assign(server.findRecord('/invoices', path.invoiceId), body),
+    );
+
+    await pressControl(/No KSeF number/);
+    await fillField('KSeF number', KSEF_NUMBER);
+    await pressControl('Save number');
+
+    expect(await screen.findByText(KSEF_NUMBER)).toBeOnTheScreen();
+  });
+
   test('a KSeF number in use names the invoice that has it', async () => {
     await openInvoice();
     server.refuseOperation('record_ksef_number', {
@@ -193,7 +208,7 @@ describe('detail', () => {
     });
 
     await pressControl(/No KSeF number/);
-    await fillField('KSeF number', '7250001004-20270108-0100001AF629-AF');
+    await fillField('KSeF number', KSEF_NUMBER);
     await pressControl('Save number');
 
     expect(await screen.findByText(/already saved on FV\/7\/2027/)).toBeOnTheScreen();

@@ -107,7 +107,10 @@ export default function InvoiceForm({ type, customer, draft, billing }) {
       form={form}
       type={type}
       title={t(`types.${kind}`)}
-      subtitle={joinDetails(billing?.orderNumber, t(`pricing.priceModes.${priceMode}`))}
+      subtitle={joinDetails(
+        billing?.orderNumber,
+        type !== 'advance' && t(`pricing.priceModes.${priceMode}`),
+      )}
       totalGross={totalGross}
     >
       <CustomerPickerField
