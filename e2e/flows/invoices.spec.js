@@ -221,6 +221,7 @@ test('a part sold on a receipt gets a WZ', async ({ workspace, openApp }) => {
   await workspace.office.post('/products', {
     kind: 'part',
     sku: 'RL-1',
+    unit: 'szt.',
     name: 'Rolka pobierająca',
     priceNet: '48',
     vatRate: '23',
