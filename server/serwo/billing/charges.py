@@ -24,8 +24,11 @@ class CounterCharges:
     billed_usages: list[BilledUsage] = field(default_factory=list)
 
 
-def get_opening_date(history: CounterHistory, contract_start: date) -> date:
+def get_opening_date(history: CounterHistory, period: Period, contract_start: date) -> date:
     """Return the earliest date of an opening reading. A renewal continues its predecessor's."""
+    for usage in history.billed_usages:
+        if usage.date_to + ONE_DAY == period.date_from:
+            return usage.opening_date
     while predecessor_start := history.contract_starts_by_end.get(contract_start - ONE_DAY):
         contract_start = predecessor_start
     earliest_date = contract_start - MAX_OPENING_READING_AGE
@@ -54,7 +57,7 @@ def calculate_counter_charges(
     for price in prices:
         history = histories[price.counter_id]
         period = get_usage_period(history, billing_period, contract.start)
-        opening_date = get_opening_date(history, contract.start)
+        opening_date = get_opening_date(history, period, contract.start)
         usage = BilledUsage(**vars(period), counter_id=price.counter_id, opening_date=opening_date)
         usage.unit_count = calculate_unit_count(history, usage)
         charges.billed_usages.append(usage)

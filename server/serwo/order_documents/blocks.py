@@ -18,7 +18,7 @@ from serwo.invoices.values import Party
 from serwo.orders.details import get_order
 from serwo.orders.models import OrderCoverage
 from serwo.orders.schemas import OrderResponse
-from serwo.printing.formatting import DEMO_WATERMARK
+from serwo.printing.formatting import DEMO_WATERMARK, NO_BREAK_SPACE
 from serwo.printing.schemas import (
     FieldsBlock,
     PartiesBlock,
@@ -51,7 +51,8 @@ def load_document_source(session: Session, *, actor: Actor, order_id: UUID) -> D
 def format_phone(number: str) -> str:
     """`+48600100200` gives `+48 600 100 200`."""
     number_format = phonenumbers.PhoneNumberFormat.INTERNATIONAL
-    return phonenumbers.format_number(phonenumbers.parse(number), number_format)
+    text = phonenumbers.format_number(phonenumbers.parse(number), number_format)
+    return text.replace(" ", NO_BREAK_SPACE)
 
 
 def build_contact_party(title: str, contact: Company | Customer) -> PrintParty:

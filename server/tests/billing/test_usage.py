@@ -124,3 +124,13 @@ def test_extended_contract_drops_no_usage(client, device):
     client.patch(f"/contracts/{contract['id']}", json={"end": None})
 
     assert bill_usage(client, "2026-02") == (3000, 1516)
+
+
+def test_later_start_date_drops_no_usage(client, device, contract):
+    create_reading(client, device, 12_000, "2026-01-15")
+    create_reading(client, device, 15_000, "2026-02-28")
+    bill_month(client, "2026-01")
+
+    client.patch(f"/contracts/{contract['id']}", json={"start": "2026-02-01"})
+
+    assert bill_usage(client, "2026-02") == (3000, 1000)

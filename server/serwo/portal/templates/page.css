@@ -80,7 +80,7 @@ footer { align-items: center; color: var(--text-secondary); display: flex; font-
 section .notice, details p { margin-top: 12px; }
 
 .steps { color: var(--text-secondary); display: flex; font-size: 0.75rem; gap: 4px; list-style: none; margin-top: 16px; }
-.steps li { flex: auto; }
+.steps li { flex: auto; overflow-wrap: normal; }
 .steps li::before { background: var(--border); border-radius: 999px; content: ""; display: block; height: 6px; margin-bottom: 8px; }
 .steps .reached::before { background: var(--tone); }
 .steps [aria-current] { color: var(--tone); font-weight: 700; }
