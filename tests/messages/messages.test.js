@@ -137,6 +137,16 @@ describe('composer', () => {
     await waitFor(() => expect(system.openUrl).toHaveBeenCalledWith(expectedUrl));
   });
 
+  test("offline, a demo does not offer the phone's SMS app", async () => {
+    server.company.isDemo = true;
+    await openComposer();
+    server.setReachable(false);
+
+    await pressControl('Ready for pickup', 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Needs connection' })).toBeDisabled();
+  });
+
   test('the text stays if the phone has no SMS app', async () => {
     setAvailableChannels([]);
     const { system } = await openComposer();

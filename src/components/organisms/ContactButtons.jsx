@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { callPhone, navigateToAddress } from '../../services/externalApps';
 import Button from '../atoms/Button';
@@ -9,7 +10,7 @@ export default function ContactButtons({ phone, address, style, children }) {
   const { t } = useTranslation();
   if (!phone && !address && !children) return null;
   return (
-    <Row align="stretch" style={style}>
+    <Row wrap align="stretch" style={[styles.row, style]}>
       {Boolean(phone) && (
         <Button
           fill
@@ -34,3 +35,6 @@ export default function ContactButtons({ phone, address, style, children }) {
     </Row>
   );
 }
+
+// Three buttons fit a card on a 360 pt screen. With larger text, the last one wraps.
+const styles = StyleSheet.create({ row: { columnGap: 6, rowGap: 6 } });

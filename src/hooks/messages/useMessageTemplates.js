@@ -14,13 +14,13 @@ export function useMessageTemplates() {
 }
 
 /** A mutation that takes a template key. Its result is never cached, so an amount is current. */
-export function useRenderTemplate({ customerId, orderId, onSuccess }) {
+export function useRenderTemplate({ customerId, orderId, deviceId, onSuccess }) {
   const syncRecords = useSyncRecords();
   return useMutation({
     onSuccess,
     async mutationFn(templateKey) {
-      await syncRecords(customerId, orderId);
-      return renderMessageTemplate(templateKey, { customerId, orderId });
+      await syncRecords(customerId, orderId, deviceId);
+      return renderMessageTemplate(templateKey, { customerId, orderId, deviceId });
     },
   });
 }

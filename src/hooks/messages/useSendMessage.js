@@ -8,6 +8,7 @@ import { ApiError } from '../../services/api/errors';
 import { createMessage } from '../../services/api/messages';
 import { openMessagingApp } from '../../services/messagingApps';
 import { useIsOffline } from '../../stores/connectionStore';
+import { useCompany } from '../../stores/sessionStore';
 import { useServerMutation } from '../common/useServerMutation';
 import { useSyncRecords } from '../sync/useWriteQueue';
 import { useMessageChannels } from './useMessages';
@@ -18,6 +19,7 @@ import { useMessageChannels } from './useMessages';
  */
 export function useSendMessage({ customer, orderId }) {
   const isOffline = useIsOffline();
+  const { isDemo } = useCompany();
   const channels = useMessageChannels().data;
   const syncRecords = useSyncRecords();
   // A retry of the same content reuses its id, so it goes out once. Edited content needs a new
@@ -32,8 +34,10 @@ export function useSendMessage({ customer, orderId }) {
     },
   });
 
-  /** Returns why the server cannot send on `channel`: "offline", "notConfigured" or null. */
+  /** Returns why `channel` uses the phone's own app: "offline", "notConfigured" or null. */
   function getFallbackReason(channel) {
+    // A demo's fictitious numbers may belong to real people.
+    if (isDemo) return null;
     if (channels && !channels.availableChannels.includes(channel)) return 'notConfigured';
     return isOffline ? 'offline' : null;
   }

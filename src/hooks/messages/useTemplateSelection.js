@@ -7,7 +7,7 @@ import { useRenderTemplate } from './useMessageTemplates';
 const NO_TEMPLATE = { key: null, subject: '', body: '' };
 
 /** Fills the composer's `form` from a template, and asks before it replaces typed text. */
-export function useTemplateSelection({ form, customerId, orderId, initialTemplateKey }) {
+export function useTemplateSelection({ form, initialTemplateKey, ...recordIds }) {
   const { t } = useTranslation('messages');
   const [appliedTemplate, setAppliedTemplate] = useState(NO_TEMPLATE);
   const hasTypedText = ['subject', 'body'].some(
@@ -33,8 +33,7 @@ export function useTemplateSelection({ form, customerId, orderId, initialTemplat
     variables: pendingKey,
     error,
   } = useRenderTemplate({
-    customerId,
-    orderId,
+    ...recordIds,
     onSuccess: (text, key) => applyTemplate({ ...text, key }),
   });
 
@@ -52,6 +51,7 @@ export function useTemplateSelection({ form, customerId, orderId, initialTemplat
 
   return {
     selectedKey: isPending ? pendingKey : appliedTemplate.key,
+    isPending,
     hasTypedText,
     error,
     toggleTemplate,

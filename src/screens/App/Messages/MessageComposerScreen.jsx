@@ -15,7 +15,7 @@ import RecipientCard from './RecipientCard';
 import SmsCounter from './SmsCounter';
 import TemplateChips from './TemplateChips';
 
-function MessageForm({ customer, orderId, initialTemplateKey }) {
+function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   const { isDemo } = useCompany();
@@ -33,6 +33,7 @@ function MessageForm({ customer, orderId, initialTemplateKey }) {
     form,
     customerId: customer.id,
     orderId,
+    deviceId,
     initialTemplateKey,
   });
   const { channel, body } = form.values;
@@ -52,6 +53,7 @@ function MessageForm({ customer, orderId, initialTemplateKey }) {
       form={{ ...form, dirty: selection.hasTypedText }}
       title={t('new')}
       submitLabel={t(fallbackReason ? `composer.openApp.${channel}` : `composer.send.${channel}`)}
+      needsConnection={isDemo}
       onSubmitted={leaveComposer}
     >
       <SegmentedField
@@ -77,14 +79,19 @@ function MessageForm({ customer, orderId, initialTemplateKey }) {
   );
 }
 
-/** Params: `customerId`, and optionally `orderId` and `templateKind`, the template to start from. */
+/** Params: `customerId`, and optionally `orderId`, `deviceId` and `templateKind`, a template key. */
 export default function MessageComposerScreen({ route }) {
   const { t } = useTranslation('messages');
-  const { customerId, orderId, templateKind } = route.params;
+  const { customerId, orderId, deviceId, templateKind } = route.params;
   return (
     <QueryBoundary query={useCustomer(customerId)} screenTitle={t('new')}>
       {(customer) => (
-        <MessageForm customer={customer} orderId={orderId} initialTemplateKey={templateKind} />
+        <MessageForm
+          customer={customer}
+          orderId={orderId}
+          deviceId={deviceId}
+          initialTemplateKey={templateKind}
+        />
       )}
     </QueryBoundary>
   );

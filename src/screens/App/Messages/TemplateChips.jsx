@@ -18,7 +18,10 @@ export default function TemplateChips({ selection }) {
     );
   }
   return (
-    <Section isMinor title={t('fields.template')}>
+    <Section
+      isMinor
+      title={t(selection.isPending ? 'composer.loadingTemplate' : 'fields.template')}
+    >
       <Row wrap>
         {templates
           .filter(({ kind }) => kind === 'general')

@@ -12,6 +12,7 @@ import {
   Section,
 } from '../../../../components';
 import { CONTRACT_ICON, CONTRACT_STATUS_TONES } from '../../../../constants/contracts';
+import { INVOICE_ICONS } from '../../../../constants/invoices';
 import { CHANNEL_ICONS } from '../../../../constants/messages';
 import { orderStatusTones, spacing } from '../../../../themes';
 import { formatDate } from '../../../../utils/dates';
@@ -33,8 +34,7 @@ const ROW_PROP_SELECTORS = {
     trailing: <OrderStatusBadge status={status} />,
   }),
   sale: (entry) => ({
-    icon: 'file-document-outline',
-    tone: 'blue',
+    ...INVOICE_ICONS[entry.invoiceType],
     detail: appendOtherLineCount(entry.description, entry),
     trailing: <Amount value={entry.amount} variant="bodyStrong" />,
   }),
