@@ -4,6 +4,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import text
 
 from seed.catalog import seed_catalog
+from seed.checklists import seed_checklists
 from seed.company import create_workspace
 from seed.contracts import seed_contracts
 from seed.customers import seed_customers
@@ -19,6 +20,7 @@ from serwo.main import create_app
 SEED_STEPS = [
     seed_customers,
     seed_catalog,
+    seed_checklists,
     seed_payables,
     seed_stock,
     seed_contracts,

@@ -18,6 +18,13 @@ def get_relative_instant(day_offset: int, hour: float = 8) -> datetime:
     return get_day_start(get_relative_date(day_offset)) + timedelta(hours=hour)
 
 
+def convert_day_offsets(row: dict[str, str], **field_names_by_column: str) -> None:
+    """Replace each day offset column that `row` has by a date field."""
+    for column, field_name in field_names_by_column.items():
+        if column in row:
+            row[field_name] = get_relative_date(int(row.pop(column))).isoformat()
+
+
 WORKSPACE_CREATED_AT = get_relative_instant(-HISTORY_DAY_COUNT - 1)
 
 

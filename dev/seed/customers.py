@@ -1,6 +1,6 @@
 """Customers with their devices and notes."""
 
-from seed.clock import WORKSPACE_CREATED_AT, get_relative_date, set_clock
+from seed.clock import WORKSPACE_CREATED_AT, convert_day_offsets, set_clock
 from seed.workspace import Record, Workspace, read_rows
 
 
@@ -14,10 +14,7 @@ def create_customer(workspace: Workspace, row: Record) -> None:
 
 def create_device(workspace: Workspace, row: Record) -> None:
     row["customerId"] = workspace.customers[row.pop("customer")]["id"]
-    if "counter" in row:
-        row["counter"] = int(row["counter"])
-    if "warrantyDayOffset" in row:
-        row["warrantyEnd"] = get_relative_date(int(row.pop("warrantyDayOffset"))).isoformat()
+    convert_day_offsets(row, warrantyDayOffset="warrantyEnd", serviceDayOffset="nextServiceDate")
     workspace.devices[row["serial"]] = workspace.office.post("/devices", row)
 
 

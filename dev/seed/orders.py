@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from random import Random
 
 from seed.catalog import build_line
+from seed.checklists import answer_checklist
 from seed.clock import HISTORY_DAY_COUNT, get_relative_date, get_relative_instant
 from seed.drawings import PHOTO_RENDERERS, build_signature_path, encode_photo
 from seed.invoices import invoice_order, issue_advance
@@ -27,6 +28,7 @@ CANCELLATION_REASON = "Klient zrezygnował po wycenie"
 FIRST_CURRENT_DAY_OFFSET = -6
 SATURDAY = 5
 DAILY_ORDER_PROBABILITY = 0.3
+COPIED_COLUMNS = {"priority", "coverage", "costLimitGross", "accessories", "deviceCondition"}
 MESSAGE_TEMPLATE_BY_STATUS = {"waiting_parts": "waiting_parts", "done": "ready_for_pickup"}
 
 
@@ -51,9 +53,12 @@ def build_order(workspace: Workspace, row: Record) -> Record:
         "deviceId": device["id"],
         "location": repair["location"],
         "fault": repair["fault"],
-        "priority": row.get("priority", "normal"),
+        "isInspection": row["repair"].endswith("_inspection"),
         "dueDate": get_relative_date(due_day_offset).isoformat(),
+        **{column: row[column] for column in COPIED_COLUMNS & row.keys()},
     }
+    if row.get("coverage") == "contract":
+        order["contractId"] = workspace.contracts[row["serial"]]["id"]
     if "technician" in row:
         order["technicianId"] = workspace.clients[row["technician"]].user["id"]
     if "visitHour" in row:
@@ -78,7 +83,7 @@ def change_status(workspace: Workspace, order: Record, row: Record, status: str)
         signature = {"signerName": row["signerName"], "path": build_signature_path()}
         client.post(f"{path}/signature", signature)
     client.post(f"{path}/status", {"status": status, "reason": reason})
-    if status == "handed_over":
+    if status == "handed_over" and order["coverage"] == "paid":
         invoice_order(workspace, order)
 
 
@@ -101,8 +106,20 @@ def upload_photos(workspace: Workspace, order: Record, row: Record) -> None:
         )
 
 
+def create_estimate(workspace: Workspace, order: Record, status: str) -> None:
+    path = f"/orders/{order['id']}/estimates"
+    estimate = workspace.office.post(path, {})["estimate"]
+    if status != "pending":
+        answer = {"isAccepted": status == "accepted"}
+        workspace.office.post(f"{path}/{estimate['id']}/answer", answer)
+
+
 def create_current_order(workspace: Workspace, row: Record) -> None:
     order = create_order(workspace, row)
+    if "estimateStatus" in row:
+        create_estimate(workspace, order, row["estimateStatus"])
+    if order["lines"]:
+        answer_checklist(get_assignee(workspace, row), order, REPAIRS[row["repair"]]["kind"])
     if "advanceGross" in row:
         issue_advance(workspace, order, gross=row["advanceGross"])
     if order["lines"] and row["repair"] in PHOTO_RENDERERS:

@@ -41,12 +41,13 @@ class ApiClient:
 @dataclass
 class Workspace:
     """Keys: a login for `clients` and `vans`, a name for `customers`, a serial number for
-    `devices`, a SKU for `products`, and the code in `suppliers.csv` for `suppliers`.
+    `devices` and `contracts`, a SKU for `products`, and the `code` column for `suppliers`.
     """
 
     clients: dict[str, ApiClient]
     customers: dict[str, Record] = field(default_factory=dict)
     devices: dict[str, Record] = field(default_factory=dict)
+    contracts: dict[str, Record] = field(default_factory=dict)
     products: dict[str, Record] = field(default_factory=dict)
     suppliers: dict[str, Record] = field(default_factory=dict)
     main_warehouse: Record = field(default_factory=dict)
