@@ -13,7 +13,7 @@ const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE
 function getServerExecutable(name) {
   const executable = path.join('server', '.venv', 'bin', name);
   if (!fs.existsSync(path.join(ROOT_DIRECTORY, executable))) {
-    throw new Error(`${executable} is missing. Run "poetry -C server install".`);
+    throw new Error(`${executable} is missing. Run "poetry -P server install".`);
   }
   return executable;
 }
