@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { fillField, pressControl, renderApp, server } from '../support/app';
+import { fillField, pressControl, renderApp } from '../support/app';
 import { addCustomer, addOrder, buildOrderLine } from '../support/records';
 
 const mockResize = jest.fn();

@@ -58,7 +58,7 @@ async function waitForEmptyQueue() {
 
 describe('reading', () => {
   test('an assigned order that was never opened is available after an offline start', async () => {
-    const order = addOrder({ lines: [buildOrderLine()] });
+    addOrder({ lines: [buildOrderLine()] });
     await restartOffline(await renderApp({ role: 'technician' }), 'Service hour');
 
     await pressControl(/Piekarnia Kłos/);
