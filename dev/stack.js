@@ -9,9 +9,9 @@ const DEFAULT_REDIS_URL = 'redis://127.0.0.1:6379';
 // With these, Expo's command line needs no account and no network.
 const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
-/** Returns the path, relative to ROOT_DIRECTORY, of `name` in the server's virtual environment. */
-function getServerExecutable(name) {
-  const executable = path.join('server', '.venv', 'bin', name);
+/** Returns the interpreter of the server's virtual environment, relative to ROOT_DIRECTORY. */
+function getPythonExecutable() {
+  const executable = path.join('server', '.venv', 'bin', 'python');
   if (!fs.existsSync(path.join(ROOT_DIRECTORY, executable))) {
     throw new Error(`${executable} is missing. Run "poetry -P server install".`);
   }
@@ -56,19 +56,19 @@ function buildServerEnvironment({ databaseName, dataDirectory, ports, publicUrl,
 
 /** Returns the argument vector of each server process, to be run in ROOT_DIRECTORY. */
 function buildServerCommands({ dataDirectory, ports, apiOptions }) {
-  const python = getServerExecutable('python');
+  const python = getPythonExecutable();
   const recordOption = (fileName) =>
     `--record-file=${path.relative(ROOT_DIRECTORY, path.join(dataDirectory, fileName))}`;
   return {
     api: [
-      getServerExecutable('uvicorn'),
+      python, '-m', 'uvicorn',
       '--factory',
       'serwo.main:create_app',
       `--port=${ports.api}`,
       ...apiOptions,
     ],
     worker: [
-      getServerExecutable('celery'),
+      python, '-m', 'celery',
       '--app=serwo.worker',
       '--quiet',
       'worker',
@@ -88,5 +88,5 @@ module.exports = {
   ROOT_DIRECTORY,
   buildServerCommands,
   buildServerEnvironment,
-  getServerExecutable,
+  getPythonExecutable,
 };

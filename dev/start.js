@@ -16,7 +16,7 @@ const {
   ROOT_DIRECTORY,
   buildServerCommands,
   buildServerEnvironment,
-  getServerExecutable,
+  getPythonExecutable,
 } = require('./stack');
 
 const PORTS = { api: 8000, preview: 8081, smtp: 8025, sms: 13013 };
@@ -55,7 +55,7 @@ function loadSecretKey() {
 
 /** Runs `command` of databases.py, and exits if it fails; the command prints its own error. */
 function runDatabaseCommand(command, env) {
-  const { status } = spawnSync(getServerExecutable('python'), ['dev/databases.py', command], {
+  const { status } = spawnSync(getPythonExecutable(), ['dev/databases.py', command], {
     cwd: ROOT_DIRECTORY,
     env,
     stdio: 'inherit',
@@ -75,7 +75,7 @@ function buildCommands({ isLan }) {
   return {
     ...buildServerCommands({ dataDirectory: DATA_DIRECTORY, ports: PORTS, apiOptions }),
     scheduler: [
-      getServerExecutable('celery'),
+      getPythonExecutable(), '-m', 'celery',
       '--app=serwo.worker',
       '--quiet',
       'beat',

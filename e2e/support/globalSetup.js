@@ -11,7 +11,7 @@ import {
   ROOT_DIRECTORY,
   buildServerCommands,
   buildServerEnvironment,
-  getServerExecutable,
+  getPythonExecutable,
 } from '../../dev/stack';
 import { buildLoopbackUrl, findFreePorts, listenOnFreePort } from './ports';
 import { createPreviewServer, exportPreview } from './preview';
@@ -66,7 +66,7 @@ async function startServer({ apiWorkerCount, isSeeded, dataDirectory, ports }, a
 
   const database = startProcess(
     [
-      getServerExecutable('python'),
+      getPythonExecutable(),
       'dev/databases.py',
       'temporary',
       ...(isSeeded ? ['--seeded'] : []),
