@@ -61,14 +61,18 @@ function buildServerCommands({ dataDirectory, ports, apiOptions }) {
     `--record-file=${path.relative(ROOT_DIRECTORY, path.join(dataDirectory, fileName))}`;
   return {
     api: [
-      python, '-m', 'uvicorn',
+      python,
+      '-m',
+      'uvicorn',
       '--factory',
       'serwo.main:create_app',
       `--port=${ports.api}`,
       ...apiOptions,
     ],
     worker: [
-      python, '-m', 'celery',
+      python,
+      '-m',
+      'celery',
       '--app=serwo.worker',
       '--quiet',
       'worker',

@@ -75,7 +75,9 @@ function buildCommands({ isLan }) {
   return {
     ...buildServerCommands({ dataDirectory: DATA_DIRECTORY, ports: PORTS, apiOptions }),
     scheduler: [
-      getPythonExecutable(), '-m', 'celery',
+      getPythonExecutable(),
+      '-m',
+      'celery',
       '--app=serwo.worker',
       '--quiet',
       'beat',

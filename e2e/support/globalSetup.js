@@ -65,12 +65,7 @@ async function startServer({ apiWorkerCount, isSeeded, dataDirectory, ports }, a
   };
 
   const database = startProcess(
-    [
-      getPythonExecutable(),
-      'dev/databases.py',
-      'temporary',
-      ...(isSeeded ? ['--seeded'] : []),
-    ],
+    [getPythonExecutable(), 'dev/databases.py', 'temporary', ...(isSeeded ? ['--seeded'] : [])],
     { env, stdout: 'pipe' },
   );
   addTeardown(database.stop);
