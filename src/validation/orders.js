@@ -1,6 +1,7 @@
 import { object } from 'yup';
 
 import {
+  createMoneyRule,
   createQuantityRule,
   createRequiredRule,
   createTextRule,
@@ -12,6 +13,9 @@ export const orderSchema = object({
   customer: createRequiredRule(),
   fault: createTextRule(MAX_LENGTHS.longText).required('required'),
   siteAddress: createTextRule(),
+  accessories: createTextRule(MAX_LENGTHS.longText),
+  deviceCondition: createTextRule(MAX_LENGTHS.longText),
+  costLimitGross: createMoneyRule(),
 });
 
 export const pricedLineSchema = object({

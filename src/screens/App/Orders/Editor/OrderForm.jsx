@@ -16,6 +16,7 @@ import { useHasRole } from '../../../../stores/sessionStore';
 import { orderSchema } from '../../../../validation/orders';
 import DeviceChoiceField from './DeviceChoiceField';
 import DueDateField from './DueDateField';
+import OptionalFields from './OptionalFields';
 
 export default function OrderForm({
   isNew,
@@ -66,6 +67,7 @@ export default function OrderForm({
         options={ORDER_PRIORITIES.map((value) => ({ value, label: t(`priorities.${value}`) }))}
       />
       {canAssign && <TechnicianField isOptional={UNSTARTED_STATUSES.includes(status)} />}
+      <OptionalFields />
     </FormScreen>
   );
 }

@@ -1,4 +1,13 @@
+import isMatch from 'lodash/isMatch';
+
+import { formatDecimalInput } from '../../../../utils/formatNumbers';
 import { getInitialValues } from '../../../../utils/formValues';
+
+const EMPTY_OPTIONAL_VALUES = {
+  accessories: '',
+  deviceCondition: '',
+  costLimitGross: '',
+};
 
 export const EMPTY_ORDER = {
   customer: null,
@@ -11,11 +20,17 @@ export const EMPTY_ORDER = {
   dueDate: null,
   priority: 'normal',
   technicianId: null,
+  ...EMPTY_OPTIONAL_VALUES,
 };
+
+export function hasOptionalValues(values) {
+  return !isMatch(values, EMPTY_OPTIONAL_VALUES);
+}
 
 export function getOrderFormValues(order) {
   return {
     ...getInitialValues(EMPTY_ORDER, order),
+    costLimitGross: formatDecimalInput(order.costLimitGross),
     customer: { id: order.customerId, name: order.customerName },
     device: order.deviceId && {
       id: order.deviceId,
