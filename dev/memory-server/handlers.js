@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import unionBy from 'lodash/unionBy';
+
 /** A handler throws it to refuse a request or reject a sync mutation. */
 export class Refusal extends Error {
   constructor(status, code, details = {}) {
@@ -75,6 +77,12 @@ export function createOrderHandlers(store) {
     delete_order_line({ path }) {
       getOrder(path).lines = getOrder(path).lines.filter(({ id }) => id !== path.lineId);
     },
+    update_order_checklist({ path, body }) {
+      const order = getOrder(path);
+      order.checklistAnswers = unionBy(body.answers, order.checklistAnswers, 'label');
+      return order;
+    },
+    list_checklist_templates: () => store.listRecords('/checklist-templates'),
     create_order_signature({ path, body }) {
       getOrder(path).signature = body;
       return body;

@@ -17,7 +17,9 @@ function completeRecord(collection, fields) {
       ?.responseSchema;
   const detailSchema = findSchema(`^${collection}/\\{\\w+\\}$`);
   if (detailSchema) return fillDefaults(detailSchema, fields);
-  return fillDefaults(findSchema(`^${collection}$`), { items: [fields] }).items[0];
+  const listSchema = findSchema(`^${collection}$`);
+  if (listSchema.type === 'array') return fillDefaults(listSchema.items, fields);
+  return fillDefaults(listSchema, { items: [fields] }).items[0];
 }
 
 /** Stores records by collection route, such as "/orders". It holds no business rule. */

@@ -1,3 +1,4 @@
+import { listChecklistTemplates } from '../services/api/checklists';
 import { getStockQuantities } from '../services/api/stock';
 import { getWorkingSet } from '../services/api/sync';
 import { listUsers } from '../services/api/users';
@@ -11,6 +12,12 @@ export const MAX_PAGE_SIZE = 200;
 export const staffQueryOptions = {
   queryKey: ['user', 'all'],
   queryFn: async () => (await listUsers({ limit: MAX_PAGE_SIZE })).items,
+  meta: { isPinned: true },
+};
+
+export const checklistTemplatesQueryOptions = {
+  queryKey: ['checklistTemplate', 'all'],
+  queryFn: listChecklistTemplates,
   meta: { isPinned: true },
 };
 
@@ -39,6 +46,7 @@ export async function prefetchWorkingSet(workspace) {
   await Promise.all([
     queryClient.fetchQuery(workingSetQueryOptions),
     queryClient.fetchQuery(staffQueryOptions),
+    queryClient.fetchQuery({ ...checklistTemplatesQueryOptions, staleTime: Infinity }),
   ]);
   // The quantities are fetched again only after a live event or a reconnection invalidates them.
   await queryClient.fetchQuery({

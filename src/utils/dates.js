@@ -1,4 +1,5 @@
 // A date is a "YYYY-MM-DD" string and an instant is an ISO 8601 string, as in the API.
+// Clock times are Warsaw's, as on documents and in messages, whatever the phone's time zone.
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
@@ -18,10 +19,34 @@ const businessDateFormat = new Intl.DateTimeFormat('en-US', {
   day: '2-digit',
 });
 
+const businessTimeFormat = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/Warsaw',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
+
 /** Returns the date that `instant` has in Warsaw. */
 export function getBusinessDate(instant) {
   const [month, day, year] = businessDateFormat.format(new Date(instant)).split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** Returns the "HH:mm" time that `instant` has in Warsaw. */
+export function getBusinessTime(instant) {
+  return businessTimeFormat.format(new Date(instant));
+}
+
+function getBusinessOffsetMs(timestamp) {
+  return Date.parse(`${getBusinessDate(timestamp)}T${getBusinessTime(timestamp)}:00Z`) - timestamp;
+}
+
+/** Returns the instant at which clocks in Warsaw show the "HH:mm" `time` on `date`. */
+export function buildBusinessInstant(date, time) {
+  const clockTimestamp = Date.parse(`${date}T${time}:00Z`);
+  // The first offset can belong to the other side of a daylight saving change.
+  const estimatedTimestamp = clockTimestamp - getBusinessOffsetMs(clockTimestamp);
+  return new Date(clockTimestamp - getBusinessOffsetMs(estimatedTimestamp)).toISOString();
 }
 
 export function getToday() {
@@ -59,11 +84,11 @@ export function formatRelativeDate(date) {
 }
 
 export function formatTime(instant) {
-  return formatDate(instant, 'H:mm');
+  return getBusinessTime(instant).replace(/^0/, '');
 }
 
 export function formatInstant(instant) {
-  return `${formatRelativeDate(serializeDate(parseISO(instant)))}, ${formatTime(instant)}`;
+  return `${formatRelativeDate(getBusinessDate(instant))}, ${formatTime(instant)}`;
 }
 
 export function formatPeriod(dateFrom, dateTo) {

@@ -46,19 +46,24 @@ export function createNewPasswordRule() {
   return string().required('required').min(8, 'password_too_short').max(256, 'too_long');
 }
 
-export function createDecimalRule({ decimalPlaces, lessThan, isPositive = false }) {
+export function createDecimalRule({
+  decimalPlaces,
+  lessThan,
+  isPositive = false,
+  isSigned = false,
+}) {
   const checkValue = (predicate) => (value) =>
     parseDecimal(value) === null || predicate(Big(value));
   return createParsedRule(parseDecimal, 'invalid_decimal')
     .test(
       'minimum',
       isPositive ? 'not_positive' : 'negative',
-      checkValue((value) => (isPositive ? value.gt(0) : value.gte(0))),
+      checkValue((value) => isSigned || (isPositive ? value.gt(0) : value.gte(0))),
     )
     .test(
       'maximum',
       'too_large',
-      checkValue((value) => value.lt(lessThan)),
+      checkValue((value) => value.abs().lt(lessThan)),
     )
     .test(
       'precision',

@@ -32,6 +32,14 @@ def list_checklist_templates(session: Session) -> list[ChecklistTemplateResponse
     return [ChecklistTemplateResponse.model_validate(template) for template in templates]
 
 
+def list_template_items(session: Session, *, device_kind: str) -> list[ChecklistTemplateItem]:
+    """Return the items of the template for `device_kind`, or none if it has no template."""
+    for template in session.scalars(select(ChecklistTemplate)).all():
+        if template.device_kind.lower() == device_kind.lower():
+            return template.items
+    return []
+
+
 def reserve_device_kind(session: Session, *, device_kind: str, template_id: UUID) -> None:
     """Check, under a lock, that the company can have a template for `device_kind`."""
     acquire_transaction_lock(session, f"checklist-templates:{get_company_id(session)}")

@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from serwo.core.fields import Money
 from serwo.core.schemas import RESTRICTED, ApiModel
 from serwo.orders.schemas import PendingStockIssue
@@ -17,6 +19,7 @@ class DashboardResponse(ApiModel):
     today_order_counts: dict[OrderStatus, int]
     my_open_order_count: int
     low_stock_count: int
+    due_device_count: int = Field(description="Devices due for service with no open inspection.")
     overdue_total: Money | None = RESTRICTED
     overdue_count: int | None = RESTRICTED
     pending_stock_issues: list[PendingStockIssue] | None = RESTRICTED

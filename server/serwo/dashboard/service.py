@@ -8,6 +8,7 @@ from serwo.auth.models import Role, User
 from serwo.companies.service import get_company
 from serwo.customers.models import Customer
 from serwo.dashboard.schemas import DashboardResponse, FirstSteps
+from serwo.inspections.service import count_devices_awaiting_order
 from serwo.orders.models import Order
 from serwo.orders.queries import match_today
 from serwo.orders.stock_queries import list_pending_stock_issues
@@ -46,6 +47,7 @@ def get_dashboard(session: Session, *, actor: Actor) -> DashboardResponse:
         today_order_counts=count_today_orders(session),
         my_open_order_count=count_open_orders(session, technician_id=actor.user_id),
         low_stock_count=count_low_stock_products(session),
+        due_device_count=count_devices_awaiting_order(session),
     )
     if not actor.is_technician:
         receivables = get_receivable_amounts(session)

@@ -3,7 +3,6 @@ from pydantic import Field
 from serwo.core.fields import DateInput
 from serwo.core.pagination import PageQuery
 from serwo.devices.schemas import DeviceResponse
-from serwo.orders.schemas import OrderSummary
 
 
 class DueDeviceQuery(PageQuery):
@@ -15,4 +14,3 @@ class DueDeviceQuery(PageQuery):
 class DueDevice(DeviceResponse):
     customer_phone: str | None
     customer_email: str | None
-    open_order: OrderSummary | None = Field(default=None, description="The newest open inspection.")

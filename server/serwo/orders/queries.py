@@ -30,7 +30,14 @@ from serwo.orders.transitions import UNFINISHED_STATUSES, OrderStatus
 # A trigram index needs three characters.
 MIN_INDEXED_SEARCH_LENGTH = 3
 
-EQUALITY_FILTERS = {"technician_id", "customer_id", "device_id", "contract_id", "location"}
+EQUALITY_FILTERS = {
+    "technician_id",
+    "customer_id",
+    "device_id",
+    "contract_id",
+    "location",
+    "is_inspection",
+}
 # A null date sorts last.
 SORT_COLUMNS: dict[OrderSort, SQLColumnExpression[Any]] = {
     OrderSort.NEWEST: Order.created_at,

@@ -131,6 +131,7 @@ class OrderQuery(PageQuery):
     scheduled_from: DateInput | None = Field(default=None, description="The earliest visit date.")
     scheduled_to: DateInput | None = Field(default=None, description="The latest visit date.")
     is_scheduled: bool | None = None
+    is_inspection: bool | None = None
     is_today: bool = Field(default=False, description="Only the dashboard's orders of today.")
     is_uninvoiced: bool = Field(default=False, description="Only finished, unbilled work.")
     sort: OrderSort = OrderSort.NEWEST

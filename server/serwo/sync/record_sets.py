@@ -7,7 +7,6 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
-from serwo.checklists.service import list_checklist_templates
 from serwo.contracts.queries import list_active_coverage
 from serwo.core.pagination import fetch_items, get_item_columns
 from serwo.customers.models import Customer
@@ -90,5 +89,4 @@ def get_working_set(session: Session, *, actor: Actor) -> WorkingSet:
         notes=fetch_items(session, notes, NoteResponse),
         history_orders=fetch_items(session, history_orders, OrderSummary),
         contracts=list_active_coverage(session, customer_ids=customer_ids),
-        checklist_templates=list_checklist_templates(session),
     )

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from pydantic import Field
 
-from serwo.checklists.schemas import ChecklistTemplateResponse
 from serwo.contracts.schemas import ContractResponse
 from serwo.core.error_handlers import Refusal
 from serwo.core.fields import Code, InstantInput
@@ -57,4 +56,3 @@ class WorkingSet(RecordSet):
     contracts: list[ContractResponse] = Field(
         default_factory=list, description="The active contracts of `customers`, without fees."
     )
-    checklist_templates: list[ChecklistTemplateResponse] = Field(default_factory=list)

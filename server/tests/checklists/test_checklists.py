@@ -1,5 +1,6 @@
 import pytest
 
+from tests.factories.customers import create_customer, create_device
 from tests.factories.orders import change_order_status, create_order, get_order
 from tests.support.api import read_field_errors, read_json, read_refusal
 
@@ -29,8 +30,15 @@ def order(owner_client):
     return create_order(owner_client)
 
 
-def test_working_set_holds_templates(technician_client, template):
-    assert read_json(technician_client.get("/working-set"))["checklistTemplates"] == [template]
+@pytest.fixture
+def boiler_order(owner_client):
+    customer = create_customer(owner_client)
+    device = create_device(owner_client, customer, kind="KOCIOŁ")
+    return create_order(owner_client, customer, deviceId=device["id"])
+
+
+def test_technician_lists_templates(technician_client, template):
+    assert read_json(technician_client.get("/checklist-templates")) == [template]
 
 
 def test_update_replaces_items(owner_client, template):
@@ -67,6 +75,28 @@ def test_answers_merge_by_label(owner_client, order, template):
 
     answers = read_json(response)["checklistAnswers"]
     assert (answers[0]["isChecked"], answers[1]["numberValue"]) == (True, "-12.5")
+
+
+def test_first_answer_copies_skipped_items(owner_client, boiler_order, template):
+    tick, number = template["items"]
+
+    response = patch_answers(owner_client, boiler_order, {**number, "numberValue": "0"})
+
+    assert read_json(response)["checklistAnswers"] == [
+        {**tick, "isChecked": False, "numberValue": None, "textValue": None},
+        {**number, "isChecked": False, "numberValue": "0", "textValue": None},
+    ]
+
+
+def test_removed_item_stays_only_if_answered(owner_client, boiler_order, template):
+    answer = {**template["items"][1], "numberValue": "0"}
+    patch_answers(owner_client, boiler_order, answer)
+    items = [{"label": "Zalecenia", "type": "text"}]
+    read_json(owner_client.patch(f"/checklist-templates/{template['id']}", json={"items": items}))
+
+    answers = read_json(patch_answers(owner_client, boiler_order, answer))["checklistAnswers"]
+
+    assert [answer["label"] for answer in answers] == ["Zalecenia", "Ciąg kominowy"]
 
 
 def test_answers_outlive_their_template(owner_client, order, template):

@@ -67,7 +67,7 @@ def test_office_gets_orders_with_short_items(office_client):
 
 
 def test_technician_gets_no_office_fields(technician_client):
-    expected_fields = {"todayOrderCounts", "myOpenOrderCount", "lowStockCount"}
+    expected_fields = {"todayOrderCounts", "myOpenOrderCount", "lowStockCount", "dueDeviceCount"}
 
     assert set(get_dashboard(technician_client)) == expected_fields
 

@@ -1,17 +1,31 @@
 import { UNFINISHED_STATUSES } from '../../constants/orders';
 import { getBusinessDate, getToday } from '../../utils/dates';
 import { matchesSearch } from '../../utils/text';
+import { checklistReducers } from './checklistReducers';
 import { compareNewestFirst } from './comparators';
 import { createPendingOrder, orderReducers } from './orderReducers';
 
-const EQUALITY_FILTERS = ['technicianId', 'customerId', 'deviceId', 'location'];
+const EQUALITY_FILTERS = [
+  'technicianId',
+  'customerId',
+  'deviceId',
+  'contractId',
+  'location',
+  'isInspection',
+];
 const MAX_DATE = '9999-12-31';
+
+/** Orders without a value in `field` come last. */
+function createDateComparator(field) {
+  return (first, second) =>
+    Date.parse(first[field] ?? MAX_DATE) - Date.parse(second[field] ?? MAX_DATE);
+}
 
 const COMPARATORS = {
   newest: compareNewestFirst,
   oldest: (first, second) => compareNewestFirst(second, first),
-  due_date: (first, second) =>
-    Date.parse(first.dueDate ?? MAX_DATE) - Date.parse(second.dueDate ?? MAX_DATE),
+  due_date: createDateComparator('dueDate'),
+  scheduled_at: createDateComparator('scheduledAt'),
 };
 
 function isTodayOrder(order) {
@@ -34,6 +48,14 @@ function matchesPeriod(order, { dateFrom, dateTo }) {
   return dates.some((date) => date >= (dateFrom ?? date) && date <= (dateTo ?? date));
 }
 
+function matchesVisit({ scheduledAt }, { isScheduled, scheduledFrom, scheduledTo }) {
+  if (isScheduled !== undefined && isScheduled !== Boolean(scheduledAt)) return false;
+  if (!scheduledFrom && !scheduledTo) return true;
+  if (!scheduledAt) return false;
+  const date = getBusinessDate(scheduledAt);
+  return date >= (scheduledFrom ?? date) && date <= (scheduledTo ?? date);
+}
+
 function needsServer(filters) {
   return Boolean(filters.isUninvoiced);
 }
@@ -45,6 +67,7 @@ function matchesFilters(order, filters) {
     (!filters.status?.length || filters.status.includes(order.status)) &&
     (!filters.isToday || isTodayOrder(order)) &&
     matchesPeriod(order, filters) &&
+    matchesVisit(order, filters) &&
     matchesSearch(
       [order.number, order.customerName, order.deviceName, order.deviceSerial],
       filters.q,
@@ -60,5 +83,5 @@ export const orderEntity = {
   matchesFilters,
   getComparator: ({ sort = 'newest' }) => COMPARATORS[sort],
   createRecord: createPendingOrder,
-  reducers: orderReducers,
+  reducers: { ...orderReducers, ...checklistReducers },
 };
