@@ -1,15 +1,20 @@
-"""What one contract charges for one month."""
+"""What the counters of one contract charge for one period."""
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, timedelta
 from uuid import UUID
 
+from serwo.billing.missing_readings import find_missing_reading_dates
 from serwo.billing.models import BilledUsage
 from serwo.billing.schemas import CounterUsage, MissingReading
-from serwo.billing.usage import CounterHistory, calculate_allowance, calculate_unit_count
-from serwo.contracts.models import Contract
-from serwo.contracts.schemas import CounterPriceResponse
+from serwo.billing.usage import (
+    CounterHistory,
+    calculate_allowance,
+    calculate_unit_count,
+    list_increases,
+)
+from serwo.contracts.schemas import DatedCounterPrice
 from serwo.reports.periods import ONE_DAY, Period, get_month_start
 
 # A device is often installed and read a few days before its contract starts.
@@ -24,55 +29,74 @@ class CounterCharges:
     billed_usages: list[BilledUsage] = field(default_factory=list)
 
 
-def get_opening_date(history: CounterHistory, period: Period, contract_start: date) -> date:
-    """Return the earliest date of an opening reading. A renewal continues its predecessor's."""
+def get_pricing_start(history: CounterHistory, price: DatedCounterPrice) -> date:
+    """Return the day since which the counter has had a price, across renewals and price changes."""
+    starts_by_end = {period.date_to: period.date_from for period in history.price_periods}
+    start = price.date_from
+    while earlier_start := starts_by_end.get(start - ONE_DAY):
+        start = earlier_start
+    return start
+
+
+def get_opening_date(history: CounterHistory, date_from: date, pricing_start: date) -> date:
+    """Return the earliest date of a reading from which usage counts."""
     for usage in history.billed_usages:
-        if usage.date_to + ONE_DAY == period.date_from:
+        if usage.date_to + ONE_DAY == date_from:
             return usage.opening_date
-    while predecessor_start := history.contract_starts_by_end.get(contract_start - ONE_DAY):
-        contract_start = predecessor_start
-    earliest_date = contract_start - MAX_OPENING_READING_AGE
-    recent_dates = (day for day in history.reading_dates if earliest_date <= day <= contract_start)
+    earliest_date = pricing_start - MAX_OPENING_READING_AGE
+    recent_dates = (day for day in history.reading_dates if earliest_date <= day <= pricing_start)
     return max(recent_dates, default=earliest_date)
 
 
-def get_usage_period(history: CounterHistory, period: Period, contract_start: date) -> Period:
-    """Add the rest of the previous month if the contract was extended after that was billed."""
-    earliest_date = max(contract_start, get_month_start(period.date_from, -1))
-    next_dates = (usage.date_to + ONE_DAY for usage in history.billed_usages)
-    date_from = max(
-        (day for day in next_dates if earliest_date < day <= period.date_from),
-        default=period.date_from,
+def build_billed_usage(
+    history: CounterHistory, price: DatedCounterPrice, period: Period
+) -> BilledUsage:
+    pricing_start = get_pricing_start(history, price)
+    date_from = max(period.date_from, pricing_start)
+    return BilledUsage(
+        counter_id=price.counter_id,
+        date_from=date_from,
+        date_to=min(period.date_to, price.date_to),
+        opening_date=get_opening_date(history, date_from, pricing_start),
     )
-    return Period(date_from, period.date_to)
+
+
+def calculate_usage(
+    history: CounterHistory, price: DatedCounterPrice, usage: BilledUsage
+) -> CounterUsage:
+    increases = [increase for increase in list_increases(history) if increase.is_within(usage)]
+    pricing_start = get_pricing_start(history, price)
+    return CounterUsage(
+        **dict(price),
+        read_from=increases[0].date_from,
+        read_to=increases[-1].date_to,
+        last_value=increases[-1].last_value,
+        unit_count=calculate_unit_count(history, usage),
+        allowance=calculate_allowance(
+            history, usage, included_units=price.included_units, pricing_start=pricing_start
+        ),
+    )
 
 
 def calculate_counter_charges(
-    contract: Contract,
-    billing_period: Period,
-    prices: Sequence[CounterPriceResponse],
-    histories: Mapping[UUID, CounterHistory],
+    period: Period, prices: Sequence[DatedCounterPrice], histories: Mapping[UUID, CounterHistory]
 ) -> CounterCharges:
+    """Usage takes the prices of the month in which `period` ends."""
+    first_priced_day = max(period.date_from, get_month_start(period.date_to))
     charges = CounterCharges()
     for price in prices:
+        if price.date_to < first_priced_day or price.date_from > period.date_to:
+            continue
         history = histories[price.counter_id]
-        period = get_usage_period(history, billing_period, contract.start)
-        opening_date = get_opening_date(history, period, contract.start)
-        usage = BilledUsage(**vars(period), counter_id=price.counter_id, opening_date=opening_date)
-        usage.unit_count = calculate_unit_count(history, usage)
-        charges.billed_usages.append(usage)
-        if usage.unit_count is None:
-            has_opening = any(
-                opening_date <= day <= period.date_from for day in history.reading_dates
-            )
-            charges.missing_readings.append(
-                MissingReading(**dict(price), is_opening_missing=not has_opening)
+        billed_usage = build_billed_usage(history, price, period)
+        charges.billed_usages.append(billed_usage)
+        if missing_dates := find_missing_reading_dates(history, billed_usage):
+            charges.missing_readings.extend(
+                MissingReading(**dict(price), kind=kind, reading_date=day)
+                for kind, day in missing_dates.items()
             )
             continue
-        allowance = calculate_allowance(
-            history, period, included_units=price.included_units, contract_start=contract.start
-        )
-        charges.usages.append(
-            CounterUsage(**dict(price), unit_count=usage.unit_count, allowance=allowance)
-        )
+        usage = calculate_usage(history, price, billed_usage)
+        billed_usage.unit_count = usage.unit_count
+        charges.usages.append(usage)
     return charges

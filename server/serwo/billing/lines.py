@@ -3,13 +3,10 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
-from serwo.billing.periods import prorate_by_days
-from serwo.billing.schemas import CounterUsage
-from serwo.contracts.models import Contract
-from serwo.core.money import VatRate, round_money
+from serwo.billing.schemas import CounterUsage, FeeCharge
+from serwo.core.money import VatRate
 from serwo.invoices.schemas import InvoiceLineInput
 from serwo.printing.formatting import format_date, format_quantity
-from serwo.reports.periods import Period
 
 MAX_LINE_NAME_LENGTH = 240
 FEE_UNIT = "usł."
@@ -23,7 +20,8 @@ def build_line_name(subject: str, details: str) -> str:
 
 def build_usage_line(usage: CounterUsage, vat_rate: VatRate) -> InvoiceLineInput:
     device = ", nr ser. ".join(filter(None, [usage.device_name, usage.device_serial]))
-    details = f"zużycie {format_quantity(Decimal(usage.unit_count))}"
+    details = f"stan {format_quantity(Decimal(usage.last_value))}"
+    details += f", zużycie {format_quantity(Decimal(usage.unit_count))}"
     if usage.allowance:
         details += f", w abonamencie {format_quantity(Decimal(usage.allowance))}"
     return InvoiceLineInput(
@@ -34,19 +32,21 @@ def build_usage_line(usage: CounterUsage, vat_rate: VatRate) -> InvoiceLineInput
     )
 
 
+def build_fee_line(title: str, fee: FeeCharge) -> InvoiceLineInput:
+    dates = f"{format_date(fee.date_from)}–{format_date(fee.date_to)}"
+    return InvoiceLineInput(
+        name=build_line_name(title, f"abonament {dates}"),
+        unit=FEE_UNIT,
+        qty=Decimal(1),
+        unit_net=fee.net,
+        vat_rate=fee.vat_rate,
+    )
+
+
 def build_contract_lines(
-    contract: Contract, period: Period, usages: Sequence[CounterUsage], default_vat_rate: VatRate
+    title: str, fees: Sequence[FeeCharge], usages: Sequence[CounterUsage]
 ) -> list[InvoiceLineInput]:
-    """Raise `ValidationError` if a quantity or the fee exceeds the bounds of an invoice line."""
-    vat_rate = contract.vat_rate or default_vat_rate
-    lines = []
-    if fee := round_money(prorate_by_days(contract.monthly_net, period)):
-        dates = f"{format_date(period.date_from)}–{format_date(period.date_to)}"
-        name = build_line_name(contract.title, f"abonament {dates}")
-        lines.append(
-            InvoiceLineInput(
-                name=name, unit=FEE_UNIT, qty=Decimal(1), unit_net=fee, vat_rate=vat_rate
-            )
-        )
+    """Raise `ValidationError` if a quantity or a fee exceeds the bounds of an invoice line."""
+    fee_lines = [build_fee_line(title, fee) for fee in fees if fee.net]
     charged_usages = (usage for usage in usages if usage.excess_count and usage.unit_net)
-    return lines + [build_usage_line(usage, vat_rate) for usage in charged_usages]
+    return fee_lines + [build_usage_line(usage, fees[-1].vat_rate) for usage in charged_usages]

@@ -14,12 +14,15 @@ class BilledMonth(TenantModel):
     __table_args__ = (
         create_tenant_foreign_key("contract_id", "contracts"),
         create_tenant_foreign_key("invoice_id", "invoices", ondelete="CASCADE"),
-        UniqueConstraint("contract_id", "month_start"),
+        UniqueConstraint("contract_id", "date_from"),
         Index(None, "company_id", "month_start"),
     )
 
     contract_id: Mapped[UUID]
     month_start: Mapped[date]
+    # The days whose fee the invoice holds. They can start in the previous month.
+    date_from: Mapped[date]
+    date_to: Mapped[date]
     invoice_id: Mapped[UUID] = mapped_column(unique=True)
 
 

@@ -1,7 +1,9 @@
 """The days of a month that a contract bills."""
 
+from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
+from itertools import takewhile
 
 from serwo.contracts.models import Contract
 from serwo.reports.periods import ONE_DAY, Period, get_month_start
@@ -11,10 +13,33 @@ def get_month(day: date) -> Period:
     return Period(get_month_start(day), get_month_start(day, 1) - ONE_DAY)
 
 
-def get_billing_period(contract: Contract, month: Period) -> Period:
-    return Period(
-        max(month.date_from, contract.start), min(month.date_to, contract.end or date.max)
-    )
+def includes_day(period: Period, day: date) -> bool:
+    return period.date_from <= day <= period.date_to
+
+
+def find_unbilled_period(
+    contract: Contract, month: Period, billed_periods: Sequence[Period]
+) -> Period | None:
+    """Return the first consecutive days of `contract` in `month` that no invoice holds."""
+    term = Period(contract.start, contract.end or date.max)
+
+    def is_unbilled(day: date) -> bool:
+        return includes_day(term, day) and not any(
+            includes_day(item, day) for item in billed_periods
+        )
+
+    days = [month.date_from + index * ONE_DAY for index in range(month.day_count)]
+    date_from = next(filter(is_unbilled, days), None)
+    if date_from is None:
+        return None
+    date_to = max(takewhile(is_unbilled, days[date_from.day - 1 :]))
+
+    # A contract that was extended after its last month was billed still owes the rest of it.
+    previous_month = get_month(month.date_from - ONE_DAY)
+    if any(includes_day(previous_month, item.date_to) for item in billed_periods):
+        while is_unbilled(date_from - ONE_DAY):
+            date_from -= ONE_DAY
+    return Period(date_from, date_to)
 
 
 def prorate_by_days(monthly_value: Decimal | int, period: Period) -> Decimal:

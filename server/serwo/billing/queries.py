@@ -5,51 +5,87 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, func, or_, select
 from sqlalchemy.orm import Session
 
 from serwo.billing.models import BilledMonth, BilledUsage
 from serwo.billing.usage import CounterHistory
-from serwo.contracts.coverage import match_contracts_in_period
+from serwo.contracts.counter_prices import PRICE_START, SELECT_DATED_PRICES
 from serwo.contracts.models import Contract, ContractCounterPrice
+from serwo.contracts.schemas import DatedCounterPrice
+from serwo.core.pagination import fetch_items
 from serwo.customers.models import Customer
 from serwo.devices.models import CounterReading
 from serwo.devices.readings import READING_SORT_KEY
 from serwo.invoices.models import Invoice
-from serwo.reports.periods import Period
+from serwo.reports.periods import Period, get_month_start
 
 
-def fetch_contracts(session: Session, month: Period) -> Sequence[Row[Contract, str]]:
-    """Return each contract that is in force in `month`, with its customer's name."""
-    return session.execute(
+def fetch_contracts(
+    session: Session, month: Period, contract_id: UUID | None
+) -> Sequence[Row[Contract, str]]:
+    """Return each contract that is in force or billed in `month`, with its customer's name."""
+    last_day = func.least(Contract.end, Contract.archive_date, date.max)
+    is_in_force = (Contract.start <= month.date_to) & (last_day >= month.date_from)
+    billed_ids = select(BilledMonth.contract_id).filter_by(month_start=month.date_from)
+    statement = (
         select(Contract, Customer.name)
         .join_from(Contract, Customer)
-        .where(match_contracts_in_period(month.date_from, month.date_to))
+        .where(or_(is_in_force, Contract.id.in_(billed_ids)))
         .order_by(Customer.name, Contract.start, Contract.id)
-    ).all()
-
-
-def fetch_invoices_by_contract_id(session: Session, month_start: date) -> dict[UUID, Invoice]:
-    statement = (
-        select(BilledMonth.contract_id, Invoice)
-        .join_from(BilledMonth, Invoice)
-        .where(BilledMonth.month_start == month_start)
     )
-    return dict(session.execute(statement).all())
+    if contract_id:
+        statement = statement.where(Contract.id == contract_id)
+    return session.execute(statement).all()
 
 
-def fetch_counter_histories(session: Session, month: Period) -> defaultdict[UUID, CounterHistory]:
-    """Return the history of each counter that has a price in `month`, by counter id."""
-    prices = select(ContractCounterPrice.counter_id).join_from(ContractCounterPrice, Contract)
-    counter_ids = prices.where(match_contracts_in_period(month.date_from, month.date_to))
+def fetch_invoices_by_period(
+    session: Session, month_start: date
+) -> defaultdict[UUID, dict[Period, Invoice]]:
+    """Return the invoices of a month and of the two months adjacent to it, by contract id."""
+    first_month, last_month = get_month_start(month_start, -1), get_month_start(month_start, 1)
+    rows = session.execute(
+        select(BilledMonth, Invoice)
+        .join_from(BilledMonth, Invoice)
+        .where(BilledMonth.month_start.between(first_month, last_month))
+        .order_by(BilledMonth.date_from)
+    )
+    invoices: defaultdict[UUID, dict[Period, Invoice]] = defaultdict(dict)
+    for billed, invoice in rows:
+        invoices[billed.contract_id][Period(billed.date_from, billed.date_to)] = invoice
+    return invoices
+
+
+def fetch_dated_prices(
+    session: Session, contract_ids: Sequence[UUID]
+) -> defaultdict[UUID, list[DatedCounterPrice]]:
+    """Return the current and the past counter prices, by contract id."""
+    statement = SELECT_DATED_PRICES.where(Contract.id.in_(contract_ids))
+    prices_by_contract_id = defaultdict(list)
+    for price in fetch_items(session, statement, DatedCounterPrice):
+        prices_by_contract_id[price.contract_id].append(price)
+    return prices_by_contract_id
+
+
+def fetch_counter_histories(
+    session: Session, contract_ids: Sequence[UUID]
+) -> defaultdict[UUID, CounterHistory]:
+    """Return the history of each counter that one of `contract_ids` prices, by counter id."""
+    counter_ids = select(ContractCounterPrice.counter_id).where(
+        ContractCounterPrice.contract_id.in_(contract_ids)
+    )
     readings = select(CounterReading).where(CounterReading.counter_id.in_(counter_ids))
     usages = select(BilledUsage).where(BilledUsage.counter_id.in_(counter_ids))
+    prices = SELECT_DATED_PRICES.where(
+        ContractCounterPrice.counter_id.in_(counter_ids),
+        func.coalesce(Contract.archive_date, date.max) >= PRICE_START,
+    )
 
     histories: defaultdict[UUID, CounterHistory] = defaultdict(CounterHistory)
     for reading in session.scalars(readings.order_by(*READING_SORT_KEY)):
         histories[reading.counter_id].readings.append(reading)
     for usage in session.scalars(usages):
         histories[usage.counter_id].billed_usages.append(usage)
-    for price in session.execute(prices.add_columns(Contract.start, Contract.end)):
-        histories[price.counter_id].contract_starts_by_end[price.end] = price.start
+    for price in fetch_items(session, prices, DatedCounterPrice):
+        histories[price.counter_id].price_periods.append(Period(price.date_from, price.date_to))
     return histories

@@ -1,14 +1,19 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from serwo.auth.actor import OFFICE_ROLES
-from serwo.billing import issuing, runs
+from serwo.billing import contract_invoices, issuing, runs
 from serwo.billing.schemas import (
     BillingIssueResult,
     BillingMonthRequest,
     BillingRun,
     BillingRunRequest,
 )
+from serwo.contracts.router import ContractId
 from serwo.core.database import SessionDependency
+from serwo.core.pagination import Page
+from serwo.invoices.schemas import InvoiceQuery, InvoiceSummary
 
 router = APIRouter(tags=["billing"], dependencies=OFFICE_ROLES)
 
@@ -24,3 +29,10 @@ def issue_billing_drafts(
     session: SessionDependency, request: BillingMonthRequest
 ) -> BillingIssueResult:
     return issuing.issue_billing_drafts(session, month_start=request.month_start)
+
+
+@router.get("/contracts/{contractId}/invoices")
+def list_contract_invoices(
+    session: SessionDependency, contract_id: ContractId, query: Annotated[InvoiceQuery, Query()]
+) -> Page[InvoiceSummary]:
+    return contract_invoices.list_contract_invoices(session, contract_id=contract_id, query=query)

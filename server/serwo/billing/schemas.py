@@ -3,11 +3,12 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, computed_field
 
 from serwo.contracts.schemas import CounterPriceResponse
 from serwo.core.error_handlers import Refusal
 from serwo.core.fields import Money
+from serwo.core.money import VatRate, round_money
 from serwo.core.priced_lines import PricedLineResponse
 from serwo.core.schemas import ApiModel, RequestModel
 from serwo.invoices.schemas import InvoiceReference
@@ -23,6 +24,7 @@ class BillingMonthRequest(RequestModel):
 
 class BillingRunRequest(BillingMonthRequest):
     dry_run: bool = False
+    contract_id: UUID | None = Field(default=None, description="Limits the run to one contract.")
     allow_missing_readings: bool = Field(
         default=False,
         description="Bill a contract that lacks a reading. That usage goes on a later invoice.",
@@ -31,12 +33,26 @@ class BillingRunRequest(BillingMonthRequest):
 
 class BillingSkipCode(StrEnum):
     ALREADY_BILLED = "already_billed"
+    ARCHIVED = "archived"
     MISSING_READINGS = "missing_readings"
     NOTHING_TO_BILL = "nothing_to_bill"
     AMOUNT_TOO_LARGE = "amount_too_large"
 
 
+class FeeCharge(ApiModel):
+    """The share of `monthlyNet` for the days of one calendar month."""
+
+    date_from: date
+    date_to: date
+    monthly_net: Money
+    net: Money
+    vat_rate: VatRate
+
+
 class CounterUsage(CounterPriceResponse):
+    read_from: date = Field(description="The date of the reading that precedes the usage.")
+    read_to: date
+    last_value: int = Field(description="The reading of `readTo`.")
     unit_count: int
     allowance: int = Field(description="`includedUnits` for the days that the usage spans.")
 
@@ -44,11 +60,21 @@ class CounterUsage(CounterPriceResponse):
     def excess_count(self) -> int:
         return max(self.unit_count - self.allowance, 0)
 
+    @computed_field
+    def net(self) -> Money:
+        return round_money(self.excess_count * self.unit_net)
+
+
+class ReadingKind(StrEnum):
+    OPENING = "opening"
+    MONTHLY = "monthly"
+    # No later invoice would bill the counter, so `allowMissingReadings` does not waive it.
+    CLOSING = "closing"
+
 
 class MissingReading(CounterPriceResponse):
-    is_opening_missing: bool = Field(
-        description="The counter lacks a reading from which to count, at the period's start."
-    )
+    kind: ReadingKind
+    reading_date: date
 
 
 class BillingItem(ApiModel):
@@ -63,6 +89,7 @@ class BillingItem(ApiModel):
 
 class BillingInvoice(BillingItem):
     id: UUID | None = Field(description="The draft's id. Null in a dry run.")
+    fees: list[FeeCharge]
     usages: list[CounterUsage]
     lines: list[PricedLineResponse]
     total_net: Money

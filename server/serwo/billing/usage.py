@@ -23,6 +23,7 @@ class Increase:
     date_from: date
     date_to: date
     unit_count: int
+    last_value: int
 
     def is_within(self, usage: BilledUsage) -> bool:
         is_after_opening = self.date_from >= usage.opening_date
@@ -35,8 +36,8 @@ class CounterHistory:
 
     readings: list[CounterReading] = field(default_factory=list)
     billed_usages: list[BilledUsage] = field(default_factory=list)
-    # The period of each contract that prices the counter.
-    contract_starts_by_end: dict[date | None, date] = field(default_factory=dict)
+    # The period of each price that any contract has for the counter.
+    price_periods: list[Period] = field(default_factory=list)
 
     @property
     def reading_dates(self) -> list[date]:
@@ -56,6 +57,7 @@ def list_increases(history: CounterHistory) -> list[Increase]:
             get_business_date(previous.read_at),
             get_business_date(current.read_at),
             count_units(previous, current),
+            current.value,
         )
         for previous, current in pairwise(history.readings)
     ]
@@ -66,11 +68,9 @@ def sum_unbilled_units(increases: Sequence[Increase], usages: Sequence[BilledUsa
     return used_count - sum(usage.unit_count or 0 for usage in usages)
 
 
-def calculate_unit_count(history: CounterHistory, usage: BilledUsage) -> int | None:
-    """Return the units of a new `usage`, or `None` if its period lacks a reading."""
+def calculate_unit_count(history: CounterHistory, usage: BilledUsage) -> int:
+    """Return the units of a new `usage`."""
     increases = list_increases(history)
-    if not any(increase.is_within(usage) for increase in increases):
-        return None
     earlier_usages = [item for item in history.billed_usages if item.date_from <= usage.date_to]
     unbilled_to_date = sum_unbilled_units(increases, [*earlier_usages, usage])
     # A later month that was billed first can already hold some of these units.
@@ -87,16 +87,17 @@ def is_usage_deferred(history: CounterHistory, month: Period) -> bool:
 
 
 def calculate_allowance(
-    history: CounterHistory, period: Period, *, included_units: int, contract_start: date
+    history: CounterHistory, usage: BilledUsage, *, included_units: int, pricing_start: date
 ) -> int:
-    """Return the included units of `period` and of the deferred months directly before it."""
-    earliest_date = max(contract_start, history.reading_dates[0])
-    date_from = period.date_from
+    """Return the included units of `usage` and of the deferred months directly before it."""
+    first_reading_date = min(day for day in history.reading_dates if day >= usage.opening_date)
+    earliest_date = max(pricing_start, first_reading_date)
+    date_from = usage.date_from
     while date_from > earliest_date:
         previous_month = get_month(date_from - ONE_DAY)
         if not is_usage_deferred(history, previous_month):
             break
         date_from = max(previous_month.date_from, earliest_date)
-    months = split_period(Period(date_from, period.date_to), Interval.MONTH)
+    months = split_period(Period(date_from, usage.date_to), Interval.MONTH)
     allowance = sum((prorate_by_days(included_units, month) for month in months), Decimal(0))
     return int(allowance.to_integral_value(ROUND_HALF_UP))

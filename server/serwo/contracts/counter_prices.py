@@ -2,19 +2,19 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from serwo.contracts.coverage import (
     fetch_listed_device_ids,
     is_device_covered,
-    match_contracts_in_period,
 )
 from serwo.contracts.models import Contract, ContractCounterPrice
-from serwo.contracts.schemas import CounterPriceInput, CounterPriceResponse
+from serwo.contracts.schemas import CounterPriceInput, CounterPriceResponse, DatedCounterPrice
+from serwo.core.clock import get_business_date
 from serwo.core.errors import ConflictError, InvalidFieldsError
 from serwo.core.events import record_change
 from serwo.core.pagination import fetch_items, get_item_columns
@@ -34,24 +34,50 @@ SELECT_COUNTER_PRICES = (
     .join_from(DeviceCounter, Device)
     .order_by(Device.created_at, Device.id, DeviceCounter.position)
 )
+# `greatest` and `least` ignore null arguments.
+PRICE_START = func.greatest(Contract.start, ContractCounterPrice.date_from)
+PRICE_END = func.least(Contract.end, ContractCounterPrice.date_to, date.max)
+SELECT_DATED_PRICES = (
+    SELECT_COUNTER_PRICES.add_columns(
+        Contract.title.label("contract_title"),
+        PRICE_START.label("date_from"),
+        PRICE_END.label("date_to"),
+    )
+    .join_from(ContractCounterPrice, Contract)
+    .where(PRICE_START <= PRICE_END)
+)
 
 
 def fetch_counter_prices(
     session: Session, contract_ids: Iterable[UUID]
 ) -> defaultdict[UUID, list[CounterPriceResponse]]:
+    """Return the current prices, by contract id."""
     prices_by_contract_id = defaultdict(list)
-    statement = SELECT_COUNTER_PRICES.where(ContractCounterPrice.contract_id.in_(contract_ids))
+    statement = SELECT_COUNTER_PRICES.where(
+        ContractCounterPrice.contract_id.in_(contract_ids), ContractCounterPrice.date_to.is_(None)
+    )
     for price in fetch_items(session, statement, CounterPriceResponse):
         prices_by_contract_id[price.contract_id].append(price)
     return prices_by_contract_id
 
 
-def replace_counter_prices(
-    session: Session, contract: Contract, prices: Sequence[CounterPriceInput]
-) -> None:
-    session.execute(delete(ContractCounterPrice).filter_by(contract_id=contract.id))
+def list_covered_prices(
+    session: Session, contract: Contract, prices: Sequence[CounterPriceResponse]
+) -> list[CounterPriceInput]:
     listed_device_ids = fetch_listed_device_ids(session, contract)
-    counter_ids = set()
+    return [
+        CounterPriceInput.model_construct(**dict(price))
+        for price in prices
+        if is_device_covered(price.device_id, listed_device_ids)
+    ]
+
+
+def build_counter_prices(
+    session: Session, contract: Contract, prices: Sequence[CounterPriceInput]
+) -> dict[UUID, ContractCounterPrice]:
+    """Validate `prices` and return their rows, by counter id."""
+    listed_device_ids = fetch_listed_device_ids(session, contract)
+    rows = {}
     for index, price in enumerate(prices):
         device = lock_record(session, Device, price.device_id)
         if device.customer_id != contract.customer_id or not is_device_covered(
@@ -59,46 +85,68 @@ def replace_counter_prices(
         ):
             raise InvalidFieldsError({f"counterPrices.{index}.deviceId": "device_not_covered"})
         counter = get_or_create_counter(session, device, price.counter_name)
-        if counter.id in counter_ids:
+        if counter.id in rows:
             raise InvalidFieldsError({f"counterPrices.{index}.counterName": "already_exists"})
-        counter_ids.add(counter.id)
         fields = price.get_fields(exclude={"device_id", "counter_name"})
-        session.add(ContractCounterPrice(**fields, contract_id=contract.id, counter_id=counter.id))
+        rows[counter.id] = ContractCounterPrice(
+            **fields, contract_id=contract.id, counter_id=counter.id, date_from=contract.prices_from
+        )
+    return rows
+
+
+def end_stored_prices(session: Session, contract: Contract, priced_counter_ids: set[UUID]) -> None:
+    """End each price before `contract.prices_from`, or delete it if no day is left to it."""
+    rows = session.execute(
+        select(ContractCounterPrice, DeviceCounter.read_at)
+        .join_from(ContractCounterPrice, DeviceCounter)
+        .where(ContractCounterPrice.contract_id == contract.id)
+    ).all()
+    for price, last_read_at in rows:
+        if contract.prices_from is None:
+            session.delete(price)
+            continue
+        last_day = contract.prices_from - timedelta(days=1)
+        if last_read_at and price.counter_id not in priced_counter_ids:
+            # A counter that leaves the contract is still billed up to its last reading.
+            last_day = max(last_day, get_business_date(last_read_at))
+        price.date_to = min(last_day, price.date_to or date.max)
+        if price.date_from and price.date_from > price.date_to:
+            session.delete(price)
+
+
+def replace_counter_prices(
+    session: Session, contract: Contract, prices: Sequence[CounterPriceInput]
+) -> None:
+    """Make `prices` the current ones, from `contract.prices_from`."""
+    rows = build_counter_prices(session, contract, prices)
+    end_stored_prices(session, contract, set(rows))
+    session.add_all(rows.values())
     record_change(session, "contract", contract.id)
 
 
-def delete_uncovered_prices(session: Session, contract: Contract) -> None:
-    listed_device_ids = fetch_listed_device_ids(session, contract)
-    counter_ids = [
-        price.counter_id
-        for price in fetch_counter_prices(session, [contract.id])[contract.id]
-        if not is_device_covered(price.device_id, listed_device_ids)
-    ]
-    statement = delete(ContractCounterPrice).filter_by(contract_id=contract.id)
-    session.execute(statement.where(ContractCounterPrice.counter_id.in_(counter_ids)))
+def is_overlapping(first: DatedCounterPrice, second: DatedCounterPrice) -> bool:
+    has_common_day = first.date_from <= second.date_to and second.date_from <= first.date_to
+    return first.counter_id == second.counter_id and has_common_day
 
 
 def check_price_overlap(session: Session, contract: Contract) -> None:
-    """Refuse a counter that another contract prices on any day of `contract`."""
-    if contract.is_archived:
-        return
+    """Refuse a counter that `contract` and another contract price on the same day."""
     counter_ids = select(ContractCounterPrice.counter_id).filter_by(contract_id=contract.id)
-    overlap = session.execute(
-        SELECT_COUNTER_PRICES.add_columns(Contract.title)
-        .join_from(ContractCounterPrice, Contract)
-        .where(
-            ContractCounterPrice.counter_id.in_(counter_ids),
-            Contract.id != contract.id,
-            match_contracts_in_period(contract.start, contract.end or date.max),
-        )
-    ).first()
-    if overlap:
-        raise ConflictError(
-            "counter_already_priced",
-            f"Contract {overlap.contract_id} prices counter {overlap.counter_id} in this period.",
-            {
-                "contractTitle": overlap.title,
-                "deviceName": overlap.device_name,
-                "counterName": overlap.counter_name,
-            },
-        )
+    statement = SELECT_DATED_PRICES.where(
+        ContractCounterPrice.counter_id.in_(counter_ids), ~Contract.is_archived
+    )
+    prices = fetch_items(session, statement, DatedCounterPrice)
+    own_prices = [price for price in prices if price.contract_id == contract.id]
+    for price in prices:
+        if price.contract_id != contract.id and any(
+            is_overlapping(price, own) for own in own_prices
+        ):
+            raise ConflictError(
+                "counter_already_priced",
+                f"Contract {price.contract_id} prices counter {price.counter_id} in this period.",
+                {
+                    "contractTitle": price.contract_title,
+                    "deviceName": price.device_name,
+                    "counterName": price.counter_name,
+                },
+            )

@@ -3,17 +3,11 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from serwo.contracts.models import Contract, ContractDevice, VisitPeriod
 from serwo.devices.service_dates import add_months
-
-
-def match_contracts_in_period(date_from: date, date_to: date) -> ColumnElement[bool]:
-    """Match the contracts that are in force on at least one day of the period."""
-    end = func.coalesce(Contract.end, date.max)
-    return and_(~Contract.is_archived, Contract.start <= date_to, end >= date_from)
 
 
 def fetch_listed_device_ids(session: Session, contract: Contract) -> set[UUID]:

@@ -39,10 +39,13 @@ class Contract(TenantModel):
     monthly_net: Mapped[MoneyColumn]
     # Null selects the company's default rate.
     vat_rate: Mapped[VatRate | None]
+    # The first day of the current fee, rate and counter prices. Null if there are no earlier ones.
+    prices_from: Mapped[date | None]
     # The number of visits that the fee includes in each `visit_period`.
     included_visits: Mapped[int | None]
     visit_period: Mapped[VisitPeriod]
     is_archived: Mapped[bool] = mapped_column(default=False)
+    archive_date: Mapped[date | None]
     search_text: Mapped[str] = create_search_column("title")
 
 
@@ -60,12 +63,27 @@ class ContractDevice(TenantModel):
     device_id: Mapped[UUID] = mapped_column(index=True)
 
 
+class ContractPastFee(TenantModel):
+    """A replaced fee. It applies from the day after the previous one's `date_to`."""
+
+    __tablename__ = "contract_past_fees"
+    __table_args__ = (
+        create_tenant_foreign_key("contract_id", "contracts"),
+        UniqueConstraint("contract_id", "date_to"),
+    )
+
+    contract_id: Mapped[UUID]
+    date_to: Mapped[date]
+    monthly_net: Mapped[MoneyColumn]
+    vat_rate: Mapped[VatRate | None]
+
+
 class ContractCounterPrice(TenantModel):
     __tablename__ = "contract_counter_prices"
     __table_args__ = (
         create_tenant_foreign_key("contract_id", "contracts"),
         create_tenant_foreign_key("counter_id", "device_counters"),
-        UniqueConstraint("contract_id", "counter_id"),
+        Index(None, "contract_id", "counter_id"),
     )
 
     contract_id: Mapped[UUID]
@@ -73,3 +91,6 @@ class ContractCounterPrice(TenantModel):
     # The usage that the fee includes in each month.
     included_units: Mapped[int]
     unit_net: Mapped[UnitPriceColumn]
+    # Null stands for the contract's own start or end. A current price has no `date_to`.
+    date_from: Mapped[date | None]
+    date_to: Mapped[date | None]

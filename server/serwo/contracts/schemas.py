@@ -57,6 +57,14 @@ class ContractUpdate(ContractFields):
     start: DateInput = OMITTED
     monthly_net: MoneyInput = OMITTED
     is_archived: bool = OMITTED
+    prices_from: DateInput | None = Field(
+        default=None,
+        description=(
+            "The first day of the month from which the fee, rate and counter prices apply. "
+            "Null applies them to every unbilled month. If omitted, a change applies from the "
+            "current month, or from the stored `pricesFrom` if that is later."
+        ),
+    )
 
 
 class ContractQuery(PageQuery):
@@ -83,6 +91,14 @@ class CounterPriceResponse(ApiModel):
     unit_net: UnitPrice
 
 
+class DatedCounterPrice(CounterPriceResponse):
+    """A price with the days of its contract on which it applies."""
+
+    contract_title: str
+    date_from: date
+    date_to: date
+
+
 class ContractResponse(ApiModel):
     id: UUID
     customer_id: UUID
@@ -94,6 +110,7 @@ class ContractResponse(ApiModel):
     monthly_net: Money | None = RESTRICTED
     counter_prices: list[CounterPriceResponse] | None = RESTRICTED
     vat_rate: VatRate | None = None
+    prices_from: date | None = None
     included_visits: int | None
     visit_period: VisitPeriod
     devices: list[CoveredDevice] = Field(default_factory=list)

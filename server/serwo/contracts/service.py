@@ -5,11 +5,12 @@ from sqlalchemy.orm import Session
 
 from serwo.contracts.counter_prices import (
     check_price_overlap,
-    delete_uncovered_prices,
     replace_counter_prices,
 )
 from serwo.contracts.models import Contract, ContractDevice
+from serwo.contracts.price_changes import PRICE_FIELDS, apply_price_change
 from serwo.contracts.schemas import ContractCreate, ContractUpdate
+from serwo.core.clock import get_today
 from serwo.core.errors import InvalidFieldsError, NotFoundError
 from serwo.core.events import record_change
 from serwo.core.records import (
@@ -64,13 +65,13 @@ def create_contract(session: Session, *, request: ContractCreate) -> Contract:
 def update_contract(session: Session, *, contract_id: UUID, request: ContractUpdate) -> Contract:
     lock_contracts(session)
     contract = get_record(session, Contract, contract_id)
-    values = request.get_sent_fields()
+    values = {name: getattr(request, name) for name in request.model_fields_set - PRICE_FIELDS}
     if "device_ids" in values:
         replace_covered_devices(session, contract, set(values.pop("device_ids")))
-        delete_uncovered_prices(session, contract)
-    if "counter_prices" in values:
-        replace_counter_prices(session, contract, values.pop("counter_prices"))
+    if values.get("is_archived", contract.is_archived) != contract.is_archived:
+        contract.archive_date = get_today() if request.is_archived else None
     update_record(contract, values)
     validate_period(contract)
+    apply_price_change(session, contract, request)
     check_price_overlap(session, contract)
     return contract

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
 from serwo.core.pagination import get_item_columns
-from serwo.core.records import add_record, lock_record
+from serwo.core.records import add_record, get_record, lock_record
 from serwo.devices.models import Device, DeviceCounter
 from serwo.devices.schemas import DeviceCounterResponse
 
@@ -43,6 +43,13 @@ def find_counter(counters: Sequence[DeviceCounter], name: str | None) -> DeviceC
     return next(matches, None)
 
 
+def get_counter(session: Session, device_id: UUID, counter_id: UUID) -> DeviceCounter:
+    counter = get_record(session, DeviceCounter, counter_id)
+    if counter.device_id != device_id:
+        raise NotFoundError(DeviceCounter.__name__, counter_id)
+    return counter
+
+
 def get_or_create_counter(session: Session, device: Device, name: str | None) -> DeviceCounter:
     counters = list_counters(session, device.id)
     if counter := find_counter(counters, name):
@@ -63,11 +70,8 @@ def rename_counter(
     session: Session, *, device_id: UUID, counter_id: UUID, name: str
 ) -> DeviceCounter:
     lock_record(session, Device, device_id)
-    counters = list_counters(session, device_id)
-    counter = next((item for item in counters if item.id == counter_id), None)
-    if counter is None:
-        raise NotFoundError(DeviceCounter.__name__, counter_id)
-    if find_counter(counters, name) not in (None, counter):
+    counter = get_counter(session, device_id, counter_id)
+    if find_counter(list_counters(session, device_id), name) not in (None, counter):
         raise InvalidFieldsError({"name": "already_exists"})
     counter.name = name
     return counter

@@ -12,7 +12,7 @@ from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
 from serwo.core.events import record_change
 from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
 from serwo.core.records import add_record, find_created_record, get_record, lock_record
-from serwo.devices.counters import FIRST_POSITION, get_or_create_counter
+from serwo.devices.counters import FIRST_POSITION, get_counter, get_or_create_counter
 from serwo.devices.models import CounterReading, Device, DeviceCounter
 from serwo.devices.schemas import CounterReadingCreate, CounterReadingQuery, CounterReadingResponse
 
@@ -92,9 +92,12 @@ def create_reading(
     device = lock_record(session, Device, device_id)
     if reading := find_created_record(session, CounterReading, request):
         return reading
-    counter = get_or_create_counter(session, device, request.counter_name)
+    if request.counter_id:
+        counter = get_counter(session, device_id, request.counter_id)
+    else:
+        counter = get_or_create_counter(session, device, request.counter_name)
     reading = CounterReading(
-        **request.get_fields(exclude={"counter_name", "read_at"}),
+        **request.get_fields(exclude={"counter_id", "counter_name", "read_at"}),
         counter_id=counter.id,
         read_at=min(request.read_at or occurred_at, get_now()),
         author_name=actor.name,

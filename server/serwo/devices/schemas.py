@@ -70,6 +70,7 @@ class DeviceCounterUpdate(RequestModel):
 
 
 class CounterReadingCreate(CreateRequest):
+    counter_id: UUID | None = Field(default=None, description="Overrides `counterName`.")
     counter_name: OptionalCode = Field(
         default=None, description="Null selects the first counter. A new name adds a counter."
     )

@@ -17,6 +17,7 @@ BUSINESS_TABLES = (
     "companies",
     "contract_counter_prices",
     "contract_devices",
+    "contract_past_fees",
     "contracts",
     "counter_readings",
     "customers",

@@ -47,11 +47,13 @@ def build_invoice_conditions(query: InvoiceQuery) -> list[ColumnElement[bool]]:
     return conditions
 
 
-def list_invoices(session: Session, *, query: InvoiceQuery) -> Page[InvoiceSummary]:
+def list_invoices(
+    session: Session, *conditions: ColumnElement[bool], query: InvoiceQuery
+) -> Page[InvoiceSummary]:
     statement = SELECT_INVOICE_SUMMARIES.add_columns(match_overdue().label("is_overdue"))
     return fetch_page(
         session,
-        statement.where(*build_invoice_conditions(query)),
+        statement.where(*conditions, *build_invoice_conditions(query)),
         item_model=InvoiceSummary,
         query=query,
         sort_key=(Invoice.issue_date, Invoice.created_at, Invoice.id),

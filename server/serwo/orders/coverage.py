@@ -99,6 +99,7 @@ def fetch_contract_visits(session: Session, order_ids: Sequence[UUID]) -> dict[U
     )
     return {
         order_id: ContractVisit(
+            contract_id=contract.id,
             contract_title=contract.title,
             visit_number=visit_numbers.get(order_id),
             included_visits=contract.included_visits,

@@ -161,6 +161,7 @@ class OrderSummary(ApiModel):
         default=None, description="On site only: `siteAddress`, or else the customer's address."
     )
     coverage: OrderCoverage = OrderCoverage.PAID
+    contract_id: UUID | None = None
     is_inspection: bool = False
     estimate_status: EstimateStatus | None = None
 
@@ -213,6 +214,7 @@ class PendingStockIssue(ApiModel):
 class ContractVisit(ApiModel):
     """`visitNumber` can exceed `includedVisits`. A cancelled order has none."""
 
+    contract_id: UUID
     contract_title: str
     visit_number: int | None
     included_visits: int | None
@@ -228,7 +230,6 @@ class OrderResponse(OrderSummary):
     device_condition: str | None = None
     cost_limit_gross: Money | None = None
     is_returned_unrepaired: bool = False
-    contract_id: UUID | None = None
     contract_visit: ContractVisit | None = None
     estimate: EstimateResponse | None = None
     checklist_answers: list[ChecklistAnswerResponse] = Field(default_factory=list)

@@ -52,7 +52,7 @@ RULES_BY_AREA = {
     },
     "contracts": {
         STAFF: "list_contracts get_contract",
-        OFFICE: "create_contract update_contract",
+        OFFICE: "create_contract update_contract list_contract_invoices",
     },
     "invoices, payments, balances and reminders": {
         OFFICE: """

@@ -137,3 +137,20 @@ def test_run_omits_other_company(client, other_company_client):
     create_contract(client)
 
     assert run_billing(other_company_client, "2026-01")["invoices"] == []
+
+
+def test_run_can_be_limited_to_one_contract(client):
+    create_contract(client)
+    contract = create_contract(client)
+
+    assert bill_month(client, "2026-01", contractId=contract["id"])["contractId"] == contract["id"]
+
+
+def test_contract_lists_only_its_invoices(client):
+    create_contract(client)
+    create_contract(client)
+    draft, _ = run_billing(client, "2026-01")["invoices"]
+
+    response = client.get(f"/contracts/{draft['contractId']}/invoices")
+
+    assert read_items(response, "id") == [draft["id"]]

@@ -11,6 +11,11 @@ def bill_usage(client, month):
     return usage["unitCount"], usage["allowance"]
 
 
+def list_missing_readings(client, month, **fields):
+    [skipped] = run_billing(client, month, **fields)["skippedContracts"]
+    return [(reading["kind"], reading["readingDate"]) for reading in skipped["missingReadings"]]
+
+
 @pytest.mark.usefixtures("contract")
 def test_usage_within_allowance_bills_only_fee(client, device):
     create_reading(client, device, 10_900, "2026-01-31")
@@ -32,16 +37,48 @@ def test_contract_without_reading_is_skipped(client, device):
 
     [missing] = skipped["missingReadings"]
     assert skipped["code"] == "missing_readings"
-    assert (missing["deviceId"], missing["isOpeningMissing"]) == (device["id"], False)
+    assert (missing["deviceId"], missing["kind"]) == (device["id"], "monthly")
 
 
 def test_usage_before_contract_is_not_billed(client, device):
     create_metered_contract(client, device, start="2026-03-01")
     create_reading(client, device, 50_000, "2026-03-31")
 
-    [skipped] = run_billing(client, "2026-03")["skippedContracts"]
+    assert list_missing_readings(client, "2026-03") == [("opening", "2026-03-01")]
 
-    assert skipped["missingReadings"][0]["isOpeningMissing"]
+
+def test_unread_counter_lacks_two_readings(client, device):
+    create_metered_contract(client, device, start="2026-03-01")
+
+    assert list_missing_readings(client, "2026-03") == [
+        ("opening", "2026-03-01"),
+        ("monthly", "2026-03-31"),
+    ]
+
+
+@pytest.mark.usefixtures("contract")
+def test_reading_early_in_month_does_not_close_it(client, device):
+    create_reading(client, device, 12_000, "2026-01-31")
+    create_reading(client, device, 12_200, "2026-02-03")
+
+    assert list_missing_readings(client, "2026-02") == [("monthly", "2026-02-28")]
+
+
+@pytest.mark.usefixtures("contract")
+def test_readings_on_same_day_of_each_month_are_billed(client, device):
+    create_reading(client, device, 11_000, "2026-01-10")
+    create_reading(client, device, 14_000, "2026-02-10")
+
+    assert bill_usage(client, "2026-02") == (3000, 1000)
+
+
+def test_last_month_always_needs_closing_reading(client, device):
+    create_metered_contract(client, device, end="2026-01-31")
+    create_reading(client, device, 12_000, "2026-01-25")
+
+    missing_readings = list_missing_readings(client, "2026-01", allowMissingReadings=True)
+
+    assert missing_readings == [("closing", "2026-01-31")]
 
 
 @pytest.mark.parametrize("months", list(permutations(["2026-01", "2026-02", "2026-03"])))
@@ -108,11 +145,20 @@ def test_usage_spans_counter_replacement(client, device, initial_value, expected
 def test_renewal_continues_from_last_reading(client, device):
     create_metered_contract(client, device, end="2026-01-31")
     create_metered_contract(client, device, start="2026-02-01")
-    create_reading(client, device, 12_000, "2026-01-15")
+    create_reading(client, device, 12_000, "2026-01-20")
     create_reading(client, device, 15_000, "2026-02-28")
     bill_month(client, "2026-01")
 
     assert bill_usage(client, "2026-02") == (3000, 1000)
+
+
+def test_renewal_keeps_deferred_allowance(client, device):
+    create_metered_contract(client, device, end="2026-01-31")
+    create_metered_contract(client, device, start="2026-02-01")
+    bill_month(client, "2026-01", allowMissingReadings=True)
+    create_reading(client, device, 15_000, "2026-02-28")
+
+    assert bill_usage(client, "2026-02") == (5000, 2000)
 
 
 def test_extended_contract_drops_no_usage(client, device):
@@ -127,7 +173,7 @@ def test_extended_contract_drops_no_usage(client, device):
 
 
 def test_later_start_date_drops_no_usage(client, device, contract):
-    create_reading(client, device, 12_000, "2026-01-15")
+    create_reading(client, device, 12_000, "2026-01-20")
     create_reading(client, device, 15_000, "2026-02-28")
     bill_month(client, "2026-01")
 

@@ -150,3 +150,22 @@ def test_counter_names_are_unique(owner_client, device):
     assert read_field_errors(rename_counter(owner_client, reading, "kolor")) == {
         "name": "already_exists"
     }
+
+
+def test_queued_reading_follows_renamed_counter(owner_client, device):
+    reading = create_reading(owner_client, device, 100, counterName="Mono")
+    rename_counter(owner_client, reading, "Czarne")
+
+    create_reading(owner_client, device, 200, counterId=reading["counterId"], counterName="Mono")
+
+    assert read_counters(get_device(owner_client, device)) == [("Czarne", 200)]
+
+
+def test_counter_of_other_device_is_refused(owner_client, device):
+    other_device = create_device(owner_client, create_customer(owner_client))
+    counter_id = create_reading(owner_client, other_device, 100)["counterId"]
+
+    assert read_refusal(post_reading(owner_client, device, 200, counterId=counter_id)) == (
+        404,
+        "not_found",
+    )

@@ -15,3 +15,7 @@ def post_contract(client, customer=None, **fields):
 
 def create_contract(client, customer=None, **fields):
     return read_json(post_contract(client, customer, **fields))
+
+
+def update_contract(client, contract, **fields):
+    return read_json(client.patch(f"/contracts/{contract['id']}", json=fields))

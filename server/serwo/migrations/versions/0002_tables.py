@@ -507,6 +507,7 @@ def upgrade() -> None:
             sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
             nullable=True,
         ),
+        sa.Column("prices_from", sa.Date(), nullable=True),
         sa.Column("included_visits", sa.Integer(), nullable=True),
         sa.Column(
             "visit_period",
@@ -514,6 +515,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("archive_date", sa.Date(), nullable=True),
         sa.Column(
             "search_text",
             sa.Text(),
@@ -827,6 +829,33 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_contract_devices_device_id"), "contract_devices", ["device_id"], unique=False
+    )
+    op.create_table(
+        "contract_past_fees",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("contract_id", sa.Uuid(), nullable=False),
+        sa.Column("date_to", sa.Date(), nullable=False),
+        sa.Column("monthly_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column(
+            "vat_rate",
+            sa.Enum("23", "8", "5", "0", "zw", name="vatrate", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id", "contract_id"],
+            ["contracts.company_id", "contracts.id"],
+            name=op.f("fk_contract_past_fees_company_id_contract_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_contract_past_fees_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contract_past_fees")),
+        sa.UniqueConstraint("company_id", "id", name=op.f("uq_contract_past_fees_company_id_id")),
+        sa.UniqueConstraint(
+            "contract_id", "date_to", name=op.f("uq_contract_past_fees_contract_id_date_to")
+        ),
     )
     op.create_table(
         "device_counters",
@@ -1152,6 +1181,8 @@ def upgrade() -> None:
         sa.Column("counter_id", sa.Uuid(), nullable=False),
         sa.Column("included_units", sa.Integer(), nullable=False),
         sa.Column("unit_net", sa.Numeric(precision=14, scale=4), nullable=False),
+        sa.Column("date_from", sa.Date(), nullable=True),
+        sa.Column("date_to", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id", "contract_id"],
@@ -1170,11 +1201,12 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "company_id", "id", name=op.f("uq_contract_counter_prices_company_id_id")
         ),
-        sa.UniqueConstraint(
-            "contract_id",
-            "counter_id",
-            name=op.f("uq_contract_counter_prices_contract_id_counter_id"),
-        ),
+    )
+    op.create_index(
+        op.f("ix_contract_counter_prices_contract_id_counter_id"),
+        "contract_counter_prices",
+        ["contract_id", "counter_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_contract_counter_prices_counter_id"),
@@ -1862,6 +1894,8 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("contract_id", sa.Uuid(), nullable=False),
         sa.Column("month_start", sa.Date(), nullable=False),
+        sa.Column("date_from", sa.Date(), nullable=False),
+        sa.Column("date_to", sa.Date(), nullable=False),
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1881,7 +1915,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_billed_months")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_billed_months_company_id_id")),
         sa.UniqueConstraint(
-            "contract_id", "month_start", name=op.f("uq_billed_months_contract_id_month_start")
+            "contract_id", "date_from", name=op.f("uq_billed_months_contract_id_date_from")
         ),
         sa.UniqueConstraint("invoice_id", name=op.f("uq_billed_months_invoice_id")),
     )
