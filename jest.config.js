@@ -2,6 +2,7 @@ const [modulePattern, ...otherPatterns] = require('jest-expo/jest-preset').trans
 
 function createProject(platform, testMatch) {
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests'],
     testMatch,
