@@ -21,6 +21,7 @@ export const TEMPLATE_ICONS = {
   waiting_parts: { icon: 'package-variant-closed', tone: 'amber' },
   ready_for_pickup: { icon: 'check-circle-outline', tone: 'green' },
   estimate: { icon: 'calculator-variant-outline', tone: 'teal' },
+  status_link: { icon: 'link-variant', tone: 'blue' },
   service_due: { icon: 'calendar-clock-outline', tone: 'violet' },
   payment_reminder: { icon: 'bell-outline', tone: 'red' },
 };

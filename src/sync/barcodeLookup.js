@@ -38,7 +38,10 @@ async function findLocalRecords(workspace, code) {
     devices: listLocalRecords(workspace, deviceEntity).filter(
       (device) => !device.isArchived && matchesCode(device.serial),
     ),
-    orders: listLocalRecords(workspace, orderEntity).filter((order) => matchesCode(order.number)),
+    // A device label carries the order's number. An intake receipt's link ends in the order's id.
+    orders: listLocalRecords(workspace, orderEntity).filter(
+      (order) => matchesCode(order.number) || code.endsWith(`#${order.id}`),
+    ),
   };
 }
 

@@ -47,6 +47,7 @@ class MessageTemplateKey(StrEnum):
     WAITING_PARTS = "waiting_parts"
     READY_FOR_PICKUP = "ready_for_pickup"
     ESTIMATE = "estimate"
+    STATUS_LINK = "status_link"
     SERVICE_DUE = "service_due"
     PAYMENT_REMINDER = "payment_reminder"
 

@@ -78,6 +78,11 @@ TEMPLATE_DEFINITIONS = {
             "Szczegóły i odpowiedź: {statusLink}",
         ),
     ),
+    MessageTemplateKey.STATUS_LINK: TemplateDefinition(
+        subject="Status zlecenia {orderNumber}",
+        body=build_body("status zlecenia można sprawdzić na stronie: {statusLink}"),
+        required_placeholders=("statusLink",),
+    ),
     MessageTemplateKey.SERVICE_DUE: TemplateDefinition(
         subject="Czas na przegląd – {companyName}",
         body=build_body(

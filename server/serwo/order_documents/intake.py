@@ -31,7 +31,9 @@ def build_status_code_block(session: Session, order: OrderResponse) -> QrCodeBlo
     if link is None:
         return create_qr_code_block(order.number, heading=order.number)
     lines = ["Zeskanuj kod aparatem telefonu lub otwórz adres:", link.url]
-    return create_qr_code_block(link.url, heading="Sprawdź status zlecenia", lines=lines)
+    # The app stores no tokens, so offline it finds the order by the id in the fragment.
+    content = f"{link.url}#{order.id}"
+    return create_qr_code_block(content, heading="Sprawdź status zlecenia", lines=lines)
 
 
 def build_intake_receipt(session: Session, source: DocumentSource) -> PrintDocument:

@@ -16,13 +16,11 @@ from serwo.core.money import ZERO, sum_amounts
 from serwo.core.records import get_record
 from serwo.orders.access import can_edit_order
 from serwo.orders.coverage import fetch_contract_visits
-from serwo.orders.estimate_schemas import EstimateResponse
 from serwo.orders.estimates import fetch_current_estimates
 from serwo.orders.models import (
     Child,
     Order,
     OrderChecklistAnswer,
-    OrderEstimate,
     OrderLine,
     OrderPhoto,
     OrderSignature,
@@ -56,12 +54,6 @@ def build_line_response(
 ) -> OrderLineResponse:
     response = OrderLineResponse.model_validate(line)
     response.issued_qty = issued_quantities.get(line.id, ZERO)
-    return response
-
-
-def build_estimate_response(estimate: OrderEstimate, order_gross: Decimal) -> EstimateResponse:
-    response = EstimateResponse.model_validate(estimate)
-    response.is_outdated = estimate.total_gross != order_gross
     return response
 
 
@@ -100,13 +92,12 @@ def fetch_orders(
     orders = []
     for row in rows:
         totals = sum_amounts(line.amounts for line in lines[row.id])
-        estimate = estimates.get(row.id)
         fields = {
             **row._asdict(),
             "can_edit": can_edit_order(actor, technician_id=row.technician_id),
             "lines": [build_line_response(line, issued_quantities) for line in lines[row.id]],
             "pending_stock_issue": pending_issues.get(row.id),
-            "estimate": build_estimate_response(estimate, totals.gross) if estimate else None,
+            "estimate": estimates.get(row.id),
             "contract_visit": contract_visits.get(row.id),
             "checklist_answers": checklist_answers[row.id],
             "status_history": history[row.id],

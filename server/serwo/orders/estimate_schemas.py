@@ -1,8 +1,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
-
 from serwo.core.fields import Money
 from serwo.core.priced_lines import PricedLineResponse
 from serwo.core.schemas import ApiModel, CreateRequest, RequestModel
@@ -25,7 +23,6 @@ class EstimateResponse(ApiModel):
     total_net: Money
     total_vat: Money
     total_gross: Money
-    is_outdated: bool = Field(default=False, description="The order's total has changed since.")
     created_at: datetime
     answered_at: datetime | None
     answer_channel: AnswerChannel | None

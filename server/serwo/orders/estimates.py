@@ -97,9 +97,7 @@ def answer_estimate(
         return
     if estimate.status is not EstimateStatus.PENDING:
         raise ConflictError(
-            "estimate_already_answered",
-            f"Estimate {estimate_id} is {estimate.status}.",
-            {"status": estimate.status},
+            "estimate_already_answered", f"Estimate {estimate_id} is {estimate.status}."
         )
     require_open_order(order)
     require_paid_order(order)

@@ -31,7 +31,7 @@ def build_status_url(token: str) -> str:
 
 def parse_status_token(url: str) -> str | None:
     """Ignore the host of `url`, so that printed codes outlive a change of PUBLIC_URL."""
-    _, separator, token = url.rpartition(f"{STATUS_PAGE_PREFIX}/")
+    _, separator, token = url.partition("#")[0].rpartition(f"{STATUS_PAGE_PREFIX}/")
     return token if separator else None
 
 

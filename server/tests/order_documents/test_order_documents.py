@@ -57,7 +57,7 @@ def test_receipt_holds_intake_details_and_terms(owner_client, order):
 
 def test_receipt_code_opens_order_after_revocation(owner_client, order):
     block = get_block(owner_client, order, "intake-receipt", "qrCode")
-    url = get_status_url(owner_client, order)
+    url = f"{get_status_url(owner_client, order)}#{order['id']}"
 
     owner_client.delete(f"/orders/{order['id']}/status-link")
 

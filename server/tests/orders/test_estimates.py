@@ -23,7 +23,7 @@ def estimate(owner_client, order):
 def test_line_change_leaves_snapshot_unchanged(owner_client, order, estimate):
     add_order_line(owner_client, order)
 
-    assert get_order(owner_client, order)["estimate"] == {**estimate, "isOutdated": True}
+    assert get_order(owner_client, order)["estimate"] == estimate
 
 
 def test_repeated_create_returns_first_estimate(owner_client, order, estimate):

@@ -227,6 +227,7 @@ def upgrade() -> None:
                 "waiting_parts",
                 "ready_for_pickup",
                 "estimate",
+                "status_link",
                 "service_due",
                 "payment_reminder",
                 name="messagetemplatekey",
