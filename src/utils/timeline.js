@@ -29,16 +29,3 @@ export function mergeTimelineEntries(...entryLists) {
     ['desc', 'desc', 'desc'],
   );
 }
-
-function getMonth(entry) {
-  return entry?.date.slice(0, 7);
-}
-
-/** Adds `isFirstOfMonth` and `isLastOfMonth`, by position in the sorted `entries`. */
-export function markMonthBoundaries(entries) {
-  return entries.map((entry, index) => ({
-    ...entry,
-    isFirstOfMonth: getMonth(entries[index - 1]) !== getMonth(entry),
-    isLastOfMonth: getMonth(entries[index + 1]) !== getMonth(entry),
-  }));
-}

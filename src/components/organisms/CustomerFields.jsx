@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import Row from '../atoms/Row';
+import AddressFields from '../molecules/fields/AddressFields';
 import TextField from '../molecules/fields/TextField';
 
 /** The fields of `customerSchema`. */
@@ -12,11 +12,7 @@ export default function CustomerFields() {
       <TextField name="phone" type="phone" label={t('contact.phone')} />
       <TextField name="email" type="email" label={t('contact.email')} />
       <TextField name="nip" type="integer" label={t('contact.nip')} hint={t('nipHint')} />
-      <TextField name="address" label={t('contact.street')} />
-      <Row gap="md" align="flex-start">
-        <TextField fill name="postalCode" type="postalCode" label={t('contact.postalCode')} />
-        <TextField fill name="city" type="name" label={t('contact.city')} />
-      </Row>
+      <AddressFields />
     </>
   );
 }

@@ -7,10 +7,10 @@ import { useCompany } from '../../stores/sessionStore';
 import { formatDecimalInput } from '../../utils/formatNumbers';
 import { calculateLineAmounts, calculateTotals, parseDecimal } from '../../utils/money';
 import { pricedLineSchema } from '../../validation/orders';
-import Button from '../atoms/Button';
 import Row from '../atoms/Row';
 import TextField from '../molecules/fields/TextField';
 import VatRateField from '../molecules/fields/VatRateField';
+import RemoveLineButton from '../molecules/RemoveLineButton';
 import Totals from '../molecules/Totals';
 import FormSheet from './FormSheet';
 
@@ -50,11 +50,6 @@ export default function PricedLineSheet({
     vatRate,
   };
 
-  function removeLine() {
-    onClose();
-    onRemove();
-  }
-
   return (
     <FormSheet {...sheetProps} form={form} onClose={onClose}>
       <TextField name="name" label={t('pricing.name')} autoFocus={!line.name} />
@@ -73,14 +68,7 @@ export default function PricedLineSheet({
         <VatRateField fill />
       </Row>
       <Totals totals={calculateTotals([calculateLineAmounts(typedLine, priceMode)])} />
-      {onRemove && (
-        <Button
-          variant="danger"
-          icon="trash-can-outline"
-          label={t('pricing.removeLine')}
-          onPress={removeLine}
-        />
-      )}
+      {onRemove && <RemoveLineButton onRemove={onRemove} onClose={onClose} />}
     </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import { useForm } from '../../hooks/common/useForm';
 import { useSaveSupplier } from '../../hooks/suppliers/useSuppliers';
 import { getInitialValues } from '../../utils/formValues';
 import { EMPTY_SUPPLIER, supplierSchema } from '../../validation/suppliers';
-import Row from '../atoms/Row';
+import AddressFields from '../molecules/fields/AddressFields';
 import CheckboxField from '../molecules/fields/CheckboxField';
 import TextField from '../molecules/fields/TextField';
 import FormSheet from './FormSheet';
@@ -30,11 +30,7 @@ export default function SupplierSheet({ supplier, initialValues, onSave, onClose
     >
       <TextField name="name" type="name" label={t('suppliers.name')} />
       <TextField name="nip" type="integer" label={t('contact.nip')} />
-      <TextField name="address" label={t('contact.street')} />
-      <Row gap="md" align="flex-start">
-        <TextField fill name="postalCode" type="postalCode" label={t('contact.postalCode')} />
-        <TextField fill name="city" type="name" label={t('contact.city')} />
-      </Row>
+      <AddressFields />
       {supplier && (
         <CheckboxField name="isArchived" label={t('archived')} hint={t('archivedHint')} />
       )}

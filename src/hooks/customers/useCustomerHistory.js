@@ -9,11 +9,7 @@ import { deviceEntity } from '../../sync/entities/deviceEntity';
 import { noteEntity } from '../../sync/entities/noteEntity';
 import { orderEntity } from '../../sync/entities/orderEntity';
 import { listCachedRecords } from '../../sync/recordCache';
-import {
-  buildTimelineEntry,
-  markMonthBoundaries,
-  mergeTimelineEntries,
-} from '../../utils/timeline';
+import { buildTimelineEntry, mergeTimelineEntries } from '../../utils/timeline';
 import { usePagedList } from '../common/usePagedList';
 import { useWriteQueue } from '../sync/useWriteQueue';
 
@@ -82,7 +78,7 @@ export function useCustomerTimeline(customerId, kind) {
       serverEntries && !isOffline
         ? updateServerEntries({ serverEntries, localEntries, hasNextPage })
         : mergeTimelineEntries(localEntries, serverEntries, unfilteredEntries);
-    return markMonthBoundaries(entries.filter((entry) => !kind || entry.kind === kind));
+    return entries.filter((entry) => !kind || entry.kind === kind);
   }, [
     queryClient,
     mutations,

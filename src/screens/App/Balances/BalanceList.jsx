@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '../../../components';
+import { CardList, Section } from '../../../components';
 import AgeingCard from './AgeingCard';
-import CardList from './CardList';
 
 function getPartyKey({ customerId, supplierId }) {
   return String(supplierId ?? customerId);

@@ -1,11 +1,10 @@
-import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../../components';
+import { CardList, Screen } from '../../../components';
 import { BUCKET_TONES } from '../../../constants/payments';
 import { useBalanceList, useOpenDocumentList } from '../../../hooks/payments/useBalances';
 import AgeingCard from './AgeingCard';
-import CardList from './CardList';
 import OpenDocumentRow from './OpenDocumentRow';
 import ReminderBar from './ReminderBar';
 
@@ -14,14 +13,8 @@ function getPartyFilters({ customerId, supplierId }) {
   return customerId ? { customerId } : { hasCustomer: false };
 }
 
-function groupIntoBuckets(documents, t) {
-  const documentsByBucket = groupBy(documents, 'bucket');
-  return Object.keys(BUCKET_TONES)
-    .filter((bucket) => bucket in documentsByBucket)
-    .flatMap((bucket) => [
-      { id: bucket, heading: t(`buckets.${bucket}`) },
-      ...documentsByBucket[bucket],
-    ]);
+function sortByBucket(documents) {
+  return sortBy(documents, ({ bucket }) => Object.keys(BUCKET_TONES).indexOf(bucket));
 }
 
 /** Params: `name`, and `customerId` or `supplierId`. With neither: receipts without a customer. */
@@ -34,7 +27,7 @@ export default function PartyBalanceScreen({ navigation, route }) {
   const documents = useOpenDocumentList(ledger, filters);
   const list = {
     ...documents,
-    items: documents.items && groupIntoBuckets(documents.items, t),
+    items: documents.items && sortByBucket(documents.items),
     refetch: () => Promise.all([documents.refetch(), refetchTotals()]),
   };
 
@@ -57,6 +50,7 @@ export default function PartyBalanceScreen({ navigation, route }) {
             <AgeingCard isCompact label={t('balance.toPay')} totals={totals} />
           )
         }
+        getHeading={({ bucket }) => t(`buckets.${bucket}`)}
         renderItem={(document) => <OpenDocumentRow ledger={ledger} document={document} />}
         emptyState={{
           icon: 'check-circle-outline',

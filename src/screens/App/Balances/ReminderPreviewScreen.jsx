@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   Button,
+  CardList,
   ErrorNotice,
   Notice,
   Screen,
@@ -15,19 +16,15 @@ import { useReminderPreview, useSendReminders } from '../../../hooks/payments/us
 import { navigationRef } from '../../../navigation/navigationRef';
 import { showSnackbar } from '../../../stores/feedbackStore';
 import { joinDetails } from '../../../utils/text';
-import CardList from './CardList';
 import RecipientRow from './RecipientRow';
 import SkippedCustomerRow from './SkippedCustomerRow';
 
 const CHANNELS = ['email', 'sms'];
 
-function listPreviewItems(preview, t) {
-  return ['recipients', 'skippedCustomers']
-    .filter((group) => preview[group].length > 0)
-    .flatMap((group) => [
-      { id: group, heading: t(`reminders.${group}`, { total: preview[group].length }) },
-      ...preview[group].map((item) => ({ ...item, id: item.customerId })),
-    ]);
+function listPreviewItems(preview) {
+  return ['recipients', 'skippedCustomers'].flatMap((group) =>
+    preview[group].map((item) => ({ ...item, id: item.customerId, group })),
+  );
 }
 
 function openReminderLog() {
@@ -83,8 +80,9 @@ export default function ReminderPreviewScreen({ navigation, route }) {
   return (
     <Screen title={t('reminders.title')} subtitle={t('reminders.interval')} navigationIcon="close">
       <CardList
-        list={{ items: preview && listPreviewItems(preview, t), error, isStale, refetch }}
+        list={{ items: preview && listPreviewItems(preview), error, isStale, refetch }}
         header={header}
+        getHeading={({ group }) => t(`reminders.${group}`, { total: preview[group].length })}
         renderItem={(item) =>
           item.code ? (
             <SkippedCustomerRow customer={item} channel={channel} />

@@ -5,6 +5,7 @@ import {
   ActionBar,
   Amount,
   Button,
+  CardList,
   Column,
   LineRow,
   QueryBoundary,
@@ -25,7 +26,6 @@ import { joinDetails } from '../../../utils/text';
 import { describeLine } from './describeLine';
 import DocumentSummary from './Detail/DocumentSummary';
 import PayableAction from './Detail/PayableAction';
-import DocumentLineList from './DocumentLineList';
 import PostingRefusal from './PostingRefusal';
 
 function DocumentLineRow({ line, type, isDraft }) {
@@ -103,14 +103,17 @@ function DocumentDetail({ document, onRefresh }) {
           },
       ]}
     >
-      <DocumentLineList
-        lines={lines}
-        renderLine={(line) => <DocumentLineRow line={line} type={type} isDraft={isDraft} />}
-        onRefresh={onRefresh}
-      >
-        <DocumentSummary document={document} />
-        <Section title={t('items')} />
-      </DocumentLineList>
+      <CardList
+        list={{ items: lines, refetch: onRefresh }}
+        header={
+          <>
+            <DocumentSummary document={document} />
+            <Section title={t('items')} />
+          </>
+        }
+        renderItem={(line) => <DocumentLineRow line={line} type={type} isDraft={isDraft} />}
+        emptyState={{ icon: 'package-variant', title: t('lines.emptyTitle') }}
+      />
       {canPost && (
         <ActionBar>
           <PostingRefusal

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -11,7 +10,6 @@ import {
 } from '../../../../components';
 import { OFFICE_ROLES } from '../../../../constants/roles';
 import { useHasRole } from '../../../../stores/sessionStore';
-import { spacing } from '../../../../themes';
 import FinancialTiles from './FinancialTiles';
 
 const TIMELINE_KINDS = ['order', 'sale', 'delivery', 'note', 'message', 'device', 'contract'];
@@ -22,8 +20,8 @@ export default function HistoryHeader({ customer, hasFilters, kind, onChangeKind
   const readableKinds = TIMELINE_KINDS.filter((value) => readsFinancials || value !== 'sale');
 
   return (
-    <>
-      <Column gap="md" style={styles.summary}>
+    <Column gap="sm">
+      <Column gap="md">
         <ContactButtons phone={customer.phone}>
           <MessageButton customerId={customer.id} />
           <Button
@@ -38,7 +36,7 @@ export default function HistoryHeader({ customer, hasFilters, kind, onChangeKind
         {readsFinancials && <FinancialTiles customer={customer} />}
       </Column>
       {hasFilters && (
-        <ChipRow>
+        <ChipRow isInset>
           <Chip
             label={t('history.all')}
             isSelected={!kind}
@@ -54,8 +52,6 @@ export default function HistoryHeader({ customer, hasFilters, kind, onChangeKind
           ))}
         </ChipRow>
       )}
-    </>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ summary: { padding: spacing.lg, paddingBottom: spacing.xs } });

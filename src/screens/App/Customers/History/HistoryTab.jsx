@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoteSheet, PagedList } from '../../../../components';
+import { CardList, NoteSheet } from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
 import { useCustomerTimeline } from '../../../../hooks/customers/useCustomerHistory';
+import { formatDate } from '../../../../utils/dates';
 import HistoryHeader from './HistoryHeader';
 import NoteDetailSheet from './NoteDetailSheet';
 import TimelineRow from './TimelineRow';
@@ -41,8 +43,7 @@ export default function HistoryTab({ customer }) {
 
   return (
     <>
-      <PagedList
-        isPlain
+      <CardList
         list={list}
         header={
           <HistoryHeader
@@ -53,6 +54,7 @@ export default function HistoryTab({ customer }) {
             onAddNote={addNote}
           />
         }
+        getHeading={({ date }) => upperFirst(formatDate(date, 'LLLL yyyy'))}
         renderItem={(entry) => <TimelineRow entry={entry} onPress={() => openEntry(entry)} />}
         emptyState={{
           icon: 'timeline-text-outline',

@@ -1,20 +1,16 @@
-import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Amount,
-  Card,
   ContractStatusBadge,
   ListRow,
   MessageStatusBadge,
   OrderStatusBadge,
-  Section,
 } from '../../../../components';
 import { CONTRACT_ICON, CONTRACT_STATUS_TONES } from '../../../../constants/contracts';
 import { INVOICE_ICONS } from '../../../../constants/invoices';
 import { CHANNEL_ICONS } from '../../../../constants/messages';
-import { orderStatusTones, spacing } from '../../../../themes';
+import { orderStatusTones } from '../../../../themes';
 import { formatDate } from '../../../../utils/dates';
 import { formatQuantity } from '../../../../utils/formatNumbers';
 import { collapseWhitespace } from '../../../../utils/messages';
@@ -70,34 +66,17 @@ const ROW_PROP_SELECTORS = {
   }),
 };
 
-/** Each row draws its own segment of the month's card, so that the list stays virtualised. */
 export default function TimelineRow({ entry, onPress }) {
   const { t } = useTranslation('customers');
-  const { date, isFirstOfMonth, isLastOfMonth } = entry;
   const { detail, ...rowProps } = ROW_PROP_SELECTORS[entry.kind](entry, t);
   return (
-    <View style={[styles.row, isLastOfMonth && styles.lastRow]}>
-      {isFirstOfMonth && <Section isMinor title={upperFirst(formatDate(date, 'LLLL yyyy'))} />}
-      <Card
-        isList
-        style={[!isFirstOfMonth && styles.joinedTop, !isLastOfMonth && styles.joinedBottom]}
-      >
-        <ListRow
-          title={entry.title}
-          subtitle={joinDetails(formatDate(date, 'd MMM'), detail)}
-          syncState={entry.syncState}
-          trailing={null}
-          onPress={onPress}
-          {...rowProps}
-        />
-      </Card>
-    </View>
+    <ListRow
+      title={entry.title}
+      subtitle={joinDetails(formatDate(entry.date, 'd MMM'), detail)}
+      syncState={entry.syncState}
+      trailing={null}
+      onPress={onPress}
+      {...rowProps}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg },
-  lastRow: { paddingBottom: spacing.sm },
-  joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-});

@@ -2,7 +2,14 @@ import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CheckboxField, Row, Section, TextField, Totals } from '../../../../components';
+import {
+  AddressFields,
+  Card,
+  CheckboxField,
+  Section,
+  TextField,
+  Totals,
+} from '../../../../components';
 import { useSubmitCorrection } from '../../../../hooks/invoices/useSubmitInvoice';
 import { formatMoney } from '../../../../utils/formatNumbers';
 import { calculateInvoiceTotals } from '../../../../utils/invoices';
@@ -38,11 +45,7 @@ function BuyerFields() {
         label={t('customers:nameLabel')}
         hint={t('correction.nipHint')}
       />
-      <TextField name="buyer.address" label={t('contact.street')} />
-      <Row gap="md" align="flex-start">
-        <TextField fill name="buyer.postalCode" type="postalCode" label={t('contact.postalCode')} />
-        <TextField fill name="buyer.city" type="name" label={t('contact.city')} />
-      </Row>
+      <AddressFields prefix="buyer." />
     </>
   );
 }

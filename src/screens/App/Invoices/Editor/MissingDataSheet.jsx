@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, FormSheet, Notice, Section, TextField } from '../../../../components';
+import {
+  AddressFields,
+  Column,
+  FormSheet,
+  Notice,
+  Section,
+  TextField,
+} from '../../../../components';
 import { OWNER_ROLES } from '../../../../constants/roles';
 import { useForm } from '../../../../hooks/common/useForm';
 import { useCustomerWrites } from '../../../../hooks/customers/useCustomers';
@@ -9,26 +16,11 @@ import { useCompany, useHasRole } from '../../../../stores/sessionStore';
 import { createMissingDataSchema } from '../../../../validation/invoices';
 
 const INPUT_TYPES = { nip: 'integer', postalCode: 'postalCode', city: 'name' };
-const CUSTOMER_LABEL_KEYS = {
-  address: 'contact.street',
-  postalCode: 'contact.postalCode',
-  city: 'contact.city',
-};
 
-function PartyFields({ party, title, fieldNames, getLabel }) {
-  if (fieldNames.length === 0) return null;
+function PartySection({ title, children }) {
   return (
     <Section isMinor title={title}>
-      <Column gap="md">
-        {fieldNames.map((fieldName) => (
-          <TextField
-            key={fieldName}
-            name={`${party}.${fieldName}`}
-            type={INPUT_TYPES[fieldName]}
-            label={getLabel(fieldName)}
-          />
-        ))}
-      </Column>
+      <Column gap="md">{children}</Column>
     </Section>
   );
 }
@@ -91,18 +83,23 @@ export default function MissingDataSheet({
           })}
         />
       )}
-      <PartyFields
-        party="company"
-        title={t('missingData.company')}
-        fieldNames={includeStreet(editableCompanyFields)}
-        getLabel={getCompanyLabel}
-      />
-      <PartyFields
-        party="customer"
-        title={customer?.name}
-        fieldNames={customerFields}
-        getLabel={(fieldName) => t(CUSTOMER_LABEL_KEYS[fieldName])}
-      />
+      {editableCompanyFields.length > 0 && (
+        <PartySection title={t('missingData.company')}>
+          {includeStreet(editableCompanyFields).map((fieldName) => (
+            <TextField
+              key={fieldName}
+              name={`company.${fieldName}`}
+              type={INPUT_TYPES[fieldName]}
+              label={getCompanyLabel(fieldName)}
+            />
+          ))}
+        </PartySection>
+      )}
+      {customerFields.length > 0 && (
+        <PartySection title={customer?.name}>
+          <AddressFields prefix="customer." fieldNames={customerFields} />
+        </PartySection>
+      )}
     </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormSheet, TextField } from '../../../../components';
+import { FormSheet, RemoveLineButton, TextField } from '../../../../components';
 import { useForm } from '../../../../hooks/common/useForm';
 import { formatDecimalInput } from '../../../../utils/formatNumbers';
 import { formatUnitQuantity } from '../../../../utils/stock';
@@ -19,11 +19,6 @@ export default function DraftLineSheet({ line, type, availableQty, onSubmit, onR
     validationSchema: createStockLineSchema(type),
     onSubmit: (values) => onSubmit({ ...line, ...values }),
   });
-
-  function removeLine() {
-    onClose();
-    onRemove(line);
-  }
 
   return (
     <FormSheet
@@ -51,14 +46,7 @@ export default function DraftLineSheet({ line, type, availableQty, onSubmit, onR
           hint={t('unitCostHint')}
         />
       )}
-      {onRemove && (
-        <Button
-          variant="danger"
-          icon="trash-can-outline"
-          label={t('pricing.removeLine')}
-          onPress={removeLine}
-        />
-      )}
+      {onRemove && <RemoveLineButton onRemove={() => onRemove(line)} onClose={onClose} />}
     </FormSheet>
   );
 }

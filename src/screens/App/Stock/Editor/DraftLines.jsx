@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  CardList,
   ErrorNotice,
   LineRow,
   LineScanner,
@@ -17,7 +18,6 @@ import { showError } from '../../../../stores/feedbackStore';
 import { getAvailableQuantity } from '../../../../utils/stock';
 import { getProductLine } from '../../../../utils/stockDrafts';
 import { describeLine } from '../describeLine';
-import DocumentLineList from '../DocumentLineList';
 import DraftLineSheet from './DraftLineSheet';
 
 const DraftLineRow = memo(function DraftLineRow({ line, type, availableQty, onEdit, onStep }) {
@@ -47,11 +47,32 @@ export default function DraftLines({ draft: { type, warehouseId, lines }, action
   const getLine = async (product) => getProductLine(lines, product, stock);
   const editProductLine = (product) => getLine(product).then(setEditedLine, showError);
 
+  const header = (
+    <>
+      {children}
+      {!canAdd && (
+        <ErrorNotice error={error} action={{ label: t('actions.retry'), onPress: refetch }} />
+      )}
+      <Button
+        variant="tonal"
+        icon="barcode-scan"
+        label={t('scanner:scanParts')}
+        disabled={!canAdd}
+        onPress={scanner.open}
+      />
+      <Section
+        title={t('items')}
+        action={canAdd && { icon: 'plus', label: t('lines.add'), onPress: picker.open }}
+      />
+    </>
+  );
+
   return (
     <>
-      <DocumentLineList
-        lines={lines}
-        renderLine={(line) => (
+      <CardList
+        list={{ items: lines, refetch }}
+        header={header}
+        renderItem={(line) => (
           <DraftLineRow
             line={line}
             type={type}
@@ -60,25 +81,12 @@ export default function DraftLines({ draft: { type, warehouseId, lines }, action
             onStep={actions.stepLine}
           />
         )}
-        emptyMessage={t(type === 'INW' ? 'lines.emptyCountMessage' : 'lines.emptyMessage')}
-        onRefresh={refetch}
-      >
-        {children}
-        {!canAdd && (
-          <ErrorNotice error={error} action={{ label: t('actions.retry'), onPress: refetch }} />
-        )}
-        <Button
-          variant="tonal"
-          icon="barcode-scan"
-          label={t('scanner:scanParts')}
-          disabled={!canAdd}
-          onPress={scanner.open}
-        />
-        <Section
-          title={t('items')}
-          action={canAdd && { icon: 'plus', label: t('lines.add'), onPress: picker.open }}
-        />
-      </DocumentLineList>
+        emptyState={{
+          icon: 'package-variant',
+          title: t('lines.emptyTitle'),
+          message: t(type === 'INW' ? 'lines.emptyCountMessage' : 'lines.emptyMessage'),
+        }}
+      />
       {picker.isOpen && (
         <ProductPicker
           kind="part"
