@@ -17,6 +17,12 @@ test('Polish and English have the same keys', () => {
   expect(listBaseKeys(polishNamespaces)).toEqual(listBaseKeys(englishNamespaces));
 });
 
+test.each(['errors', 'fieldErrors'])('no two namespaces define the same key in %s', (group) => {
+  const codes = Object.values(polishNamespaces).flatMap((texts) => Object.keys(texts[group] ?? {}));
+
+  expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
+});
+
 test('each Polish plural has all four forms', () => {
   const keys = listKeys(polishNamespaces);
   const expectedKeys = keys
