@@ -17,5 +17,11 @@ module.exports = defineConfig(baseConfig, {
     { name: 'dark-en', use: { colorScheme: 'dark', locale: 'en-GB', viewport: REGULAR_PHONE } },
     { name: 'dark-pl', use: { colorScheme: 'dark', locale: 'pl-PL', viewport: SMALL_PHONE } },
     { name: 'light-en', use: { colorScheme: 'light', locale: 'en-GB', viewport: SMALL_PHONE } },
+    {
+      name: 'large-text-pl',
+      // Chromium applies `text-size-adjust` only in mobile emulation.
+      use: { locale: 'pl-PL', viewport: SMALL_PHONE, textScalePercent: 130, isMobile: true },
+    },
+    { name: 'route-coverage', testMatch: 'routeCoverage.js' },
   ],
 });

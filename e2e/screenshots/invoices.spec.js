@@ -54,6 +54,7 @@ function defineDetailScene(name, buttonKey) {
 defineScenes('invoices', [
   { name: 'list', steps: openList },
   { name: 'list-empty', isEmpty: true, steps: openList },
+  { name: 'list-loading', heldPath: '/invoices', steps: openList },
   { name: 'detail', height: 1400, steps: openPartlyPaidInvoice },
   defineDetailScene('menu', 'actions.more'),
   defineDetailScene('ksef', 'invoices:ksef.states.missing'),
@@ -68,6 +69,13 @@ defineScenes('invoices', [
     },
   },
   { name: 'editor-empty', steps: ({ navigate }) => navigate('InvoiceEditor', { type: 'receipt' }) },
+  {
+    name: 'date-picker',
+    async steps({ page, navigate, t }) {
+      await navigate('InvoiceEditor', { type: 'invoice' });
+      await page.getByRole('button', { name: t('invoices:fields.issueDate') }).click();
+    },
+  },
   {
     name: 'order',
     steps: async ({ api, navigate }) =>

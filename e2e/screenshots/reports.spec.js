@@ -10,6 +10,10 @@ const REPORT_NAMES = [
   'service-result',
 ];
 
+function openReports({ navigate }) {
+  return navigate('Reports');
+}
+
 async function openReport({ page, navigate, t }, reportName) {
   await navigate('Reports');
   await clickTab(page, t(`reports:${reportName}.tab`));
@@ -21,7 +25,9 @@ defineScenes('reports', [
     height: 1150,
     steps: (context) => openReport(context, name),
   })),
-  { name: 'empty', isEmpty: true, steps: ({ navigate }) => navigate('Reports') },
+  { name: 'empty', isEmpty: true, steps: openReports },
+  { name: 'loading', heldPath: '/reports/sales', steps: openReports },
+  { name: 'error', refusedPath: '/reports/sales', steps: openReports },
   {
     name: 'previous-year',
     async steps({ page, navigate, t }) {

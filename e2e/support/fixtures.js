@@ -7,6 +7,7 @@ import { connectToSeededWorkspace, createEmptyWorkspace } from './workspaces';
 
 export const test = baseTest.extend({
   isWorkspaceSeeded: [false, { option: true }],
+  textScalePercent: [100, { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
   async stack({}, provide) {
@@ -24,9 +25,10 @@ export const test = baseTest.extend({
   async openApp({ browser, stack, workspace }, provide) {
     const contexts = [];
     const browserErrors = [];
-    await provide(async (role, { preferences, ...contextOptions } = {}) => {
+    await provide(async (role, { preferences, prepareContext, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
+      await prepareContext?.(context);
       const signIn = role ? await workspace.signIn(role) : null;
       return loadApp(context, { stack, signIn, preferences, browserErrors });
     });

@@ -5,15 +5,38 @@ import { ROOT_DIRECTORY } from '../../dev/stack';
 import { findAccessibilityViolations } from './accessibility';
 import { navigate, waitForStableScreen } from './app';
 import { test } from './fixtures';
+import { holdRequests, refuseRequests } from './responses';
+import { recordCapturedRoute } from './routes';
 import { createTranslator, findUntranslatedKeys } from './translations';
 
-function defineScene(area, { name, role = 'owner', steps, height, isEmpty, isLoading }) {
+/** Scales text as a phone's font size setting does, which leaves icons at their size. */
+function scaleText(page, percent) {
+  const content = `
+    body { text-size-adjust: ${percent}%; }
+    [style*='MaterialDesignIcons'] { text-size-adjust: 100%; }`;
+  return page.addStyleTag({ content });
+}
+
+function defineScene(area, scene) {
+  const { name, role = 'owner', steps, height, isEmpty, heldPath, refusedPath } = scene;
   test.use({ isWorkspaceSeeded: !isEmpty });
 
-  test(`${area}-${name}`, async ({ openApp, workspace, locale, viewport }, testInfo) => {
+  test(`${area}-${name}`, async ({
+    openApp,
+    workspace,
+    stack,
+    locale,
+    viewport,
+    textScalePercent,
+  }, testInfo) => {
     const page = await openApp(role, {
       viewport: { ...viewport, height: height ?? viewport.height },
+      async prepareContext(context) {
+        if (heldPath) await holdRequests(context, heldPath);
+        if (refusedPath) await refuseRequests(context, refusedPath);
+      },
     });
+    await scaleText(page, textScalePercent);
     await steps?.({
       page,
       workspace,
@@ -23,12 +46,13 @@ function defineScene(area, { name, role = 'owner', steps, height, isEmpty, isLoa
     });
     // A phone has no pointer, so no control is hovered.
     await page.mouse.move(0, 0);
-    await waitForStableScreen(page, { isLoading });
+    await waitForStableScreen(page, { isLoading: Boolean(heldPath) });
 
     const fileName = `${testInfo.title}.png`;
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', testInfo.project.name, fileName),
     });
+    await recordCapturedRoute(page, stack);
     expect.soft(await findUntranslatedKeys(page), 'Untranslated keys').toEqual([]);
     expect.soft(await findAccessibilityViolations(page), 'Accessibility violations').toEqual([]);
   });
