@@ -73,6 +73,7 @@ class Order(TenantModel):
         Index(
             None, "company_id", "scheduled_at", postgresql_where=text("scheduled_at IS NOT NULL")
         ),
+        Index(None, "company_id", "opened_at"),
         Index(None, "company_id", "finished_at", postgresql_where=text("finished_at IS NOT NULL")),
         Index(None, "company_id", "closed_at", postgresql_where=text("closed_at IS NOT NULL")),
         Index(None, "company_id", "contract_id", postgresql_where=text("contract_id IS NOT NULL")),
@@ -111,6 +112,8 @@ class Order(TenantModel):
     # Sums of the lines for reports, stored when the order is done.
     labour_net: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     parts_net: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    # For an order that was opened offline, this precedes `created_at`.
+    opened_at: Mapped[datetime]
     finished_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
     # The technician's rate, stored at the handover.

@@ -60,7 +60,7 @@ def create_order(
     if order := find_created_record(session, Order, request):
         return order
 
-    order = Order(**request.get_fields(exclude={"lines"}), lines=[])
+    order = Order(**request.get_fields(exclude={"lines"}), lines=[], opened_at=occurred_at)
     if actor.is_technician:
         order.technician_id = request.technician_id or actor.user_id
     get_record(session, Customer, order.customer_id)

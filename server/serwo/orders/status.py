@@ -3,7 +3,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
@@ -40,12 +39,6 @@ def record_status(
             occurred_at=occurred_at,
         )
     )
-
-
-def get_opening_time(session: Session, order: Order) -> datetime:
-    """Return the time of the first history entry. Offline, it precedes `created_at`."""
-    statement = select(func.min(OrderStatusChange.occurred_at)).filter_by(order_id=order.id)
-    return session.scalar(statement) or order.created_at
 
 
 def require_lines(order: Order) -> None:
@@ -87,7 +80,7 @@ def change_order_status(
     if order.status is request.status:
         return order
     check_transition(order, request)
-    occurred_at = max(occurred_at, get_opening_time(session, order))
+    occurred_at = max(occurred_at, order.opened_at)
 
     order.status = request.status
     if order.status is OrderStatus.IN_PROGRESS:

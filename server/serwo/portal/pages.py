@@ -12,7 +12,6 @@ from serwo.devices.models import Device
 from serwo.order_documents.blocks import format_phone
 from serwo.orders.estimates import find_current_estimate
 from serwo.orders.models import EstimateStatus, Order, OrderEstimate
-from serwo.orders.status import get_opening_time
 from serwo.orders.transitions import OPEN_STATUSES, UNFINISHED_STATUSES
 from serwo.portal.progress import STEP_NAMES, STEP_NUMBERS, get_headline
 from serwo.printing.formatting import format_date, format_instant, format_money, format_quantity
@@ -65,7 +64,6 @@ def render_status_page(
         409 if refusal_code else 200,
         company=get_company(session),
         order=order,
-        opened_at=get_opening_time(session, order),
         is_unfinished=order.status in UNFINISHED_STATUSES,
         device_name=get_record(session, Device, order.device_id).name if order.device_id else None,
         headline=get_headline(order, estimate.status if estimate else None),

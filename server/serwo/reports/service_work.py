@@ -46,7 +46,7 @@ def select_groups(
 def sum_work(session: Session, periods: ReportPeriods) -> tuple[WorkGroups, Counter[Period]]:
     """Return the sums per technician and location, and the closed orders per compared period."""
     groups: WorkGroups = defaultdict(WorkSums)
-    opened_orders = select_groups(Order.created_at, [periods.current], func.count())
+    opened_orders = select_groups(Order.opened_at, [periods.current], func.count())
     for technician_id, location, order_count in session.execute(opened_orders):
         groups[technician_id, location].opened_count = order_count
 
@@ -57,7 +57,7 @@ def sum_work(session: Session, periods: ReportPeriods) -> tuple[WorkGroups, Coun
         compared_periods,
         period_index,
         func.count().label("order_count"),
-        func.extract("epoch", func.sum(Order.closed_at - Order.created_at)).label("seconds"),
+        func.extract("epoch", func.sum(Order.closed_at - Order.opened_at)).label("seconds"),
         func.sum(Order.labour_net).label("labour_net"),
         func.sum(Order.parts_net).label("parts_net"),
     ).group_by(period_index)

@@ -34,7 +34,7 @@
       </ol>
     {% endif %}
     <dl>
-      <div><dt>Data przyjęcia</dt><dd>{{ opened_at | instant }}</dd></div>
+      <div><dt>Data przyjęcia</dt><dd>{{ order.opened_at | instant }}</dd></div>
       {% if is_unfinished and order.scheduled_at %}
         <div><dt>Termin wizyty</dt><dd>{{ order.scheduled_at | instant }}</dd></div>
       {% endif %}
