@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from zoneinfo import ZoneInfo
 
 from fastapi import Depends
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, true
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, and_, cast, func, true
 
 BUSINESS_TIME_ZONE = ZoneInfo("Europe/Warsaw")
 
@@ -20,6 +20,11 @@ def get_today() -> date:
 
 def get_business_date(instant: datetime) -> date:
     return instant.astimezone(BUSINESS_TIME_ZONE).date()
+
+
+def build_business_date(instant: SQLColumnExpression[Any]) -> ColumnElement[date]:
+    """The SQL form of `get_business_date`."""
+    return cast(func.timezone(BUSINESS_TIME_ZONE.key, instant), Date)
 
 
 def get_day_start(day: date) -> datetime:

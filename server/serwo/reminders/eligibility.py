@@ -6,10 +6,10 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Select, cast, func, select
+from sqlalchemy import ColumnElement, Date, Select, func, select
 from sqlalchemy.orm import Session
 
-from serwo.core.clock import BUSINESS_TIME_ZONE, get_now, get_today
+from serwo.core.clock import build_business_date, get_now, get_today
 from serwo.core.pagination import fetch_items, get_item_columns
 from serwo.core.schemas import ApiModel
 from serwo.invoices.conditions import match_overdue
@@ -42,7 +42,7 @@ def build_next_reminder_date() -> ColumnElement[date]:
         .where(InvoiceReminder.invoice_id == Invoice.id, Message.status != MessageStatus.FAILED)
         .scalar_subquery()
     )
-    last_reminder_date = cast(func.timezone(BUSINESS_TIME_ZONE.key, last_reminded_at), Date)
+    last_reminder_date = build_business_date(last_reminded_at)
     return func.greatest(
         get_today(), Invoice.due_date + 1, last_reminder_date + REMINDER_INTERVAL_DAYS, type_=Date
     )

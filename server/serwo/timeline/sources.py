@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import (
     Boolean,
-    Date,
     Integer,
     Numeric,
     Select,
@@ -22,7 +21,7 @@ from sqlalchemy.types import TypeEngine
 from serwo.auth.actor import Actor
 from serwo.contracts.models import Contract
 from serwo.contracts.queries import build_status_column
-from serwo.core.clock import BUSINESS_TIME_ZONE
+from serwo.core.clock import build_business_date
 from serwo.devices.models import Device
 from serwo.invoices.conditions import match_issued
 from serwo.invoices.models import Invoice, InvoiceLine
@@ -65,7 +64,7 @@ def select_entries(
 ) -> EntrySelect:
     """`date` defaults to the business date of `occurred_at`, and each of `details` to null."""
     if date is None:
-        date = cast(func.timezone(BUSINESS_TIME_ZONE.key, occurred_at), Date)
+        date = build_business_date(occurred_at)
     return select(
         literal(kind.value).label("kind"),
         record_id.label("id"),
