@@ -25,11 +25,6 @@ from serwo.suppliers.models import Supplier
 
 RETAIL_PARTY = Party("Sprzedaż detaliczna", nip=None, address=None, postal_code=None, city=None)
 RETAIL_PARTY_CODE = "DETAL"
-PAYMENT_METHOD_NAMES = {
-    PaymentMethod.CASH: "gotówka",
-    PaymentMethod.CARD: "karta",
-    PaymentMethod.TRANSFER: "przelew",
-}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -73,9 +68,11 @@ class RegisterEntry:
         return self.rate_amounts or {VatRate.EXEMPT: self.totals}
 
 
-def build_party_code(nip: str | None, party_id: UUID | None) -> str:
+def build_party_code(party: Party, party_id: UUID | None) -> str:
     """Return a counterparty code that is the same in every export."""
-    return nip or (f"K{party_id.hex[-16:].upper()}" if party_id else RETAIL_PARTY_CODE)
+    if party is RETAIL_PARTY or party_id is None:
+        return RETAIL_PARTY_CODE
+    return party.nip or f"K{party_id.hex[-16:].upper()}"
 
 
 def build_supplier_party(supplier: Supplier) -> Party:
@@ -83,6 +80,7 @@ def build_supplier_party(supplier: Supplier) -> Party:
 
 
 def build_sales_entry(invoice: Invoice, gtu_codes: Sequence[str]) -> RegisterEntry:
+    party = invoice.buyer or RETAIL_PARTY
     return RegisterEntry(
         id=invoice.id,
         is_sale=True,
@@ -91,8 +89,8 @@ def build_sales_entry(invoice: Invoice, gtu_codes: Sequence[str]) -> RegisterEnt
         issue_date=invoice.issue_date,
         vat_date=invoice.sale_date,
         due_date=invoice.due_date,
-        party=invoice.buyer or RETAIL_PARTY,
-        party_code=build_party_code(invoice.buyer_nip, invoice.customer_id),
+        party=party,
+        party_code=build_party_code(party, invoice.customer_id),
         totals=Amounts(invoice.total_net, invoice.total_vat),
         rate_amounts={total.vat_rate: total.amounts for total in invoice.rate_totals},
         ksef_number=invoice.ksef_number,
@@ -108,6 +106,7 @@ def build_purchase_entry(payable: Payable, supplier: Supplier) -> RegisterEntry:
     rows = payable.vat_amounts
     rate_amounts = {row.vat_rate: Amounts(row.net, row.vat) for row in rows}
     vat = sum_amounts(rate_amounts.values()).vat
+    party = build_supplier_party(supplier)
     return RegisterEntry(
         id=payable.id,
         is_sale=False,
@@ -116,8 +115,8 @@ def build_purchase_entry(payable: Payable, supplier: Supplier) -> RegisterEntry:
         issue_date=payable.issue_date,
         vat_date=payable.deduction_date or payable.issue_date,
         due_date=payable.due_date,
-        party=build_supplier_party(supplier),
-        party_code=build_party_code(supplier.nip, supplier.id),
+        party=party,
+        party_code=build_party_code(party, supplier.id),
         totals=Amounts(payable.gross - vat, vat),
         rate_amounts=rate_amounts,
         ksef_number=payable.ksef_number,
@@ -169,7 +168,9 @@ def stream_payable_entries(
 
 
 def match_period_purchases(period: Period) -> ColumnElement[bool]:
-    return match_period(func.coalesce(Payable.deduction_date, Payable.issue_date), period)
+    is_cancelled = (Payable.gross == 0) & Payable.deduction_date.is_(None)
+    vat_date = func.coalesce(Payable.deduction_date, Payable.issue_date)
+    return match_period(vat_date, period) & ~is_cancelled
 
 
 def stream_sales(context: ExportContext) -> Iterator[RegisterEntry]:
@@ -204,14 +205,15 @@ def stream_buyers(context: ExportContext) -> Iterator[tuple[str, Party]]:
     )
     for customer_id, name, nip, *address in context.session.execute(statement):
         party = Party(name, nip, *address) if name else RETAIL_PARTY
-        yield build_party_code(nip, customer_id), party
+        yield build_party_code(party, customer_id), party
 
 
 def stream_suppliers(context: ExportContext) -> Iterator[tuple[str, Party]]:
     supplier_ids = select(Payable.supplier_id).where(match_period_purchases(context.period))
     statement = select(Supplier).where(Supplier.id.in_(supplier_ids)).order_by(Supplier.name)
     for supplier in context.session.scalars(statement.execution_options(yield_per=BATCH_SIZE)):
-        yield build_party_code(supplier.nip, supplier.id), build_supplier_party(supplier)
+        party = build_supplier_party(supplier)
+        yield build_party_code(party, supplier.id), party
 
 
 def stream_parties(context: ExportContext) -> Iterator[tuple[str, Party]]:

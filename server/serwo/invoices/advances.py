@@ -23,7 +23,7 @@ from serwo.invoices.totals import (
     sum_gross,
     sum_lines,
 )
-from serwo.orders.invoicing import calculate_uninvoiced_amounts
+from serwo.orders.invoicing import calculate_uninvoiced_amounts, require_uncancelled_order
 from serwo.orders.models import Order
 
 AdvanceAmounts = dict[Invoice, RateAmounts]
@@ -108,8 +108,12 @@ def calculate_advance_difference(
     before = advances.get(advance, {})
     increase = new_gross - sum_gross(before)
     if increase > 0:
-        return allocate_advance(increase, calculate_available_amounts(order, advances))
-    return subtract_by_rate(split_advance(new_gross, before), before)
+        require_uncancelled_order(order)
+        shares = allocate_advance(increase, calculate_available_amounts(order, advances))
+        weights = sum_advances([before, shares])
+    else:
+        weights = before
+    return subtract_by_rate(split_advance(new_gross, weights), before)
 
 
 def deduct_advances(session: Session, invoice: Invoice, order: Order) -> None:

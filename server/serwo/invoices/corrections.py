@@ -120,7 +120,9 @@ def resolve_correction_dates(correction: Invoice, original: Invoice) -> None:
         correction.total_vat == 0 and correction.total_net > 0
     )
     is_retroactive = correction.is_error_correction and is_increase
-    correction.sale_date = original.sale_date if is_retroactive else correction.issue_date
+    # An invoice can precede its sale, and there is nothing to correct before the sale's period.
+    effective_date = max(correction.issue_date, original.sale_date)
+    correction.sale_date = original.sale_date if is_retroactive else effective_date
     correction.due_date = original.due_date
 
 

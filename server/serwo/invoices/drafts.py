@@ -24,9 +24,8 @@ from serwo.invoices.locks import lock_draft, lock_issued_invoice, lock_order
 from serwo.invoices.models import Invoice, InvoiceType
 from serwo.invoices.schemas import InvoiceCreate, InvoiceUpdate
 from serwo.invoices.totals import store_totals, sum_lines
-from serwo.orders.invoicing import check_uninvoiced_qty
+from serwo.orders.invoicing import check_uninvoiced_qty, require_uncancelled_order
 from serwo.orders.models import Order
-from serwo.orders.transitions import OrderStatus
 
 # The request fields that are stored as they are, and their columns.
 REQUEST_COLUMNS = {
@@ -44,8 +43,7 @@ def check_order(invoice: Invoice, order: Order) -> None:
         raise InvalidFieldsError({"customerId": "order_of_other_customer"})
     if invoice.price_mode is not order.price_mode:
         raise InvalidFieldsError({"priceMode": "wrong_price_mode"})
-    if order.status is OrderStatus.CANCELLED:
-        raise ConflictError("order_cancelled", f"Order {order.id} is cancelled.")
+    require_uncancelled_order(order)
 
 
 def check_order_lines(invoice: Invoice, order: Order | None) -> None:

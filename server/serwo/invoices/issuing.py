@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
 from serwo.companies.service import get_company
@@ -9,6 +10,7 @@ from serwo.core.clock import get_now, get_today
 from serwo.core.errors import ConflictError
 from serwo.core.records import lock_record
 from serwo.invoices.balances import add_to_balance
+from serwo.invoices.conditions import match_issued
 from serwo.invoices.corrections import lock_corrected_state, refresh_correction
 from serwo.invoices.drafts import refresh_draft
 from serwo.invoices.ksef.files import store_ksef_file
@@ -41,6 +43,16 @@ def update_original_balance(session: Session, original: Invoice, correction: Inv
     add_to_balance(receivable, correction.total_gross)
 
 
+def assign_receipt_customer(session: Session, invoice: Invoice) -> None:
+    """Count the anonymous receipt of `invoice` in its customer's turnover and balance.
+
+    The receipt's buyer snapshot stays empty, so the document itself does not change.
+    """
+    is_of_receipt = or_(Invoice.id == invoice.receipt_id, Invoice.corrects_id == invoice.receipt_id)
+    for document in session.scalars(select(Invoice).where(is_of_receipt, match_issued())):
+        document.customer_id = invoice.customer_id
+
+
 def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     """Issue the draft `invoice_id`. An issued document is returned unchanged."""
     invoice = lock_record(session, Invoice, invoice_id)
@@ -63,6 +75,8 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     check_required_fields(invoice, company)
     if order:
         update_order(order, invoice)
+    if invoice.receipt_id:
+        assign_receipt_customer(session, invoice)
 
     invoice.number = allocate_number(
         session, document_type=DocumentType(invoice.type), issue_date=invoice.issue_date

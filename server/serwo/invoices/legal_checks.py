@@ -46,11 +46,16 @@ def check_required_fields(invoice: Invoice, company: Company) -> None:
         )
 
 
+def has_taxed_rate(invoice: Invoice) -> bool:
+    return bool(get_vat_rates(invoice) - {VatRate.EXEMPT})
+
+
 def check_exempt_seller(invoice: Invoice, company: Company) -> None:
-    """Refuse VAT on a new sale of an exempt company, which would owe any VAT that it shows."""
-    is_new_sale = invoice.corrects_id is None and invoice.receipt_id is None
-    has_taxed_rate = get_vat_rates(invoice) - {VatRate.EXEMPT}
-    if company.vat_filing is VatFiling.EXEMPT and is_new_sale and has_taxed_rate:
+    """Refuse VAT from an exempt company, which would owe it, unless the sale was taxed before."""
+    if company.vat_filing is not VatFiling.EXEMPT or invoice.receipt_id:
+        return
+    corrects_taxed_sale = invoice.original is not None and has_taxed_rate(invoice.original)
+    if has_taxed_rate(invoice) and not corrects_taxed_sale:
         raise ConflictError(
             "seller_is_vat_exempt", "The company is exempt from VAT, so every vatRate must be zw."
         )

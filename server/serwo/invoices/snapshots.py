@@ -16,7 +16,9 @@ SPLIT_PAYMENT_THRESHOLD = Decimal(15_000)
 
 
 def get_default_sale_date(invoice: Invoice, order: Order | None) -> date:
-    if order and order.finished_at and invoice.type is not InvoiceType.ADVANCE:
+    """An advance is dated by its payment, and a receipt by the day a cash register records it."""
+    is_dated_by_issue = invoice.type in (InvoiceType.ADVANCE, InvoiceType.RECEIPT)
+    if order and order.finished_at and not is_dated_by_issue:
         return get_business_date(order.finished_at)
     return invoice.issue_date
 

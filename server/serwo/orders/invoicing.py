@@ -8,6 +8,7 @@ from serwo.core.errors import ConflictError
 from serwo.core.fields import serialize_quantity
 from serwo.core.money import ZERO, Amounts, VatRate, calculate_line_amounts
 from serwo.orders.models import Order, OrderLine
+from serwo.orders.transitions import OrderStatus
 
 
 def require_paid_order(order: Order) -> None:
@@ -17,6 +18,11 @@ def require_paid_order(order: Order) -> None:
             f"Order {order.id} has {order.coverage} coverage, so its lines are not chargeable.",
             {"coverage": order.coverage},
         )
+
+
+def require_uncancelled_order(order: Order) -> None:
+    if order.status is OrderStatus.CANCELLED:
+        raise ConflictError("order_cancelled", f"Order {order.id} is cancelled.")
 
 
 def get_uninvoiced_qty(line: OrderLine) -> Decimal:

@@ -3,10 +3,17 @@ from decimal import Decimal
 
 from tests.exports.months import BUYER_NIP, SUPPLIER_NIP, create_purchase, create_receipt_invoice
 from tests.exports.parsers import parse_csv, parse_epp_documents, parse_epp_sections, parse_symfonia
+from tests.factories.customers import create_customer
 from tests.factories.exports import create_ready_export, export_file, export_xml
-from tests.factories.invoices import create_issued_correction, create_issued_invoice
+from tests.factories.invoices import (
+    convert_invoice,
+    create_issued_correction,
+    create_issued_invoice,
+    issue_invoice,
+)
 from tests.factories.payments import create_payable
-from tests.support.xml import read_rows
+from tests.support.api import read_json
+from tests.support.xml import read_rows, read_texts
 
 
 def read_csv_columns(client, *column_names):
@@ -35,11 +42,31 @@ def test_csv_cost_without_vat_amounts_deducts_nothing(owner_client):
     assert rows == [("zakup", "123,00", "0,00")]
 
 
+def test_cancelled_payable_is_omitted(owner_client):
+    payable = create_purchase(owner_client)
+
+    read_json(
+        owner_client.patch(f"/payables/{payable['id']}", json={"gross": "0", "vatAmounts": []})
+    )
+
+    assert read_csv_columns(owner_client, "Numer") == []
+
+
 def test_invoice_to_receipt_is_omitted_and_counted(owner_client):
     create_receipt_invoice(owner_client)
 
     assert read_csv_columns(owner_client, "Dokument") == [("paragon",)]
     assert create_ready_export(owner_client)["omittedCount"] == 1
+
+
+def test_invoiced_anonymous_receipt_keeps_retail_counterparty(owner_client):
+    receipt = create_issued_invoice(owner_client, type="receipt", customerId=None)
+    draft = convert_invoice(owner_client, receipt, customerId=create_customer(owner_client)["id"])
+    issue_invoice(owner_client, draft)
+
+    root = export_xml(owner_client, "comarch_optima")
+
+    assert read_texts(root, ".//AKRONIM", ".//PODMIOT") == ("DETAL", "DETAL")
 
 
 def test_epp_records_have_specified_field_counts(reference_client):

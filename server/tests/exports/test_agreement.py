@@ -7,6 +7,7 @@ import pytest
 from tests.exports.months import create_random_month
 from tests.exports.parsers import SALES_READERS, parse_csv, sum_by_rate
 from tests.factories.exports import export_file, export_xml
+from tests.factories.invoices import build_invoice_line, create_issued_invoice
 from tests.support.api import read_json
 from tests.support.xml import sum_elements
 
@@ -42,6 +43,13 @@ def test_random_month_agrees_with_sales_report_in_every_format(owner_client, see
     totals = {name: sum_exported_sales(owner_client, name) for name in SALES_READERS}
 
     assert totals == dict.fromkeys(SALES_READERS, sum_reported_sales(owner_client))
+
+
+@pytest.mark.parametrize("export_format", SALES_READERS)
+def test_exported_vat_is_sum_of_line_vat(owner_client, export_format):
+    create_issued_invoice(owner_client, lines=[build_invoice_line(qty="1", unitNet="10.50")] * 3)
+
+    assert sum_exported_sales(owner_client, export_format)["23", "vat"] == Decimal("7.26")
 
 
 def test_jpk_fa_agrees_with_fa3_files(reference_client):

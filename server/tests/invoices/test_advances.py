@@ -8,7 +8,8 @@ from tests.factories.invoices import (
     get_invoice,
     issue_invoice,
 )
-from tests.factories.orders import add_order_line
+from tests.factories.orders import add_order_line, change_order_status, get_line_path
+from tests.factories.payments import create_payment
 from tests.invoices.responses import (
     post_correction,
     post_issue,
@@ -125,8 +126,7 @@ def test_final_invoice_of_prepaid_order_is_paid(client, order):
 
 def test_final_invoice_refuses_advance_at_rate_that_order_lost(client, order):
     create_issued_advance(client, order, "95.00")
-    line_path = f"/orders/{order['id']}/lines/{order['lines'][0]['id']}"
-    read_json(client.patch(line_path, json={"vatRate": "8"}))
+    read_json(client.patch(get_line_path(order), json={"vatRate": "8"}))
 
     response = post_order_invoice(client, order)
 
@@ -145,8 +145,7 @@ def test_order_with_advance_accepts_no_receipt(client, order):
 def test_order_total_cannot_fall_below_advances(client, order):
     create_issued_advance(client, order, "200.00")
 
-    line_path = f"/orders/{order['id']}/lines/{order['lines'][0]['id']}"
-    response = client.patch(line_path, json={"qty": "1"})
+    response = client.patch(get_line_path(order), json={"qty": "1"})
 
     assert read_refusal(response) == (409, "order_total_below_advances")
 
@@ -168,6 +167,34 @@ def test_advance_correction_stores_difference(client, order):
 
     assert read_totals(correction) == ("-27.24", "-6.26", "-33.50")
     assert get_invoice(client, advance)["balance"] == "61.50"
+
+
+def test_advance_increase_is_rounded_after_minus_rounded_before(client, order):
+    advance = create_issued_advance(client, order, "95.00")
+
+    correction = create_issued_correction(client, advance, advanceGross="190.00")
+
+    # 190.00 holds 35.53 VAT, and 95.00 holds 17.76.
+    assert read_totals(correction) == ("77.23", "17.77", "95.00")
+
+
+def test_advance_of_cancelled_order_cannot_increase(client, order):
+    advance = create_issued_advance(client, order, "95.00")
+    change_order_status(client, order, "cancelled")
+
+    response = post_correction(client, advance, advanceGross="100.00")
+
+    assert read_refusal(response) == (409, "order_cancelled")
+
+
+def test_advance_of_cancelled_order_is_refunded_by_correction(client, order):
+    advance = create_issued_advance(client, order, "95.00")
+    create_payment(client, advance, "95.00")
+    change_order_status(client, order, "cancelled")
+
+    create_issued_correction(client, advance, advanceGross="0")
+
+    assert get_invoice(client, advance)["balance"] == "-95.00"
 
 
 def test_advance_correction_cannot_exceed_order(client, order):

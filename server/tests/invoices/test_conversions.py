@@ -19,7 +19,7 @@ from tests.factories.invoices import (
 )
 from tests.factories.orders import get_order
 from tests.invoices.responses import post_correction
-from tests.support.api import read_field_errors, read_refusal, run_concurrently
+from tests.support.api import read_field_errors, read_json, read_refusal, run_concurrently
 
 
 @pytest.fixture
@@ -127,6 +127,18 @@ def test_anonymous_receipt_needs_customer_to_convert(client):
     receipt = create_issued_invoice(client, type="receipt", customerId=None)
 
     assert read_field_errors(post_conversion(client, receipt)) == {"customerId": "required"}
+
+
+def test_invoice_leaves_printout_of_anonymous_receipt_unchanged(client):
+    receipt = create_issued_invoice(client, type="receipt", customerId=None)
+    print_path = f"/invoices/{receipt['id']}/print-document"
+    expected = read_json(client.get(print_path))
+
+    issue_invoice(
+        client, convert_invoice(client, receipt, customerId=create_customer(client)["id"])
+    )
+
+    assert read_json(client.get(print_path)) == expected
 
 
 def test_business_needs_its_nip_on_receipt(client):

@@ -11,7 +11,8 @@ from tests.factories.invoices import (
     get_invoice,
 )
 from tests.factories.payments import create_payment
-from tests.invoices.responses import post_correction, read_rate_totals, read_totals
+from tests.factories.workspaces import complete_company_details
+from tests.invoices.responses import post_correction, post_issue, read_rate_totals, read_totals
 from tests.support.api import read_field_errors, read_json, read_refusal, run_concurrently
 
 
@@ -141,6 +142,14 @@ def test_increase_that_fixes_error_belongs_to_original_period(client, invoice):
     assert correction["saleDate"] == "2026-03-10"
 
 
+def test_correction_does_not_take_effect_before_sale(client):
+    invoice = create_issued_invoice(client, issueDate="2026-03-25", saleDate="2026-04-05")
+
+    correction = create_issued_correction(client, invoice, issueDate="2026-03-30")
+
+    assert correction["saleDate"] == "2026-04-05"
+
+
 def test_correction_cannot_precede_original(client, invoice):
     response = post_correction(client, invoice, buyer={"city": "Zgierz"}, issueDate="2026-03-09")
 
@@ -195,3 +204,18 @@ def test_original_and_correction_list_each_other(client, invoice):
     original = get_invoice(client, invoice)
     assert [item["id"] for item in original["relatedDocuments"]] == [correction["id"]]
     assert [item["id"] for item in correction["relatedDocuments"]] == [invoice["id"]]
+
+
+def test_exempt_company_cannot_add_vat_by_correction(client):
+    complete_company_details(client, vatFiling="exempt")
+    invoice = create_issued_invoice(client, lines=[build_invoice_line(vatRate="zw")])
+
+    response = post_issue(client, create_correction(client, invoice, lines=[build_invoice_line()]))
+
+    assert read_refusal(response) == (409, "seller_is_vat_exempt")
+
+
+def test_exempt_company_corrects_its_earlier_taxed_sale(client, invoice):
+    complete_company_details(client, vatFiling="exempt")
+
+    assert create_issued_correction(client, invoice)["totalVat"] == "-23.00"

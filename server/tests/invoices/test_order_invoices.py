@@ -8,7 +8,12 @@ from tests.factories.invoices import (
     create_issued_order_invoice,
     create_order_invoice,
 )
-from tests.factories.orders import build_order_line, change_order_status, create_order
+from tests.factories.orders import (
+    build_order_line,
+    change_order_status,
+    create_order,
+    get_line_path,
+)
 from tests.invoices.responses import post_issue, post_order_invoice, read_totals
 from tests.support.api import (
     read_field_errors,
@@ -17,10 +22,6 @@ from tests.support.api import (
     read_refusal,
     run_concurrently,
 )
-
-
-def get_line_path(order):
-    return f"/orders/{order['id']}/lines/{order['lines'][0]['id']}"
 
 
 def list_uninvoiced_order_ids(client):
@@ -46,6 +47,15 @@ def test_sale_date_defaults_to_day_order_was_finished(client, order, time_machin
     time_machine.move_to(get_now() + timedelta(days=5))
 
     assert create_issued_order_invoice(client, order)["saleDate"] == finish_date.isoformat()
+
+
+def test_receipt_is_sale_of_its_issue_day(client, order, time_machine):
+    change_order_status(client, order, "in_progress", "done")
+    time_machine.move_to(get_now() + timedelta(days=5))
+
+    receipt = create_issued_order_invoice(client, order, type="receipt")
+
+    assert receipt["saleDate"] == receipt["issueDate"]
 
 
 def test_second_invoice_takes_only_uninvoiced_quantity(client, order):

@@ -1,6 +1,7 @@
 from serwo.reports import files, sales
 from tests.factories.customers import create_customer
 from tests.factories.invoices import (
+    build_corrected_line,
     build_invoice_line,
     convert_invoice,
     create_invoice,
@@ -47,6 +48,19 @@ def test_receipt_and_its_invoice_count_once(owner_client):
     issue_invoice(owner_client, convert_invoice(owner_client, receipt))
 
     assert get_sales_amounts(owner_client) == ("200.00", "46.00", "246.00")
+
+
+def test_invoice_moves_anonymous_receipt_to_turnover_of_its_buyer(owner_client):
+    lines = [build_invoice_line(qty="3")]
+    receipt = create_issued_invoice(owner_client, type="receipt", customerId=None, lines=lines)
+    returned_lines = [build_corrected_line(receipt["currentLines"][0], qty="2")]
+    create_issued_correction(owner_client, receipt, lines=returned_lines)
+    draft = convert_invoice(owner_client, receipt, customerId=create_customer(owner_client)["id"])
+
+    create_issued_correction(owner_client, issue_invoice(owner_client, draft))
+
+    rows = get_report(owner_client, "customer-turnover")["rows"]
+    assert read_columns(rows, "customerName", "net") == [("Piekarnia Kłos", "100.00")]
 
 
 def test_rate_totals_sum_stored_line_vat(owner_client):

@@ -8,7 +8,6 @@ from typing import BinaryIO
 from serwo.core.money import Amounts, VatRate
 from serwo.exports.context import ExportContext, ExportSummary
 from serwo.exports.registers import (
-    PAYMENT_METHOD_NAMES,
     RegisterEntry,
     stream_parties,
     stream_purchases,
@@ -19,6 +18,7 @@ from serwo.exports.xml_writer import open_xml_document
 from serwo.invoices.ksef.number import get_acceptance_date
 from serwo.invoices.ksef.tax_xml import Elements, normalize_text
 from serwo.invoices.models import InvoiceType
+from serwo.invoices.printout import PAYMENT_METHOD_NAMES
 from serwo.invoices.values import Party
 
 NAMESPACES = {"xmlns": "http://www.comarch.pl/cdn/optima/offline"}

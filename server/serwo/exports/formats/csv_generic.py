@@ -6,13 +6,13 @@ from serwo.core.csv_files import write_csv
 from serwo.core.money import VatRate
 from serwo.exports.context import ExportContext, ExportSummary
 from serwo.exports.registers import (
-    PAYMENT_METHOD_NAMES,
     RegisterEntry,
     stream_entries,
     summarize_registers,
 )
 from serwo.invoices.ksef.tax_xml import TEST_WATERMARK, RateElementNames, build_rate_elements
 from serwo.invoices.models import InvoiceType
+from serwo.invoices.printout import PAYMENT_METHOD_NAMES
 
 RATE_COLUMN_NAMES: RateElementNames = {
     VatRate.RATE_23: ("Netto 23%", "VAT 23%"),

@@ -11,7 +11,6 @@ from serwo.core.money import ZERO, Amounts, VatRate
 from serwo.exports.context import ExportContext, ExportSummary
 from serwo.exports.formats.windows_text import write_windows_lines
 from serwo.exports.registers import (
-    PAYMENT_METHOD_NAMES,
     RegisterEntry,
     stream_entries,
     stream_parties,
@@ -19,6 +18,7 @@ from serwo.exports.registers import (
 )
 from serwo.invoices.ksef.tax_xml import TEST_WATERMARK, get_system_name, normalize_text
 from serwo.invoices.models import InvoiceType
+from serwo.invoices.printout import PAYMENT_METHOD_NAMES
 from serwo.invoices.values import Party
 
 Record = Mapping[int, object]

@@ -13,8 +13,9 @@ export default function DateFields({ type, orderFinishedAt }) {
   const { paymentTermDays } = useCompany();
   const { values } = useFormikContext();
   const issueDate = values.issueDate ?? getToday();
+  const isDatedByIssue = ['advance', 'receipt'].includes(type);
   const defaultSaleDate =
-    orderFinishedAt && type !== 'advance' ? getBusinessDate(orderFinishedAt) : issueDate;
+    orderFinishedAt && !isDatedByIssue ? getBusinessDate(orderFinishedAt) : issueDate;
   const defaultDueDate = isImmediatePayment(values.paymentMethod)
     ? issueDate
     : addDaysToDate(issueDate, paymentTermDays);
