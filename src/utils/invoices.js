@@ -41,10 +41,9 @@ export function hasUninvoicedLines(order) {
 
 /** Whether an order's `invoices` include advances that wait for a final invoice. */
 export function hasOpenAdvances(invoices) {
-  const issuedInvoices = invoices.filter((invoice) => !isDraft(invoice));
-  const advances = issuedInvoices.filter(({ baseType }) => baseType === 'advance');
-  return (
-    Big(sumMoney(advances.map(({ totalGross }) => totalGross))).gt(0) &&
-    !issuedInvoices.some(({ isFinal }) => isFinal)
-  );
+  const deductedIds = invoices.filter(({ isDeducted }) => isDeducted).map(({ id }) => id);
+  const openDocuments = invoices
+    .filter((invoice) => invoice.baseType === 'advance' && !isDraft(invoice))
+    .filter(({ id, correctsId }) => !deductedIds.includes(correctsId ?? id));
+  return Big(sumMoney(openDocuments.map(({ totalGross }) => totalGross))).gt(0);
 }

@@ -7,16 +7,18 @@ export function calculateGrossPrice({ priceNet, vatRate }) {
   return Big(priceNet).times(getVatPercent(vatRate).plus(100)).div(100).toFixed(2);
 }
 
-/** Returns the line for one unit of `product`, priced in `priceMode`. */
-export function buildProductLine(product, priceMode) {
-  const { id, kind, name, unit, priceNet, vatRate } = product;
+/** Returns the line for one unit of `product`, priced in `priceMode` and taxed as `company` is. */
+export function buildProductLine(product, priceMode, company) {
+  const { id, kind, name, unit, priceNet } = product;
+  const vatRate = company.vatFiling === 'exempt' ? 'zw' : product.vatRate;
+  const unitPrice = priceMode === 'gross' ? calculateGrossPrice({ priceNet, vatRate }) : priceNet;
   return {
     kind,
     productId: id,
     name,
     unit,
     qty: '1',
-    [UNIT_PRICE_FIELDS[priceMode]]: priceMode === 'gross' ? calculateGrossPrice(product) : priceNet,
+    [UNIT_PRICE_FIELDS[priceMode]]: unitPrice,
     vatRate,
   };
 }

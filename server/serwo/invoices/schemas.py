@@ -140,6 +140,7 @@ class InvoiceReference(ApiModel):
 
 class InvoiceSummary(InvoiceReference):
     base_type: InvoiceType
+    is_deducted: bool = Field(description="A final invoice has deducted this advance.")
     customer_id: UUID | None
     customer_name: str | None
     order_id: UUID | None

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Big from 'big.js';
 
+import { useCompany } from '../../stores/sessionStore';
 import { applyPendingMutations } from '../../sync/applyPendingMutations';
 import { orderEntity } from '../../sync/entities/orderEntity';
 import { findCachedRecord } from '../../sync/recordCache';
@@ -21,6 +22,7 @@ function readCurrentLines({ queryClient, writeQueue }, orderId) {
  */
 export function useLineQuantities(order) {
   const workspace = useWorkspace();
+  const company = useCompany();
   const { createLine, updateLine, deleteLine } = useOrderWrites(order);
   const { mutateAsync: runExclusively } = useMutation({
     scope: { id: `orderLines:${order.id}` },
@@ -41,7 +43,7 @@ export function useLineQuantities(order) {
     addProduct: (product) =>
       runExclusively((lines) => {
         const line = lines.find(({ productId }) => productId === product.id);
-        return line ? addQuantity(line, 1) : createLine(buildProductLine(product, order.priceMode));
+        return line ? addQuantity(line, 1) : createLine(buildProductLine(product, order.priceMode, company));
       }),
   };
 }

@@ -14,6 +14,7 @@ import {
 } from '../../../../components';
 import { MAX_INVOICE_LINE_COUNT } from '../../../../constants/invoices';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
+import { useCompany } from '../../../../stores/sessionStore';
 import { buildProductLine } from '../../../../utils/products';
 import { correctedLineSchema } from '../../../../validation/invoices';
 import EditableLineRow from './EditableLineRow';
@@ -31,6 +32,7 @@ export default function LinesField({ priceMode, children }) {
   const { t } = useTranslation('invoices');
   const { value: lines, setValue: setLines, errorText } = useFormField('lines');
   const { setValues } = useFormikContext();
+  const company = useCompany();
   const productPicker = useDisclosure();
   const [newLine, setNewLine] = useState(null);
   const [editedLine, setEditedLine] = useState(null);
@@ -69,7 +71,7 @@ export default function LinesField({ priceMode, children }) {
       <FieldMessage errorText={errorText} />
       {productPicker.isOpen && (
         <ProductPicker
-          onSelect={(product) => addLine(buildProductLine(product, priceMode))}
+          onSelect={(product) => addLine(buildProductLine(product, priceMode, company))}
           onFreeText={(name) => setNewLine({ name })}
           onClose={productPicker.close}
         />
