@@ -15,7 +15,7 @@ from serwo.invoices.corrected_state import apply_corrections, load_corrected_sta
 from serwo.invoices.corrections import CORRECTABLE_TYPES
 from serwo.invoices.models import Invoice, InvoiceLine, InvoiceType
 from serwo.invoices.schemas import InvoiceLineResponse, InvoiceReference, InvoiceResponse
-from serwo.invoices.stock_issues import find_stock_issue_id, has_parts_to_issue
+from serwo.invoices.stock_issues import find_stock_document_id, has_parts_to_issue
 from serwo.invoices.totals import get_amount_columns
 from serwo.invoices.values import LineValues
 from serwo.orders.models import Order
@@ -81,7 +81,7 @@ def build_invoice_response(session: Session, invoice: Invoice) -> InvoiceRespons
         state = apply_corrections(original, [])
     customer = invoice.customer
     order = get_record(session, Order, invoice.order_id) if invoice.order_id else None
-    stock_document_id = find_stock_issue_id(session, invoice, state)
+    stock_document_id = find_stock_document_id(session, invoice, state)
 
     fields = collect_fields(
         invoice,

@@ -18,6 +18,7 @@ from serwo.invoices.legal_checks import check_exempt_seller, check_required_fiel
 from serwo.invoices.lines import sum_order_line_quantities
 from serwo.invoices.locks import lock_order
 from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
+from serwo.invoices.stock_issues import draft_stock_return
 from serwo.numbering.models import DocumentType
 from serwo.numbering.service import allocate_number
 from serwo.orders.invoicing import add_invoiced_quantities
@@ -63,8 +64,8 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     order = lock_order(session, invoice.order_id)
     if invoice.requested_issue_date and invoice.requested_issue_date > get_today():
         invoice.requested_issue_date = None
-    if invoice.corrects_id:
-        state = lock_corrected_state(session, invoice.corrects_id)
+    state = lock_corrected_state(session, invoice.corrects_id) if invoice.corrects_id else None
+    if state:
         refresh_correction(session, invoice, state, company=company, order=order)
         update_original_balance(session, state.original, invoice)
     else:
@@ -85,6 +86,8 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     invoice.issued_at = get_now()
     if invoice.is_receivable:
         add_to_balance(invoice, invoice.total_gross)
+    if state:
+        draft_stock_return(session, invoice, state)
     store_ksef_file(session, invoice, is_demo=company.is_demo)
     session.flush()
     return invoice

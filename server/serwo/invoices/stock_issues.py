@@ -1,5 +1,6 @@
-"""The WZ of a sale without an order. An order issues its own parts."""
+"""The stock documents of a sale without an order. An order issues and returns its own parts."""
 
+from collections import defaultdict
 from decimal import Decimal
 from uuid import UUID
 
@@ -10,25 +11,34 @@ from serwo.catalog.models import Product, ProductKind
 from serwo.invoices.corrected_state import CorrectedState, load_corrected_state
 from serwo.invoices.locks import lock_issued_invoice
 from serwo.invoices.models import Invoice
-from serwo.stock.invoice_issues import create_invoice_issue
+from serwo.stock.invoice_issues import create_invoice_issue, draft_invoice_return
 from serwo.stock.models import StockDocument
 
 
-def get_product_quantities(invoice: Invoice, state: CorrectedState) -> list[tuple[UUID, Decimal]]:
-    """Return the corrected quantity of each product line that `invoice` sells without an order."""
-    if invoice.order_id or not invoice.is_receivable:
-        return []
-    return [(line.product_id, line.after.qty) for line in state.lines.values() if line.product_id]
+def sum_product_quantities(state: CorrectedState) -> defaultdict[UUID, Decimal]:
+    quantities: defaultdict[UUID, Decimal] = defaultdict(Decimal)
+    for line in state.lines.values():
+        if line.product_id:
+            quantities[line.product_id] += line.after.qty
+    return quantities
 
 
-def find_stock_issue_id(session: Session, invoice: Invoice, state: CorrectedState) -> UUID | None:
-    if not get_product_quantities(invoice, state):
+def get_quantities_to_issue(invoice: Invoice, state: CorrectedState) -> dict[UUID, Decimal]:
+    return sum_product_quantities(state) if invoice.is_receivable and not invoice.order_id else {}
+
+
+def find_stock_document_id(
+    session: Session, invoice: Invoice, state: CorrectedState
+) -> UUID | None:
+    """Return the WZ of a sale, or the PZ of a correction."""
+    if invoice.is_draft or invoice.order_id or not sum_product_quantities(state):
         return None
     return session.scalar(select(StockDocument.id).where(StockDocument.invoice_id == invoice.id))
 
 
 def has_parts_to_issue(session: Session, invoice: Invoice, state: CorrectedState) -> bool:
-    product_ids = [product_id for product_id, qty in get_product_quantities(invoice, state) if qty]
+    quantities = get_quantities_to_issue(invoice, state)
+    product_ids = [product_id for product_id, qty in quantities.items() if qty]
     if not product_ids:
         return False
     kinds = session.scalars(select(Product.kind).where(Product.id.in_(product_ids)))
@@ -42,5 +52,23 @@ def create_stock_issue(session: Session, *, invoice_id: UUID) -> StockDocument:
         invoice_id=invoice.id,
         invoice_number=invoice.number,
         customer_id=invoice.customer_id,
-        quantities=get_product_quantities(invoice, load_corrected_state(session, invoice)),
+        quantities=get_quantities_to_issue(invoice, load_corrected_state(session, invoice)),
     )
+
+
+def draft_stock_return(session: Session, correction: Invoice, state: CorrectedState) -> None:
+    """Draft the PZ of a numbered `correction`, which `state` does not include yet."""
+    quantities_before = sum_product_quantities(state)
+    quantities_after = quantities_before.copy()
+    for line in correction.lines:
+        if line.product_id:
+            quantities_after[line.product_id] += line.qty
+    if quantities_after != quantities_before:
+        draft_invoice_return(
+            session,
+            invoice_id=state.original.receipt_id or state.original.id,
+            correction_id=correction.id,
+            correction_number=correction.number,
+            quantities_before=quantities_before,
+            quantities_after=quantities_after,
+        )

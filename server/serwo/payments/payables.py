@@ -31,7 +31,8 @@ def check_stock_document(session: Session, payable: Payable) -> None:
     if payable.stock_document_id is None:
         return
     document = get_record(session, StockDocument, payable.stock_document_id)
-    is_purchase = document.type is StockDocumentType.PZ and document.order_id is None
+    is_return = document.order_id or document.invoice_id
+    is_purchase = document.type is StockDocumentType.PZ and not is_return
     if not is_purchase or document.status is not StockDocumentStatus.POSTED:
         raise InvalidFieldsError({"stockDocumentId": "not_posted_purchase"})
     if document.supplier_id not in (None, payable.supplier_id):

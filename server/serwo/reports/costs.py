@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import Session
 
 from serwo.core.money import ZERO
@@ -17,7 +17,7 @@ from serwo.reports.aggregation import (
 )
 from serwo.reports.periods import Period, ReportPeriods
 from serwo.reports.schemas import CostKind, CostRow, CostsReport, CostTotals
-from serwo.stock.models import StockDocumentType, StockMovement
+from serwo.stock.models import StockDocument, StockDocumentType, StockMovement
 
 PAYABLES_COST = func.sum(Payable.gross - Payable.deductible_vat)
 
@@ -39,11 +39,13 @@ def sum_payables_by_period(session: Session, periods: Sequence[Period]) -> dict[
 
 
 def sum_parts_by_period(session: Session, periods: Sequence[Period]) -> dict[Period, Decimal]:
+    invoice_return_ids = select(StockDocument.id).where(
+        StockDocument.type == StockDocumentType.PZ, StockDocument.invoice_id.is_not(None)
+    )
     is_issue_or_return = or_(
         StockMovement.document_type == StockDocumentType.WZ,
-        and_(
-            StockMovement.document_type == StockDocumentType.PZ, StockMovement.order_id.is_not(None)
-        ),
+        StockMovement.order_id.is_not(None),
+        StockMovement.document_id.in_(invoice_return_ids),
     )
     period_index = build_period_index(StockMovement.date, periods)
     statement = (

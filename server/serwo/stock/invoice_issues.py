@@ -1,16 +1,17 @@
-"""The WZ of an invoice that sells parts without an order."""
+"""The WZ of an invoice that sells parts without an order, and the PZ that returns them."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from serwo.catalog.models import Product, ProductKind
 from serwo.core.errors import ConflictError
+from serwo.core.money import ZERO
 from serwo.stock.drafts import DraftLine, add_draft
-from serwo.stock.models import StockDocument, StockDocumentType
+from serwo.stock.models import StockDocument, StockDocumentType, StockMovement
 from serwo.stock.warehouses import get_main_warehouse
 
 
@@ -20,9 +21,9 @@ def create_invoice_issue(
     invoice_id: UUID,
     invoice_number: str | None,
     customer_id: UUID | None,
-    quantities: Sequence[tuple[UUID, Decimal]],
+    quantities: Mapping[UUID, Decimal],
 ) -> StockDocument:
-    """Return the WZ of `invoice_id`, drafted from (product id, qty) pairs if there is none.
+    """Return the WZ of `invoice_id`, drafted from `quantities` by product id if there is none.
 
     The caller holds the invoice's lock.
     """
@@ -30,13 +31,12 @@ def create_invoice_issue(
         return document
 
     select_part_ids = select(Product.id).where(
-        Product.id.in_([product_id for product_id, _ in quantities]),
-        Product.kind == ProductKind.PART,
+        Product.id.in_(quantities), Product.kind == ProductKind.PART
     )
     part_ids = set(session.scalars(select_part_ids))
     lines = [
         DraftLine(product_id, qty)
-        for product_id, qty in quantities
+        for product_id, qty in quantities.items()
         if product_id in part_ids and qty > 0
     ]
     if not lines:
@@ -49,3 +49,37 @@ def create_invoice_issue(
         reference_number=invoice_number,
     )
     return add_draft(session, document, lines)
+
+
+def draft_invoice_return(
+    session: Session,
+    *,
+    invoice_id: UUID,
+    correction_id: UUID,
+    correction_number: str | None,
+    quantities_before: Mapping[UUID, Decimal],
+    quantities_after: Mapping[UUID, Decimal],
+) -> None:
+    """Draft a PZ, at the issued cost, for issued parts that a correction takes off an invoice."""
+    keys = (StockMovement.warehouse_id, StockMovement.product_id, StockMovement.unit_cost)
+    issued_parts = session.execute(
+        select(*keys, -func.sum(StockMovement.qty))
+        .join(StockDocument, StockDocument.id == StockMovement.document_id)
+        .where(StockDocument.invoice_id == invoice_id)
+        .group_by(*keys)
+        .order_by(*keys)
+    ).all()
+    lines = []
+    for _, product_id, unit_cost, issued_qty in issued_parts:
+        returnable_qty = min(issued_qty, quantities_before.get(product_id, ZERO))
+        returned_qty = returnable_qty - quantities_after.get(product_id, ZERO)
+        if returned_qty > 0:
+            lines.append(DraftLine(product_id, returned_qty, unit_cost))
+    if lines:
+        document = StockDocument(
+            type=StockDocumentType.PZ,
+            warehouse_id=issued_parts[0].warehouse_id,
+            invoice_id=correction_id,
+            reference_number=correction_number,
+        )
+        add_draft(session, document, lines)

@@ -99,7 +99,7 @@ class StockDocument(TenantModel):
     customer_id: Mapped[UUID | None]
     # Set on the WZ that issues an order's parts and on the PZ that returns them.
     order_id: Mapped[UUID | None]
-    # The invoice that a WZ was made for. It has no foreign key: invoices are a higher layer.
+    # The invoice of a WZ, or the correction of a PZ. No foreign key: invoices are a higher layer.
     invoice_id: Mapped[UUID | None]
     # The number of the order, the invoice or the supplier's document.
     reference_number: Mapped[str | None]

@@ -6,7 +6,12 @@ from tests.exports.months import SOLE_TRADER_FIELDS, create_purchase, create_ran
 from tests.exports.parsers import parse_zip
 from tests.factories.customers import create_customer
 from tests.factories.exports import FEBRUARY, export_file
-from tests.factories.invoices import build_invoice_line, create_issued_invoice
+from tests.factories.invoices import (
+    build_invoice_line,
+    create_delivered_sale,
+    create_issued_invoice,
+    return_sold_part,
+)
 from tests.factories.stock import create_product, create_supplier, receive_stock
 from tests.factories.workspaces import complete_company_details
 from tests.support.api import read_items
@@ -47,6 +52,14 @@ def test_empty_month_is_valid(owner_client, export_format, vat_filing):
     complete_company_details(owner_client, vatFiling=vat_filing)
 
     assert find_schema_errors(export_file(owner_client, export_format, **FEBRUARY)) == []
+
+
+@pytest.mark.parametrize("fields", [{}, {"type": "receipt", "customerId": None}])
+def test_stock_documents_of_sale_are_valid(owner_client, fields):
+    sale = create_delivered_sale(owner_client, create_product(owner_client), **fields)
+    return_sold_part(owner_client, sale)
+
+    assert find_schema_errors(export_file(owner_client, "JPK_MAG")) == []
 
 
 def test_demo_files_are_valid_without_buyer_address(demo_client):

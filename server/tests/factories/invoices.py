@@ -1,6 +1,7 @@
 """Issuing in a real workspace needs `complete_company_details` first. A demo is ready."""
 
 from tests.factories.customers import create_customer
+from tests.factories.stock import post_stock_document, receive_stock
 from tests.support.api import read_json
 
 
@@ -65,3 +66,18 @@ def create_issued_advance(client, order, gross, **fields):
 
 def create_issued_correction(client, invoice, **fields):
     return issue_invoice(client, create_correction(client, invoice, **fields))
+
+
+def create_delivered_sale(client, product, **fields):
+    """Receive 2 of `product` at 20.00, sell them without an order and post the sale's WZ."""
+    receive_stock(client, product, 2)
+    lines = [build_invoice_line(productId=product["id"])]
+    invoice = create_issued_invoice(client, lines=lines, **fields)
+    post_stock_document(client, read_json(client.post(f"/invoices/{invoice['id']}/stock-issue")))
+    return invoice
+
+
+def return_sold_part(client, invoice):
+    """Correct a delivered sale from 2 parts to 1 and post the correction's PZ."""
+    correction = create_issued_correction(client, invoice)
+    return post_stock_document(client, {"id": correction["stockDocumentId"]})

@@ -1,8 +1,10 @@
 import pytest
 
 from tests.factories.invoices import (
+    build_corrected_line,
     build_invoice_line,
     convert_invoice,
+    create_delivered_sale,
     create_issued_correction,
     create_issued_invoice,
     create_issued_order_invoice,
@@ -10,7 +12,13 @@ from tests.factories.invoices import (
     issue_invoice,
 )
 from tests.factories.orders import create_order
-from tests.factories.stock import build_part_line, create_product, get_stock_qty, receive_stock
+from tests.factories.stock import (
+    build_part_line,
+    create_product,
+    get_stock_document,
+    get_stock_qty,
+    receive_stock,
+)
 from tests.support.api import read_json, read_refusal, run_concurrently
 
 
@@ -73,3 +81,51 @@ def test_invoice_to_receipt_has_no_stock_issue(client, product):
 
 def test_labour_offers_no_stock_issue(client):
     assert not sell_product(client, create_product(client, kind="labour"))["canCreateStockIssue"]
+
+
+def read_returned_parts(client, correction):
+    document = get_stock_document(client, correction["stockDocumentId"])
+    assert (document["type"], document["status"]) == ("PZ", "draft")
+    return [(line["qty"], line["unitCost"]) for line in document["lines"]]
+
+
+def test_correction_drafts_return_at_issued_cost(client, product):
+    invoice = create_delivered_sale(client, product)
+    receive_stock(client, product, 5, unit_cost="30.00")
+
+    correction = create_issued_correction(client, invoice)
+
+    assert read_returned_parts(client, correction) == [("1", "20.00")]
+
+
+def test_second_correction_returns_only_its_own_decrease(client, product):
+    invoice = create_delivered_sale(client, product)
+    create_issued_correction(client, invoice)
+    lines = [build_corrected_line(invoice["currentLines"][0], qty="0")]
+
+    correction = create_issued_correction(client, invoice, lines=lines)
+
+    assert read_returned_parts(client, correction) == [("1", "20.00")]
+
+
+def test_correction_of_invoice_to_receipt_returns_parts_of_receipt(client, product):
+    receipt = create_delivered_sale(client, product, type="receipt")
+    invoice = issue_invoice(client, convert_invoice(client, receipt))
+
+    correction = create_issued_correction(client, invoice)
+
+    assert read_returned_parts(client, correction) == [("1", "20.00")]
+
+
+@pytest.mark.parametrize("change", [{"unitNet": "90.00"}, {"qty": "3"}])
+def test_correction_without_decrease_returns_nothing(client, product, change):
+    invoice = create_delivered_sale(client, product)
+    lines = [build_corrected_line(invoice["currentLines"][0], **change)]
+
+    assert create_issued_correction(client, invoice, lines=lines)["stockDocumentId"] is None
+
+
+def test_correction_returns_no_part_that_was_not_issued(client, product):
+    correction = create_issued_correction(client, sell_product(client, product))
+
+    assert correction["stockDocumentId"] is None

@@ -1,4 +1,4 @@
-from tests.factories.invoices import create_issued_invoice
+from tests.factories.invoices import create_delivered_sale, create_issued_invoice, return_sold_part
 from tests.factories.orders import change_order_status, create_order
 from tests.factories.payments import build_vat_amount, create_payable
 from tests.factories.reports import create_closed_order, get_report, read_columns, read_series
@@ -56,6 +56,15 @@ def test_returned_parts_reduce_costs(owner_client):
     post_stock_document(owner_client, goods_return)
 
     assert get_cost_rows(owner_client) == [("parts", None, "20.00")]
+
+
+def test_part_returned_from_sale_and_issued_again_counts_once(owner_client):
+    product = create_product(owner_client)
+    return_sold_part(owner_client, create_delivered_sale(owner_client, product))
+
+    issue_stock(owner_client, product, 1)
+
+    assert get_cost_rows(owner_client) == [("parts", None, "40.00")]
 
 
 def test_service_result_is_sales_minus_costs_and_commissions(owner_client, technician_client):

@@ -43,7 +43,9 @@ export function useLineQuantities(order) {
     addProduct: (product) =>
       runExclusively((lines) => {
         const line = lines.find(({ productId }) => productId === product.id);
-        return line ? addQuantity(line, 1) : createLine(buildProductLine(product, order.priceMode, company));
+        return line
+          ? addQuantity(line, 1)
+          : createLine(buildProductLine(product, order.priceMode, company));
       }),
   };
 }

@@ -118,7 +118,7 @@ def build_movement(
     }
     if section in COUNTERPARTY_ELEMENT_NAMES:
         elements[COUNTERPARTY_ELEMENT_NAMES[section]] = counterparty_name
-    if section == "PZ" or document.invoice_id:
+    if section == "PZ" or (section in ("WZ", "RW") and document.invoice_id):
         elements[f"NumerFa{section}"] = document.reference_number
     elements[f"{section}Wiersz"] = [
         build_movement_line(section, line_number, line)

@@ -1031,6 +1031,7 @@ def upgrade() -> None:
         sa.Column("advance_gross", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("labour_net", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("parts_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("commission_pct", sa.Numeric(precision=5, scale=2), nullable=True),
@@ -1109,6 +1110,9 @@ def upgrade() -> None:
         ["company_id", "finished_at"],
         unique=False,
         postgresql_where=sa.text("finished_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_company_id_opened_at"), "orders", ["company_id", "opened_at"], unique=False
     )
     op.create_index(
         op.f("ix_orders_company_id_scheduled_at"),

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Card, InvoiceRow, ListRow, Section } from '../../../../components';
 import { STOCK_DOCUMENT_ICONS } from '../../../../constants/stock';
 
-export default function RelatedDocuments({ invoice: { relatedDocuments, stockDocumentId } }) {
+export default function RelatedDocuments({ invoice: { type, relatedDocuments, stockDocumentId } }) {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
   if (relatedDocuments.length === 0 && !stockDocumentId) return null;
+  const stockDocumentType = type === 'correction' ? 'PZ' : 'WZ';
   return (
     <Section title={t('detail.relatedDocuments')}>
       <Card isList>
@@ -16,8 +17,8 @@ export default function RelatedDocuments({ invoice: { relatedDocuments, stockDoc
         ))}
         {Boolean(stockDocumentId) && (
           <ListRow
-            {...STOCK_DOCUMENT_ICONS.WZ}
-            title={t('detail.stockIssue')}
+            {...STOCK_DOCUMENT_ICONS[stockDocumentType]}
+            title={t(`detail.stockDocuments.${stockDocumentType}`)}
             onPress={() => navigation.navigate('StockDocumentDetail', { stockDocumentId })}
           />
         )}

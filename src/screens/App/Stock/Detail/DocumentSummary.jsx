@@ -29,6 +29,7 @@ export default function DocumentSummary({ document }) {
           })}
         />
       )}
+      {isDraft && isOffice && invoiceId && type === 'PZ' && <Notice text={t('saleReturn')} />}
       <Card isList>
         <WarehouseChoiceRow
           label={t(`warehouseLabels.${type}`)}
