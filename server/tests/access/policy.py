@@ -12,7 +12,8 @@ PRINCIPALS = PUBLIC | STAFF | MAIN_EDITION
 ORDER_EDITS = """
     create_order update_order change_order_status create_order_line update_order_line
     delete_order_line post_order_stock_issue create_order_signature create_order_photo
-    delete_order_photo create_note
+    delete_order_photo create_note update_order_checklist create_order_estimate
+    answer_order_estimate return_order_unrepaired revoke_status_link
 """
 
 RULES_BY_AREA = {
@@ -26,17 +27,23 @@ RULES_BY_AREA = {
     "orders": {
         STAFF: f"""
             list_orders get_order get_order_photo get_dashboard get_working_set sync_mutations
-            {ORDER_EDITS}
+            get_order_print_document get_order_pdf email_service_report create_status_link
+            list_checklist_templates {ORDER_EDITS}
         """,
+        OWNER: "create_checklist_template update_checklist_template delete_checklist_template",
     },
     "customers, devices, notes and messages": {
         STAFF: """
             list_customers get_customer create_customer list_timeline_entries
             list_devices get_device list_device_kinds create_device list_notes get_note
+            list_counter_readings create_counter_reading list_due_devices
             list_messages get_message create_message resend_message get_message_channels
             list_message_templates render_message_template
         """,
-        OFFICE: "update_customer update_device update_note get_customer_financials",
+        OFFICE: """
+            update_customer update_device update_note get_customer_financials
+            update_device_counter delete_counter_reading
+        """,
     },
     "catalogue and stock": {
         STAFF: """
@@ -52,7 +59,10 @@ RULES_BY_AREA = {
     },
     "contracts": {
         STAFF: "list_contracts get_contract",
-        OFFICE: "create_contract update_contract list_contract_invoices",
+        OFFICE: """
+            create_contract update_contract list_contract_invoices
+            create_billing_run issue_billing_drafts
+        """,
     },
     "invoices, payments, balances and reminders": {
         OFFICE: """

@@ -38,6 +38,8 @@ VARIANT_BUILDERS = {
     ("update_stock_document", "targetWarehouseId"): build_transfer,
     ("create_stock_document", "customerId"): build_goods_issue,
     ("update_stock_document", "customerId"): build_goods_issue,
+    ("create_order", "contractId"): lambda _: {"coverage": "contract"},
+    ("update_order", "contractId"): lambda _: {"coverage": "contract"},
     ("create_message", "customerId"): lambda _: {"orderId": None},
     ("create_payment", "payableId"): lambda _: {"invoiceId": None},
 }
@@ -48,6 +50,8 @@ UNKNOWN_ID_STATUSES = {
     ("delete_order_photo", "photoId"): 204,
     # The confirmation of a product that is not on the document is ignored.
     ("post_stock_document", "confirmedLevels.0.productId"): 200,
+    # Any estimate but the order's current one counts as superseded.
+    ("answer_order_estimate", "estimateId"): 409,
     # These refusals name the list item.
     ("create_invoice", "lines.0.orderLineId"): 409,
     ("update_invoice", "lines.0.orderLineId"): 409,

@@ -2,14 +2,17 @@
 
 from functools import cached_property
 from io import BytesIO
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from PIL import Image
 
 from serwo.integration.tasks import build_workspace_archive
 from tests.factories import accounts, invoices, messages, payments, stock, workspaces
+from tests.factories.checklists import build_checklist_answer, build_checklist_template
 from tests.factories.contracts import create_contract
+from tests.factories.counters import build_counter_price, create_reading
 from tests.factories.customers import create_device
+from tests.factories.estimates import create_estimate, post_phone_answer
 from tests.factories.exports import create_ready_export
 from tests.factories.integration import create_api_key, create_main_edition_client
 from tests.factories.notes import create_note
@@ -19,6 +22,7 @@ from tests.support.api import read_json
 
 # No draft is dated in this period, so none blocks its export.
 EXPORT_PERIOD = {"periodFrom": "2026-02-01", "periodTo": "2026-02-28"}
+BILLED_MONTHS = ["2026-04", "2026-05"]
 BARCODE = "5901234123457"
 
 
@@ -114,16 +118,36 @@ class SampleRecords:
 
     @cached_property
     def devices(self):
-        return [create_device(self.owner, self.customer) for _ in range(self.item_count)]
+        fields = {"counter": 100, "serviceIntervalMonths": 12, "nextServiceDate": "2026-01-01"}
+        return [create_device(self.owner, self.customer, **fields) for _ in range(self.item_count)]
 
     @cached_property
     def device(self):
         return self.devices[0]
 
     @cached_property
+    def counter(self):
+        return self.device["counters"][0]
+
+    @cached_property
+    def reading(self):
+        return create_reading(self.owner, self.device, 200)
+
+    @cached_property
+    def checklist_template(self):
+        return self.post_record("/checklist-templates", **build_checklist_template())
+
+    @cached_property
     def contract(self):
-        device_ids = [device["id"] for device in self.devices]
-        return create_contract(self.owner, self.customer, deviceIds=device_ids)
+        # Two contracts cannot price the same counter.
+        prices = [build_counter_price(device, counterName=uuid4().hex) for device in self.devices]
+        fields = {"deviceIds": [device["id"] for device in self.devices], "counterPrices": prices}
+        return create_contract(self.owner, self.customer, **fields)
+
+    @cached_property
+    def billing_runs(self):
+        fields = {"contractId": self.contract["id"], "allowMissingReadings": True}
+        return [self.post_record("/billing-runs", month=month, **fields) for month in BILLED_MONTHS]
 
     @cached_property
     def products(self):
@@ -173,6 +197,25 @@ class SampleRecords:
     @cached_property
     def signature(self):
         return self.post_record(f"/orders/{self.order['id']}/signature", signerName="Jan Kłos")
+
+    @cached_property
+    def checklist_answers(self):
+        body = {"answers": [build_checklist_answer()]}
+        return read_json(self.owner.patch(f"/orders/{self.order['id']}/checklist", json=body))
+
+    @cached_property
+    def estimate(self):
+        return create_estimate(self.owner, self.order)
+
+    @cached_property
+    def status_link(self):
+        return self.post_record(f"/orders/{self.order['id']}/status-link")
+
+    @cached_property
+    def declined_order(self):
+        order = self.create_assigned_order(self.technician)
+        estimate = create_estimate(self.owner, order)
+        return read_json(post_phone_answer(self.owner, order, estimate, is_accepted=False))
 
     @cached_property
     def note(self):

@@ -3,6 +3,8 @@
 from pydantic.alias_generators import to_snake
 
 from tests.factories.accounts import build_user, generate_password, get_account
+from tests.factories.checklists import build_checklist_answer, build_checklist_template
+from tests.factories.counters import build_counter_price
 from tests.factories.invoices import build_corrected_line, build_invoice_line
 from tests.factories.ksef import build_ksef_number
 from tests.factories.payments import build_payable, build_payment, build_vat_amount
@@ -19,6 +21,7 @@ def get_parameter_value(records, name):
         "code": BARCODE,
         "dateFrom": format_relative_date(-7),
         "dateTo": format_relative_date(0),
+        "documentKind": "service-report",
         "documentType": "invoice",
         "reportName": "sales",
         "templateKey": "received",
@@ -47,6 +50,7 @@ def build_contract(records):
     return {
         "customerId": records.customer["id"],
         "deviceIds": [records.device["id"]],
+        "counterPrices": [build_counter_price(records.device)],
         "title": "Obsługa kopiarek",
         "start": "2026-01-01",
         "monthlyNet": "500.00",
@@ -100,15 +104,24 @@ VALUE_BUILDERS = {
     "create_order_line": lambda records: build_part_line(records.product, 1),
     "create_order_signature": lambda _: {"signerName": "Jan Kłos"},
     "create_order_photo": lambda _: {"file": encode_photo()},
+    "update_order_checklist": lambda _: {"answers": [build_checklist_answer()]},
+    "answer_order_estimate": lambda _: {"isAccepted": True},
+    "return_order_unrepaired": lambda records: {"orderId": records.declined_order["id"]},
+    "create_checklist_template": lambda _: build_checklist_template(),
+    "update_checklist_template": lambda _: build_checklist_template(),
     "sync_mutations": lambda records: {"mutations": [build_note_mutation(records.order)]},
     "create_customer": lambda _: {"name": "Piekarnia Kłos"},
     "update_customer": lambda _: {"name": "Cukiernia Kłos"},
     "create_device": build_device,
     "update_device": lambda _: {"kind": "Drukarka"},
+    "update_device_counter": lambda _: {"name": "Kolor"},
+    "create_counter_reading": lambda records: {"counterId": records.counter["id"], "value": 300},
     "create_note": lambda records: build_note_mutation(records.order)["payload"],
     "update_note": lambda _: {"text": "Dzwonić rano"},
     "create_contract": build_contract,
     "update_contract": build_contract,
+    "create_billing_run": lambda _: {"month": "2026-06"},
+    "issue_billing_drafts": lambda _: {"month": "2026-06"},
     "create_product": lambda _: build_product(),
     "get_catalog": lambda _: {"digest": ["0"]},
     "create_supplier": lambda _: {"name": "Hurtownia Toner"},
