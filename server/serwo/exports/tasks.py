@@ -7,6 +7,7 @@ from serwo.core.jobs import celery_app
 from serwo.exports.generation import EXPORT_TASK_NAME, run_export_job
 from serwo.exports.models import ExportJob, ExportStatus
 
+ENQUEUE_TASK_NAME = "exports.enqueue_pending_exports"
 ENQUEUE_INTERVAL_SECONDS = 60
 ENQUEUE_BATCH_SIZE = 100
 
@@ -16,7 +17,7 @@ def generate_export(company_id: UUID, job_id: UUID) -> None:
     run_export_job(company_id, job_id)
 
 
-@celery_app.task(name="exports.enqueue_pending_exports")
+@celery_app.task(name=ENQUEUE_TASK_NAME)
 def enqueue_pending_exports() -> None:
     """Enqueue each pending job again, in case Redis or a worker lost its task.
 
@@ -37,5 +38,8 @@ def enqueue_pending_exports() -> None:
 
 
 celery_app.add_periodic_task(
-    ENQUEUE_INTERVAL_SECONDS, enqueue_pending_exports.s(), expires=ENQUEUE_INTERVAL_SECONDS
+    ENQUEUE_INTERVAL_SECONDS,
+    celery_app.signature(ENQUEUE_TASK_NAME),
+    name=ENQUEUE_TASK_NAME,
+    expires=ENQUEUE_INTERVAL_SECONDS,
 )

@@ -19,6 +19,9 @@ from serwo.staff.codes import SEND_EMAIL_TASK
 from serwo.staff.emails import build_account_email
 from serwo.staff.models import AccountCode
 
+ENQUEUE_TASK_NAME = "staff.enqueue_due_account_emails"
+DELETE_TASK_NAME = "staff.delete_expired_credentials"
+
 
 def match_due_email() -> ColumnElement[bool]:
     return and_(AccountCode.next_send_at <= get_now(), AccountCode.expires_at > get_now())
@@ -58,14 +61,14 @@ def send_account_email(_company_id: UUID, code_id: UUID) -> None:
         session.execute(update(AccountCode).filter_by(id=code_id).values(next_send_at=None))
 
 
-@celery_app.task(name="staff.enqueue_due_account_emails")
+@celery_app.task(name=ENQUEUE_TASK_NAME)
 def enqueue_due_account_emails() -> None:
     with open_session() as session:
         for code_id in list_due_code_ids(session):
             enqueue_job(session, SEND_EMAIL_TASK, code_id)
 
 
-@celery_app.task(name="staff.delete_expired_credentials")
+@celery_app.task(name=DELETE_TASK_NAME)
 def delete_expired_credentials() -> None:
     with open_session() as session:
         for model in (AccountCode, RefreshToken):
@@ -73,5 +76,9 @@ def delete_expired_credentials() -> None:
             session.execute(statement.execution_options(all_companies=True))
 
 
-celery_app.add_periodic_task(60, enqueue_due_account_emails.s(), expires=60)
-celery_app.add_periodic_task(crontab(minute=10), delete_expired_credentials.s())
+celery_app.add_periodic_task(
+    60, celery_app.signature(ENQUEUE_TASK_NAME), name=ENQUEUE_TASK_NAME, expires=60
+)
+celery_app.add_periodic_task(
+    crontab(minute=10), celery_app.signature(DELETE_TASK_NAME), name=DELETE_TASK_NAME
+)

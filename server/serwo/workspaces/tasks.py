@@ -18,6 +18,7 @@ from serwo.core.models import Base
 
 logger = logging.getLogger(__name__)
 
+PURGE_TASK_NAME = "workspaces.purge_inactive_demos"
 DEMO_RETENTION = timedelta(days=30)
 
 
@@ -43,7 +44,7 @@ def purge_demo(company_id: UUID) -> None:
             shutil.rmtree(get_company_directory(company_id))
 
 
-@celery_app.task(name="workspaces.purge_inactive_demos")
+@celery_app.task(name=PURGE_TASK_NAME)
 def purge_inactive_demos() -> None:
     with open_session() as session:
         company_ids = session.scalars(select_inactive_demo_ids()).all()
@@ -54,4 +55,6 @@ def purge_inactive_demos() -> None:
             logger.exception("The purge of demo workspace %s failed.", company_id)
 
 
-celery_app.add_periodic_task(crontab(minute=20), purge_inactive_demos.s())
+celery_app.add_periodic_task(
+    crontab(minute=20), celery_app.signature(PURGE_TASK_NAME), name=PURGE_TASK_NAME
+)
