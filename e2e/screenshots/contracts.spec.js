@@ -1,5 +1,5 @@
 import { defineScenes } from '../support';
-import { clickButton } from '../support/orders';
+import { clickButton, clickTab } from '../support/orders';
 
 function openContractList({ navigate }) {
   return navigate('Contracts');
@@ -8,6 +8,20 @@ function openContractList({ navigate }) {
 async function openContract({ api, navigate }, routeName, searchText) {
   const { items } = await api.get('/contracts', { q: searchText });
   await navigate(routeName, { contractId: items[0].id });
+}
+
+async function openContractTab(context, tabName) {
+  await openContract(context, 'ContractDetail', 'kotłownią');
+  await clickTab(context.page, context.t(`contracts:tabs.${tabName}`));
+}
+
+async function openCoveredOrder({ api, navigate }) {
+  const { items: contracts } = await api.get('/contracts', { q: 'kotłownią' });
+  const { items } = await api.get('/orders', {
+    contractId: contracts[0].id,
+    status: 'handed_over',
+  });
+  await navigate('OrderDetail', { orderId: items[0].id });
 }
 
 defineScenes('contracts', [
@@ -25,6 +39,43 @@ defineScenes('contracts', [
     async steps({ page, navigate, t }) {
       await navigate('ContractEditor');
       await clickButton(page, t('contracts:save'));
+    },
+  },
+  { name: 'visits', steps: (context) => openContractTab(context, 'visits') },
+  { name: 'invoices', steps: (context) => openContractTab(context, 'invoices') },
+  {
+    name: 'price-change',
+    height: 1100,
+    async steps(context) {
+      await openContract(context, 'ContractEditor', 'Ricoh');
+      await context.page.getByLabel(context.t('contracts:fields.monthlyNet')).fill('450');
+    },
+  },
+  {
+    name: 'counter-price',
+    async steps(context) {
+      await openContract(context, 'ContractEditor', 'Ricoh');
+      await context.page.getByRole('button', { name: 'Mono' }).click();
+    },
+  },
+  { name: 'covered-order', height: 1200, steps: openCoveredOrder },
+  {
+    name: 'coverage-choice',
+    async steps(context) {
+      await openCoveredOrder(context);
+      await context.page.getByRole('button', { name: 'Opieka nad kotłownią' }).click();
+    },
+  },
+  {
+    name: 'coverage-suggestion',
+    async steps({ api, navigate }) {
+      const {
+        items: [device],
+      } = await api.get('/devices', { q: 'A7R0021004512' });
+      await navigate('OrderEditor', {
+        customer: { id: device.customerId, name: device.customerName },
+        device,
+      });
     },
   },
 ]);

@@ -87,6 +87,7 @@ export { default as ProductFields } from './organisms/ProductFields';
 export { default as ProductPicker } from './organisms/ProductPicker';
 export { default as ProductRow } from './organisms/ProductRow';
 export { default as QueryBoundary } from './organisms/QueryBoundary';
+export { default as ReadingSheet } from './organisms/ReadingSheet';
 export { default as RecordPicker } from './organisms/RecordPicker';
 export { default as RecordScanner } from './organisms/RecordScanner';
 export { default as Screen } from './organisms/Screen';

@@ -8,3 +8,11 @@ export const CONTRACT_STATUS_TONES = {
 };
 
 export const VISIT_PERIODS = ['month', 'year'];
+
+export const BILLING_ICON = 'calculator-variant-outline';
+
+export const COVERAGE_ICONS = {
+  paid: 'cash',
+  warranty: 'shield-check-outline',
+  contract: CONTRACT_ICON,
+};

@@ -1,11 +1,13 @@
 // A date is a "YYYY-MM-DD" string and an instant is an ISO 8601 string, as in the API.
 // Clock times are Warsaw's, as on documents and in messages, whatever the phone's time zone.
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { pl } from 'date-fns/locale/pl';
 import { parseISO } from 'date-fns/parseISO';
+import upperFirst from 'lodash/upperFirst';
 
 import { i18n } from '../i18n';
 
@@ -62,6 +64,11 @@ export function addDaysToDate(date, dayCount) {
   return serializeDate(addDays(parseISO(date), dayCount));
 }
 
+/** Returns the first day of the month that is `monthOffset` months from the current one. */
+export function getMonthStart(monthOffset = 0) {
+  return format(addMonths(parseISO(getToday()), monthOffset), 'yyyy-MM-01');
+}
+
 /** Returns the number of days from today to `date`: negative in the past. */
 export function countDaysUntil(date) {
   return differenceInCalendarDays(parseISO(date), parseISO(getToday()));
@@ -70,6 +77,10 @@ export function countDaysUntil(date) {
 /** Formats a date or an instant with a date-fns `pattern`, in the app's language. */
 export function formatDate(value, pattern = 'd MMM yyyy') {
   return format(parseISO(value), pattern, { locale: DATE_LOCALES[i18n.language] });
+}
+
+export function formatMonth(date) {
+  return upperFirst(formatDate(date, 'LLLL yyyy'));
 }
 
 /** Leaves out the current year. */

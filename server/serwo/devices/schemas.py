@@ -53,7 +53,7 @@ class DeviceResponse(ApiModel):
     model: str | None
     serial: str | None
     counter: int | None
-    counters: list[DeviceCounterResponse] = Field(default_factory=list)
+    counters: list[DeviceCounterResponse]
     warranty_end: date | None
     service_interval_months: int | None = None
     next_service_date: date | None = None

@@ -23,7 +23,7 @@ function StatusBadge({ invoice }) {
 }
 
 /** A sales document in a list or a card. It opens the document. */
-export default memo(function InvoiceRow({ invoice, showsCustomer }) {
+export default memo(function InvoiceRow({ invoice, showsCustomer, ...rowProps }) {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
   const typeName = t(`types.${getInvoiceKind(invoice)}`);
@@ -43,6 +43,7 @@ export default memo(function InvoiceRow({ invoice, showsCustomer }) {
         </Column>
       }
       onPress={() => navigation.push('InvoiceDetail', { invoiceId: invoice.id })}
+      {...rowProps}
     />
   );
 });

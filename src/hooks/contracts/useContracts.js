@@ -1,24 +1,48 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 
 import {
   createContract,
   getContract,
+  listContractInvoices,
   listContracts,
   updateContract,
 } from '../../services/api/contracts';
+import { useIsOffline } from '../../stores/connectionStore';
+import { contractEntity } from '../../sync/entities/contractEntity';
+import { MAX_PAGE_SIZE } from '../../sync/prefetchWorkingSet';
+import { findCachedRecord } from '../../sync/recordCache';
+import { useOfflineList } from '../common/useOfflineList';
 import { usePagedList } from '../common/usePagedList';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useServerMutation } from '../common/useServerMutation';
 import { useSyncRecords } from '../sync/useWriteQueue';
 
 const RELATED_ENTITIES = ['customer', 'device'];
+const COUNTER_PRICE_FIELDS = ['deviceId', 'counterName', 'includedUnits', 'unitNet'];
 
 export function useContractList(filters) {
-  return usePagedList({
-    entity: 'contract',
+  return useOfflineList({
+    entity: contractEntity,
     filters,
     fetchPage: listContracts,
     relatedEntities: RELATED_ENTITIES,
+  });
+}
+
+export function useCustomerContracts(customerId) {
+  const { items: contracts = [] } = useContractList({ customerId, limit: MAX_PAGE_SIZE });
+  // While it loads, the list keeps the previous customer's contracts.
+  return contracts.filter((contract) => contract.customerId === customerId);
+}
+
+export function useContractInvoices(contractId) {
+  return usePagedList({
+    entity: 'invoice',
+    name: 'contractInvoices',
+    filters: { contractId },
+    fetchPage: listContractInvoices,
   });
 }
 
@@ -29,6 +53,17 @@ export function useContract(contractId) {
     enabled: Boolean(contractId),
     meta: { entities: RELATED_ENTITIES },
   });
+}
+
+/** Offline it falls back to the working set's copy, which lacks the prices that an editor needs. */
+export function useDownloadedContract(contractId) {
+  const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+  const { data, error, isStale, refetch } = useContract(contractId);
+  const downloadedContract = isOffline
+    ? findCachedRecord(queryClient, contractEntity, contractId)
+    : undefined;
+  return { data: data ?? downloadedContract, error, isStale, refetch };
 }
 
 export function useUpdateContract(contractId) {
@@ -42,17 +77,25 @@ export function useUpdateContract(contractId) {
 export function useSaveContract(contract) {
   const syncRecords = useSyncRecords();
 
-  async function prepareBody({ customer, devices, ...fields }) {
+  async function prepareBody({ customer, devices, counterPrices, ...fields }) {
     const deviceIds = devices?.map(({ id }) => id);
-    await syncRecords(customer?.id, ...(deviceIds ?? []));
-    return { ...fields, deviceIds };
+    const pricedDeviceIds = counterPrices?.map(({ deviceId }) => deviceId);
+    await syncRecords(customer?.id, ...(deviceIds ?? []), ...(pricedDeviceIds ?? []));
+    return {
+      ...fields,
+      deviceIds,
+      counterPrices: counterPrices?.map((price) => pick(price, COUNTER_PRICE_FIELDS)),
+    };
   }
 
   return useSaveRecord({
     entity: 'contract',
     record: contract,
     createRecord: async (values) =>
-      createContract({ ...(await prepareBody(values)), customerId: values.customer.id }),
+      createContract({
+        ...(await prepareBody(omit(values, 'pricesFrom'))),
+        customerId: values.customer.id,
+      }),
     updateRecord: async (contractId, values) =>
       updateContract(contractId, await prepareBody(values)),
   });

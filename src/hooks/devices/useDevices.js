@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { getDevice, listDeviceKinds, listDevices } from '../../services/api/devices';
 import { deviceEntity } from '../../sync/entities/deviceEntity';
+import { MAX_PAGE_SIZE } from '../../sync/prefetchWorkingSet';
 import { getDeviceName } from '../../utils/devices';
 import { useOfflineList } from '../common/useOfflineList';
 import { useOfflineRecord } from '../common/useOfflineRecord';
@@ -10,6 +11,10 @@ import { useEnqueueMutations } from '../sync/useWriteQueue';
 
 export function useDeviceList(filters) {
   return useOfflineList({ entity: deviceEntity, filters, fetchPage: listDevices });
+}
+
+export function useCustomerDevices(customerId) {
+  return useDeviceList({ customerId, limit: MAX_PAGE_SIZE }).items ?? [];
 }
 
 export function useDevice(deviceId) {

@@ -21,3 +21,8 @@ export function createContract(body) {
 export function updateContract(contractId, body) {
   return sendRequest('PATCH', '/contracts/{contractId}', { path: { contractId }, body });
 }
+
+/** @returns {Promise<Schemas['Page_InvoiceSummary_']>} */
+export function listContractInvoices({ contractId, ...query }) {
+  return sendRequest('GET', '/contracts/{contractId}/invoices', { path: { contractId }, query });
+}

@@ -1,40 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  DeviceRow,
-  EmptyCard,
-  ListRow,
-  Notice,
-  QueryBoundary,
-  Screen,
-  ScrollContent,
-  Section,
-} from '../../../components';
+import { QueryBoundary, Screen, TopTabs } from '../../../components';
+import { CONTRACT_ICON } from '../../../constants/contracts';
 import { OFFICE_ROLES } from '../../../constants/roles';
 import { useArchiveAction } from '../../../hooks/common/useArchive';
-import { useContract, useUpdateContract } from '../../../hooks/contracts/useContracts';
+import { useDownloadedContract, useUpdateContract } from '../../../hooks/contracts/useContracts';
 import { useHasRole } from '../../../stores/sessionStore';
-import { countDaysUntil } from '../../../utils/dates';
-import ContractTerms from './ContractTerms';
-
-const EXPIRY_WARNING_DAY_COUNT = 30;
-
-function ExpiryNotice({ contract: { status, end } }) {
-  const { t } = useTranslation('contracts');
-  if (status !== 'active' || !end) return null;
-  const dayCount = countDaysUntil(end);
-  if (dayCount > EXPIRY_WARNING_DAY_COUNT) return null;
-  const text = dayCount > 0 ? t('endsInDays', { count: dayCount }) : t('endsToday');
-  return <Notice tone="amber" icon="calendar-alert" text={text} />;
-}
+import InvoicesTab from './InvoicesTab';
+import TermsTab from './TermsTab';
+import VisitsTab from './VisitsTab';
 
 function ContractDetail({ contract, onRefresh }) {
   const { t } = useTranslation('contracts');
   const navigation = useNavigation();
   const canEdit = useHasRole(OFFICE_ROLES);
-  const { id: contractId, customerId, devices } = contract;
+  const contractId = contract.id;
   const archiveAction = useArchiveAction(contract, useUpdateContract(contractId).mutateAsync);
 
   return (
@@ -49,40 +30,42 @@ function ContractDetail({ contract, onRefresh }) {
         },
       ]}
       menuActions={[canEdit && { ...archiveAction, needsConnection: true }]}
+      hasBanner={false}
     >
-      <ScrollContent onRefresh={onRefresh}>
-        <ExpiryNotice contract={contract} />
-        <ContractTerms contract={contract} />
-        <Card isList>
-          <ListRow
-            icon="account-outline"
-            title={contract.customerName}
-            subtitle={t('customers:customer')}
-            onPress={() => navigation.navigate('CustomerDetail', { customerId })}
-          />
-        </Card>
-        <Section title={t('fields.devices')}>
-          {devices.length > 0 ? (
-            <Card isList>
-              {devices.map((device) => (
-                <DeviceRow key={device.id} device={device} />
-              ))}
-            </Card>
-          ) : (
-            <EmptyCard message={t('coversAllDevices')} />
-          )}
-        </Section>
-      </ScrollContent>
+      <TopTabs
+        tabs={[
+          {
+            name: 'ContractTerms',
+            label: t('tabs.terms'),
+            icon: CONTRACT_ICON,
+            content: <TermsTab contract={contract} onRefresh={onRefresh} />,
+          },
+          {
+            name: 'ContractVisits',
+            label: t('tabs.visits'),
+            icon: 'wrench-outline',
+            content: <VisitsTab contract={contract} />,
+          },
+          canEdit && {
+            name: 'ContractInvoices',
+            label: t('tabs.invoices'),
+            icon: 'file-document-outline',
+            content: <InvoicesTab contract={contract} />,
+          },
+        ]}
+      />
     </Screen>
   );
 }
 
 export default function ContractDetailScreen({ route }) {
   const { t } = useTranslation('contracts');
-  const query = useContract(route.params.contractId);
+  const query = useDownloadedContract(route.params.contractId);
   return (
     <QueryBoundary query={query} screenTitle={t('contract')}>
-      {(contract) => <ContractDetail contract={contract} onRefresh={query.refetch} />}
+      {(contract) => (
+        <ContractDetail key={contract.id} contract={contract} onRefresh={query.refetch} />
+      )}
     </QueryBoundary>
   );
 }

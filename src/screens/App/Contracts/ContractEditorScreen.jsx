@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,21 +11,28 @@ import {
   TextField,
 } from '../../../components';
 import { VISIT_PERIODS } from '../../../constants/contracts';
+import { VAT_RATES } from '../../../constants/pricing';
 import { useForm } from '../../../hooks/common/useForm';
 import { useContract, useSaveContract } from '../../../hooks/contracts/useContracts';
+import { useCompany } from '../../../stores/sessionStore';
+import { getDefaultPricesFrom } from '../../../utils/contracts';
 import { getToday } from '../../../utils/dates';
-import { formatDecimalInput } from '../../../utils/formatNumbers';
+import { formatDecimalInput, formatVatRate } from '../../../utils/formatNumbers';
 import { getInitialValues } from '../../../utils/formValues';
 import { contractSchema, EMPTY_CONTRACT } from '../../../validation/contracts';
+import CounterPricesField from './CounterPricesField';
 import CoveredDevicesField from './CoveredDevicesField';
+import PricesFromField from './PricesFromField';
 
 function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
   const { t } = useTranslation('contracts');
+  const { defaultVatRate } = useCompany();
   const form = useForm({
     initialValues: {
       ...getInitialValues({ ...EMPTY_CONTRACT, start: getToday() }, contract),
       customer: initialCustomer,
       monthlyNet: formatDecimalInput(contract?.monthlyNet),
+      pricesFrom: contract ? getDefaultPricesFrom(contract) : null,
     },
     validationSchema: contractSchema,
     onSubmit: useSaveContract(contract),
@@ -32,7 +40,9 @@ function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
   const customerId = form.values.customer?.id;
 
   function clearDevicesOfOtherCustomer(customer) {
-    if (customer.id !== customerId) form.setFieldValue('devices', [], false);
+    if (customer.id === customerId) return;
+    form.setFieldValue('devices', [], false);
+    form.setFieldValue('counterPrices', [], false);
   }
 
   return (
@@ -42,6 +52,7 @@ function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
       form={form}
       submitLabel={t('save')}
       successMessage={t('saved')}
+      footer={contract && <PricesFromField contract={contract} />}
     >
       <CustomerPickerField disabled={Boolean(contract)} onChange={clearDevicesOfOtherCustomer} />
       <TextField name="title" label={t('fields.title')} placeholder={t('titlePlaceholder')} />
@@ -56,6 +67,14 @@ function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
         />
       </Row>
       <TextField name="monthlyNet" type="decimal" suffix="zł" label={t('fields.monthlyNet')} />
+      <SelectField
+        name="vatRate"
+        label={t('pricing.vatRate')}
+        options={[
+          { value: null, label: t('defaultVatRate', { rate: formatVatRate(defaultVatRate) }) },
+          ...VAT_RATES.map((value) => ({ value, label: formatVatRate(value) })),
+        ]}
+      />
       <Row gap="md" align="flex-start">
         <TextField fill name="includedVisits" type="integer" label={t('fields.includedVisits')} />
         <SelectField
@@ -65,7 +84,12 @@ function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
           options={VISIT_PERIODS.map((value) => ({ value, label: t(`visitPeriods.${value}`) }))}
         />
       </Row>
-      {customerId && <CoveredDevicesField key={customerId} customerId={customerId} />}
+      {customerId && (
+        <Fragment key={customerId}>
+          <CoveredDevicesField customerId={customerId} />
+          <CounterPricesField customerId={customerId} coveredDevices={form.values.devices} />
+        </Fragment>
+      )}
     </FormScreen>
   );
 }

@@ -1,8 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Chip, ChipRow, Screen, SearchField } from '../../../components';
+import { Card, Chip, ChipRow, ListRow, Screen, SearchField } from '../../../components';
+import { BILLING_ICON } from '../../../constants/contracts';
+import { OFFICE_ROLES } from '../../../constants/roles';
 import { useSearch } from '../../../hooks/common/useSearch';
+import { useHasRole } from '../../../stores/sessionStore';
+import { spacing } from '../../../themes';
 import ContractList from './ContractList';
 
 const VIEW_FILTERS = {
@@ -12,8 +17,9 @@ const VIEW_FILTERS = {
   archived: { isArchived: true },
 };
 
-export default function ContractListScreen() {
+export default function ContractListScreen({ navigation }) {
   const { t } = useTranslation('contracts');
+  const canBill = useHasRole(OFFICE_ROLES);
   const search = useSearch();
   const [viewName, setViewName] = useState('all');
 
@@ -27,6 +33,16 @@ export default function ContractListScreen() {
       title={t('title')}
       headerContent={<SearchField search={search} placeholder={t('searchPlaceholder')} />}
     >
+      {canBill && (
+        <Card isList style={styles.billingCard}>
+          <ListRow
+            icon={BILLING_ICON}
+            title={t('billing.title')}
+            subtitle={t('billing.subtitle')}
+            onPress={() => navigation.navigate('Billing')}
+          />
+        </Card>
+      )}
       <ChipRow>
         {Object.keys(VIEW_FILTERS).map((name) => (
           <Chip
@@ -44,3 +60,7 @@ export default function ContractListScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  billingCard: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+});

@@ -9,12 +9,15 @@ import {
   Row,
   Text,
 } from '../../../components';
+import { useCompany } from '../../../stores/sessionStore';
 import { formatDate } from '../../../utils/dates';
+import { formatVatRate } from '../../../utils/formatNumbers';
 
 /** A technician's `contract` has no `monthlyNet`. */
 export default function ContractTerms({ contract }) {
   const { t } = useTranslation('contracts');
-  const { monthlyNet, end, includedVisits, visitPeriod } = contract;
+  const { monthlyNet, vatRate, pricesFrom, end, includedVisits, visitPeriod } = contract;
+  const { defaultVatRate } = useCompany();
   return (
     <Card>
       <Row align="flex-start">
@@ -40,6 +43,15 @@ export default function ContractTerms({ contract }) {
           includedVisits !== null && t(`visitCounts.${visitPeriod}`, { visitCount: includedVisits })
         }
       />
+      {Boolean(monthlyNet) && (
+        <>
+          <DetailRow
+            label={t('pricing.vatRate')}
+            value={formatVatRate(vatRate ?? defaultVatRate)}
+          />
+          <DetailRow label={t('prices.from')} value={pricesFrom && formatDate(pricesFrom)} />
+        </>
+      )}
     </Card>
   );
 }

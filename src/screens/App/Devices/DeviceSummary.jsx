@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import isNil from 'lodash/isNil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, DetailRow, ListRow, Section } from '../../../components';
 import { spacing } from '../../../themes';
 import { formatDate, getToday } from '../../../utils/dates';
-import { formatQuantity } from '../../../utils/formatNumbers';
+import CountersSection from './CountersSection';
+import DeviceContractsCard from './DeviceContractsCard';
 
 export default function DeviceSummary({ device }) {
   const { t } = useTranslation('devices');
   const navigation = useNavigation();
-  const { customerId, warrantyEnd, counter } = device;
+  const { customerId, warrantyEnd } = device;
   const warrantyText =
     warrantyEnd &&
     t(warrantyEnd >= getToday() ? 'warrantyUntil' : 'warrantyEnded', {
@@ -25,7 +25,6 @@ export default function DeviceSummary({ device }) {
         <DetailRow label={t('fields.make')} value={device.make} />
         <DetailRow label={t('fields.model')} value={device.model} />
         <DetailRow label={t('fields.serial')} value={device.serial} />
-        <DetailRow label={t('fields.counter')} value={!isNil(counter) && formatQuantity(counter)} />
         <DetailRow label={t('warranty')} value={warrantyText} />
       </Card>
       <Card isList>
@@ -36,6 +35,8 @@ export default function DeviceSummary({ device }) {
           onPress={() => navigation.navigate('CustomerDetail', { customerId })}
         />
       </Card>
+      <DeviceContractsCard device={device} />
+      <CountersSection device={device} />
       <Section title={t('serviceHistory')} />
     </Column>
   );

@@ -1,4 +1,5 @@
 import { i18n } from '../../../i18n';
+import { formatReadingDate } from '../../../utils/counters';
 import { formatDate, formatInstant } from '../../../utils/dates';
 import { getErrorMessage, getFieldErrorMessage } from '../../../utils/errorMessages';
 import { formatMoney, formatQuantity, formatVatRate } from '../../../utils/formatNumbers';
@@ -9,6 +10,7 @@ const ICONS = {
   update_customer: 'account-edit-outline',
   create_device: 'devices',
   update_device: 'devices',
+  create_counter_reading: 'counter',
   create_note: 'note-text-outline',
   create_order: 'wrench-outline',
   change_order_status: 'progress-check',
@@ -38,10 +40,14 @@ const FIELD_FORMATTERS = {
   city: String,
   serial: (serial) => `S/N ${serial}`,
   counter: formatQuantity,
+  counterName: (name, { value }) => `${name}: ${formatQuantity(value)}`,
+  isCounterReplaced: () => i18n.t('devices:readings.replaced'),
+  readAt: (readAt) => formatReadingDate({ readAt }),
   qty: (qty) => `× ${formatQuantity(qty)}`,
   unitNet: formatMoney,
   unitGross: formatMoney,
   vatRate: (vatRate) => `VAT ${formatVatRate(vatRate)}`,
+  coverage: (coverage) => i18n.t(`contracts:coverage.titles.${coverage}`),
   dueDate: (date) => formatDate(date),
   scheduledAt: formatInstant,
 };
@@ -49,7 +55,7 @@ const FIELD_FORMATTERS = {
 function formatContent(payload) {
   return joinDetails(
     ...Object.entries(FIELD_FORMATTERS).map(
-      ([name, format]) => payload[name] && format(payload[name]),
+      ([name, format]) => payload[name] && format(payload[name], payload),
     ),
   );
 }

@@ -7,10 +7,12 @@ import {
   Column,
   InvoiceRow,
   InvoiceTypeSheet,
+  Notice,
   Section,
 } from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
 import { useOrderInvoices } from '../../../../hooks/invoices/useInvoices';
+import { isCovered } from '../../../../utils/coverage';
 import { hasOpenAdvances, hasUninvoicedLines, isDraft } from '../../../../utils/invoices';
 
 /** The order's sales documents, and the way to the next one. */
@@ -19,8 +21,8 @@ export default function InvoicesSection({ order }) {
   const navigation = useNavigation();
   const typeSheet = useDisclosure();
   const { items: invoices = [] } = useOrderInvoices(order.id);
-  const canInvoice = order.status !== 'cancelled' && hasUninvoicedLines(order);
-  if (!canInvoice && invoices.length === 0) return null;
+  const hasOpenLines = order.status !== 'cancelled' && hasUninvoicedLines(order);
+  if (!hasOpenLines && invoices.length === 0) return null;
 
   const draft = invoices.find((invoice) => isDraft(invoice) && invoice.type === 'invoice');
   const action = draft
@@ -41,7 +43,12 @@ export default function InvoicesSection({ order }) {
             ))}
           </Card>
         )}
-        {canInvoice && <Button needsConnection variant="outlined" {...action} />}
+        {hasOpenLines &&
+          (isCovered(order) ? (
+            <Notice text={t(`contracts:coverage.notInvoiced.${order.coverage}`)} />
+          ) : (
+            <Button needsConnection variant="outlined" {...action} />
+          ))}
       </Column>
       {typeSheet.isOpen && (
         <InvoiceTypeSheet

@@ -5,6 +5,7 @@ import { PRIORITY_TONES, UNFINISHED_STATUSES } from '../../../../constants/order
 import { OFFICE_ROLES } from '../../../../constants/roles';
 import { useHasRole } from '../../../../stores/sessionStore';
 import { canEditFields } from '../../../../utils/orders';
+import CoverageCard from './CoverageCard';
 import CustomerCard from './CustomerCard';
 import InvoicesSection from './InvoicesSection';
 import PlanCard from './PlanCard';
@@ -36,6 +37,7 @@ export default function OverviewTab({ order }) {
         </Card>
         <CustomerCard order={order} />
         <PlanCard order={order} />
+        <CoverageCard order={order} />
         {isUnfinished && invoicesSection}
         <StatusHistory order={order} />
       </ScrollContent>

@@ -5,6 +5,7 @@ import { useDiscardGuard } from '../../../../hooks/common/useDiscardGuard';
 import { useForm } from '../../../../hooks/common/useForm';
 import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { showSnackbar } from '../../../../stores/feedbackStore';
+import { isCovered } from '../../../../utils/coverage';
 import { formatMoney } from '../../../../utils/formatNumbers';
 import { signatureSchema } from '../../../../validation/orders';
 import SignatureImage from './SignatureImage';
@@ -33,7 +34,11 @@ export default function SignatureForm({ order, onClose }) {
 
   return (
     <FormBody form={form} submitLabel={t('signature.save')}>
-      <Text>{t('signature.statement', { total: formatMoney(order.totalGross) })}</Text>
+      <Text>
+        {t(isCovered(order) ? 'signature.coveredStatement' : 'signature.statement', {
+          total: formatMoney(order.totalGross),
+        })}
+      </Text>
       <SegmentedField
         isLabelHidden
         name="method"

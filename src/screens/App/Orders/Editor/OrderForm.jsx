@@ -14,6 +14,7 @@ import { OFFICE_ROLES } from '../../../../constants/roles';
 import { useForm } from '../../../../hooks/common/useForm';
 import { useHasRole } from '../../../../stores/sessionStore';
 import { orderSchema } from '../../../../validation/orders';
+import CoverageField from './CoverageField';
 import DeviceChoiceField from './DeviceChoiceField';
 import DueDateField from './DueDateField';
 import OptionalFields from './OptionalFields';
@@ -32,12 +33,15 @@ export default function OrderForm({
   const { customer, fault, location, scheduledAt } = form.values;
   const isMobile = location === 'mobile';
 
+  function clearCustomerFields() {
+    form.setFieldValue('device', null, false);
+    form.setFieldValue('coverage', 'paid', false);
+    form.setFieldValue('contractId', null, false);
+  }
+
   return (
     <FormScreen {...screenProps} form={form}>
-      <CustomerPickerField
-        disabled={!isNew}
-        onChange={() => form.setFieldValue('device', null, false)}
-      />
+      <CustomerPickerField disabled={!isNew} onChange={clearCustomerFields} />
       {customer && (
         <DeviceChoiceField
           key={customer.id}
@@ -46,6 +50,7 @@ export default function OrderForm({
         />
       )}
       <TextField ref={faultRef} name="fault" multiline label={t('fields.faultDescription')} />
+      {customer && <CoverageField isNew={isNew} />}
       <SegmentedField
         isLabelHidden
         name="location"

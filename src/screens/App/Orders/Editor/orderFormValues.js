@@ -13,6 +13,8 @@ export const EMPTY_ORDER = {
   customer: null,
   device: null,
   fault: '',
+  coverage: 'paid',
+  contractId: null,
   location: 'workshop',
   siteAddress: '',
   scheduledAt: null,

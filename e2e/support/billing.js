@@ -1,0 +1,42 @@
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+
+/** The month that a billing run opens on, by the calendar in Warsaw. */
+export function getPreviousMonth() {
+  const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/Warsaw' });
+  const lastDay = lastDayOfMonth(addMonths(parseISO(today), -1));
+  const month = format(lastDay, 'yyyy-MM');
+  return { month, dateFrom: `${month}-01`, dateTo: format(lastDay, 'yyyy-MM-dd') };
+}
+
+/** A copier whose counter "Mono" showed 10,000 on the first day of the previous month. */
+export async function createCopier(api, customerFields) {
+  const customer = await api.post('/customers', {
+    name: 'Piekarnia Kłos',
+    address: 'ul. Zbożowa 4',
+    postalCode: '90-001',
+    city: 'Łódź',
+    ...customerFields,
+  });
+  const device = await api.post('/devices', { customerId: customer.id, kind: 'Kopiarka' });
+  await api.post(`/devices/${device.id}/readings`, {
+    counterName: 'Mono',
+    value: 10000,
+    readAt: `${getPreviousMonth().dateFrom}T10:00:00Z`,
+  });
+  return device;
+}
+
+/** A contract for `device` at 300.00 a month, from the first day of the previous month. */
+export function createCopierContract(api, device, fields) {
+  return api.post('/contracts', {
+    customerId: device.customerId,
+    deviceIds: [device.id],
+    title: 'Obsługa kopiarki',
+    start: getPreviousMonth().dateFrom,
+    monthlyNet: '300.00',
+    ...fields,
+  });
+}

@@ -1,0 +1,16 @@
+import { ListRow } from '../../../components';
+import { COUNTER_ICON } from '../../../constants/counters';
+import { formatCounterPrice } from '../../../utils/contracts';
+import { joinDetails } from '../../../utils/text';
+
+export default function CounterPriceRow({ price, tone, onPress }) {
+  return (
+    <ListRow
+      icon={COUNTER_ICON}
+      tone={tone}
+      title={joinDetails(price.counterName, price.deviceName)}
+      subtitle={formatCounterPrice(price)}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+
+import { getToday } from '../../src/utils/dates';
+import { fillField, pressControl, renderApp } from '../support/app';
+import { addContract, addCopier, getOwner, waitForRequests } from '../support/contracts';
+import { addOrder, buildOrderLine } from '../support/records';
+
+async function openNewOrder(device, values) {
+  await renderApp({
+    route: 'OrderEditor',
+    params: { customer: getOwner(device), device, ...values },
+  });
+  await fillField('Fault description', 'Paper jams');
+}
+
+async function openOrder(fields, role) {
+  await renderApp({ role, route: 'OrderDetail', params: { orderId: addOrder(fields).id } });
+}
+
+describe('the order editor', () => {
+  test('has no coverage field without a warranty or a contract', async () => {
+    await openNewOrder(addCopier());
+
+    expect(screen.queryByText('Coverage')).toBeNull();
+  });
+
+  test('suggests the warranty up to its last day', async () => {
+    await openNewOrder(addCopier({ warrantyEnd: getToday() }));
+
+    expect(await screen.findByText(/The device is under warranty until/)).toBeOnTheScreen();
+  });
+
+  test('saves the order under the chosen contract', async () => {
+    const device = addCopier();
+    const contract = addContract(device);
+    await openNewOrder(device);
+
+    await pressControl('Copier service', 'radio');
+    await screen.findByRole('radio', { name: 'Copier service', checked: true });
+    await pressControl('Create order');
+
+    expect(await waitForRequests('create_order')).toMatchObject([
+      { coverage: 'contract', contractId: contract.id },
+    ]);
+  });
+
+  test('refuses a contract that has ended, until the order is a paid one', async () => {
+    const device = addCopier();
+    const contract = addContract(device, { end: '2020-12-31' });
+    await openNewOrder(device, { coverage: 'contract', contractId: contract.id });
+    await screen.findByText('The contract is not in force on the day of the visit.');
+    await pressControl('Create order');
+    await screen.findByText('Check the marked fields.');
+
+    await pressControl('Paid', 'radio');
+    await screen.findByRole('radio', { name: 'Paid', checked: true });
+    await pressControl('Create order');
+
+    expect(await waitForRequests('create_order')).toMatchObject([
+      { coverage: 'paid', contractId: null },
+    ]);
+  });
+});
+
+describe('the order', () => {
+  test('marks a visit beyond the included ones', async () => {
+    const { id: contractId } = addContract(addCopier());
+    const contractVisit = { contractId, visitNumber: 5, includedVisits: 4, visitPeriod: 'year' };
+
+    await openOrder({ coverage: 'contract', contractId, contractVisit });
+
+    expect(await screen.findByText('Visit 5 of 4 a year')).toBeOnTheScreen();
+    expect(screen.getByText('Over the limit')).toBeOnTheScreen();
+  });
+
+  test('offers no invoice for covered work', async () => {
+    await openOrder({ coverage: 'warranty', status: 'done', lines: [buildOrderLine()] });
+
+    await screen.findByText(/Warranty work is not invoiced/);
+    expect(screen.queryByRole('button', { name: 'Create a document' })).toBeNull();
+  });
+
+  test('can become a paid one after the handover', async () => {
+    await openOrder({ coverage: 'warranty', status: 'handed_over' }, 'office');
+
+    await pressControl(/Under warranty/);
+    await pressControl(/Paid/, 'radio');
+
+    expect(await waitForRequests('update_order')).toEqual([{ coverage: 'paid', contractId: null }]);
+  });
+
+  test('stays a paid one once it is invoiced', async () => {
+    await openOrder({ lines: [buildOrderLine({ invoicedQty: '2' })] });
+
+    await screen.findByText('Invoiced, so this cannot change');
+    expect(screen.queryByRole('button', { name: /Paid order/ })).toBeNull();
+  });
+});
