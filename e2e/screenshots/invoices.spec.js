@@ -51,9 +51,9 @@ function defineDetailScene(name, buttonKey) {
   };
 }
 
-defineScenes('invoices', [
-  { name: 'list', steps: openList },
-  { name: 'list-empty', isEmpty: true, steps: openList },
+// These create their own records, which must not appear in the seeded lists and reports.
+const ISOLATED_SCENES = [
+  { name: 'list-empty', steps: openList },
   { name: 'list-loading', heldPath: '/invoices', steps: openList },
   { name: 'detail', height: 1400, steps: openPartlyPaidInvoice },
   defineDetailScene('menu', 'actions.more'),
@@ -114,7 +114,6 @@ defineScenes('invoices', [
   },
   {
     name: 'missing-data',
-    isEmpty: true,
     async steps({ page, api, navigate, t }) {
       await api.patch('/company', { nip: null });
       const order = await createDoneOrder(api, { address: null, postalCode: null, city: null });
@@ -144,4 +143,9 @@ defineScenes('invoices', [
       await openInvoice(page, await api.post(`/invoices/${draft.id}/issue`));
     },
   },
+];
+
+defineScenes('invoices', [
+  { name: 'list', steps: openList },
+  ...ISOLATED_SCENES.map((scene) => ({ ...scene, isEmpty: true })),
 ]);

@@ -26,6 +26,7 @@ export { default as EmptyCard } from './molecules/EmptyCard';
 export { default as EmptyState } from './molecules/EmptyState';
 export { default as ErrorNotice } from './molecules/ErrorNotice';
 export { default as FilterChip } from './molecules/FilterChip';
+export { default as LabeledText } from './molecules/LabeledText';
 export { default as LineRow } from './molecules/LineRow';
 export { default as ListRow } from './molecules/ListRow';
 export { default as Notice } from './molecules/Notice';

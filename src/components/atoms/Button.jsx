@@ -16,8 +16,8 @@ const VARIANTS = {
 };
 
 /**
- * With `needsConnection`, it is disabled offline and says so. `fill` shares a row's width.
- * Unlike Paper's button, a long label wraps instead of being cut off.
+ * With `needsConnection`, it is disabled offline and says so under its label. `fill` shares a row's
+ * width. Unlike Paper's button, a long label wraps instead of being cut off.
  */
 export default function Button({
   label,
@@ -35,7 +35,6 @@ export default function Button({
   const isBlocked = useIsOffline() && Boolean(needsConnection);
   const { background, border, foreground } = VARIANTS[disabled || isBlocked ? 'disabled' : variant];
   const iconName = isBlocked ? 'cloud-off-outline' : icon;
-  const text = isBlocked ? t('states.needsConnection') : label;
   const colorStyle = {
     backgroundColor: colors[background],
     borderColor: colors[border ?? background],
@@ -45,7 +44,8 @@ export default function Button({
     <TouchableRipple
       borderless
       role="button"
-      aria-label={text}
+      aria-label={isBlocked ? t('states.needsConnection') : label}
+      accessibilityHint={isBlocked ? label : undefined}
       aria-busy={isLoading}
       disabled={disabled || isBlocked || isLoading}
       onPress={() => onPress()}
@@ -56,9 +56,16 @@ export default function Button({
         {!isLoading && iconName && (
           <Icon name={iconName} size={isCompact ? 18 : 20} color={foreground} />
         )}
-        <Text variant={isCompact ? 'label' : 'bodyStrong'} color={foreground} align="center">
-          {text}
-        </Text>
+        <View style={styles.texts}>
+          <Text variant={isCompact ? 'label' : 'bodyStrong'} color={foreground} align="center">
+            {label}
+          </Text>
+          {isBlocked && (
+            <Text variant="small" color={foreground} align="center">
+              {t('states.needsConnection')}
+            </Text>
+          )}
+        </View>
       </View>
     </TouchableRipple>
   );
@@ -77,5 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
+  texts: { flexShrink: 1 },
   compactContent: { minHeight: TOUCH_TARGET_SIZE - 2, gap: 6, paddingHorizontal: spacing.sm },
 });

@@ -18,6 +18,7 @@ export default function DatePicker({ label, value, onChange, onClose }) {
       visible
       mode="single"
       startWeekOnMonday
+      allowEditing={false}
       inputEnabled={false}
       locale={i18n.language}
       label={label}

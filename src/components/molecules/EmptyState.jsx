@@ -6,11 +6,11 @@ import IconTile from '../atoms/IconTile';
 import Text from '../atoms/Text';
 
 /** Fills a screen that has nothing to show. `action` holds the props of its `Button`. */
-export default function EmptyState({ icon, tone, title, message, action }) {
+export default function EmptyState({ icon, tone, title, message, action, children }) {
   return (
     <View style={styles.container}>
       <IconTile icon={icon} tone={tone} size={96} />
-      <View style={styles.texts}>
+      <View style={styles.content}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -20,7 +20,12 @@ export default function EmptyState({ icon, tone, title, message, action }) {
           </Text>
         )}
       </View>
-      {action && <Button {...action} />}
+      {children && <View style={styles.content}>{children}</View>}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -33,5 +38,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.xxxl,
   },
-  texts: { gap: spacing.sm, alignSelf: 'stretch' },
+  content: { gap: spacing.sm, alignSelf: 'stretch' },
+  action: { minWidth: 200, maxWidth: '100%' },
 });

@@ -22,6 +22,15 @@ export default function ErrorState({ error, onRetry }) {
       />
     );
   }
+  if (error.code === 'not_found') {
+    return (
+      <EmptyState
+        icon="file-question-outline"
+        title={t('states.notFoundTitle')}
+        message={getErrorMessage(error)}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="alert-circle-outline"

@@ -18,7 +18,7 @@ export default function LineRow({
 }) {
   const Container = onPress ? Touchable : Column;
   return (
-    <Row style={styles.row}>
+    <Row gap="md" style={styles.row}>
       <Container onPress={onPress} style={styles.texts}>
         <Row gap="xs">
           <Text variant="bodyStrong">{title}</Text>

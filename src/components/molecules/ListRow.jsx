@@ -9,12 +9,16 @@ import Row from '../atoms/Row';
 import SyncMark from '../atoms/SyncMark';
 import Text from '../atoms/Text';
 
-/** A row of a list or card. One with `onPress` ends in a chevron, unless `trailing` is given. */
+/**
+ * A row of a list or card. One with `onPress` ends in a chevron, unless `trailing` is given.
+ * `badge` sits under the texts, which then keep the row's whole width.
+ */
 export default function ListRow({
   icon,
   tone,
   title,
   subtitle,
+  badge,
   syncState,
   trailing,
   onPress,
@@ -35,6 +39,7 @@ export default function ListRow({
             {subtitle}
           </Text>
         )}
+        {badge && <Row style={styles.badge}>{badge}</Row>}
       </Column>
       {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
     </View>
@@ -56,4 +61,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 11,
   },
+  badge: { marginTop: spacing.xs },
 });

@@ -54,5 +54,5 @@ export default function BalanceCard({ total, paid, balance, dueDate }) {
 const createStyles = ({ colors, tones }) =>
   StyleSheet.create({
     track: { borderRadius: radius.pill, overflow: 'hidden', backgroundColor: colors.border },
-    progress: { height: 6, backgroundColor: tones.green.text },
+    progress: { height: 6, backgroundColor: tones.green.chart },
   });

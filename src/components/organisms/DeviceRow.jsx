@@ -20,7 +20,7 @@ export default function DeviceRow({ device, showsOwner, ...props }) {
         device.serial && `S/N\u00A0${device.serial}`,
       )}
       syncState={device.syncState}
-      trailing={isUnderWarranty ? <Badge tone="green" label={t('warranty')} /> : undefined}
+      badge={isUnderWarranty && <Badge tone="green" label={t('warranty')} />}
       onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
       {...props}
     />

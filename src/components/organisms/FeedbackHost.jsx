@@ -25,10 +25,12 @@ function ConfirmationDialog({
   return (
     <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
       <Column role="alertdialog" aria-label={title} gap="md" style={styles.dialogContent}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+        <Column gap="sm" style={styles.dialogTexts}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+        </Column>
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
           label={confirmLabel}
@@ -57,6 +59,7 @@ export default function FeedbackHost() {
           action={snackbar.action}
           duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
           onDismiss={hideSnackbar}
+          style={styles.snackbarSurface}
           wrapperStyle={[styles.snackbar, !snackbar.action && styles.passThrough]}
         >
           {snackbar.text}
@@ -70,6 +73,8 @@ export default function FeedbackHost() {
 const styles = StyleSheet.create({
   dialog: { borderRadius: radius.sheet },
   dialogContent: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
+  dialogTexts: { marginBottom: spacing.sm },
   snackbar: { bottom: SNACKBAR_OFFSET },
+  snackbarSurface: { marginHorizontal: spacing.lg, borderRadius: radius.card },
   passThrough: { pointerEvents: 'none' },
 });

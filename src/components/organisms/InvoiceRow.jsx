@@ -37,7 +37,7 @@ export default memo(function InvoiceRow({ invoice, showsCustomer, ...rowProps })
         formatShortDate(invoice.issueDate),
       )}
       trailing={
-        <Column align="flex-end">
+        <Column align="flex-end" gap="xs">
           <Amount variant="bodyStrong" value={invoice.totalGross} />
           <StatusBadge invoice={invoice} />
         </Column>

@@ -64,7 +64,8 @@ export default function PagedList({
   ...stateProps
 }) {
   const styles = useStyles(createStyles);
-  const refreshProps = usePullToRefresh(list.refetch);
+  const pullToRefresh = usePullToRefresh(list.refetch);
+  const refreshProps = list.refetch && pullToRefresh;
   const paddingBottom = useBottomInset() + CREATE_BUTTON_CLEARANCE;
   useRefetchOnFocus(list);
   const renderRow = useCallback(
@@ -96,7 +97,7 @@ export default function PagedList({
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          refreshControl={<RefreshControl {...refreshProps} />}
+          refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
           contentContainerStyle={styles.stateContent}
         >
           {header}

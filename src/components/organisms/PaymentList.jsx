@@ -31,7 +31,7 @@ function PaymentRow({ payment, onReverse }) {
           onPress={onReverse}
         />
       )}
-      <Column align="flex-end">
+      <Column align="flex-end" gap="xs">
         <Amount value={amount} color={isEffective ? 'text' : 'textSecondary'} />
         {isReversed && <Badge label={t('reversal.badge')} />}
       </Column>

@@ -6,10 +6,10 @@ import {
   Card,
   EmptyState,
   FormScreen,
+  LabeledText,
   PasswordField,
   Screen,
   ScrollContent,
-  Text,
   TextField,
 } from '../../components';
 import { startSession, useRegisterWorkspace } from '../../hooks/auth/useAuth';
@@ -26,15 +26,16 @@ function WorkspaceCreated({ signIn }) {
           tone="green"
           title={t('registration.createdTitle')}
           message={t('registration.createdMessage')}
-        />
-        <Card>
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('workspaceCode')}
-          </Text>
-          <Text selectable variant="headline" align="center">
-            {signIn.company.workspaceCode}
-          </Text>
-        </Card>
+        >
+          <Card>
+            <LabeledText
+              label={t('workspaceCode')}
+              value={signIn.company.workspaceCode}
+              variant="headline"
+              align="center"
+            />
+          </Card>
+        </EmptyState>
       </ScrollContent>
       <ActionBar>
         <Button label={t('registration.start')} onPress={() => startSession(signIn)} />

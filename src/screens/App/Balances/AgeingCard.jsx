@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { Amount, Card, Divider, Headline, Icon, Row, Text } from '../../../components';
+import { Amount, Card, Divider, Headline, Row, Text } from '../../../components';
 import { BUCKET_TONES } from '../../../constants/payments';
 import { spacing } from '../../../themes';
 import { formatMoney } from '../../../utils/formatNumbers';
 
 function BucketRow({ bucket, amount }) {
   const { t } = useTranslation('payments');
+  const backgroundColor = useTheme().tones[BUCKET_TONES[bucket]].chart;
   const label = t(`buckets.${bucket}`);
   return (
     <Row accessible role="group" aria-label={`${label} ${formatMoney(amount)}`}>
-      <Icon name="circle" size={10} color={BUCKET_TONES[bucket]} />
+      <View style={[styles.dot, { backgroundColor }]} />
       <Text fill variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -29,7 +30,7 @@ export default function AgeingCard({ label, totals, isCompact }) {
   const nonEmptyBuckets = buckets.filter(({ amount }) => Big(amount).gt(0));
   const getSegmentStyle = ({ bucket, amount }) => ({
     flexGrow: Big(amount).div(outstandingTotal).toNumber(),
-    backgroundColor: tones[BUCKET_TONES[bucket]].text,
+    backgroundColor: tones[BUCKET_TONES[bucket]].chart,
   });
 
   return (
@@ -55,5 +56,6 @@ export default function AgeingCard({ label, totals, isCompact }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3, marginBottom: spacing.xs },
+  dot: { width: 10, height: 10, borderRadius: 5 },
   segment: { height: 10, minWidth: spacing.xs, borderRadius: 3 },
 });

@@ -26,7 +26,7 @@ export default function OpenDocumentRow({ ledger, document }) {
       title={number}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
       trailing={
-        <Column align="flex-end">
+        <Column align="flex-end" gap="xs">
           <Amount value={balance} variant="bodyStrong" />
           <BalanceBadge paid={paid} balance={balance} dueDate={dueDate} />
         </Column>

@@ -36,7 +36,7 @@ export default function PartyRow({ party, balance, leading, footnote }) {
         onPress={() => navigation.navigate('PartyBalance', party)}
         style={[styles.content, !leading && styles.paddedContent]}
       >
-        <Row align="flex-start">
+        <Row gap="md" align="flex-start">
           <Column fill>
             <Text variant="bodyStrong" numberOfLines={2}>
               {party.name}
@@ -45,7 +45,7 @@ export default function PartyRow({ party, balance, leading, footnote }) {
               {subtitle}
             </Text>
           </Column>
-          <Column align="flex-end">
+          <Column align="flex-end" gap="xs">
             <Amount
               value={isRefundOnly ? Big(refundTotal).neg() : outstandingTotal}
               variant="bodyStrong"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,10 +6,13 @@ import {
   ActionBar,
   Button,
   Card,
+  CardList,
   Chip,
   Column,
   ErrorNotice,
-  Notice,
+  Icon,
+  IconTile,
+  LineRow,
   Row,
   Screen,
   Text,
@@ -23,36 +25,42 @@ import { listImportRows } from './importRows';
 
 const CATEGORIES = ['refused', 'created', 'updated', 'warning', 'unchanged'];
 
-function ResultNotices({ result, isImported }) {
+function Remark({ icon, tone, text }) {
+  return (
+    <Row gap="md" align="flex-start">
+      <Icon name={icon} size={18} color={tone} />
+      <Text fill variant="caption" color="textSecondary">
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+function ResultCard({ result, isImported }) {
   const { t } = useTranslation('imports');
   const { createdCount, updatedCount, refusedCount, openingStockCount, ignoredColumns } = result;
   return (
-    <>
-      {isImported ? (
-        <Notice
-          tone="green"
-          icon="check"
-          text={t('importedSummary', { createdCount, updatedCount })}
+    <Card>
+      <Row gap="md">
+        <IconTile
+          icon={isImported ? 'check' : 'eye-outline'}
+          tone={isImported ? 'green' : 'blue'}
         />
-      ) : (
-        <Notice icon="eye-outline" text={t('previewNotice')} />
-      )}
-      {refusedCount > 0 && <Notice tone="amber" icon="alert-outline" text={t('refusedNotice')} />}
+        <Text fill variant="bodyStrong" aria-live="polite">
+          {isImported ? t('importedSummary', { createdCount, updatedCount }) : t('previewNotice')}
+        </Text>
+      </Row>
+      {refusedCount > 0 && <Remark tone="amber" icon="alert-outline" text={t('refusedNotice')} />}
       {openingStockCount > 0 && (
-        <Notice
-          tone="gray"
-          icon="warehouse"
-          text={t('openingStock', { count: openingStockCount })}
-        />
+        <Remark icon="warehouse" text={t('openingStock', { count: openingStockCount })} />
       )}
       {ignoredColumns.length > 0 && (
-        <Notice
-          tone="gray"
+        <Remark
           icon="table-column-remove"
           text={t('ignoredColumns', { names: ignoredColumns.join(', ') })}
         />
       )}
-    </>
+    </Card>
   );
 }
 
@@ -68,8 +76,8 @@ export default function ImportPreview({ request, previewResult, onClose }) {
   const changeCount = Math.max(result.createdCount + result.updatedCount, result.openingStockCount);
 
   const header = (
-    <Column gap="sm">
-      <ResultNotices result={result} isImported={importing.isSuccess} />
+    <Column gap="sm" style={styles.header}>
+      <ResultCard result={result} isImported={importing.isSuccess} />
       <Row wrap>
         {categories.map((name) => (
           <Chip
@@ -88,15 +96,12 @@ export default function ImportPreview({ request, previewResult, onClose }) {
     </Column>
   );
 
-  const renderRow = ({ item: { rowNumber, label, details } }) => (
-    <Card style={styles.row}>
-      <Text variant="bodyStrong">{joinDetails(t('row', { rowNumber }), label)}</Text>
-      {details.length > 0 && (
-        <Text variant="caption" color={category === 'refused' ? 'red' : 'textSecondary'}>
-          {details.join('\n')}
-        </Text>
-      )}
-    </Card>
+  const renderRow = ({ rowNumber, label, details }) => (
+    <LineRow
+      title={joinDetails(t('row', { rowNumber }), label)}
+      subtitle={details.join('\n')}
+      subtitleColor={category === 'refused' ? 'red' : 'textSecondary'}
+    />
   );
 
   return (
@@ -106,11 +111,12 @@ export default function ImportPreview({ request, previewResult, onClose }) {
       navigationIcon="close"
       onClose={onClose}
     >
-      <FlashList
-        data={rows}
+      <CardList
+        list={{ items: rows }}
+        header={header}
+        keyExtractor={(_row, index) => String(index)}
         renderItem={renderRow}
-        ListHeaderComponent={header}
-        contentContainerStyle={styles.content}
+        emptyState={{ icon: 'file-table-outline', title: t('noRows') }}
       />
       <ActionBar>
         <ErrorNotice error={importing.error} />
@@ -132,7 +138,4 @@ export default function ImportPreview({ request, previewResult, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
-  row: { marginTop: spacing.sm, paddingVertical: spacing.md, gap: spacing.xs },
-});
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

@@ -5,12 +5,13 @@ import {
   ActionBar,
   Button,
   Card,
+  Divider,
   EmptyState,
   ErrorNotice,
+  LabeledText,
   Screen,
   ScrollContent,
   SegmentedControl,
-  Text,
 } from '../../../components';
 import { pickImportFile, useImportPreview } from '../../../hooks/imports/useImports';
 import { showError } from '../../../stores/feedbackStore';
@@ -48,14 +49,16 @@ export default function ImportScreen() {
         />
         <EmptyState icon="file-table-outline" title={t('introTitle')} message={t('introMessage')} />
         <Card>
-          <Text variant="label" color="textSecondary">
-            {t('requiredColumns')}
-          </Text>
-          <Text>{t(`entities.${entityType}.requiredColumns`)}</Text>
-          <Text variant="label" color="textSecondary">
-            {t('optionalColumns')}
-          </Text>
-          <Text>{t(`entities.${entityType}.optionalColumns`)}</Text>
+          <LabeledText
+            label={t('requiredColumns')}
+            value={t(`entities.${entityType}.requiredColumns`)}
+            variant="bodyStrong"
+          />
+          <Divider />
+          <LabeledText
+            label={t('optionalColumns')}
+            value={t(`entities.${entityType}.optionalColumns`)}
+          />
         </Card>
       </ScrollContent>
       <ActionBar>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, Card, Text } from '../../../components';
+import { BottomSheet, Button, Card, Divider, LabeledText } from '../../../components';
 import { getAdapters } from '../../../services/adapters';
 import { useSessionStore } from '../../../stores/sessionStore';
 
@@ -27,16 +27,9 @@ export default function ApiKeySecretSheet({ secret, onClose }) {
       onClose={onClose}
     >
       <Card>
-        <Text variant="label" color="textSecondary">
-          {t('keys.secret')}
-        </Text>
-        <Text selectable variant="bodyStrong">
-          {secret}
-        </Text>
-        <Text variant="label" color="textSecondary">
-          {t('keys.serverAddress')}
-        </Text>
-        <Text selectable>{serverUrl}</Text>
+        <LabeledText label={t('keys.secret')} value={secret} variant="bodyStrong" />
+        <Divider />
+        <LabeledText label={t('keys.serverAddress')} value={serverUrl} />
       </Card>
     </BottomSheet>
   );

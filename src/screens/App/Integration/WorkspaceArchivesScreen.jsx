@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionBar,
   Button,
+  CardList,
   Icon,
   JobStatusBadge,
   ListRow,
-  PagedList,
   Screen,
+  Text,
 } from '../../../components';
 import { useShareStoredFile } from '../../../hooks/exports/useExports';
 import {
@@ -49,13 +50,21 @@ export default function WorkspaceArchivesScreen() {
   const isPreparing = creation.isPending || list.items?.[0]?.status === 'pending';
   return (
     <Screen title={t('archives.title')}>
-      <PagedList
+      <CardList
         list={list}
+        header={
+          list.items?.length > 0 && (
+            <Text variant="caption" color="textSecondary">
+              {t('archives.description')}
+            </Text>
+          )
+        }
+        getHeading={() => t('archives.listTitle')}
         renderItem={(archive) => <ArchiveRow archive={archive} />}
         emptyState={{
           icon: 'folder-zip-outline',
           title: t('archives.emptyTitle'),
-          message: t('archives.emptyMessage'),
+          message: t('archives.description'),
         }}
       />
       <ActionBar>

@@ -27,10 +27,11 @@ function PayableRow({ payable, onPress }) {
   const { supplierName, docNumber, issueDate, category, gross, paid, balance, dueDate } = payable;
   return (
     <ListRow
+      icon="cart-outline"
       title={supplierName}
       subtitle={`${docNumber}\n${joinDetails(formatShortDate(issueDate), category)}`}
       trailing={
-        <Column align="flex-end">
+        <Column align="flex-end" gap="xs">
           <Amount value={gross} variant="bodyStrong" />
           <BalanceBadge paid={paid} balance={balance} dueDate={dueDate} />
         </Column>

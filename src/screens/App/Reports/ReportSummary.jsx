@@ -2,7 +2,7 @@ import { Big } from 'big.js';
 import truncate from 'lodash/truncate';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Headline, Notice, Text } from '../../../components';
+import { Badge, Card, EmptyState, Headline, Text } from '../../../components';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney, formatQuantity } from '../../../utils/formatNumbers';
 import { formatReportPeriod, includesToday } from '../../../utils/reportPeriods';
@@ -11,6 +11,7 @@ import ReportChart from './ReportChart';
 
 const AXIS_DATE_PATTERNS = { day: 'd MMM', week: 'd MMM', month: 'LLL', year: 'yyyy' };
 const CHARTED_CUSTOMER_COUNT = 5;
+const MAX_CHANGE_PERCENT = 999;
 const CUSTOMER_LABEL_OPTIONS = { length: 7, omission: '…' };
 
 function listSeriesPoints({ series, interval }) {
@@ -32,10 +33,13 @@ function listCustomerPoints({ rows }, t) {
 function ChangeBadge({ changePct, isLowerBetter }) {
   const change = Big(changePct);
   if (change.eq(0)) return <Badge label="0%" />;
+  const percentText = change.abs().gt(MAX_CHANGE_PERCENT)
+    ? `>${MAX_CHANGE_PERCENT}`
+    : formatQuantity(change.abs());
   return (
     <Badge
       tone={change.lt(0) === isLowerBetter ? 'green' : 'red'}
-      label={`${change.gt(0) ? '▲' : '▼'} ${formatQuantity(change.abs())}%`}
+      label={`${change.gt(0) ? '▲' : '▼'} ${percentText}%`}
     />
   );
 }
@@ -67,7 +71,11 @@ export default function ReportSummary({ reportName, report }) {
         })}
       </Text>
       {points.every((point) => Big(point.value).eq(0)) ? (
-        <Notice tone="gray" icon="chart-bar" text={t('emptyChart')} />
+        <EmptyState
+          icon="chart-bar"
+          title={t('emptyChartTitle')}
+          message={t('emptyChartMessage')}
+        />
       ) : (
         <ReportChart label={t('chart', { label })} points={points} />
       )}

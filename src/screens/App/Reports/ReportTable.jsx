@@ -19,7 +19,7 @@ function TableRow({ label, details, cells, widths, variant = 'caption', color, o
     <Container accessible onPress={onPress} style={styles.row}>
       <Row gap="md">
         <Row fill gap="none">
-          <Text variant="label" color={onPress ? 'primary' : color}>
+          <Text variant={onPress ? 'label' : variant} color={onPress ? 'primary' : color}>
             {label}
           </Text>
           {onPress && <Icon name="chevron-right" size={16} color="primary" />}

@@ -42,7 +42,7 @@ function StockLevelRow({ level, showsWarehouse }) {
       title={level.name}
       subtitle={joinDetails(level.sku, showsWarehouse && level.warehouseName)}
       trailing={
-        <Column align="flex-end">
+        <Column align="flex-end" gap="xs">
           <Text variant="bodyStrong">{formatUnitQuantity(level.qty, level.unit)}</Text>
           {isLow && (
             <Badge
