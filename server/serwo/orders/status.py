@@ -1,6 +1,6 @@
 """Status changes and their history."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from serwo.auth.actor import Actor
 from serwo.auth.models import User
 from serwo.catalog.models import ProductKind
-from serwo.core.clock import get_business_date
+from serwo.core.clock import get_business_date, get_now, get_today
 from serwo.core.errors import ConflictError
 from serwo.core.records import get_record, lock_record
 from serwo.devices.models import Device
@@ -18,6 +18,8 @@ from serwo.orders.models import Order, OrderStatusChange
 from serwo.orders.schemas import OrderStatusRequest
 from serwo.orders.stock_documents import issue_fitted_parts, rebuild_stock_drafts
 from serwo.orders.transitions import NEXT_STATUSES, OrderStatus
+
+SETTLEMENT_GRACE_PERIOD = timedelta(days=5)
 
 
 def record_status(
@@ -59,8 +61,14 @@ def check_transition(order: Order, request: OrderStatusRequest) -> None:
         require_lines(order)
 
 
+def get_closing_time(occurred_at: datetime) -> datetime:
+    """A handover that syncs after its month was settled counts in the current month."""
+    first_unsettled_date = (get_today() - SETTLEMENT_GRACE_PERIOD).replace(day=1)
+    return occurred_at if get_business_date(occurred_at) >= first_unsettled_date else get_now()
+
+
 def hand_over_order(session: Session, order: Order, *, occurred_at: datetime) -> None:
-    order.closed_at = occurred_at
+    order.closed_at = get_closing_time(occurred_at)
     if order.technician_id:
         order.commission_pct = get_record(session, User, order.technician_id).commission_pct
     if order.is_inspection and order.device_id:

@@ -10,7 +10,7 @@ from serwo.auth.models import RefreshToken, User
 from serwo.auth.passwords import hash_password, verify_password
 from serwo.core.config import get_settings
 from serwo.core.errors import ConflictError, InvalidFieldsError
-from serwo.core.rate_limits import enforce_rate_limit
+from serwo.core.rate_limits import enforce_rate_limit, reset_rate_limit
 from serwo.core.records import get_record
 from serwo.staff.accounts import get_account
 from serwo.staff.codes import revoke_codes
@@ -20,9 +20,11 @@ from serwo.staff.schemas import PasswordChange
 def replace_password(
     session: Session, *, user: User, password: str, kept_refresh_token_id: UUID | None = None
 ) -> None:
-    """Also revokes the user's codes, and every sign-in except `kept_refresh_token_id`."""
+    """Also ends a lockout, and revokes codes and every sign-in except `kept_refresh_token_id`."""
     password_hash = hash_password(password)
-    revoke_codes(session, account=get_account(session, user))
+    account = get_account(session, user)
+    revoke_codes(session, account=account)
+    reset_rate_limit(get_settings().login_rate_limit, "login-account", account.rate_limit_key)
     user.password_hash, user.is_invited = password_hash, False
     session.flush()  # Waits for concurrent sign-ins, so the next statement sees their tokens.
     session.execute(

@@ -3,11 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, extract, func, select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
 from serwo.contracts.queries import list_active_coverage
+from serwo.core.clock import get_now
 from serwo.core.pagination import fetch_items, get_item_columns
 from serwo.customers.models import Customer
 from serwo.customers.schemas import CustomerResponse
@@ -21,7 +22,7 @@ from serwo.orders.details import fetch_orders
 from serwo.orders.models import Order
 from serwo.orders.queries import SELECT_ORDER_SUMMARIES
 from serwo.orders.schemas import OrderSummary
-from serwo.orders.transitions import OPEN_STATUSES
+from serwo.orders.transitions import OPEN_STATUSES, OrderStatus
 from serwo.sync.schemas import RecordSet, WorkingSet
 
 MAX_OPEN_ORDER_COUNT = 200
@@ -45,12 +46,19 @@ def fetch_record_set(session: Session, *, actor: Actor, record_ids: Sequence[UUI
 
 
 def list_working_order_ids(session: Session, *, actor: Actor) -> Sequence[UUID]:
-    """Return the actor's open orders. The office also gets the newest of the others."""
+    """Return the open orders that the actor is most likely to work on, their own first."""
+    now = get_now()
+    date_columns = (Order.created_at, Order.scheduled_at, Order.due_date)
+    seconds_from_now = func.least(
+        *(func.abs(extract("epoch", column) - now.timestamp()) for column in date_columns)
+    )
     is_own = Order.technician_id == actor.user_id
     statement = select(Order.id).where(Order.status.in_(OPEN_STATUSES))
     if actor.is_technician:
         statement = statement.where(is_own)
-    statement = statement.order_by(is_own.is_(True).desc(), Order.created_at.desc())
+    statement = statement.order_by(
+        is_own.is_(True).desc(), Order.status != OrderStatus.IN_PROGRESS, seconds_from_now
+    )
     return session.scalars(statement.limit(MAX_OPEN_ORDER_COUNT)).all()
 
 

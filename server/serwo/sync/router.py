@@ -14,7 +14,7 @@ router.add_api_websocket_route("/events", serve_live_updates)
 def sync_mutations(
     session: SessionDependency, actor: CurrentActor, request: SyncRequest
 ) -> SyncResponse:
-    return service.apply_mutations(session, actor=actor, mutations=request.mutations)
+    return service.apply_mutations(session, actor=actor, request=request)
 
 
 @router.get("/working-set")

@@ -25,6 +25,9 @@ class Mutation(RequestModel):
 
 class SyncRequest(RequestModel):
     mutations: list[Mutation] = Field(max_length=MAX_BATCH_SIZE)
+    sent_at: InstantInput | None = Field(
+        default=None, description="The client's clock now. Its error is removed from `occurredAt`."
+    )
 
 
 class MutationStatus(StrEnum):

@@ -2,6 +2,7 @@
 
 import logging
 from contextlib import suppress
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -15,11 +16,25 @@ from serwo.core.errors import DomainError, InternalError
 from serwo.sync.models import AppliedMutation
 from serwo.sync.operations import run_mutation
 from serwo.sync.record_sets import fetch_record_set
-from serwo.sync.schemas import Mutation, MutationResult, MutationStatus, SyncResponse
+from serwo.sync.schemas import Mutation, MutationResult, MutationStatus, SyncRequest, SyncResponse
 
 logger = logging.getLogger(__name__)
 
 REFERENCE_FIELDS = ("orderId", "customerId", "deviceId")
+MAX_MUTATION_AGE = timedelta(days=90)
+
+
+def get_clock_offset(sent_at: datetime | None) -> timedelta:
+    """Return how far the client's clock is behind. Rounding to minutes excludes the latency."""
+    if sent_at is None:
+        return timedelta()
+    return timedelta(minutes=round((get_now() - sent_at) / timedelta(minutes=1)))
+
+
+def correct_occurred_at(occurred_at: datetime, *, clock_offset: timedelta) -> datetime:
+    """Return the server's time if the corrected time is in the future or implausibly old."""
+    now, corrected_time = get_now(), occurred_at + clock_offset
+    return corrected_time if now - MAX_MUTATION_AGE <= corrected_time <= now else now
 
 
 def get_payload_ids(mutation: Mutation, *field_names: str) -> set[UUID]:
@@ -51,14 +66,13 @@ def build_refusal(error: Exception, *, mutation: Mutation) -> Refusal:
 
 
 def apply_mutation(
-    session: Session, *, actor: Actor, mutation: Mutation, is_blocked: bool
+    session: Session, *, actor: Actor, mutation: Mutation, occurred_at: datetime, is_blocked: bool
 ) -> MutationResult:
     try:
         if claim_mutation(session, actor=actor, mutation_id=mutation.id):
             if is_blocked:
                 roll_back_session(session)
                 return MutationResult(id=mutation.id, status=MutationStatus.BLOCKED)
-            occurred_at = min(mutation.occurred_at, get_now())
             run_mutation(session, actor=actor, mutation=mutation, occurred_at=occurred_at)
         commit_session(session)
     except TRANSIENT_DATABASE_ERRORS:
@@ -72,14 +86,18 @@ def apply_mutation(
     return MutationResult(id=mutation.id, status=MutationStatus.APPLIED)
 
 
-def apply_mutations(session: Session, *, actor: Actor, mutations: list[Mutation]) -> SyncResponse:
+def apply_mutations(session: Session, *, actor: Actor, request: SyncRequest) -> SyncResponse:
     """A mutation that is not applied blocks later ones of its order or of the record it creates."""
     results = []
     blocking_ids: set[UUID] = set()
     record_ids: set[UUID] = set()
-    for mutation in mutations:
+    clock_offset = get_clock_offset(request.sent_at)
+    for mutation in request.mutations:
+        occurred_at = correct_occurred_at(mutation.occurred_at, clock_offset=clock_offset)
         is_blocked = bool(blocking_ids & get_payload_ids(mutation, *REFERENCE_FIELDS))
-        result = apply_mutation(session, actor=actor, mutation=mutation, is_blocked=is_blocked)
+        result = apply_mutation(
+            session, actor=actor, mutation=mutation, occurred_at=occurred_at, is_blocked=is_blocked
+        )
         if result.status is not MutationStatus.APPLIED:
             blocking_ids |= get_payload_ids(mutation, "id", "orderId")
         record_ids |= get_payload_ids(mutation, "id", *REFERENCE_FIELDS)

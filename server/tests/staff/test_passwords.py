@@ -102,3 +102,15 @@ def test_office_cannot_set_staff_password(office_client, client):
 
 def test_other_company_cannot_set_password(other_company_client, client):
     assert read_refusal(set_password(other_company_client, client.user)) == (404, "not_found")
+
+
+def test_new_password_ends_lockout(
+    anonymous_client, owner_client, client, login, override_settings
+):
+    override_settings(login_rate_limit="1/hour")
+    anonymous_client.post("/auth/login", json={**login, "password": "incorrect"})
+    password = generate_password()
+
+    set_password(owner_client, client.user, password)
+
+    assert sign_in(anonymous_client, {**login, "password": password}).user == client.user

@@ -1,3 +1,6 @@
+import pytest
+
+from serwo.core.clock import get_now
 from tests.factories.contracts import create_contract
 from tests.factories.customers import create_customer, create_device
 from tests.factories.notes import create_note
@@ -56,6 +59,20 @@ def test_office_gets_own_orders_before_newest_others(office_client, monkeypatch)
     newest_order = create_order(office_client)
 
     assert get_ids(get_working_set(office_client)["orders"]) == get_ids([own_order, newest_order])
+
+
+@pytest.mark.parametrize("reason", ["scheduled_now", "in_progress"])
+def test_order_limit_keeps_older_order_of_current_work(technician_client, monkeypatch, reason):
+    monkeypatch.setattr("serwo.sync.record_sets.MAX_OPEN_ORDER_COUNT", 1)
+    older_order = create_order(technician_client)
+    create_order(technician_client)
+    if reason == "in_progress":
+        change_order_status(technician_client, older_order, "in_progress")
+    else:
+        changes = {"scheduledAt": get_now().isoformat()}
+        technician_client.patch(f"/orders/{older_order['id']}", json=changes)
+
+    assert get_ids(get_working_set(technician_client)["orders"]) == {older_order["id"]}
 
 
 def test_device_limit_keeps_device_of_order(technician_client, monkeypatch):
