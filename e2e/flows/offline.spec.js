@@ -149,3 +149,30 @@ test('a line for an order that was cancelled meanwhile stays readable, with the 
   await expect(page.getByText('Someone changed this order to “Cancelled”')).toBeVisible();
   await expect(page.getByText('Service hour · × 1 · 100,00 zł')).toBeVisible();
 });
+
+test('a new customer whose e-mail address is refused can be sent without it', async ({
+  workspace,
+  openApp,
+}) => {
+  const page = await openAppOffline(openApp);
+  await clickTab(page, 'Customers');
+  await clickButton(page, 'New customer');
+  await page.getByLabel('Name or company').fill('Jan Lis');
+  await page.getByLabel('E-mail').fill('jan@firma.local');
+  await clickButton(page, 'Save customer');
+  await clickTab(page, 'Devices');
+  await clickButton(page, 'New device');
+  await page.getByLabel('Type', { exact: true }).fill('Kocioł');
+  await clickButton(page, 'Save device');
+  await page.getByText('Offline. 2 changes will sync later.').last().waitFor();
+  await page.reload();
+  await navigate(page, 'UnsyncedChanges');
+  await reconnectApi(page);
+
+  await clickButton(page, 'Send without the e-mail address');
+
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  expect((await workspace.office.get('/devices')).items).toMatchObject([
+    { kind: 'Kocioł', customerName: 'Jan Lis' },
+  ]);
+});

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { usePendingPhotoRecovery } from '../hooks/orders/useAddPhotos';
 import MoreScreen from '../screens/App/More/MoreScreen';
 import { useCurrentUser } from '../stores/sessionStore';
 import MainTabBar from './MainTabBar';
@@ -13,6 +14,7 @@ const MORE_TAB = {
 };
 
 export default function MainTabs() {
+  usePendingPhotoRecovery();
   const tabs = [...listTabs(useCurrentUser().role), MORE_TAB];
   return (
     <Tab.Navigator

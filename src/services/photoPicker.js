@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -24,6 +25,11 @@ export async function pickPhotos(source) {
           selectionLimit: MAX_SELECTION_COUNT,
         });
   return result.assets ?? [];
+}
+
+/** Returns the assets that the picker delivered after Android had terminated the app. */
+export async function getPendingPhotos() {
+  return (await getPendingResultAsync())?.assets ?? [];
 }
 
 /** Returns the URI of a JPEG copy of the image that is small enough for a weak connection. */

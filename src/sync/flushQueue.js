@@ -3,6 +3,7 @@ import takeWhile from 'lodash/takeWhile';
 const MAX_BATCH_SIZE = 25;
 const REFERENCE_FIELDS = ['orderId', 'customerId', 'deviceId'];
 const RETRIED_CLIENT_STATUSES = [401, 408, 429];
+const MAX_SERVER_ERROR_COUNT = 8;
 
 export function isPhotoUpload(mutation) {
   return mutation.type === 'create_order_photo';
@@ -37,7 +38,9 @@ function selectBatch(mutations, batchSize) {
   return batch.length > 0 ? batch : candidates.slice(0, 1);
 }
 
-function isFinalRefusal({ status }) {
+/** A request that always gets status 500 counts as refused, or nothing after it would be sent. */
+function isFinalRefusal({ status }, { serverErrorCount }) {
+  if (status === 500) return serverErrorCount >= MAX_SERVER_ERROR_COUNT;
   return status >= 400 && status < 500 && !RETRIED_CLIENT_STATUSES.includes(status);
 }
 
@@ -46,7 +49,7 @@ function isFinalRefusal({ status }) {
  * Rejects on a transient failure, with every unconfirmed mutation still queued.
  */
 export async function flushQueue({ writeQueue, sendBatch, signal }) {
-  const { startBatch, applyResults, endBatch } = writeQueue.getState();
+  const { startBatch, applyResults, countServerError, endBatch } = writeQueue.getState();
   let batchSize = MAX_BATCH_SIZE;
   while (true) {
     const batch = await startBatch((mutations) => selectBatch(mutations, batchSize));
@@ -57,7 +60,8 @@ export async function flushQueue({ writeQueue, sendBatch, signal }) {
       if (signal.aborted) return;
       await applyResults(results);
     } catch (error) {
-      if (!isFinalRefusal(error) || signal.aborted) throw error;
+      if (error.status === 500) countServerError();
+      if (!isFinalRefusal(error, writeQueue.getState()) || signal.aborted) throw error;
       // The whole request was refused. Sending one at a time finds the mutation at fault.
       batchSize = 1;
       if (batch.length === 1) {

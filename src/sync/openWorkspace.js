@@ -6,13 +6,14 @@ import { Image } from 'expo-image';
 import differenceBy from 'lodash/differenceBy';
 
 import { getAdapters } from '../services/adapters';
+import { restoreDraftStore } from '../stores/draftStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { createWriteQueueStore } from '../stores/writeQueueStore';
 import { isPhotoUpload } from './flushQueue';
 import { deletePhotoFile } from './photoFiles';
 import { createPrefixedStorage } from './prefixedStorage';
 import { createQueryClient } from './queryClient';
-import { createPersistOptions } from './queryPersistence';
+import { createPersistOptions, saveCacheImmediately } from './queryPersistence';
 import { startSync } from './startSync';
 
 /** A photo's file is deleted only after its mutation has left the stored queue. */
@@ -23,26 +24,27 @@ function deleteDequeuedPhotoFiles(state, previousState) {
 }
 
 /**
- * Restores one user's cache and write queue, and keeps them in sync until `closeWorkspace`.
- * Signing out clears the cache. The queue stays, and is sent at that user's next sign-in.
+ * Restores one user's cache, write queue and drafts, and syncs until `closeWorkspace`.
+ * Signing out clears the cache. The queue and drafts stay for that user's next sign-in.
  */
 export async function openWorkspace({ companyId, userId, role }) {
   const { keyValueStorage } = getAdapters();
   const cacheStorage = createPrefixedStorage(keyValueStorage, `cache:${companyId}:${userId}:`);
-  const writeQueue = createWriteQueueStore(
-    createPrefixedStorage(keyValueStorage, `user:${companyId}:${userId}:`),
-  );
+  const userStorage = createPrefixedStorage(keyValueStorage, `user:${companyId}:${userId}:`);
+  const writeQueue = createWriteQueueStore(userStorage);
   const queryClient = createQueryClient();
   const persistOptions = createPersistOptions({ queryClient, storage: cacheStorage, role });
 
-  await Promise.all([
+  const [drafts] = await Promise.all([
+    restoreDraftStore(createPrefixedStorage(userStorage, 'draft:')),
     writeQueue.getState().restoreMutations(),
     // react-query removes a cache that it cannot read, and the server has that data.
     persistQueryClientRestore(persistOptions).catch(() => undefined),
   ]);
 
   const controller = new AbortController();
-  const workspace = { queryClient, writeQueue, cacheStorage };
+  const saveCache = () => saveCacheImmediately(persistOptions, cacheStorage);
+  const workspace = { queryClient, writeQueue, drafts, cacheStorage, saveCache };
   const requestFlush = startSync(workspace, controller.signal);
   const cleanups = [
     () => controller.abort(),

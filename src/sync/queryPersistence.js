@@ -1,6 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import orderBy from 'lodash/orderBy';
 
+const STORAGE_KEY = 'queries';
 // Raise it when a response changes shape, so that an older cache is dropped.
 const CACHE_VERSION = 1;
 const MAX_CACHE_LENGTH = 2000000;
@@ -43,11 +45,23 @@ export function serializeCache({ clientState, ...envelope }) {
 export function createPersistOptions({ queryClient, storage, role }) {
   return {
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeCache }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: STORAGE_KEY,
+      serialize: serializeCache,
+    }),
     buster: `${CACHE_VERSION}:${role}`,
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => Boolean(query.state.data) && !query.meta?.isTransient,
     },
   };
+}
+
+/** Stores the cache without the persister's throttle. A full disk must not stop the uploads. */
+export function saveCacheImmediately(persistOptions, storage) {
+  const persistClient = (client) => storage.setItem(STORAGE_KEY, serializeCache(client));
+  return persistQueryClientSave({ ...persistOptions, persister: { persistClient } }).catch(
+    () => undefined,
+  );
 }

@@ -33,9 +33,17 @@ function subscribeToForeground(listener) {
 
 /** Keeps `workspace` in sync until `signal` aborts. Returns the function that starts a flush. */
 export function startSync(workspace, signal) {
-  const { queryClient, writeQueue } = workspace;
+  const { queryClient, writeQueue, saveCache } = workspace;
+
+  // The cache is stored before the batch leaves the queue, so a restart shows it from one of them.
+  async function sendAndCacheBatch(batch) {
+    const results = await sendBatch(queryClient, batch);
+    if (!signal.aborted) await saveCache();
+    return results;
+  }
+
   const requestFlush = createRetryScheduler(
-    () => flushQueue({ writeQueue, signal, sendBatch: (batch) => sendBatch(queryClient, batch) }),
+    () => flushQueue({ writeQueue, signal, sendBatch: sendAndCacheBatch }),
     signal,
   );
   // It repeats until the server answers, so it also detects the end of an outage.

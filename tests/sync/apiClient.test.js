@@ -1,9 +1,9 @@
 import { setAdapters } from '../../src/services/adapters';
 import { sendPublicRequest } from '../../src/services/api/client';
 
-function requestHealth(fetch) {
+function requestHealth(fetch, options) {
   setAdapters({ network: { fetch } });
-  return sendPublicRequest('GET', '/health', { baseUrl: 'http://127.0.0.1' });
+  return sendPublicRequest('GET', '/health', { ...options, baseUrl: 'http://127.0.0.1' });
 }
 
 afterEach(() => jest.useRealTimers());
@@ -30,3 +30,17 @@ test.each([200, 403, 502])(
     await expect(request).rejects.toMatchObject({ code: 'server_unreachable' });
   },
 );
+
+test('status 200 without a body counts as no connection', async () => {
+  const request = requestHealth(async () => new Response(''));
+
+  await expect(request).rejects.toMatchObject({ code: 'server_unreachable' });
+});
+
+test('an HTML page is not returned as a downloaded file', async () => {
+  const page = new Response('<html></html>', { headers: { 'Content-Type': 'text/html' } });
+
+  const request = requestHealth(async () => page, { parseAs: 'arrayBuffer' });
+
+  await expect(request).rejects.toMatchObject({ code: 'server_unreachable' });
+});

@@ -33,6 +33,14 @@ test('a queued line change marks the signature as outdated', () => {
   expect(order.signature.isOutdated).toBe(true);
 });
 
+test('a queued signature for another total is outdated', () => {
+  const order = applyToOrder({ totalGross: '369.00' }, 'create_order_signature', {
+    totalGross: '246.00',
+  });
+
+  expect(order.signature.isOutdated).toBe(true);
+});
+
 test('starting a new order assigns the actor', () => {
   const order = applyToOrder({ status: 'new' }, 'change_order_status', {
     fromStatus: 'new',

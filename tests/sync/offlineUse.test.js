@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import logins from '../../dev/logins.json';
@@ -125,6 +127,42 @@ describe('writing', () => {
     expect(server.listCalls('update_order_line')).toHaveLength(1);
   });
 
+  test('a change is in the stored cache before it leaves the stored queue', async () => {
+    const { keyValueStorage } = await openOrder(addOrder());
+    const setItem = jest.spyOn(keyValueStorage, 'setItem');
+
+    await addNote('Gate code 1234');
+    await waitForEmptyQueue();
+
+    const writes = setItem.mock.calls;
+    const dequeueIndex = writes.findLastIndex(([key]) => key.endsWith('writeQueue'));
+    const [, cacheText] = writes
+      .slice(0, dequeueIndex)
+      .findLast(([key]) => key.endsWith('queries'));
+    expect(cacheText).toContain('Gate code 1234');
+  });
+
+  test('a banner shows while older changes are being sent', async () => {
+    const { id: customerId } = addCustomer();
+    const adapters = await renderApp({ role: 'technician' });
+    const mutation = {
+      id: randomUUID(),
+      type: 'create_note',
+      payload: { id: randomUUID(), customerId, text: 'Gate code 1234' },
+      occurredAt: new Date(Date.now() - 60000).toISOString(),
+      context: {},
+    };
+    await adapters.keyValueStorage.setItem(
+      `user:${server.company.id}:${server.users.technician.id}:writeQueue`,
+      JSON.stringify({ version: 1, mutations: [mutation] }),
+    );
+    server.delayOperation('sync_mutations');
+
+    await restartApp(adapters);
+
+    expect(await screen.findByText('Sending 1 change. Keep the app open.')).toBeOnTheScreen();
+  });
+
   test('after termination during a flush, the changes are sent again in order', async () => {
     const adapters = await openOrder(addOrder({ lines: [buildOrderLine()] }));
     server.delayOperation('sync_mutations');
@@ -215,6 +253,35 @@ describe('sessions', () => {
     await signIn('technician');
 
     await waitFor(() => expect(server.listRecords('/notes')).toHaveLength(1));
+  });
+
+  test('the queue of a disabled user is sent once they are enabled again', async () => {
+    await openOrder(addOrder());
+    const releaseSync = server.delayOperation('sync_mutations');
+    await addNote('Gate code 1234');
+    server.users.technician.active = false;
+    server.accessTokens.clear();
+    releaseSync();
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    server.users.technician.active = true;
+    await signIn('technician');
+
+    await waitFor(() => expect(server.listRecords('/notes')).toHaveLength(1));
+  });
+
+  test('a change of role during a flush applies the change once', async () => {
+    await openOrder(addOrder());
+    const releaseSync = server.delayOperation('sync_mutations');
+    await addNote('Gate code 1234');
+
+    server.users.technician.role = 'office';
+    server.accessTokens.clear();
+    releaseSync();
+
+    await screen.findByRole('tab', { name: 'Invoices' });
+    await waitForEmptyQueue();
+    expect(server.listRecords('/notes')).toHaveLength(1);
   });
 
   test("another user on the same phone neither sees nor sends the first user's queue", async () => {

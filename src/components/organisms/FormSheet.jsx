@@ -16,7 +16,7 @@ export default function FormSheet({
   children,
   ...sheetProps
 }) {
-  useDiscardGuard(form.dirty && !form.isSubmitting && !form.submission);
+  useDiscardGuard(form.dirty && !form.isSubmitting && !form.submission, form.discardDraft);
 
   const closeSheet = useEffectEvent(() => onClose());
   useEffect(() => {
@@ -24,7 +24,9 @@ export default function FormSheet({
   }, [form.submission]);
 
   async function dismissSheet() {
-    if (!form.dirty || (await confirmDiscard())) onClose();
+    if (form.dirty && !(await confirmDiscard())) return;
+    form.discardDraft?.();
+    onClose();
   }
 
   return (

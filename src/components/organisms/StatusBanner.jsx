@@ -6,7 +6,7 @@ import { useIsOffline } from '../../stores/connectionStore';
 import { useCompany } from '../../stores/sessionStore';
 import Notice from '../molecules/Notice';
 
-/** Under the header: failed changes, else a lost connection, else the demo mark if requested. */
+/** Under the header: failed changes, a lost connection, a backlog or the demo mark, in that order. */
 export default function StatusBanner({ showsDemoMark }) {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
@@ -14,6 +14,7 @@ export default function StatusBanner({ showsDemoMark }) {
   const { isDemo } = useCompany();
   const queuedCount = useWriteQueue((state) => state.mutations.length);
   const failedCount = useWriteQueue((state) => state.mutations.filter(({ error }) => error).length);
+  const hasBacklog = useWriteQueue((state) => state.hasBacklog);
   const action = queuedCount > 0 && {
     label: t('banner.view'),
     onPress: () => navigation.navigate('UnsyncedChanges'),
@@ -33,6 +34,10 @@ export default function StatusBanner({ showsDemoMark }) {
   if (isOffline) {
     const text = queuedCount > 0 ? t('banner.queued', { count: queuedCount }) : t('banner.offline');
     return <Notice isBanner tone="amber" icon="cloud-off-outline" text={text} action={action} />;
+  }
+  if (hasBacklog && queuedCount > 0) {
+    const text = t('banner.sending', { count: queuedCount });
+    return <Notice isBanner icon="cloud-upload-outline" text={text} action={action} />;
   }
   return isDemo && showsDemoMark ? (
     <Notice isBanner icon="flask-outline" text={t('banner.demo')} />

@@ -3,9 +3,11 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { confirmDiscard } from './useForm';
 
 /** Asks before the screen is left while `hasEdits` is true. */
-export function useDiscardGuard(hasEdits) {
+export function useDiscardGuard(hasEdits, onDiscard) {
   const navigation = useNavigation();
   usePreventRemove(hasEdits, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    if (!(await confirmDiscard())) return;
+    onDiscard?.();
+    navigation.dispatch(data.action);
   });
 }

@@ -18,9 +18,16 @@ export function confirmDiscard() {
 /**
  * Formik with the app's submit rules. `onSubmit(values, changedValues)` gets values cast by
  * `validationSchema`. If it rejects, the input stays, `submitError` holds the error, and a 422
- * shows at its fields. If it resolves, `submission.result` holds its result.
+ * shows at its fields. If it resolves, `submission.result` holds its result. `restoredValues` are
+ * earlier edits of `initialValues`.
  */
-export function useForm({ initialValues, validationSchema, onSubmit, ...formikOptions }) {
+export function useForm({
+  initialValues,
+  restoredValues,
+  validationSchema,
+  onSubmit,
+  ...formikOptions
+}) {
   const [serverError, setServerError] = useState(null);
   const [submission, setSubmission] = useState(null);
   const isSubmittingRef = useRef(false);
@@ -45,7 +52,7 @@ export function useForm({ initialValues, validationSchema, onSubmit, ...formikOp
 
   const formik = useFormik({
     ...formikOptions,
-    initialValues: openingValues,
+    initialValues: { ...openingValues, ...restoredValues },
     validationSchema,
     onSubmit: submitValues,
   });

@@ -9,6 +9,11 @@ export function useNoteList(filters) {
   return useOfflineList({ entity: noteEntity, filters, fetchPage: listNotes });
 }
 
+/** `record` is the note's order, or its customer if it has no order. */
+export function getNoteDraftKey(record) {
+  return `note:${record.id}`;
+}
+
 export function useCreateNote() {
   const enqueueMutations = useEnqueueMutations();
   return ({ customer, order, text }) =>

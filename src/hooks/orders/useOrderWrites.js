@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { persistPhotoFile } from '../../sync/photoFiles';
+import { useWorkspace } from '../sync/useWorkspace';
 import { useEnqueueMutations } from '../sync/useWriteQueue';
 
 /** `relatedNames` holds the `customerName`, `deviceName` and `technicianName` of the new order. */
@@ -15,6 +16,7 @@ export function useCreateOrder() {
 
 /** The queued writes on `order`. Each resolves once it is stored on the phone. */
 export function useOrderWrites(order) {
+  const { writeQueue, requestFlush } = useWorkspace();
   const enqueueMutations = useEnqueueMutations();
 
   function buildMutation(type, payload, context) {
@@ -63,13 +65,19 @@ export function useOrderWrites(order) {
       await persistPhotoFile(id, sourceUri);
       await enqueueOrderMutation('create_order_photo', { id, stage });
     },
-    deletePhoto: (photo) => enqueueOrderMutation('delete_order_photo', { photoId: photo.id }),
+    /** Cancels a queued upload. The delete is still sent: an earlier attempt may have arrived. */
+    async deletePhoto(photo) {
+      await enqueueOrderMutation('delete_order_photo', { photoId: photo.id });
+      const { mutations, discardMutation } = writeQueue.getState();
+      const upload = mutations.find(({ payload }) => payload.id === photo.id);
+      if (upload && (await discardMutation(upload.id))) requestFlush();
+    },
 
     createSignature: (values) =>
       enqueueOrderMutation('create_order_signature', {
+        totalGross: order.totalGross,
         ...values,
         id: randomUUID(),
-        totalGross: order.totalGross,
       }),
   };
 }

@@ -1,6 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
 import {
   createStockDocument,
@@ -16,21 +16,35 @@ import {
   stepLine,
   upsertLine,
 } from '../../utils/stockDrafts';
+import { useDraft } from '../common/useDraft';
 import { useRecordId } from '../common/useRecordId';
 import { useStockDocumentMutation } from './useStockDocuments';
 
+/** A new document that opens with lines comes from a shortage, and must not restore other lines. */
+function getDraftKey({ id, type, lines }) {
+  return id || !lines ? `stockDocument:${id ?? type}` : null;
+}
+
 /**
  * The state of the editor of `document`, which is new if it has no `id`.
+ * Unsaved changes are stored on the phone, and restored when the editor opens again.
  * `submission.mutate({ isPosting, confirmedLevels })` saves the draft and optionally posts it.
  */
 export function useStockDraft(document) {
+  const { restoredDraft, isRestored, storeDraft } = useDraft(getDraftKey(document));
   const newDocumentId = useRecordId();
-  const documentId = document.id ?? newDocumentId;
-  const [draft, setDraft] = useState(() => createDraft(document));
-  const [savedDraft, setSavedDraft] = useState(draft);
-  const createAttemptCountRef = useRef(0);
+  const documentId = document.id ?? restoredDraft?.documentId ?? newDocumentId;
+  const [savedDraft, setSavedDraft] = useState(() => createDraft(document));
+  const [draft, setDraft] = useState(restoredDraft?.draft ?? savedDraft);
+  const isDirty = draft !== savedDraft;
+  // The create of a restored draft may have been sent before the app was terminated.
+  const createAttemptCountRef = useRef(isRestored ? 1 : 0);
   // The fields that the server is known to hold; null until the document is known to exist.
   const savedFieldsRef = useRef(null);
+
+  useEffect(() => {
+    storeDraft(isDirty ? { documentId, draft } : null);
+  }, [storeDraft, isDirty, documentId, draft]);
 
   // A request whose response is lost may have been applied, so its fields count as unknown.
   async function saveDraft() {
@@ -67,5 +81,5 @@ export function useStockDraft(document) {
     [],
   );
 
-  return { draft, isDirty: draft !== savedDraft, actions, submission };
+  return { draft, isDirty, isRestored, actions, submission, discardDraft: () => storeDraft(null) };
 }

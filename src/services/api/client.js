@@ -23,6 +23,14 @@ function convertErrorResponse(status, body) {
   return new ApiError(status, body);
 }
 
+/** A Wi-Fi sign-in page can also answer with status 200, and either HTML or no body. */
+function findResponseError({ response, data, error }) {
+  if (!response.ok) return convertErrorResponse(response.status, error);
+  if (response.status === 204) return null;
+  const isHtml = response.headers.get('Content-Type')?.startsWith('text/html');
+  return isHtml || data === undefined ? new NetworkError() : null;
+}
+
 /**
  * Sends a request that needs no sign-in, and returns the response body.
  * `route` is an OpenAPI path such as "/orders/{orderId}", and `options.path` holds its ids.
@@ -52,9 +60,7 @@ export async function sendPublicRequest(method, route, options = {}) {
     clearTimeout(timeoutId);
   }
 
-  const error = result.response.ok
-    ? null
-    : convertErrorResponse(result.response.status, result.error);
+  const error = findResponseError(result);
   setOffline(error instanceof NetworkError);
   if (error) throw error;
   return result.data;

@@ -25,3 +25,12 @@ export class DownloadError extends Error {
     this.code = 'download_failed';
   }
 }
+
+/** A write could not be queued, usually because the phone's storage is full. */
+export class StorageError extends Error {
+  constructor(cause) {
+    super('The write to local storage failed.', { cause });
+    this.name = 'StorageError';
+    this.code = 'storage_failed';
+  }
+}

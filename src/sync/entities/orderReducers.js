@@ -99,7 +99,7 @@ export const orderReducers = {
     signature: {
       ...mutation.payload,
       signedAt: mutation.occurredAt,
-      isOutdated: false,
+      isOutdated: mutation.payload.totalGross !== order.totalGross,
       syncState: getSyncState(mutation),
     },
   })),

@@ -2,7 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, Column, Notice, QueryBoundary, Row, Screen } from '../../../components';
+import {
+  ActionBar,
+  Button,
+  Column,
+  Notice,
+  QueryBoundary,
+  RestoredDraftNotice,
+  Row,
+  Screen,
+} from '../../../components';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useStockDocument } from '../../../hooks/stock/useStockDocuments';
 import { useStockDraft } from '../../../hooks/stock/useStockDraft';
@@ -19,11 +28,11 @@ function DocumentEditor({ document, opensDetail }) {
   const { t } = useTranslation('stock');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { draft, isDirty, actions, submission } = useStockDraft(document);
+  const { draft, isDirty, isRestored, actions, submission, discardDraft } = useStockDraft(document);
   const isBusy = submission.isPending || submission.isSuccess;
   const isPosting = submission.variables?.isPosting;
   const lacksTarget = draft.type === 'MM' && !draft.targetWarehouseId;
-  useDiscardGuard(isDirty && !submission.isSuccess);
+  useDiscardGuard(isDirty && !submission.isSuccess, discardDraft);
 
   // Navigation waits for the render that turns the discard guard off.
   const leaveEditor = useEffectEvent(({ id, number }) => {
@@ -45,6 +54,7 @@ function DocumentEditor({ document, opensDetail }) {
     >
       <Column fill style={{ pointerEvents: isBusy ? 'none' : 'auto' }}>
         <DraftLines draft={draft} actions={actions}>
+          {isRestored && <RestoredDraftNotice />}
           {lacksTarget && <Notice tone="amber" text={t('needsSecondWarehouse')} />}
           <DraftDetails draft={draft} onChange={actions.changeFields} />
         </DraftLines>

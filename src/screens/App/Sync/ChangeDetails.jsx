@@ -6,8 +6,9 @@ import { Button, Card, Row, Text } from '../../../components';
 import { usePhotoSource } from '../../../hooks/orders/usePhotoSource';
 import { useWorkspace } from '../../../hooks/sync/useWorkspace';
 import { useWriteQueue } from '../../../hooks/sync/useWriteQueue';
-import { requestConfirmation, showError } from '../../../stores/feedbackStore';
+import { requestConfirmation, showError, showSnackbar } from '../../../stores/feedbackStore';
 import { isPhotoUpload } from '../../../sync/flushQueue';
+import { findFieldRemoval } from '../../../sync/refusedFields';
 import { radius } from '../../../themes';
 import { describeMutation } from './describeMutation';
 
@@ -22,8 +23,13 @@ export default function ChangeDetails({ mutation }) {
   const { t } = useTranslation('sync');
   const { writeQueue, requestFlush } = useWorkspace();
   const isInFlight = useWriteQueue((state) => state.inFlightIds.includes(mutation.id));
-  const { retryMutation, discardMutation } = writeQueue.getState();
+  const { retryMutations, discardMutation } = writeQueue.getState();
   const { content } = describeMutation(mutation);
+  const removal = findFieldRemoval(mutation);
+
+  function retryChange(payloadChanges) {
+    retryMutations([mutation.id], payloadChanges).then(requestFlush, showError);
+  }
 
   async function discardChange() {
     const confirmation = {
@@ -32,8 +38,10 @@ export default function ChangeDetails({ mutation }) {
       confirmLabel: t('actions.discard'),
       isDestructive: true,
     };
-    if (await requestConfirmation(confirmation))
-      await discardMutation(mutation.id).catch(showError);
+    if (!(await requestConfirmation(confirmation))) return;
+    // The mutations that were waiting for this one can be sent now.
+    if (await discardMutation(mutation.id)) requestFlush();
+    else showSnackbar(t('notDiscarded'));
   }
 
   return (
@@ -46,20 +54,27 @@ export default function ChangeDetails({ mutation }) {
           </Text>
         </Card>
       )}
+      {removal && (
+        <Button
+          label={t(`sendWithout.${removal.fieldName}`)}
+          onPress={() => retryChange(removal.payloadChanges)}
+        />
+      )}
       <Row>
         <Button
           fill
           variant="outlined"
           label={t('actions.discard')}
           disabled={isInFlight}
-          onPress={discardChange}
+          onPress={() => discardChange().catch(showError)}
         />
         {mutation.error && (
           <Button
             fill
+            variant={removal ? 'outlined' : 'primary'}
             icon="refresh"
             label={t('actions.retry')}
-            onPress={() => retryMutation(mutation.id).then(requestFlush, showError)}
+            onPress={() => retryChange()}
           />
         )}
       </Row>

@@ -1,4 +1,5 @@
 import partition from 'lodash/partition';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,19 +14,28 @@ import {
 } from '../../../components';
 import { useWorkspace } from '../../../hooks/sync/useWorkspace';
 import { useLastSyncTime, useWriteQueue } from '../../../hooks/sync/useWriteQueue';
+import { showError } from '../../../stores/feedbackStore';
 import { findBlockedIds } from '../../../sync/flushQueue';
 import { formatInstant } from '../../../utils/dates';
 import FailedChangeCard from './FailedChangeCard';
 import WaitingChangeRow from './WaitingChangeRow';
 
+const PAGE_SIZE = 50;
+
 export default function UnsyncedChangesScreen() {
   const { t } = useTranslation('sync');
-  const { requestFlush } = useWorkspace();
+  const { writeQueue, requestFlush } = useWorkspace();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const mutations = useWriteQueue((state) => state.mutations);
   const isSending = useWriteQueue((state) => state.inFlightIds.length > 0);
   const lastSyncTime = useLastSyncTime();
   const [failedMutations, waitingMutations] = partition(mutations, 'error');
   const blockedIds = findBlockedIds(mutations);
+
+  function retryFailedChanges() {
+    const failedIds = failedMutations.map(({ id }) => id);
+    writeQueue.getState().retryMutations(failedIds).then(requestFlush, showError);
+  }
 
   return (
     <Screen
@@ -43,7 +53,13 @@ export default function UnsyncedChangesScreen() {
           />
         )}
         {failedMutations.length > 0 && (
-          <Section isMinor title={t('needsDecision')}>
+          <Section
+            isMinor
+            title={t('needsDecision')}
+            action={
+              failedMutations.length > 1 && { label: t('retryAll'), onPress: retryFailedChanges }
+            }
+          >
             <Column gap="md">
               {failedMutations.map((mutation) => (
                 <FailedChangeCard key={mutation.id} mutation={mutation} />
@@ -54,7 +70,7 @@ export default function UnsyncedChangesScreen() {
         {waitingMutations.length > 0 && (
           <Section isMinor title={t('waiting')}>
             <Card isList>
-              {waitingMutations.map((mutation) => (
+              {waitingMutations.slice(0, rowCount).map((mutation) => (
                 <WaitingChangeRow
                   key={mutation.id}
                   mutation={mutation}
@@ -63,6 +79,13 @@ export default function UnsyncedChangesScreen() {
               ))}
             </Card>
           </Section>
+        )}
+        {waitingMutations.length > rowCount && (
+          <Button
+            variant="tonal"
+            label={t('showMore')}
+            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          />
         )}
       </ScrollContent>
       {waitingMutations.some(({ id }) => !blockedIds.has(id)) && (

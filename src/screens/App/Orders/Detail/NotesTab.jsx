@@ -12,7 +12,8 @@ import {
   Text,
 } from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
-import { useNoteList } from '../../../../hooks/notes/useNotes';
+import { useDraft } from '../../../../hooks/common/useDraft';
+import { getNoteDraftKey, useNoteList } from '../../../../hooks/notes/useNotes';
 import { spacing } from '../../../../themes';
 import { formatInstant } from '../../../../utils/dates';
 import { joinDetails } from '../../../../utils/text';
@@ -33,7 +34,7 @@ function renderNote(note) {
 
 export default function NotesTab({ order }) {
   const { t } = useTranslation('orders');
-  const sheet = useDisclosure();
+  const sheet = useDisclosure(useDraft(getNoteDraftKey(order)).isRestored);
   return (
     <>
       <PagedList

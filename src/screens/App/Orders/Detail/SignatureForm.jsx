@@ -1,8 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormBody, SegmentedField, Text, TextButton, TextField } from '../../../../components';
+import {
+  FormBody,
+  RestoredDraftNotice,
+  SegmentedField,
+  Text,
+  TextButton,
+  TextField,
+} from '../../../../components';
 import { useDiscardGuard } from '../../../../hooks/common/useDiscardGuard';
-import { useForm } from '../../../../hooks/common/useForm';
+import { useDraftForm } from '../../../../hooks/common/useDraft';
 import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { showSnackbar } from '../../../../stores/feedbackStore';
 import { isCovered } from '../../../../utils/coverage';
@@ -13,27 +20,37 @@ import SignaturePad from './SignaturePad';
 
 const METHOD_ICONS = { drawn: 'draw-pen', typed: 'keyboard-outline' };
 
-export default function SignatureForm({ order, onClose }) {
+export default function SignatureForm({ order, draftKey, onClose }) {
   const { t } = useTranslation('orders');
   const { createSignature } = useOrderWrites(order);
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey,
     initialValues: {
       method: 'drawn',
       path: '',
+      // The total at the first stroke. The lines can change before the signature is saved.
+      totalGross: null,
       signerName: order.signature?.signerName ?? '',
       note: '',
     },
     validationSchema: signatureSchema,
-    async onSubmit({ method, path, signerName, note }) {
-      await createSignature({ signerName, note, path: method === 'drawn' ? path : null });
+    async onSubmit({ method, path, totalGross, signerName, note }) {
+      const drawing = method === 'drawn' ? { path, totalGross } : { path: null };
+      await createSignature({ signerName, note, ...drawing });
       showSnackbar(t('signature.saved'));
       onClose();
     },
   });
-  useDiscardGuard(form.dirty);
+  useDiscardGuard(form.dirty, form.discardDraft);
+
+  function keepPreviousSignature() {
+    form.discardDraft();
+    onClose();
+  }
 
   return (
     <FormBody form={form} submitLabel={t('signature.save')}>
+      {form.isRestored && <RestoredDraftNotice />}
       <Text>
         {t(isCovered(order) ? 'signature.coveredStatement' : 'signature.statement', {
           total: formatMoney(order.totalGross),
@@ -50,13 +67,17 @@ export default function SignatureForm({ order, onClose }) {
         }))}
       />
       {form.values.method === 'drawn' ? (
-        <SignaturePad />
+        <SignaturePad
+          onFirstStroke={() => form.setFieldValue('totalGross', order.totalGross, false)}
+        />
       ) : (
         <SignatureImage label={t('signature.title')} typedName={form.values.signerName} />
       )}
       <TextField name="signerName" type="name" label={t('signature.signerName')} />
       <TextField name="note" label={t('signature.optionalNote')} />
-      {order.signature && <TextButton label={t('signature.keepPrevious')} onPress={onClose} />}
+      {order.signature && (
+        <TextButton label={t('signature.keepPrevious')} onPress={keepPreviousSignature} />
+      )}
     </FormBody>
   );
 }

@@ -8,7 +8,7 @@ import { FieldMessage, Row, TextButton, useFormField } from '../../../../compone
 import SignatureImage, { SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from './SignatureImage';
 
 /** Draws into the form's `path`. The form gets each stroke when the finger lifts. */
-export default function SignaturePad() {
+export default function SignaturePad({ onFirstStroke }) {
   const { t } = useTranslation('orders');
   const { value, setValue, errorText } = useFormField('path');
   const [padWidth, setPadWidth] = useState(SIGNATURE_WIDTH);
@@ -25,6 +25,7 @@ export default function SignaturePad() {
   }
 
   function startStroke(event) {
+    if (!path) onFirstStroke();
     setIsDrawing(true);
     setPath((currentPath) => `${currentPath}M${formatPoint(event)}L${formatPoint(event)}`);
   }

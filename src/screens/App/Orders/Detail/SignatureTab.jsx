@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
+import { useDraft } from '../../../../hooks/common/useDraft';
 import { formatInstant } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/formatNumbers';
 import SignatureForm from './SignatureForm';
@@ -20,11 +21,12 @@ import SignatureImage from './SignatureImage';
 
 export default function SignatureTab({ order }) {
   const { t } = useTranslation('orders');
-  const replacement = useDisclosure();
+  const draftKey = `signature:${order.id}`;
+  const replacement = useDisclosure(useDraft(draftKey).isRestored);
   const { signature, canEdit } = order;
 
   if (canEdit && (!signature || replacement.isOpen))
-    return <SignatureForm order={order} onClose={replacement.close} />;
+    return <SignatureForm order={order} draftKey={draftKey} onClose={replacement.close} />;
   if (!signature)
     return (
       <EmptyState

@@ -1,16 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyCard, FormSheet, Section, Text, TextField } from '../../../../components';
+import {
+  Card,
+  EmptyCard,
+  FormSheet,
+  RestoredDraftNotice,
+  Section,
+  Text,
+  TextField,
+} from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
-import { useForm } from '../../../../hooks/common/useForm';
+import { useDraft, useDraftForm } from '../../../../hooks/common/useDraft';
 import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { canEditFields } from '../../../../utils/orders';
 import { workPerformedSchema } from '../../../../validation/orders';
 
-function WorkPerformedSheet({ order, onClose }) {
+function WorkPerformedSheet({ order, draftKey, onClose }) {
   const { t } = useTranslation('orders');
   const { updateOrder } = useOrderWrites(order);
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey,
     initialValues: { workPerformed: order.workPerformed ?? '' },
     validationSchema: workPerformedSchema,
     onSubmit: (_values, changes) => updateOrder(changes),
@@ -22,6 +31,7 @@ function WorkPerformedSheet({ order, onClose }) {
       subtitle={t('workPerformed.visibility')}
       onClose={onClose}
     >
+      {form.isRestored && <RestoredDraftNotice />}
       <TextField name="workPerformed" multiline autoFocus label={t('workPerformed.label')} />
     </FormSheet>
   );
@@ -29,7 +39,8 @@ function WorkPerformedSheet({ order, onClose }) {
 
 export default function WorkPerformedSection({ order }) {
   const { t } = useTranslation('orders');
-  const sheet = useDisclosure();
+  const draftKey = `workPerformed:${order.id}`;
+  const sheet = useDisclosure(useDraft(draftKey).isRestored);
   return (
     <Section
       title={t('workPerformed.title')}
@@ -48,7 +59,9 @@ export default function WorkPerformedSection({ order }) {
       ) : (
         <EmptyCard message={t('workPerformed.empty')} />
       )}
-      {sheet.isOpen && <WorkPerformedSheet order={order} onClose={sheet.close} />}
+      {sheet.isOpen && (
+        <WorkPerformedSheet order={order} draftKey={draftKey} onClose={sheet.close} />
+      )}
     </Section>
   );
 }

@@ -1,0 +1,165 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
+import { addOrder, buildOrderLine } from '../support/records';
+import { addProduct, addWarehouse } from '../support/stock';
+
+/** Opens `route`. `restartOnRoute` terminates the app and opens the route again. */
+async function openRoute(role, route, params) {
+  const adapters = await renderApp({ role, route, params });
+  async function restartOnRoute() {
+    await restartApp(adapters);
+    await navigate(route, { ...params });
+  }
+  return { adapters, restartOnRoute };
+}
+
+function openOrderTab(order, tabName) {
+  return openRoute('technician', 'OrderDetail', { orderId: order.id, screen: tabName });
+}
+
+function waitForNoDrafts({ keyValueStorage }) {
+  return waitFor(async () =>
+    expect((await keyValueStorage.getAllKeys()).join()).not.toContain(':draft:'),
+  );
+}
+
+describe('a typed note', () => {
+  async function typeNote(order = addOrder()) {
+    const app = await openOrderTab(order, 'Notes');
+    await pressControl('Add note');
+    await fillField('Note', 'Gate code 1234');
+    return app;
+  }
+
+  test('is restored after termination, and its draft ends with Save', async () => {
+    const { adapters, restartOnRoute } = await typeNote();
+
+    await restartOnRoute();
+    await pressControl('Save note');
+
+    await waitFor(() =>
+      expect(server.listRecords('/notes')).toMatchObject([{ text: 'Gate code 1234' }]),
+    );
+    await waitForNoDrafts(adapters);
+  });
+
+  test('is deleted by a confirmed Discard, also after termination', async () => {
+    const { adapters, restartOnRoute } = await typeNote();
+    await restartOnRoute();
+    await screen.findByText('Your unsaved changes were restored.');
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    await waitForNoDrafts(adapters);
+  });
+
+  test('stays when a live update reassigns the order', async () => {
+    const order = addOrder();
+    await typeNote(order);
+
+    Object.assign(order, { canEdit: false, technicianName: 'Ola Kowalska' });
+    server.publishChanges({ entity: 'order', id: order.id });
+
+    await screen.findAllByText(/Ola Kowalska/, { includeHiddenElements: true });
+    expect(screen.getByDisplayValue('Gate code 1234')).toBeOnTheScreen();
+  });
+
+  test('stays, with the cause, when the storage is full', async () => {
+    const { adapters } = await typeNote();
+    adapters.keyValueStorage.setItem = () => Promise.reject(new Error('SQLITE_FULL'));
+
+    await pressControl('Save note');
+
+    expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Gate code 1234')).toBeOnTheScreen();
+  });
+});
+
+test('work performed is restored after termination and sent without a further edit', async () => {
+  const order = addOrder();
+  const { restartOnRoute } = await openOrderTab(order, 'Work');
+  await pressControl('Describe');
+  await fillField('What was done', 'Replaced the roller');
+
+  await restartOnRoute();
+  await pressControl('Save');
+
+  await waitFor(() => expect(order.workPerformed).toBe('Replaced the roller'));
+});
+
+describe('a drawn signature', () => {
+  async function drawSignature() {
+    const order = addOrder({ lines: [buildOrderLine()], totalGross: '246.00' });
+    const app = await openOrderTab(order, 'Signature');
+    await fillField("Signer's name", 'Jan Lis');
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('signaturePad'), [
+        { x: 10, y: 20 },
+        { x: 30, y: 40 },
+      ]),
+    );
+    return { ...app, order };
+  }
+
+  test('is restored after termination', async () => {
+    const { order, restartOnRoute } = await drawSignature();
+
+    await restartOnRoute();
+    await pressControl('Save signature');
+
+    await waitFor(() =>
+      expect(order.signature).toMatchObject({ signerName: 'Jan Lis', path: 'M10 20L10 20L30 40' }),
+    );
+  });
+
+  test('keeps the total that the signer saw when the lines change before Save', async () => {
+    const { order } = await drawSignature();
+    order.totalGross = '369.00';
+    server.publishChanges({ entity: 'order', id: order.id });
+    await screen.findByText(/369,00/);
+
+    await pressControl('Save signature');
+
+    await waitFor(() => expect(order.signature?.totalGross).toBe('246.00'));
+  });
+});
+
+describe('a stock document', () => {
+  async function addItem() {
+    addWarehouse();
+    addProduct();
+    const app = await openRoute('owner', 'StockDocumentEditor', { type: 'WZ' });
+    await pressControl('Add item');
+    await pressControl(/Pickup roller/);
+    await pressControl('Add to document');
+    await screen.findByRole('button', { name: 'Increase: Pickup roller' });
+    return app;
+  }
+
+  test('is restored with its id, so a lost create response makes no second document', async () => {
+    const { adapters, restartOnRoute } = await addItem();
+    server.dropNextResponse('create_stock_document');
+    await pressControl('Save draft');
+    await screen.findByText(/Cannot reach the server/);
+
+    await restartOnRoute();
+    await pressControl('Increase: Pickup roller');
+    await pressControl('Save draft');
+
+    await screen.findByText('Draft saved');
+    expect(server.listRecords('/stock-docs')).toMatchObject([{ lines: [{ qty: '2' }] }]);
+    await waitForNoDrafts(adapters);
+  });
+
+  test('is deleted from the phone by a confirmed Discard', async () => {
+    const { adapters } = await addItem();
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    await waitForNoDrafts(adapters);
+  });
+});
