@@ -8,6 +8,20 @@ import { WORKING_SET_KEY } from './recordCache';
 
 export const MAX_PAGE_SIZE = 200;
 
+/** The live event entities that change what `prefetchWorkingSet` downloads. */
+export const PREFETCHED_ENTITIES = [
+  'checklistTemplate',
+  'contract',
+  'customer',
+  'device',
+  'note',
+  'order',
+  'product',
+  'stockLevel',
+  'user',
+  'warehouse',
+];
+
 /** All staff, for the technician pickers. */
 export const staffQueryOptions = {
   queryKey: ['user', 'all'],

@@ -8,7 +8,7 @@ import { useConnectionStore } from '../stores/connectionStore';
 import { flushQueue } from './flushQueue';
 import { invalidateChanges } from './invalidateChanges';
 import { startLiveUpdates } from './liveUpdates';
-import { prefetchWorkingSet } from './prefetchWorkingSet';
+import { PREFETCHED_ENTITIES, prefetchWorkingSet } from './prefetchWorkingSet';
 import { createRetryScheduler } from './retryScheduler';
 import { sendBatch } from './sendBatch';
 
@@ -65,7 +65,7 @@ export function startSync(workspace, signal) {
     onUnauthorized: requestSessionRefresh,
     onChanges(changes) {
       invalidateChanges(queryClient, changes);
-      requestPrefetch();
+      if (changes.some(({ entity }) => PREFETCHED_ENTITIES.includes(entity))) requestPrefetch();
       if (changes.some(({ entity }) => SESSION_ENTITIES.includes(entity))) requestSessionRefresh();
     },
   });
