@@ -34,6 +34,7 @@ export { default as OptionSheet } from './molecules/OptionSheet';
 export { default as Overlay } from './molecules/Overlay';
 export { default as PeriodPicker } from './molecules/PeriodPicker';
 export { default as RemoveLineButton } from './molecules/RemoveLineButton';
+export { default as RestoredDraftNotice } from './molecules/RestoredDraftNotice';
 export { default as SearchField } from './molecules/SearchField';
 export { default as Section } from './molecules/Section';
 export { default as SegmentedControl } from './molecules/SegmentedControl';

@@ -58,6 +58,24 @@ async function waitForEmptyQueue() {
   await screen.findByText('Everything is synced');
 }
 
+/** Starts the app with `noteCount` notes that were queued a minute ago. */
+async function startWithQueuedNotes(noteCount) {
+  const { id: customerId } = addCustomer();
+  const adapters = await renderApp({ role: 'technician' });
+  const mutations = Array.from({ length: noteCount }, () => ({
+    id: randomUUID(),
+    type: 'create_note',
+    payload: { id: randomUUID(), customerId, text: 'Gate code 1234' },
+    occurredAt: new Date(Date.now() - 60000).toISOString(),
+    context: {},
+  }));
+  await adapters.keyValueStorage.setItem(
+    `user:${server.company.id}:${server.users.technician.id}:writeQueue`,
+    JSON.stringify({ version: 1, mutations }),
+  );
+  await restartApp(adapters);
+}
+
 describe('reading', () => {
   test('an assigned order that was never opened is available after an offline start', async () => {
     addOrder({ lines: [buildOrderLine()] });
@@ -142,25 +160,16 @@ describe('writing', () => {
     expect(cacheText).toContain('Gate code 1234');
   });
 
-  test('a banner shows while older changes are being sent', async () => {
-    const { id: customerId } = addCustomer();
-    const adapters = await renderApp({ role: 'technician' });
-    const mutation = {
-      id: randomUUID(),
-      type: 'create_note',
-      payload: { id: randomUUID(), customerId, text: 'Gate code 1234' },
-      occurredAt: new Date(Date.now() - 60000).toISOString(),
-      context: {},
-    };
-    await adapters.keyValueStorage.setItem(
-      `user:${server.company.id}:${server.users.technician.id}:writeQueue`,
-      JSON.stringify({ version: 1, mutations: [mutation] }),
-    );
+  test('a backlog has a banner, and is listed 50 rows at a time', async () => {
     server.delayOperation('sync_mutations');
+    await startWithQueuedNotes(51);
+    await screen.findByText('Sending 51 changes. Keep the app open.');
+    await pressControl('View');
+    expect(await screen.findAllByText('Add note')).toHaveLength(50);
 
-    await restartApp(adapters);
+    await pressControl('Show more');
 
-    expect(await screen.findByText('Sending 1 change. Keep the app open.')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getAllByText('Add note').length).toBe(51));
   });
 
   test('after termination during a flush, the changes are sent again in order', async () => {
@@ -212,6 +221,18 @@ describe('a refused change', () => {
 
     await screen.findByText('Everything is synced');
     expect(server.listRecords('/notes')).toMatchObject([{ text: 'Gate code 1234' }]);
+  });
+
+  test('is applied with the other refused ones on Retry all', async () => {
+    server.refuseOperation('create_note', REASSIGNED);
+    await startWithQueuedNotes(2);
+    await screen.findByText('2 changes need your decision.');
+    await pressControl('View');
+    server.setHandler('create_note', null);
+
+    await pressControl('Retry all');
+
+    await waitFor(() => expect(server.listRecords('/notes')).toHaveLength(2));
   });
 
   test('leaves the queue on a confirmed Discard', async () => {
