@@ -65,6 +65,14 @@ export function createOrderHandlers(store) {
       });
     },
     change_order_status: ({ path, body }) => Object.assign(getOrder(path), { status: body.status }),
+    answer_order_estimate({ path, body }) {
+      const order = getOrder(path);
+      order.estimateStatus = body.isAccepted ? 'accepted' : 'declined';
+      order.estimate.status = order.estimateStatus;
+      return order;
+    },
+    return_order_unrepaired: ({ path }) =>
+      Object.assign(getOrder(path), { status: 'cancelled', isReturnedUnrepaired: true }),
     create_order_line({ path, body }) {
       getOrder(path).lines.push(body);
       return body;

@@ -84,6 +84,7 @@ export { default as OrderStatusBadge } from './organisms/OrderStatusBadge';
 export { default as PagedList } from './organisms/PagedList';
 export { default as PaymentList } from './organisms/PaymentList';
 export { default as PaymentSheet } from './organisms/PaymentSheet';
+export { default as PdfEmailSheet } from './organisms/PdfEmailSheet';
 export { default as PricedLineSheet } from './organisms/PricedLineSheet';
 export { default as ProductFields } from './organisms/ProductFields';
 export { default as ProductPicker } from './organisms/ProductPicker';

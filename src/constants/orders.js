@@ -17,3 +17,10 @@ export const OPEN_STATUSES = [...UNFINISHED_STATUSES, 'done'];
 export const ORDER_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 export const LOCATION_ICONS = { workshop: 'store-outline', mobile: 'van-utility' };
 export const PRIORITY_TONES = { high: 'amber', urgent: 'red' };
+export const ESTIMATE_TONES = { pending: 'amber', accepted: 'green', declined: 'red' };
+
+export const ORDER_DOCUMENT_ICONS = {
+  'intake-receipt': 'receipt-text-outline',
+  'device-label': 'qrcode',
+  'service-report': 'file-sign',
+};

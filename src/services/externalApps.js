@@ -4,7 +4,7 @@ import { i18n } from '../i18n';
 import { showSnackbar } from '../stores/feedbackStore';
 import { getAdapters } from './adapters';
 
-async function openExternalUrl(url) {
+export async function openExternalUrl(url) {
   try {
     await getAdapters().system.openUrl(url);
   } catch {

@@ -1,5 +1,6 @@
 import { UNSTARTED_STATUSES } from '../constants/orders';
 import { formatPhone } from './contactDetails';
+import { canAnswerEstimate } from './estimates';
 
 /** Returns the message's status, or "simulated" for a demo's, which never left the server. */
 export function getDeliveryState({ status, isSimulated }) {
@@ -16,7 +17,9 @@ export function collapseWhitespace(text) {
 }
 
 /** Returns the key of the template that fits the order's stage, if one does. */
-export function getSuggestedTemplateKey({ status, location }) {
+export function getSuggestedTemplateKey(order) {
+  const { status, location } = order;
+  if (canAnswerEstimate(order)) return 'estimate';
   if (status === 'waiting_parts') return 'waiting_parts';
   if (status === 'done' && location === 'workshop') return 'ready_for_pickup';
   if (status === 'assigned' && location === 'mobile') return 'on_my_way';

@@ -5,7 +5,6 @@ import { array, object } from 'yup';
 import { customerSchema } from './customers';
 import { pricedLineSchema } from './orders';
 import {
-  createEmailRule,
   createMoneyRule,
   createQuantityRule,
   createRequiredRule,
@@ -67,11 +66,6 @@ export function createCorrectionSchema({ baseType, currentBuyer }) {
     }),
   });
 }
-
-export const invoiceEmailSchema = object({
-  recipient: createEmailRule().required('required'),
-  body: createTextRule(MAX_LENGTHS.longText),
-});
 
 export const optionalKsefNumberSchema = object({ ksefNumber: createTextRule(MAX_LENGTHS.code) });
 

@@ -21,6 +21,11 @@ export const messageSchema = object({
   ),
 });
 
+export const pdfEmailSchema = object({
+  recipient: createEmailRule().required('required'),
+  body: createTextRule(MAX_LENGTHS.longText),
+});
+
 /** By the customer field that a channel needs. */
 export const contactSchemas = {
   phone: object({ phone: createPhoneRule().required('required') }),

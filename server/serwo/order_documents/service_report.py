@@ -146,8 +146,9 @@ def build_service_report(session: Session, source: DocumentSource) -> schemas.Pr
             *build_line_blocks(order),
             build_checklist_block(order),
             build_readings_block(session, source),
-            build_photos_block(session, order),
             build_text_block("Uwagi klienta", order.signature.note if order.signature else None),
             schemas.SignaturesBlock(signatures=signatures),
+            # Last, so that photos cannot push the signatures away from what they confirm.
+            build_photos_block(session, order),
         ],
     )

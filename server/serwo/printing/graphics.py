@@ -5,13 +5,14 @@ from io import BytesIO
 from itertools import groupby
 from pathlib import Path
 
-from PIL import Image
+from PIL import Image, ImageOps
 from reportlab.graphics.barcode.qrencoder import QRCode, QRErrorCorrectLevel
 
 from serwo.printing.schemas import PrintPhoto, QrCodeBlock
 
 QUIET_ZONE_MODULES = 4
-MAX_PHOTO_PIXELS = (700, 700)
+PHOTO_TILE_PIXELS = (700, 525)
+PHOTO_TILE_COLOR = "#F3F4F6"
 
 
 def create_qr_code_block(
@@ -35,10 +36,10 @@ def create_qr_code_block(
 
 
 def create_print_photo(image_path: Path, *, caption: str = "") -> PrintPhoto:
-    """Read the image at `image_path` and reduce it to print size."""
+    """Read the image at `image_path` and fit it, uncropped, in a tile of uniform size."""
     output_file = BytesIO()
     with Image.open(image_path) as image:
-        image.thumbnail(MAX_PHOTO_PIXELS)
-        image.convert("RGB").save(output_file, "JPEG")
+        tile = ImageOps.pad(image.convert("RGB"), PHOTO_TILE_PIXELS, color=PHOTO_TILE_COLOR)
+    tile.save(output_file, "JPEG")
     jpeg_base64 = base64.b64encode(output_file.getvalue()).decode()
     return PrintPhoto(jpeg_base64=jpeg_base64, caption=caption)

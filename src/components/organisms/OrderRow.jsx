@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 
-import { LOCATION_ICONS, PRIORITY_TONES, UNFINISHED_STATUSES } from '../../constants/orders';
+import {
+  ESTIMATE_TONES,
+  LOCATION_ICONS,
+  PRIORITY_TONES,
+  UNFINISHED_STATUSES,
+} from '../../constants/orders';
 import { orderStatusTones, spacing } from '../../themes';
 import { formatInstant, formatRelativeDate } from '../../utils/dates';
+import { hasEstimate } from '../../utils/estimates';
 import { countDaysLate } from '../../utils/orders';
 import { abbreviateName } from '../../utils/text';
 import Icon from '../atoms/Icon';
@@ -33,6 +39,16 @@ function OrderDate({ order }) {
   return (
     <Text variant="caption" color="textSecondary">
       {text}
+    </Text>
+  );
+}
+
+function EstimateState({ order }) {
+  const { t } = useTranslation('intake');
+  if (!hasEstimate(order) || !UNFINISHED_STATUSES.includes(order.status)) return null;
+  return (
+    <Text variant="smallStrong" color={ESTIMATE_TONES[order.estimateStatus]}>
+      {t(`estimate.listStates.${order.estimateStatus}`)}
     </Text>
   );
 }
@@ -75,9 +91,12 @@ export default memo(function OrderRow({ order, showsFault }) {
           <OrderDate order={order} />
         </Row>
         <Row gap="xs">
-          <Text fill variant="small" color="textSecondary">
-            {order.number ?? t('numberPending')}
-          </Text>
+          <Row fill wrap>
+            <Text variant="small" color="textSecondary">
+              {order.number ?? t('numberPending')}
+            </Text>
+            <EstimateState order={order} />
+          </Row>
           <View role="img" aria-label={t(`locations.${order.location}`)}>
             <Icon name={LOCATION_ICONS[order.location]} size={15} />
           </View>

@@ -73,6 +73,10 @@ export function useOrderWrites(order) {
       if (upload && (await discardMutation(upload.id))) requestFlush();
     },
 
+    answerEstimate: (isAccepted) =>
+      enqueueOrderMutation('answer_order_estimate', { estimateId: order.estimate.id, isAccepted }),
+    returnUnrepaired: () => enqueueOrderMutation('return_order_unrepaired'),
+
     createSignature: (values) =>
       enqueueOrderMutation('create_order_signature', {
         totalGross: order.totalGross,

@@ -3,6 +3,7 @@ import { getBusinessDate, getToday } from '../../utils/dates';
 import { matchesSearch } from '../../utils/text';
 import { checklistReducers } from './checklistReducers';
 import { compareNewestFirst } from './comparators';
+import { estimateReducers } from './estimateReducers';
 import { createPendingOrder, orderReducers } from './orderReducers';
 
 const EQUALITY_FILTERS = [
@@ -83,5 +84,5 @@ export const orderEntity = {
   matchesFilters,
   getComparator: ({ sort = 'newest' }) => COMPARATORS[sort],
   createRecord: createPendingOrder,
-  reducers: { ...orderReducers, ...checklistReducers },
+  reducers: { ...orderReducers, ...checklistReducers, ...estimateReducers },
 };

@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark">
     <meta name="theme-color" content="#003F75" media="(prefers-color-scheme: light)">
     <meta name="theme-color" content="#0B2540" media="(prefers-color-scheme: dark)">
+    <meta name="format-detection" content="telephone=no">
     <title>{% block title %}Status zlecenia{% endblock %}</title>
     <style>{% include "page.css" %}</style>
   </head>

@@ -75,7 +75,10 @@ footer { align-items: center; color: var(--text-secondary); display: flex; font-
 
 .column { margin: 0 auto; max-width: 560px; padding: 16px; }
 .secondary { color: var(--text-secondary); }
-.headline { color: var(--tone); font-size: 1.25rem; }
+.headline { align-items: center; display: flex; gap: 12px; }
+.headline h2 { color: var(--tone); font-size: 1.25rem; line-height: 1.3; margin: 0; }
+.headline svg { background: var(--tone-container); border-radius: 14px; flex: none; height: 48px; padding: 11px; width: 48px; }
+.headline path { fill: none; stroke: var(--tone); stroke-linecap: round; stroke-linejoin: round; stroke-width: 2; }
 .notice { background: var(--tone-container); border-radius: 12px; color: var(--tone); padding: 12px 16px; }
 section .notice, details p { margin-top: 12px; }
 

@@ -24,8 +24,7 @@
   {% endif %}
 
   <section class="{{ headline.tone }}">
-    <h2 class="headline">{{ headline.title }}</h2>
-    <p class="secondary">{{ headline.description }}</p>
+    {% include "headline.html" %}
     {% if step_number %}
       <ol class="steps" aria-label="Postęp zlecenia">
         {% for step_name in step_names %}
@@ -61,7 +60,7 @@
       <a class="button" href="tel:{{ company.phone }}">Zadzwoń: {{ company.phone | phone }}</a>
     {% endif %}
     {% if company.email %}
-      <a class="button" href="mailto:{{ company.email }}">Napisz: {{ company.email }}</a>
+      <a class="button" href="mailto:{{ company.email }}">{{ company.email }}</a>
     {% endif %}
   </section>
 {% endblock %}

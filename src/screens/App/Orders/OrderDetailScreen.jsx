@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, QueryBoundary, Screen, TopTabs } from '../../../components';
 import { NEXT_STATUSES } from '../../../constants/orders';
 import { useOrder } from '../../../hooks/orders/useOrders';
+import { useReturnUnrepairedAction } from '../../../hooks/orders/useReturnUnrepairedAction';
 import { canEditFields } from '../../../utils/orders';
 import { joinDetails } from '../../../utils/text';
 import NotesTab from './Detail/NotesTab';
@@ -14,10 +15,11 @@ import SignatureTab from './Detail/SignatureTab';
 import StatusSheet from './Detail/StatusSheet';
 import WorkTab from './Detail/WorkTab';
 
-function OrderDetail({ order }) {
+function OrderDetail({ order, isNew }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const [proposedStatus, setProposedStatus] = useState(null);
+  const returnAction = useReturnUnrepairedAction(order);
   const isEditable = canEditFields(order);
   const readOnlyText = order.technicianName
     ? t('readOnly.assigned', { name: order.technicianName })
@@ -40,6 +42,7 @@ function OrderDetail({ order }) {
           label: t('statusActions.change'),
           onPress: () => setProposedStatus(NEXT_STATUSES[order.status][0]),
         },
+        returnAction,
         isEditable && {
           icon: 'cancel',
           tone: 'red',
@@ -58,7 +61,7 @@ function OrderDetail({ order }) {
             name: 'Overview',
             label: t('tabs.overview'),
             icon: 'information-outline',
-            content: <OverviewTab order={order} />,
+            content: <OverviewTab order={order} isNew={isNew} />,
           },
           {
             name: 'Work',
@@ -98,11 +101,12 @@ function OrderDetail({ order }) {
   );
 }
 
+/** Params: `orderId`, and `isNew` right after the order is created. */
 export default function OrderDetailScreen({ route }) {
   const { t } = useTranslation('orders');
   return (
     <QueryBoundary query={useOrder(route.params.orderId)} screenTitle={t('order')}>
-      {(order) => <OrderDetail key={order.id} order={order} />}
+      {(order) => <OrderDetail key={order.id} order={order} isNew={route.params.isNew} />}
     </QueryBoundary>
   );
 }

@@ -66,7 +66,7 @@ export default function OrderEditorScreen({ navigation, route }) {
     return (
       <NewOrderForm
         initialValues={initialValues}
-        onSubmitted={({ id }) => navigation.replace('OrderDetail', { orderId: id })}
+        onSubmitted={({ id }) => navigation.replace('OrderDetail', { orderId: id, isNew: true })}
       />
     );
   }

@@ -20,12 +20,17 @@ const ICONS = {
   create_order_photo: 'camera-outline',
   delete_order_photo: 'camera-outline',
   create_order_signature: 'draw-pen',
+  answer_order_estimate: 'calculator-variant-outline',
+  return_order_unrepaired: 'arrow-u-left-top',
 };
 
 // How each payload field that the user entered is written back to them.
 const FIELD_FORMATTERS = {
   text: String,
   fault: String,
+  accessories: String,
+  deviceCondition: String,
+  costLimitGross: formatMoney,
   workPerformed: String,
   reason: String,
   signerName: String,
@@ -63,9 +68,10 @@ function formatContent(payload) {
 /** Returns a queued `mutation` in the user's words. */
 export function describeMutation({ type, payload, context, occurredAt }) {
   const status = payload.status && i18n.t(`orders:statuses.${payload.status}`);
+  const answer = i18n.t(`intake:estimate.states.${payload.isAccepted ? 'accepted' : 'declined'}`);
   return {
     icon: ICONS[type] ?? 'pencil-outline',
-    title: i18n.t(`sync:mutations.${type}`, { replace: { ...context, status } }),
+    title: i18n.t(`sync:mutations.${type}`, { replace: { ...context, status, answer } }),
     subtitle: joinDetails(context.orderNumber, context.customerName, formatInstant(occurredAt)),
     content: formatContent(payload),
   };

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '../../../../components';
 import { useChangeOrderStatus } from '../../../../hooks/orders/useChangeOrderStatus';
+import { useReturnUnrepairedAction } from '../../../../hooks/orders/useReturnUnrepairedAction';
 import { showError } from '../../../../stores/feedbackStore';
+import { isEstimateOutdated } from '../../../../utils/estimates';
 
 // The next action replaces the pressed one, so a double tap must not reach it.
 const DOUBLE_TAP_INTERVAL_MS = 400;
@@ -31,6 +33,7 @@ export default function StatusActions({ order, showsSecondary }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const changeOrderStatus = useChangeOrderStatus(order);
+  const returnAction = useReturnUnrepairedAction(order);
   const [isChanging, setIsChanging] = useState(false);
   const [primaryName, secondaryName] = getActionNames(order);
 
@@ -49,6 +52,9 @@ export default function StatusActions({ order, showsSecondary }) {
       if (error.code === 'order_has_no_lines') navigation.navigate('Work');
     }
   }
+
+  // The customer declined exactly these lines, so finishing them is not the next step.
+  if (returnAction && !isEstimateOutdated(order)) return <Button {...returnAction} />;
 
   return (
     <Row align="stretch">

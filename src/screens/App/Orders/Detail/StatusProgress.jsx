@@ -11,13 +11,10 @@ export default function StatusProgress({ order }) {
   const { tones } = useTheme();
   const { status, statusHistory } = order;
   if (status === 'cancelled') {
-    return (
-      <Notice
-        tone="red"
-        icon="cancel"
-        text={joinDetails(t('cancelledNotice'), statusHistory.at(-1)?.reason)}
-      />
-    );
+    const reason = order.isReturnedUnrepaired
+      ? t('intake:return.reason')
+      : statusHistory.at(-1)?.reason;
+    return <Notice tone="red" icon="cancel" text={joinDetails(t('cancelledNotice'), reason)} />;
   }
 
   const steps = [

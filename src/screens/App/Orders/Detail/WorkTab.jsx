@@ -5,6 +5,7 @@ import { UNIT_PRICE_FIELDS } from '../../../../constants/pricing';
 import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { showError } from '../../../../stores/feedbackStore';
 import { canEditFields, canEditLines } from '../../../../utils/orders';
+import EstimateSection from '../Estimate/EstimateSection';
 import LineSection from './LineSection';
 import StatusActions from './StatusActions';
 import StockIssueSection from './StockIssueSection';
@@ -37,6 +38,7 @@ export default function WorkTab({ order }) {
         <LineSection order={order} kind="labour" />
         <LineSection order={order} kind="part" />
         <StockIssueSection order={order} />
+        {canEditLines(order) && <EstimateSection offersCreate order={order} />}
         <WorkPerformedSection order={order} />
       </ScrollContent>
       <ActionBar>

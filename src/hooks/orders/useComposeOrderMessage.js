@@ -1,0 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+
+/** Returns a function that opens the composer for `order` with the given template. */
+export function useComposeOrderMessage({ id: orderId, customerId }) {
+  const navigation = useNavigation();
+  return (templateKind) =>
+    navigation.navigate('MessageComposer', { customerId, orderId, templateKind });
+}

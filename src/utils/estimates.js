@@ -1,0 +1,37 @@
+import { Big } from 'big.js';
+
+import { OPEN_STATUSES } from '../constants/orders';
+import { isCovered } from './coverage';
+import { canEditFields } from './orders';
+
+/** An estimate is void once a warranty or a contract covers the order. */
+export function hasEstimate(order) {
+  return Boolean(order.estimateStatus) && !isCovered(order);
+}
+
+export function isEstimateOutdated({ estimate, totalGross }) {
+  return !Big(estimate.totalGross).eq(totalGross);
+}
+
+/** An estimate that still matches the order is replaced only after it is declined. */
+export function canCreateEstimate(order) {
+  if (!canEditFields(order) || isCovered(order) || order.lines.length === 0) return false;
+  return !hasEstimate(order) || order.estimateStatus === 'declined' || isEstimateOutdated(order);
+}
+
+export function canAnswerEstimate(order) {
+  return canEditFields(order) && hasEstimate(order) && order.estimateStatus === 'pending';
+}
+
+export function canReturnUnrepaired(order) {
+  return canEditFields(order) && hasEstimate(order) && order.estimateStatus === 'declined';
+}
+
+/** Returns by how much an open order exceeds its cost limit without consent, or null. */
+export function getCostLimitExcess(order) {
+  const { costLimitGross, estimate, status, totalGross } = order;
+  if (!costLimitGross || isCovered(order) || !OPEN_STATUSES.includes(status)) return null;
+  const hasConsent = estimate?.status === 'accepted' && Big(estimate.totalGross).gte(totalGross);
+  const excess = Big(totalGross).minus(costLimitGross);
+  return excess.gt(0) && !hasConsent ? excess.toFixed(2) : null;
+}
