@@ -1,5 +1,6 @@
 """Decides which stored record, if any, each row describes."""
 
+import re
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
@@ -9,6 +10,10 @@ from typing import Any
 from uuid import UUID
 
 from serwo.imports.rows import Problem, Row, Values, list_accepted_rows
+
+# A phone keyboard or a word processor replaces the ASCII character with one of these.
+ASCII_PUNCTUATION = {"„": '"', "“": '"', "”": '"', "‘": "'", "’": "'", "–": "-", "—": "-"}
+TYPOGRAPHIC_PUNCTUATION_PATTERN = re.compile(f"[{''.join(ASCII_PUNCTUATION)}]")
 
 
 class Confidence(Enum):
@@ -34,13 +39,19 @@ class MatchRule:
         return self.confidence in (Confidence.IDENTICAL, Confidence.CERTAIN)
 
 
+def fold_text(text: str) -> str:
+    return TYPOGRAPHIC_PUNCTUATION_PATTERN.sub(
+        lambda match: ASCII_PUNCTUATION[match[0]], text.casefold()
+    )
+
+
 def build_key(values: Values, field_names: Iterable[str]) -> tuple[Any, ...]:
     key = map(values.get, field_names)
-    return tuple([value.casefold() if isinstance(value, str) else value for value in key])
+    return tuple([fold_text(value) if isinstance(value, str) else value for value in key])
 
 
 class RecordIndex:
-    """Looks records up by any combination of fields, ignoring case."""
+    """Looks records up by any combination of fields, ignoring case and quote style."""
 
     def __init__(self, records: Iterable[Values] = ()) -> None:
         self.records = list(records)

@@ -109,6 +109,7 @@ def test_concurrent_imports_create_no_duplicates(owner_client):
         ("Kłos;1234563218;a@example.com", "Kłos;7251801126;a@example.com", "created"),
         ("Jan Lis;;a@example.com;600100200", "JAN LIS;;a@example.com;600100201", "updated"),
         ("Jan Lis;;;;Polna 1", "Jan Lis;;;600100200;Polna 1", "updated"),
+        ("PPHU „Kłos” – O’Lis;;;600100200", 'PPHU "Kłos" - O\'Lis;;;600100200', "updated"),
         ("Jan Lis;;;600100200", "Jan Lis;;;600100201", "created"),
         ("Jan Lis;;;;Polna 1", "Jan Lis;;;;Leśna 2", "created"),
         ("Jan Lis;;;600100200", "Ewa Lis;;;600100200", "created"),
