@@ -12,7 +12,7 @@ from tests.factories.invoices import (
     issue_invoice,
 )
 from tests.factories.stock import create_product
-from tests.factories.workspaces import complete_company_details
+from tests.factories.workspaces import complete_company_details, create_demo_workspace
 from tests.invoices.responses import post_issue
 from tests.support.api import read_json, read_refusal, record_queries, run_concurrently
 
@@ -36,16 +36,17 @@ def test_repeated_issue_returns_same_document(client):
     assert (first["status"], first["balance"]) == ("issued", "246.00")
 
 
-def test_numbering_year_follows_warsaw_time(client, time_machine):
-    time_machine.move_to(datetime(2030, 12, 31, 22, 30, tzinfo=UTC))
+def test_numbering_year_follows_warsaw_time(anonymous_client, time_machine):
+    time_machine.move_to(datetime(2026, 12, 31, 22, 30, tzinfo=UTC))
+    client = create_demo_workspace(anonymous_client)
     read_json(client.patch("/number-series/invoice", json={"nextNumber": 412}))
     last_invoice, draft = create_issued_invoice(client), create_invoice(client)
-    time_machine.move_to(datetime(2030, 12, 31, 23, 30, tzinfo=UTC))
+    time_machine.move_to(datetime(2026, 12, 31, 23, 30, tzinfo=UTC))
 
     invoice = issue_invoice(client, draft)
 
-    assert (last_invoice["number"], invoice["number"]) == ("FV/412/2030", "FV/1/2031")
-    assert (invoice["issueDate"], invoice["dueDate"]) == ("2031-01-01", "2031-01-15")
+    assert (last_invoice["number"], invoice["number"]) == ("FV/412/2026", "FV/1/2027")
+    assert (invoice["issueDate"], invoice["dueDate"]) == ("2027-01-01", "2027-01-15")
 
 
 def test_issue_keeps_past_issue_date(client):
