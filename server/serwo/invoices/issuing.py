@@ -18,7 +18,7 @@ from serwo.invoices.legal_checks import check_exempt_seller, check_required_fiel
 from serwo.invoices.lines import sum_order_line_quantities
 from serwo.invoices.locks import lock_order
 from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
-from serwo.invoices.stock_issues import draft_stock_return
+from serwo.invoices.stock_issues import update_stock_drafts
 from serwo.numbering.models import DocumentType
 from serwo.numbering.service import allocate_number
 from serwo.orders.invoicing import add_invoiced_quantities
@@ -87,7 +87,7 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     if invoice.is_receivable:
         add_to_balance(invoice, invoice.total_gross)
     if state:
-        draft_stock_return(session, invoice, state)
+        update_stock_drafts(session, invoice, state)
     store_ksef_file(session, invoice, is_demo=company.is_demo)
     session.flush()
     return invoice

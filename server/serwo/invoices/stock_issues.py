@@ -11,7 +11,11 @@ from serwo.catalog.models import Product, ProductKind
 from serwo.invoices.corrected_state import CorrectedState, load_corrected_state
 from serwo.invoices.locks import lock_issued_invoice
 from serwo.invoices.models import Invoice
-from serwo.stock.invoice_issues import create_invoice_issue, draft_invoice_return
+from serwo.stock.invoice_issues import (
+    create_invoice_issue,
+    draft_invoice_return,
+    rebuild_draft_issue,
+)
 from serwo.stock.models import StockDocument
 
 
@@ -56,17 +60,19 @@ def create_stock_issue(session: Session, *, invoice_id: UUID) -> StockDocument:
     )
 
 
-def draft_stock_return(session: Session, correction: Invoice, state: CorrectedState) -> None:
-    """Draft the PZ of a numbered `correction`, which `state` does not include yet."""
+def update_stock_drafts(session: Session, correction: Invoice, state: CorrectedState) -> None:
+    """Apply a numbered `correction`, which `state` lacks, to the sale's draft WZ or a new PZ."""
     quantities_before = sum_product_quantities(state)
     quantities_after = quantities_before.copy()
     for line in correction.lines:
         if line.product_id:
             quantities_after[line.product_id] += line.qty
     if quantities_after != quantities_before:
+        sale_id = state.original.receipt_id or state.original.id
+        rebuild_draft_issue(session, invoice_id=sale_id, quantities=quantities_after)
         draft_invoice_return(
             session,
-            invoice_id=state.original.receipt_id or state.original.id,
+            invoice_id=sale_id,
             correction_id=correction.id,
             correction_number=correction.number,
             quantities_before=quantities_before,

@@ -10,9 +10,21 @@ from sqlalchemy.orm import Session
 from serwo.catalog.models import Product, ProductKind
 from serwo.core.errors import ConflictError
 from serwo.core.money import ZERO
-from serwo.stock.drafts import DraftLine, add_draft
-from serwo.stock.models import StockDocument, StockDocumentType, StockMovement
+from serwo.stock.drafts import DraftLine, add_draft, replace_lines
+from serwo.stock.models import StockDocument, StockDocumentStatus, StockDocumentType, StockMovement
 from serwo.stock.warehouses import get_main_warehouse
+
+
+def build_part_lines(session: Session, quantities: Mapping[UUID, Decimal]) -> list[DraftLine]:
+    select_part_ids = select(Product.id).where(
+        Product.id.in_(quantities), Product.kind == ProductKind.PART
+    )
+    part_ids = set(session.scalars(select_part_ids))
+    return [
+        DraftLine(product_id, qty)
+        for product_id, qty in quantities.items()
+        if product_id in part_ids and qty > 0
+    ]
 
 
 def create_invoice_issue(
@@ -30,15 +42,7 @@ def create_invoice_issue(
     if document := session.scalar(select(StockDocument).filter_by(invoice_id=invoice_id)):
         return document
 
-    select_part_ids = select(Product.id).where(
-        Product.id.in_(quantities), Product.kind == ProductKind.PART
-    )
-    part_ids = set(session.scalars(select_part_ids))
-    lines = [
-        DraftLine(product_id, qty)
-        for product_id, qty in quantities.items()
-        if product_id in part_ids and qty > 0
-    ]
+    lines = build_part_lines(session, quantities)
     if not lines:
         raise ConflictError("no_parts_to_issue", f"Invoice {invoice_id} has no catalogue parts.")
     document = StockDocument(
@@ -49,6 +53,23 @@ def create_invoice_issue(
         reference_number=invoice_number,
     )
     return add_draft(session, document, lines)
+
+
+def rebuild_draft_issue(
+    session: Session, *, invoice_id: UUID, quantities: Mapping[UUID, Decimal]
+) -> None:
+    """Give the WZ of `invoice_id` the corrected `quantities`, if it is still a draft."""
+    draft = session.scalar(
+        select(StockDocument)
+        .filter_by(invoice_id=invoice_id, status=StockDocumentStatus.DRAFT)
+        .with_for_update(key_share=True)
+    )
+    if draft is None:
+        return
+    if lines := build_part_lines(session, quantities):
+        replace_lines(session, draft, lines)
+    else:
+        session.delete(draft)
 
 
 def draft_invoice_return(

@@ -63,6 +63,25 @@ def test_stock_issue_takes_corrected_quantity(client, product):
     assert [line["qty"] for line in document["lines"]] == ["1"]
 
 
+def test_correction_rebuilds_draft_stock_issue(client, product):
+    invoice = sell_product(client, product)
+    draft = read_json(post_stock_issue(client, invoice))
+
+    create_issued_correction(client, invoice)
+
+    assert [line["qty"] for line in get_stock_document(client, draft["id"])["lines"]] == ["1"]
+
+
+def test_correction_to_zero_deletes_draft_stock_issue(client, product):
+    invoice = sell_product(client, product)
+    read_json(post_stock_issue(client, invoice))
+    lines = [build_corrected_line(invoice["currentLines"][0], qty="0")]
+
+    create_issued_correction(client, invoice, lines=lines)
+
+    assert get_invoice(client, invoice)["stockDocumentId"] is None
+
+
 def test_order_invoice_has_no_stock_issue(client, product):
     order = create_order(client, lines=[build_part_line(product, 1)])
 
