@@ -143,6 +143,30 @@ const ISOLATED_SCENES = [
       await openInvoice(page, await api.post(`/invoices/${draft.id}/issue`));
     },
   },
+  {
+    name: 'stock-return',
+    async steps({ page, api, t }) {
+      const part = { name: 'Toner czarny', unit: 'szt.', vatRate: '23' };
+      const { id: productId } = await api.post('/products', { ...part, sku: 'T1', priceNet: '99' });
+      const { items: warehouses } = await api.get('/warehouses');
+      const goodsReceipt = await api.post('/stock-docs', {
+        type: 'PZ',
+        warehouseId: warehouses[0].id,
+        lines: [{ productId, qty: '2', unitCost: '60' }],
+      });
+      await api.post(`/stock-docs/${goodsReceipt.id}/post`);
+      const line = { ...part, productId, qty: '2', unitNet: '99' };
+      const invoice = await createIssuedInvoice(api, { lines: [line] });
+      const goodsIssue = await api.post(`/invoices/${invoice.id}/stock-issue`);
+      await api.post(`/stock-docs/${goodsIssue.id}/post`);
+      const draft = await api.post(`/invoices/${invoice.id}/corrections`, {
+        reason: 'Zwrot',
+        lines: [{ ...line, qty: '1', correctsLineId: invoice.lines[0].id }],
+      });
+      await openInvoice(page, await api.post(`/invoices/${draft.id}/issue`));
+      await clickButton(page, t('invoices:detail.stockDocuments.PZ'));
+    },
+  },
 ];
 
 defineScenes('invoices', [
