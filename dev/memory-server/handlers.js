@@ -12,10 +12,15 @@ export class Refusal extends Error {
 }
 
 /** Serves a collection route from `store`. Any other route answers with its schema's defaults. */
-export function handleCollectionRoute(store, { method, route }, { path, query, body }) {
+export function handleCollectionRoute(
+  store,
+  { method, route, responseSchema },
+  { path, query, body },
+) {
   const [, collection, idName] = route.match(/^([^{]+?)(?:\/\{(\w+)\})?$/) ?? [];
   if (!collection) return body;
   if (!idName) {
+    if (method === 'GET' && responseSchema?.type === 'array') return store.listRecords(collection);
     if (method === 'GET') return store.getPage(collection, query);
     return method === 'POST' && body?.id
       ? (store.findRecord(collection, body.id) ?? store.addRecord(collection, body))
@@ -90,7 +95,6 @@ export function createOrderHandlers(store) {
       order.checklistAnswers = unionBy(body.answers, order.checklistAnswers, 'label');
       return order;
     },
-    list_checklist_templates: () => store.listRecords('/checklist-templates'),
     create_order_signature({ path, body }) {
       getOrder(path).signature = body;
       return body;

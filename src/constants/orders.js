@@ -16,6 +16,8 @@ export const OPEN_STATUSES = [...UNFINISHED_STATUSES, 'done'];
 
 export const ORDER_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 export const LOCATION_ICONS = { workshop: 'store-outline', mobile: 'van-utility' };
+export const SCHEDULE_ICON = 'calendar-month-outline';
+export const INSPECTION_ICON = 'calendar-sync-outline';
 export const PRIORITY_TONES = { high: 'amber', urgent: 'red' };
 export const ESTIMATE_TONES = { pending: 'amber', accepted: 'green', declined: 'red' };
 

@@ -9,6 +9,8 @@ export const EMPTY_DEVICE = {
   serial: '',
   counter: '',
   warrantyEnd: null,
+  serviceIntervalMonths: null,
+  nextServiceDate: null,
 };
 
 export const deviceSchema = object({

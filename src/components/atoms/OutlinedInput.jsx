@@ -14,7 +14,9 @@ import FieldMessage from './FieldMessage';
 /** A text input outside a form. `trailing` is an icon, a button or a unit at its right edge. */
 export default function OutlinedInput({
   label,
+  isLabelHidden,
   errorText,
+  hasError = Boolean(errorText),
   hint,
   trailing,
   fill,
@@ -27,9 +29,9 @@ export default function OutlinedInput({
       <TextInput
         {...props}
         mode="outlined"
-        label={label}
+        label={isLabelHidden ? undefined : label}
         aria-label={label}
-        error={Boolean(errorText)}
+        error={hasError}
         multiline={multiline}
         outlineStyle={styles.outline}
         contentStyle={[

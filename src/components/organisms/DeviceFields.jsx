@@ -6,8 +6,8 @@ import DateField from '../molecules/fields/DateField';
 import TextField from '../molecules/fields/TextField';
 import CodeField from './CodeField';
 
-/** The fields of `deviceSchema`. */
-export default function DeviceFields() {
+/** The fields of `deviceSchema`. A stored device's counter changes only by a reading. */
+export default function DeviceFields({ hasCounter = true }) {
   const { t } = useTranslation('devices');
   return (
     <>
@@ -22,7 +22,7 @@ export default function DeviceFields() {
         <TextField fill name="model" type="name" label={t('fields.model')} />
       </Row>
       <CodeField name="serial" label={t('fields.serial')} />
-      <TextField name="counter" type="integer" label={t('fields.counter')} />
+      {hasCounter && <TextField name="counter" type="integer" label={t('fields.counter')} />}
       <DateField isOptional name="warrantyEnd" label={t('fields.warrantyEnd')} />
     </>
   );

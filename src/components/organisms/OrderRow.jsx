@@ -53,8 +53,11 @@ function EstimateState({ order }) {
   );
 }
 
-/** The dense row of every order list. It opens the order. `showsFault` replaces the device. */
-export default memo(function OrderRow({ order, showsFault }) {
+/**
+ * The dense row of every order list. It opens the order, or else calls `onSelect(order)`.
+ * `showsFault` replaces the device.
+ */
+export default memo(function OrderRow({ order, showsFault, onSelect }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
   const borderLeftColor = useTheme().tones[orderStatusTones[order.status]].text;
@@ -63,7 +66,9 @@ export default memo(function OrderRow({ order, showsFault }) {
   return (
     <TouchableRipple
       role="button"
-      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+      onPress={() =>
+        onSelect ? onSelect(order) : navigation.navigate('OrderDetail', { orderId: order.id })
+      }
     >
       <View style={[styles.row, { borderLeftColor }]}>
         <Row>

@@ -1,11 +1,18 @@
-import { parseISO } from 'date-fns/parseISO';
+import { useFormikContext } from 'formik';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../hooks/common/useDisclosure';
-import { formatDate, formatDuration } from '../../utils/dates';
+import {
+  buildBusinessInstant,
+  formatDate,
+  formatDuration,
+  getBusinessDate,
+  getBusinessTime,
+} from '../../utils/dates';
+import { getDefaultVisitStart } from '../../utils/schedule';
 import Column from '../atoms/Column';
 import Row from '../atoms/Row';
 import DatePicker from '../molecules/DatePicker';
@@ -13,22 +20,28 @@ import SelectField from '../molecules/fields/SelectField';
 import { useFormField } from '../molecules/fields/useFormField';
 import PickerButton from '../molecules/PickerButton';
 import Select from '../molecules/Select';
+import AvailabilityNotice from './AvailabilityNotice';
 
-const DEFAULT_TIME = '09:00';
 const DURATIONS_MINUTES = [15, 30, 45, 60, 90, 120, 180, 240, 360, 480];
 const TIMES = range(5, 23).flatMap((hour) =>
   ['00', '15', '30', '45'].map((minute) => `${String(hour).padStart(2, '0')}:${minute}`),
 );
 
-/** Edits the form's `scheduledAt` and `durationMinutes`, in the phone's time zone. */
-export default function VisitField() {
+/**
+ * Edits the form's `scheduledAt` and `durationMinutes`, and shows whether its `technicianId` is
+ * free then. `orderId` is absent for a new order.
+ */
+export default function VisitField({ orderId }) {
   const { t } = useTranslation('orders');
   const { value: scheduledAt, setValue, errorText } = useFormField('scheduledAt');
-  const { value: durationMinutes } = useFormField('durationMinutes');
+  const { durationMinutes, technicianId } = useFormikContext().values;
   const picker = useDisclosure();
-  const date = scheduledAt && formatDate(scheduledAt, 'yyyy-MM-dd');
-  const time = scheduledAt ? formatDate(scheduledAt, 'HH:mm') : DEFAULT_TIME;
-  const setStart = (newDate, newTime) => setValue(parseISO(`${newDate}T${newTime}`).toISOString());
+  const date = scheduledAt && getBusinessDate(scheduledAt);
+  const time = scheduledAt && getBusinessTime(scheduledAt);
+
+  function changeDate(newDate) {
+    setValue(time ? buildBusinessInstant(newDate, time) : getDefaultVisitStart(newDate));
+  }
 
   return (
     <>
@@ -47,7 +60,7 @@ export default function VisitField() {
               label={t('fields.visitTime')}
               options={sortBy(union(TIMES, [time])).map((value) => ({ value, label: value }))}
               value={time}
-              onChange={(newTime) => setStart(date, newTime)}
+              onChange={(newTime) => setValue(buildBusinessInstant(date, newTime))}
             />
           </Column>
           <SelectField
@@ -61,11 +74,14 @@ export default function VisitField() {
           />
         </Row>
       )}
+      {Boolean(scheduledAt && technicianId) && (
+        <AvailabilityNotice visit={{ id: orderId, technicianId, scheduledAt, durationMinutes }} />
+      )}
       {picker.isOpen && (
         <DatePicker
           label={t('fields.visitDate')}
           value={date}
-          onChange={(newDate) => setStart(newDate, time)}
+          onChange={changeDate}
           onClose={picker.close}
         />
       )}

@@ -6,6 +6,7 @@ import { invalidateChanges } from '../../sync/invalidateChanges';
 const DASHBOARD_ENTITIES = [
   'order',
   'customer',
+  'device',
   'company',
   'user',
   'invoice',

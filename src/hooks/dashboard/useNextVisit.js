@@ -1,19 +1,14 @@
-import minBy from 'lodash/minBy';
-import { useEffect } from 'react';
-
 import { UNFINISHED_STATUSES, UNSTARTED_STATUSES } from '../../constants/orders';
-import { OFFICE_ROLES } from '../../constants/roles';
-import { useCurrentUser, useHasRole } from '../../stores/sessionStore';
-import { MAX_PAGE_SIZE } from '../../sync/prefetchWorkingSet';
+import { useCurrentUser } from '../../stores/sessionStore';
 import { addDaysToDate, getBusinessDate, getToday } from '../../utils/dates';
 import { getVisitEnd } from '../../utils/orders';
-import { useOrderList } from '../orders/useOrders';
+import { useCompleteOrderList } from '../orders/useCompleteOrderList';
+import { useOwnTechnicianId } from '../schedule/useSchedule';
 
 const LOOKAHEAD_DAY_COUNT = 7;
 
 /** A visit of today that has not started stays upcoming, because its technician may be late. */
 function isUpcomingVisit(order) {
-  if (!order.scheduledAt) return false;
   const isUnstartedToday =
     UNSTARTED_STATUSES.includes(order.status) && getBusinessDate(order.scheduledAt) === getToday();
   return isUnstartedToday || Date.parse(getVisitEnd(order)) > Date.now();
@@ -24,29 +19,18 @@ export function useNextVisit() {
   const userId = useCurrentUser().id;
   const {
     items = [],
-    error,
     isStale,
-    hasNextPage,
-    fetchNextPage,
     refetch,
-  } = useOrderList({
-    technicianId: useHasRole(OFFICE_ROLES) ? undefined : userId,
+  } = useCompleteOrderList({
+    technicianId: useOwnTechnicianId(),
     location: 'mobile',
     status: UNFINISHED_STATUSES,
-    dateFrom: getToday(),
-    dateTo: addDaysToDate(getToday(), LOOKAHEAD_DAY_COUNT),
-    limit: MAX_PAGE_SIZE,
+    // Yesterday's visit can run past midnight.
+    scheduledFrom: addDaysToDate(getToday(), -1),
+    scheduledTo: addDaysToDate(getToday(), LOOKAHEAD_DAY_COUNT),
+    sort: 'scheduled_at',
   });
-
-  // The list is not sorted by visit time, so the earliest visit can be on any page.
-  useEffect(() => {
-    if (hasNextPage && !error) fetchNextPage();
-  }, [hasNextPage, error, fetchNextPage]);
-
   const visits = items.filter(isUpcomingVisit);
-  const ownVisits = visits.filter(({ technicianId }) => technicianId === userId);
-  const visit = minBy(ownVisits.length > 0 ? ownVisits : visits, ({ scheduledAt }) =>
-    Date.parse(scheduledAt),
-  );
+  const visit = visits.find(({ technicianId }) => technicianId === userId) ?? visits[0];
   return { visit, isStale, refetch };
 }

@@ -77,6 +77,13 @@ export function useOrderWrites(order) {
       enqueueOrderMutation('answer_order_estimate', { estimateId: order.estimate.id, isAccepted }),
     returnUnrepaired: () => enqueueOrderMutation('return_order_unrepaired'),
 
+    saveChecklistAnswer: (entry) =>
+      enqueueOrderMutation(
+        'update_order_checklist',
+        { answers: [entry] },
+        { itemLabel: entry.label },
+      ),
+
     createSignature: (values) =>
       enqueueOrderMutation('create_order_signature', {
         totalGross: order.totalGross,

@@ -10,6 +10,7 @@ import { useIsOffline } from '../../../stores/connectionStore';
 import { useCompany } from '../../../stores/sessionStore';
 import { formatDate, getToday } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import DueDevicesCard from './DueDevicesCard';
 import FirstStepsSection from './FirstStepsSection';
 import NextVisitCard from './NextVisitCard';
 import OpenJobsSection from './OpenJobsSection';
@@ -30,7 +31,8 @@ export default function DashboardScreen({ navigation }) {
   const refreshDashboard = useRefreshDashboard();
   useRefetchOnFocus(dashboardQuery);
   useRefetchOnFocus(nextVisit);
-  const { todayOrderCounts, firstSteps, pendingStockIssues } = dashboardQuery.data ?? {};
+  const { todayOrderCounts, firstSteps, pendingStockIssues, dueDeviceCount } =
+    dashboardQuery.data ?? {};
 
   return (
     <Screen
@@ -58,6 +60,7 @@ export default function DashboardScreen({ navigation }) {
         {firstSteps && <FirstStepsSection firstSteps={firstSteps} />}
         <SummaryTiles query={dashboardQuery} />
         {nextVisit.visit && <NextVisitCard visit={nextVisit.visit} />}
+        {dueDeviceCount > 0 && <DueDevicesCard deviceCount={dueDeviceCount} />}
         {pendingStockIssues?.length > 0 && <PendingIssuesSection issues={pendingStockIssues} />}
         <OpenJobsSection dashboard={dashboardQuery.data} />
       </ScrollContent>

@@ -9,13 +9,15 @@ import {
   OrderStatusBadge,
   Row,
   Text,
+  TextButton,
   Touchable,
 } from '../../../components';
+import { SCHEDULE_ICON } from '../../../constants/orders';
 import { useCustomer } from '../../../hooks/customers/useCustomers';
 import { useOrder } from '../../../hooks/orders/useOrders';
 import { useCurrentUser } from '../../../stores/sessionStore';
 import { spacing } from '../../../themes';
-import { formatInstant } from '../../../utils/dates';
+import { formatInstant, getBusinessDate } from '../../../utils/dates';
 import { getSiteAddress } from '../../../utils/orders';
 import { joinDetails } from '../../../utils/text';
 
@@ -30,7 +32,7 @@ export default function NextVisitCard({ visit }) {
   const address = order && getSiteAddress(order, customer);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Touchable onPress={() => navigation.navigate('OrderDetail', { orderId })}>
         <Row>
           <Text fill variant="label" color="textSecondary">
@@ -68,8 +70,18 @@ export default function NextVisitCard({ visit }) {
           />
         )}
       </ContactButtons>
+      <TextButton
+        icon={SCHEDULE_ICON}
+        label={t('schedule:open')}
+        onPress={() =>
+          navigation.navigate('Schedule', { date: getBusinessDate(visit.scheduledAt) })
+        }
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexWrap: 'wrap', rowGap: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs },
+  buttons: { flexWrap: 'wrap', rowGap: spacing.sm },
+});

@@ -6,6 +6,7 @@ import { useForm } from '../../../hooks/common/useForm';
 import { useDevice, useDeviceWrites } from '../../../hooks/devices/useDevices';
 import { getInitialValues } from '../../../utils/formValues';
 import { deviceSchema, EMPTY_DEVICE, newDeviceSchema } from '../../../validation/devices';
+import ServiceFields from './ServiceFields';
 
 function NewDeviceForm({ initialCustomer = null, serial = '' }) {
   const { t } = useTranslation('devices');
@@ -26,6 +27,7 @@ function NewDeviceForm({ initialCustomer = null, serial = '' }) {
     >
       <CustomerPickerField label={t('owner')} />
       <DeviceFields />
+      <ServiceFields />
     </FormScreen>
   );
 }
@@ -46,7 +48,8 @@ function EditDeviceForm({ device }) {
       submitLabel={t('save')}
       successMessage={t('saved')}
     >
-      <DeviceFields />
+      <DeviceFields hasCounter={false} />
+      <ServiceFields />
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, DetailRow, ListRow, Section } from '../../../components';
 import { spacing } from '../../../themes';
 import { formatDate, getToday } from '../../../utils/dates';
+import DeviceServiceCard from '../Inspections/DeviceServiceCard';
 import CountersSection from './CountersSection';
 import DeviceContractsCard from './DeviceContractsCard';
 
@@ -37,6 +38,7 @@ export default function DeviceSummary({ device }) {
       </Card>
       <DeviceContractsCard device={device} />
       <CountersSection device={device} />
+      <DeviceServiceCard device={device} />
       <Section title={t('serviceHistory')} />
     </Column>
   );

@@ -49,6 +49,7 @@ function EditOrderForm({ order }) {
       title={t('edit')}
       subtitle={order.number}
       successMessage={t('saved')}
+      orderId={order.id}
       status={order.status}
       initialValues={getOrderFormValues(order)}
       onSubmit={submitChanges}

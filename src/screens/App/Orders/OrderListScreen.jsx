@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, OrderRow, PagedList, Screen, SearchField } from '../../../components';
+import { SCHEDULE_ICON } from '../../../constants/orders';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
 import { useSearch } from '../../../hooks/common/useSearch';
 import { useOrderList } from '../../../hooks/orders/useOrders';
@@ -36,7 +37,14 @@ export default function OrderListScreen({ navigation, route }) {
     <Screen
       isRoot
       title={t('title')}
-      actions={[{ icon: 'sort', label: t('sort.title'), onPress: sortSheet.open }]}
+      actions={[
+        {
+          icon: SCHEDULE_ICON,
+          label: t('schedule:title'),
+          onPress: () => navigation.navigate('Schedule'),
+        },
+        { icon: 'sort', label: t('sort.title'), onPress: sortSheet.open },
+      ]}
       headerContent={
         <SearchField search={search} placeholder={t('searchPlaceholder')} action={scanAction} />
       }

@@ -1,4 +1,6 @@
+import { CHECKLIST_ICON } from '../../../constants/checklists';
 import { i18n } from '../../../i18n';
+import { formatAnswerValue } from '../../../utils/checklists';
 import { formatReadingDate } from '../../../utils/counters';
 import { formatDate, formatInstant } from '../../../utils/dates';
 import { getErrorMessage, getFieldErrorMessage } from '../../../utils/errorMessages';
@@ -22,6 +24,7 @@ const ICONS = {
   create_order_signature: 'draw-pen',
   answer_order_estimate: 'calculator-variant-outline',
   return_order_unrepaired: 'arrow-u-left-top',
+  update_order_checklist: CHECKLIST_ICON,
 };
 
 // How each payload field that the user entered is written back to them.
@@ -55,6 +58,12 @@ const FIELD_FORMATTERS = {
   coverage: (coverage) => i18n.t(`contracts:coverage.titles.${coverage}`),
   dueDate: (date) => formatDate(date),
   scheduledAt: formatInstant,
+  isInspection: () => i18n.t('schedule:inspection.title'),
+  serviceIntervalMonths: (count) => i18n.t('schedule:service.every', { count }),
+  nextServiceDate: (date) => formatDate(date),
+  answers: ([answer]) =>
+    formatAnswerValue(answer) ??
+    i18n.t(answer.isChecked ? 'checklists:ticked' : 'checklists:notAnswered'),
 };
 
 function formatContent(payload) {

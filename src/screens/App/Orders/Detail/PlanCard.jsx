@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, ListRow, OrderPlanSheet } from '../../../../components';
+import { INSPECTION_ICON, OPEN_STATUSES } from '../../../../constants/orders';
 import { OFFICE_ROLES } from '../../../../constants/roles';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
 import { useHasRole } from '../../../../stores/sessionStore';
@@ -37,6 +38,13 @@ export default function PlanCard({ order }) {
           }
           onPress={openSheet}
         />
+        {order.isInspection && Boolean(order.deviceId) && (
+          <ListRow
+            icon={INSPECTION_ICON}
+            title={t('schedule:inspection.title')}
+            subtitle={OPEN_STATUSES.includes(order.status) && t('schedule:inspection.hint')}
+          />
+        )}
       </Card>
       {sheet.isOpen && <OrderPlanSheet order={order} onClose={sheet.close} />}
     </>

@@ -6,6 +6,7 @@ import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { showError } from '../../../../stores/feedbackStore';
 import { canEditFields, canEditLines } from '../../../../utils/orders';
 import EstimateSection from '../Estimate/EstimateSection';
+import ChecklistSection from './ChecklistSection';
 import LineSection from './LineSection';
 import StatusActions from './StatusActions';
 import StockIssueSection from './StockIssueSection';
@@ -16,7 +17,7 @@ export default function WorkTab({ order }) {
   const { updateOrder } = useOrderWrites(order);
   return (
     <>
-      <ScrollContent>
+      <ScrollContent hasInputs>
         {order.canEdit && !canEditLines(order) && (
           <Notice
             tone="gray"
@@ -24,6 +25,7 @@ export default function WorkTab({ order }) {
             text={t(order.status === 'done' ? 'errors.order_lines_locked' : 'errors.order_closed')}
           />
         )}
+        <ChecklistSection order={order} />
         {canEditLines(order) && order.lines.length === 0 && (
           <SegmentedControl
             label={t('pricing.priceMode')}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Icon, ListRow, Section } from '../../../../components';
+import InspectionField from './InspectionField';
 import IntakeFields from './IntakeFields';
 import { hasOptionalValues } from './orderFormValues';
 
@@ -30,6 +31,7 @@ export default function OptionalFields() {
     <Section title={t('moreDetails.title')}>
       <Column gap="md">
         <IntakeFields />
+        <InspectionField />
       </Column>
     </Section>
   );

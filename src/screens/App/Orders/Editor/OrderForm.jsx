@@ -21,6 +21,7 @@ import OptionalFields from './OptionalFields';
 
 export default function OrderForm({
   isNew,
+  orderId,
   status = 'new',
   initialValues,
   onSubmit,
@@ -64,7 +65,7 @@ export default function OrderForm({
       {isMobile && (
         <TextField name="siteAddress" label={t('fields.siteAddress')} hint={t('siteAddressHint')} />
       )}
-      {(isMobile || scheduledAt) && <VisitField />}
+      {(isMobile || scheduledAt) && <VisitField orderId={orderId} />}
       <DueDateField />
       <SegmentedField
         name="priority"

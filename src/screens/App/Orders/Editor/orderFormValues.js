@@ -7,6 +7,7 @@ const EMPTY_OPTIONAL_VALUES = {
   accessories: '',
   deviceCondition: '',
   costLimitGross: '',
+  isInspection: false,
 };
 
 export const EMPTY_ORDER = {

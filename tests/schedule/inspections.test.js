@@ -1,0 +1,88 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { addDaysToDate, getToday } from '../../src/utils/dates';
+import { pressControl, renderApp, selectOption, server } from '../support/app';
+import { addCustomer, addOrder } from '../support/records';
+
+function addDueDevice(fields) {
+  const customer = addCustomer({ phone: '+48600100200' });
+  const device = server.addRecord('/devices', {
+    name: 'Vitodens 200',
+    kind: 'Boiler',
+    customerId: customer.id,
+    customerName: customer.name,
+    nextServiceDate: addDaysToDate(getToday(), -3),
+    ...fields,
+  });
+  return server.addRecord('/due-devices', { ...device, customerPhone: customer.phone });
+}
+
+function waitForBodies(operationId, expectedBodies) {
+  return waitFor(() =>
+    expect(server.listCalls(operationId).map(({ body }) => body)).toEqual(expectedBodies),
+  );
+}
+
+test('the dashboard leads to the devices that are due', async () => {
+  addDueDevice();
+  server.setHandler('get_dashboard', () => ({ dueDeviceCount: 1 }));
+  await renderApp();
+
+  await pressControl(/1 device has no order yet/);
+
+  expect(await screen.findByText('3 days overdue')).toBeOnTheScreen();
+});
+
+test('a double tap creates one inspection, which replaces the button', async () => {
+  const device = addDueDevice();
+  await renderApp({ route: 'DueDevices' });
+  const button = await screen.findByRole('button', { name: 'Create order' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByText(/^ZS\/1\//);
+  expect(screen.queryByText('Create order')).toBeNull();
+  await waitForBodies('create_order', [
+    expect.objectContaining({ deviceId: device.id, isInspection: true, dueDate: getToday() }),
+  ]);
+});
+
+test("Remind opens the device's service message", async () => {
+  const device = addDueDevice();
+  await renderApp({ route: 'DueDevices' });
+
+  await pressControl('Remind');
+
+  await waitFor(() => expect(server.listCalls('render_message_template')).not.toEqual([]));
+  const [{ path, query }] = server.listCalls('render_message_template');
+  expect([...Object.values(path), query.get('deviceId')]).toEqual(['service_due', device.id]);
+});
+
+test('the device card shows a service date once an interval is chosen', async () => {
+  const device = addDueDevice({ nextServiceDate: null });
+  await renderApp({ route: 'DeviceDetail', params: { deviceId: device.id } });
+
+  await pressControl('Edit device');
+  await selectOption('Service interval', 'Every 12 months');
+  await pressControl('Save device');
+
+  await screen.findByRole('heading', { name: 'Next service' });
+  await waitForBodies('update_device', [{ serviceIntervalMonths: 12 }]);
+});
+
+test('an order with a device can be marked as an inspection', async () => {
+  const device = addDueDevice();
+  const order = addOrder({
+    customerId: device.customerId,
+    deviceId: device.id,
+    deviceName: device.name,
+  });
+  await renderApp({ route: 'OrderEditor', params: { orderId: order.id } });
+
+  await pressControl(/More details/);
+  await pressControl('Periodic inspection', 'checkbox');
+  await pressControl('Save');
+
+  await waitForBodies('update_order', [{ isInspection: true }]);
+});
