@@ -24,6 +24,10 @@ export const registrationSchema = object({
   password: createNewPasswordRule(),
 });
 
+// A private or loopback IPv4 address, a `.local` name, or a name without a domain.
+const LOCAL_URL_PATTERN =
+  /^http:\/\/(((10|127)\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+|[a-z][\w-]*(\.local)?)([:/]|$)/i;
+
 function normalizeServerUrl(text) {
   return (text.includes('://') ? text : `https://${text}`).replace(/\/+$/, '');
 }
@@ -31,5 +35,6 @@ function normalizeServerUrl(text) {
 export const serverAddressSchema = object({
   serverUrl: createTextRule()
     .transform((value) => value && normalizeServerUrl(value))
-    .matches(/^https?:\/\/[\w.:[\]-]+(\/[\w./-]*)?$/, 'invalid_url'),
+    .matches(/^https?:\/\/[\w.:[\]-]+(\/[\w./-]*)?$/, 'invalid_url')
+    .test('https', 'https_required', (url) => !url?.startsWith('http:') || LOCAL_URL_PATTERN.test(url)),
 });
