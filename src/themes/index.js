@@ -15,7 +15,6 @@ export const FIELD_LABEL_MARGIN = 6;
 // Each weight is its own family, because Android does not select a bundled font by weight.
 export const fontFamilies = {
   regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
   semiBold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 };
@@ -98,7 +97,7 @@ export function createNavigationTheme({ dark, colors }) {
     },
     fonts: {
       regular: createFont(fontFamilies.regular),
-      medium: createFont(fontFamilies.medium),
+      medium: createFont(fontFamilies.semiBold),
       bold: createFont(fontFamilies.semiBold),
       heavy: createFont(fontFamilies.bold),
     },
