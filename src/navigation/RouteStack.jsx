@@ -1,19 +1,24 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hideAsync } from 'expo-splash-screen';
-import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { recordNavigation } from '../services/crashReporting';
 import { createNavigationTheme } from '../themes';
 import { useStyles } from '../themes/useStyles';
 import { navigationRef } from './navigationRef';
+import ScreenLayout from './ScreenLayout';
 
 const Stack = createNativeStackNavigator();
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animationDuration: 250,
+  // From iOS 26 a swipe anywhere goes back by default, also one that draws a signature.
+  fullScreenGestureEnabled: false,
+};
 
-// With its own portal host, a screen's sheets stay on that screen and keep its contexts.
 function renderScreenLayout({ children }) {
-  return <Portal.Host>{children}</Portal.Host>;
+  return <ScreenLayout>{children}</ScreenLayout>;
 }
 
 export default function RouteStack({ routes }) {
@@ -34,7 +39,7 @@ export default function RouteStack({ routes }) {
     >
       <Stack.Navigator
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false, animationDuration: 250 }}
+        screenOptions={SCREEN_OPTIONS}
       >
         {routes.map((route) => (
           <Stack.Screen

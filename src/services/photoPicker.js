@@ -39,5 +39,9 @@ export async function downscalePhoto({ uri, width, height }) {
     manipulation.resize(width > height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
   }
   const image = await manipulation.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  const savedImage = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // The native bitmaps would otherwise stay in memory until a garbage collection.
+  manipulation.release();
+  image.release();
+  return savedImage.uri;
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import Text from '../atoms/Text';
 import { createStyles } from './BottomSheet.styles';
 import KeyboardSafeArea from './KeyboardSafeArea';
 import Overlay from './Overlay';
+import SheetScrollView from './SheetScrollView';
 
 const ENTRY_OFFSET = 80;
 const ENTRY_DURATION_MS = 180;
@@ -58,9 +59,9 @@ export default function BottomSheet({ title, subtitle, icon, tone, footer, onClo
               onPress={() => onClose()}
             />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <SheetScrollView contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardSafeArea>

@@ -3,6 +3,8 @@ import { useCallback, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useOverlayRegistration } from '../../hooks/common/useOverlayRegistration';
+
 /**
  * Covers the current screen for as long as it is mounted. Android's back button calls `onClose`.
  * Its children keep the navigation and workspace contexts, but not that of an enclosing form.
@@ -14,6 +16,7 @@ export default function Overlay({ label, onClose, children }) {
     onCloseRef.current = onClose;
   });
   useEffect(() => Keyboard.dismiss(), []);
+  useOverlayRegistration();
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android') return undefined;

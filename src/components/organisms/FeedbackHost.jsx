@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 
 import { hideSnackbar, useFeedbackStore } from '../../stores/feedbackStore';
@@ -22,6 +24,8 @@ function ConfirmationDialog({
   onAnswer,
 }) {
   const { t } = useTranslation();
+  // The keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
       <Column role="alertdialog" aria-label={title} gap="md" style={styles.dialogContent}>
@@ -49,6 +53,7 @@ function ConfirmationDialog({
 /** Shows what `showSnackbar` and `requestConfirmation` ask for, above every screen. */
 export default function FeedbackHost() {
   const { snackbar, confirmation } = useFeedbackStore();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   if (!snackbar && !confirmation) return null;
   return (
     <Portal>
@@ -60,7 +65,7 @@ export default function FeedbackHost() {
           duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
           onDismiss={hideSnackbar}
           style={styles.snackbarSurface}
-          wrapperStyle={[styles.snackbar, !snackbar.action && styles.passThrough]}
+          wrapperStyle={[{ bottom: SNACKBAR_OFFSET + keyboardHeight }, !snackbar.action && styles.passThrough]}
         >
           {snackbar.text}
         </Snackbar>
@@ -74,7 +79,6 @@ const styles = StyleSheet.create({
   dialog: { borderRadius: radius.sheet },
   dialogContent: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
   dialogTexts: { marginBottom: spacing.sm },
-  snackbar: { bottom: SNACKBAR_OFFSET },
   snackbarSurface: { marginHorizontal: spacing.lg, borderRadius: radius.card },
   passThrough: { pointerEvents: 'none' },
 });

@@ -8,6 +8,7 @@ import Text from '../../atoms/Text';
 import ChipRow from '../ChipRow';
 import { useFocusNext } from './focusOrder';
 import { useFormField } from './useFormField';
+import { useInputText } from './useInputText';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -33,13 +34,14 @@ export default function TextField({
   suffix,
   suggestions = [],
   fill,
+  onChangeText,
   ...props
 }) {
   const { value, setValue, markTouched, errorText } = useFormField(name);
   const inputRef = useRef(null);
   const focusNext = useFocusNext(inputRef);
   useImperativeHandle(ref, () => inputRef.current);
-  const text = String(value ?? '');
+  const [text, changeText] = useInputText(String(value ?? ''), onChangeText ?? setValue);
   const matchingSuggestions = suggestions.filter(
     (suggestion) => suggestion !== text && matchesSearch([suggestion], text),
   );
@@ -56,7 +58,7 @@ export default function TextField({
         value={text}
         errorText={errorText}
         trailing={suffix && <Text color="textSecondary">{suffix}</Text>}
-        onChangeText={setValue}
+        onChangeText={changeText}
         onBlur={() => text && markTouched()}
         {...INPUT_TYPES[type]}
         {...nextKeyProps}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { Column } from '../components';
+import { OverlayCountContext } from '../hooks/common/useOverlayRegistration';
+
+/** With its own portal host, a screen's overlays stay on that screen and keep its contexts. */
+export default function ScreenLayout({ children }) {
+  const navigation = useNavigation();
+  const [overlayCount, setOverlayCount] = useState(0);
+  const isCovered = overlayCount > 0;
+
+  // On iOS a back swipe over an overlay would remove the whole screen.
+  useEffect(() => {
+    if (!isCovered) return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isCovered]);
+
+  // An overlay's `aria-modal` confines the screen reader on iOS only.
+  const isHidden = isCovered && Platform.OS === 'android';
+  return (
+    <OverlayCountContext value={setOverlayCount}>
+      <Portal.Host>
+        <Column fill collapsable={false} aria-hidden={isHidden}>
+          {children}
+        </Column>
+      </Portal.Host>
+    </OverlayCountContext>
+  );
+}
