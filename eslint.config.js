@@ -119,11 +119,11 @@ module.exports = defineConfig([
     rules: { 'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS] },
   },
   {
-    files: ['*.config.js', '{dev,e2e,scripts,tests}/**/*.{js,jsx}'],
+    files: ['*.config.js', '{benchmarks,dev,e2e,scripts,tests}/**/*.{js,jsx}'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
   {
-    files: ['tests/**/*.{js,jsx}'],
+    files: ['{benchmarks,tests}/**/*.{js,jsx}'],
     languageOptions: {
       globals: Object.fromEntries(
         [

@@ -47,7 +47,11 @@ export function findSchemaViolation(schema, value) {
     : `${ajv.errorsText(validate.errors)} ${JSON.stringify(validate.errors[0].params)}`;
 }
 
-function createDefaultString({ format, pattern }) {
+export function resolveReference({ $ref }) {
+  return document.components.schemas[$ref.split('/').at(-1)];
+}
+
+export function createDefaultString({ format, pattern }) {
   if (format === 'uuid') return randomUUID();
   if (format === 'date-time') return new Date().toISOString();
   if (format === 'date') return new Date().toISOString().slice(0, 10);
@@ -56,8 +60,7 @@ function createDefaultString({ format, pattern }) {
 
 /** Returns `value` with a neutral default for each required field that it lacks. */
 export function fillDefaults(schema, value) {
-  if (schema.$ref)
-    return fillDefaults(document.components.schemas[schema.$ref.split('/').at(-1)], value);
+  if (schema.$ref) return fillDefaults(resolveReference(schema), value);
   const variants = schema.anyOf ?? schema.oneOf;
   if (variants) {
     const isNull = (value ?? null) === null && variants.some(({ type }) => type === 'null');

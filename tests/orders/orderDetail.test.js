@@ -15,7 +15,8 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: () => ({
       resize: mockResize,
-      renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }) }),
+      release: jest.fn(),
+      renderAsync: async () => ({ release: jest.fn(), saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }) }),
     }),
   },
 }));

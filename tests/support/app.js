@@ -1,5 +1,7 @@
 // Renders the whole app against an in-memory server. Each test gets a new server, and fails on a
-// request or response that breaks the OpenAPI contract, or on a console error or warning.
+// request or response that breaks the OpenAPI contract, on a console error or warning, or on a
+// view that a phone cannot render.
+import { notifyManager, QueryClientProvider, timeoutManager } from '@tanstack/react-query';
 import {
   act,
   cleanupAsync,
@@ -16,12 +18,21 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { useConnectionStore } from '../../src/stores/connectionStore';
 import { useFeedbackStore } from '../../src/stores/feedbackStore';
 import { createMemoryAdapters } from './memoryAdapters';
+import { findNativeViolations } from './nativeViolations';
 
 configure({ asyncUtilTimeout: 15000 });
+// The cache persister's throttle timer cannot be cancelled, and would keep the worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearTimeout: (timeoutId) => clearTimeout(timeoutId),
+  clearInterval: (intervalId) => clearInterval(intervalId),
+});
 
 export let server;
 let consoleMessages;
 let pendingRequests;
+let renderedApp;
 
 beforeEach(async () => {
   // Responses and animations run on real timers, so their updates cannot be wrapped in `act`.
@@ -29,6 +40,7 @@ beforeEach(async () => {
   server = await startMemoryServer(globalThis.nodeNetwork);
   consoleMessages = [];
   pendingRequests = [];
+  renderedApp = null;
   for (const level of ['error', 'warn']) {
     jest
       .spyOn(console, level)
@@ -37,11 +49,13 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  const nativeViolations = findNativeViolations(renderedApp?.toJSON());
   await cleanupAsync();
   await server.closeServer();
   await Promise.allSettled(pendingRequests);
   expect(server.contractViolations).toEqual([]);
   expect(consoleMessages).toEqual([]);
+  expect(nativeViolations).toEqual([]);
 });
 
 async function createPhone(role, preferences) {
@@ -75,8 +89,18 @@ export async function restartApp(adapters) {
   await cleanupAsync();
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useFeedbackStore.setState(useFeedbackStore.getInitialState());
-  render(<App adapters={adapters} />);
+  renderedApp = render(<App adapters={adapters} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+/** Waits until every query has rendered its result, including queries that a result starts. */
+export function waitForQueries() {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props;
+  return waitFor(async () => {
+    expect(client.isFetching()).toBe(0);
+    await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
+    expect(client.isFetching()).toBe(0);
+  });
 }
 
 export async function navigate(routeName, params) {
