@@ -37,10 +37,7 @@ export default function RouteStack({ routes }) {
       onReady={hideAsync}
       onStateChange={() => recordNavigation(navigationRef.getCurrentRoute().name)}
     >
-      <Stack.Navigator
-        screenLayout={renderScreenLayout}
-        screenOptions={SCREEN_OPTIONS}
-      >
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
         {routes.map((route) => (
           <Stack.Screen
             key={route.name}

@@ -36,5 +36,9 @@ export const serverAddressSchema = object({
   serverUrl: createTextRule()
     .transform((value) => value && normalizeServerUrl(value))
     .matches(/^https?:\/\/[\w.:[\]-]+(\/[\w./-]*)?$/, 'invalid_url')
-    .test('https', 'https_required', (url) => !url?.startsWith('http:') || LOCAL_URL_PATTERN.test(url)),
+    .test(
+      'https',
+      'https_required',
+      (url) => !url?.startsWith('http:') || LOCAL_URL_PATTERN.test(url),
+    ),
 });

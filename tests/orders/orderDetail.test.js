@@ -16,7 +16,10 @@ jest.mock('expo-image-manipulator', () => ({
     manipulate: () => ({
       resize: mockResize,
       release: jest.fn(),
-      renderAsync: async () => ({ release: jest.fn(), saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }) }),
+      renderAsync: async () => ({
+        release: jest.fn(),
+        saveAsync: async () => ({ uri: 'file:///cache/small.jpg' }),
+      }),
     }),
   },
 }));

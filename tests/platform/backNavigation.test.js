@@ -15,61 +15,61 @@ async function openSheet() {
 }
 
 if (Platform.OS === 'android') {
-describe('with a sheet open', () => {
-  beforeEach(openSheet);
+  describe('with a sheet open', () => {
+    beforeEach(openSheet);
 
-  test('Back closes the sheet and keeps the screen', async () => {
-    await pressBackButton();
+    test('Back closes the sheet and keeps the screen', async () => {
+      await pressBackButton();
 
-    expect(screen.queryByLabelText('Name')).toBeNull();
-    expect(navigationRef.getCurrentRoute().name).toBe('Warehouses');
+      expect(screen.queryByLabelText('Name')).toBeNull();
+      expect(navigationRef.getCurrentRoute().name).toBe('Warehouses');
+    });
+
+    test('Back asks before it discards typed text', async () => {
+      await fillField('Name', 'Van 2');
+
+      await pressBackButton();
+
+      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
+    test('a second Back closes the question and keeps the text', async () => {
+      await fillField('Name', 'Van 2');
+      await pressBackButton();
+
+      await pressBackButton();
+
+      expect(screen.queryByText('Discard your changes?')).toBeNull();
+      expect(screen.getByDisplayValue('Van 2')).toBeOnTheScreen();
+    });
+
+    test('the screen below is hidden from the screen reader', () => {
+      expect(screen.queryByRole('heading', { name: 'Warehouses and vans' })).toBeNull();
+    });
   });
 
-  test('Back asks before it discards typed text', async () => {
-    await fillField('Name', 'Van 2');
+  test('Back asks before it leaves an edited form', async () => {
+    await renderApp({ route: 'CustomerEditor' });
+    await fillField('Phone', '600');
 
     await pressBackButton();
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(navigationRef.getCurrentRoute().name).toBe('CustomerEditor');
   });
-
-  test('a second Back closes the question and keeps the text', async () => {
-    await fillField('Name', 'Van 2');
-    await pressBackButton();
-
-    await pressBackButton();
-
-    expect(screen.queryByText('Discard your changes?')).toBeNull();
-    expect(screen.getByDisplayValue('Van 2')).toBeOnTheScreen();
-  });
-
-  test('the screen below is hidden from the screen reader', () => {
-    expect(screen.queryByRole('heading', { name: 'Warehouses and vans' })).toBeNull();
-  });
-});
-
-test('Back asks before it leaves an edited form', async () => {
-  await renderApp({ route: 'CustomerEditor' });
-  await fillField('Phone', '600');
-
-  await pressBackButton();
-
-  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-  expect(navigationRef.getCurrentRoute().name).toBe('CustomerEditor');
-});
 } else {
-beforeEach(openSheet);
+  beforeEach(openSheet);
 
-test('an open sheet disables the back swipe', () => {
-  expect(navigationRef.getCurrentOptions().gestureEnabled).toBe(false);
-});
-
-test('closing the sheet restores the back swipe, from the edge only', async () => {
-  await pressControl('Close');
-
-  expect(navigationRef.getCurrentOptions()).toMatchObject({
-    gestureEnabled: true,
-    fullScreenGestureEnabled: false,
+  test('an open sheet disables the back swipe', () => {
+    expect(navigationRef.getCurrentOptions().gestureEnabled).toBe(false);
   });
-});
+
+  test('closing the sheet restores the back swipe, from the edge only', async () => {
+    await pressControl('Close');
+
+    expect(navigationRef.getCurrentOptions()).toMatchObject({
+      gestureEnabled: true,
+      fullScreenGestureEnabled: false,
+    });
+  });
 }

@@ -36,21 +36,24 @@ describe("an input's text", () => {
 test.each([
   { inputTop: 400, expectedCalls: [[{ y: 274 }]] },
   { inputTop: 20, expectedCalls: [] },
-])('a 200 pt sheet shows its focused input at $inputTop pt', async ({ inputTop, expectedCalls }) => {
-  await renderApp({ route: 'Warehouses' });
-  await pressControl('New warehouse');
-  await screen.findByLabelText('Name');
-  const scrollView = screen.UNSAFE_getByType(SheetScrollView).findByType(ScrollView);
-  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
-    measureLayout: (_content, onLayout) => onLayout(0, inputTop, 300, 50),
-  });
-  scrollView.instance.scrollTo.mockClear();
+])(
+  'a 200 pt sheet shows its focused input at $inputTop pt',
+  async ({ inputTop, expectedCalls }) => {
+    await renderApp({ route: 'Warehouses' });
+    await pressControl('New warehouse');
+    await screen.findByLabelText('Name');
+    const scrollView = screen.UNSAFE_getByType(SheetScrollView).findByType(ScrollView);
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+      measureLayout: (_content, onLayout) => onLayout(0, inputTop, 300, 50),
+    });
+    scrollView.instance.scrollTo.mockClear();
 
-  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 200 } } });
-  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} }));
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 200 } } });
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} }));
 
-  expect(scrollView.instance.scrollTo.mock.calls).toEqual(expectedCalls);
-});
+    expect(scrollView.instance.scrollTo.mock.calls).toEqual(expectedCalls);
+  },
+);
 
 test('a confirmation dismisses the keyboard', async () => {
   await renderApp({ route: 'CustomerEditor' });

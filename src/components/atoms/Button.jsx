@@ -72,10 +72,9 @@ export default function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.card, borderWidth: 1 },
+  button: { justifyContent: 'center', borderRadius: radius.card, borderWidth: 1 },
   fill: { flexGrow: 1, flexShrink: 1 },
   content: {
-    flexGrow: 1,
     minHeight: 46,
     flexDirection: 'row',
     alignItems: 'center',

@@ -59,9 +59,7 @@ export default function BottomSheet({ title, subtitle, icon, tone, footer, onClo
               onPress={() => onClose()}
             />
           </Row>
-          <SheetScrollView contentContainerStyle={styles.content}>
-            {children}
-          </SheetScrollView>
+          <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardSafeArea>

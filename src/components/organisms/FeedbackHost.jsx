@@ -65,7 +65,10 @@ export default function FeedbackHost() {
           duration={snackbar.action ? ACTION_SNACKBAR_DURATION_MS : SNACKBAR_DURATION_MS}
           onDismiss={hideSnackbar}
           style={styles.snackbarSurface}
-          wrapperStyle={[{ bottom: SNACKBAR_OFFSET + keyboardHeight }, !snackbar.action && styles.passThrough]}
+          wrapperStyle={[
+            { bottom: SNACKBAR_OFFSET + keyboardHeight },
+            !snackbar.action && styles.passThrough,
+          ]}
         >
           {snackbar.text}
         </Snackbar>
