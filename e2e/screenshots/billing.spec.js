@@ -7,8 +7,7 @@ function openBilling({ navigate }) {
 }
 
 defineScenes('billing', [
-  { name: 'preview', steps: openBilling },
-  { name: 'preview-full', height: 1700, steps: openBilling },
+  { name: 'preview', height: 1700, steps: openBilling },
   { name: 'empty', isEmpty: true, steps: openBilling },
   {
     name: 'issued',

@@ -37,6 +37,7 @@ export default function BillingSummary({ groups, monthOffset, onChangeMonth }) {
   const { t } = useTranslation('contracts');
   const groupNames = INVOICED_GROUPS.filter((name) => groups[name].length > 0);
   const isComplete = countOpenContracts(groups) === 0;
+  const getGroupLabel = (name) => `${t(`billing.sections.${name}`)} (${groups[name].length})`;
   return (
     <Column gap="md" style={styles.summary}>
       <UnbilledMonthNotice
@@ -55,10 +56,14 @@ export default function BillingSummary({ groups, monthOffset, onChangeMonth }) {
           {groupNames.map((name) => (
             <DetailRow
               key={name}
-              label={`${t(`billing.sections.${name}`)} (${groups[name].length})`}
+              label={getGroupLabel(name)}
               value={formatGrossTotal(groups[name])}
             />
           ))}
+          <DetailRow
+            label={getGroupLabel('missingReadings')}
+            value={groups.missingReadings.length > 0 && t('billing.notIncluded')}
+          />
         </Card>
       )}
     </Column>

@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { Amount, Card, LineRow } from '../../../components';
-import { formatPeriod } from '../../../utils/dates';
+import { formatDate } from '../../../utils/dates';
 import { formatMoney, formatQuantity } from '../../../utils/formatNumbers';
 import { joinDetails } from '../../../utils/text';
 import ContractHeading from './ContractHeading';
+
+/** Leaves out the year, which the screen's header shows. */
+function formatDays(...dates) {
+  return dates.map((date) => formatDate(date, 'd MMM')).join(' – ');
+}
 
 function FeeRow({ fee: { dateFrom, dateTo, monthlyNet, net } }) {
   const { t } = useTranslation('contracts');
@@ -12,7 +17,7 @@ function FeeRow({ fee: { dateFrom, dateTo, monthlyNet, net } }) {
   return (
     <LineRow
       title={t('billing.fee')}
-      subtitle={joinDetails(formatPeriod(dateFrom, dateTo), proration)}
+      subtitle={joinDetails(formatDays(dateFrom, dateTo), proration)}
     >
       <Amount value={net} />
     </LineRow>
@@ -30,7 +35,7 @@ function UsageRow({ usage, showsDevice }) {
     },
   );
   const readings = joinDetails(
-    formatPeriod(usage.readFrom, usage.readTo),
+    formatDays(usage.readFrom, usage.readTo),
     t('billing.lastValue', { value: formatQuantity(usage.lastValue) }),
   );
   return (

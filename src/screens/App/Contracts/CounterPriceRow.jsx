@@ -8,8 +8,8 @@ export default function CounterPriceRow({ price, tone, onPress }) {
     <ListRow
       icon={COUNTER_ICON}
       tone={tone}
-      title={joinDetails(price.counterName, price.deviceName)}
-      subtitle={formatCounterPrice(price)}
+      title={price.counterName}
+      subtitle={`${formatCounterPrice(price)}\n${joinDetails(price.deviceName, price.deviceSerial)}`}
       onPress={onPress}
     />
   );

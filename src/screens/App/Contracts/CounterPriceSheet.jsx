@@ -32,7 +32,7 @@ export default function CounterPriceSheet({
         ...price,
         ...values,
         includedUnits: values.includedUnits ?? 0,
-        deviceName: device?.name ?? price.deviceName,
+        ...(device && { deviceName: device.name, deviceSerial: device.serial }),
       });
     },
   });

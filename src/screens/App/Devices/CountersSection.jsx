@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, ListRow, ReadingSheet, Row, Section, Text } from '../../../components';
+import { Card, Icon, ListRow, Row, Section, Text } from '../../../components';
 import { COUNTER_ICON } from '../../../constants/counters';
-import { useDisclosure } from '../../../hooks/common/useDisclosure';
 import { formatReadingDate } from '../../../utils/counters';
 import { formatQuantity } from '../../../utils/formatNumbers';
 
-export default function CountersSection({ device }) {
+export default function CountersSection({ device, onEnterReadings }) {
   const { t } = useTranslation('devices');
   const navigation = useNavigation();
-  const sheet = useDisclosure();
 
   const renderCounter = (counter, counterIndex) => (
     <ListRow
@@ -34,26 +32,24 @@ export default function CountersSection({ device }) {
     />
   );
 
+  if (device.counters.length === 0) {
+    return (
+      <Card isList>
+        <ListRow
+          icon={COUNTER_ICON}
+          title={t('counters.add')}
+          subtitle={t('counters.examples')}
+          onPress={onEnterReadings}
+        />
+      </Card>
+    );
+  }
   return (
-    <>
-      {device.counters.length > 0 ? (
-        <Section
-          title={t('counters.title')}
-          action={{ icon: 'plus', label: t('readings.enter'), onPress: sheet.open }}
-        >
-          <Card isList>{device.counters.map(renderCounter)}</Card>
-        </Section>
-      ) : (
-        <Card isList>
-          <ListRow
-            icon={COUNTER_ICON}
-            title={t('counters.add')}
-            subtitle={t('counters.examples')}
-            onPress={sheet.open}
-          />
-        </Card>
-      )}
-      {sheet.isOpen && <ReadingSheet device={device} onClose={sheet.close} />}
-    </>
+    <Section
+      title={t('counters.title')}
+      action={{ icon: 'plus', label: t('readings.enter'), onPress: onEnterReadings }}
+    >
+      <Card isList>{device.counters.map(renderCounter)}</Card>
+    </Section>
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { OrderRow, PagedList, QueryBoundary, Screen } from '../../../components';
+import { OrderRow, PagedList, QueryBoundary, ReadingSheet, Screen } from '../../../components';
 import { OFFICE_ROLES } from '../../../constants/roles';
 import { useArchiveAction } from '../../../hooks/common/useArchive';
+import { useDisclosure } from '../../../hooks/common/useDisclosure';
 import { useDevice, useDeviceWrites } from '../../../hooks/devices/useDevices';
 import { useOrderList } from '../../../hooks/orders/useOrders';
 import { useHasRole } from '../../../stores/sessionStore';
@@ -14,6 +15,7 @@ function DeviceCard({ device }) {
   const { t } = useTranslation('devices');
   const navigation = useNavigation();
   const canEdit = useHasRole(OFFICE_ROLES);
+  const readingSheet = useDisclosure();
   const { updateDevice } = useDeviceWrites();
   const archiveAction = useArchiveAction(device, (changes) => updateDevice(device, changes));
   const customer = { id: device.customerId, name: device.customerName };
@@ -33,7 +35,7 @@ function DeviceCard({ device }) {
     >
       <PagedList
         list={useOrderList({ deviceId: device.id })}
-        header={<DeviceSummary device={device} />}
+        header={<DeviceSummary device={device} onEnterReadings={readingSheet.open} />}
         renderItem={(order) => <OrderRow order={order} showsFault />}
         emptyState={{
           icon: 'wrench-outline',
@@ -46,6 +48,7 @@ function DeviceCard({ device }) {
           onPress: () => navigation.navigate('OrderEditor', { customer, device }),
         }}
       />
+      {readingSheet.isOpen && <ReadingSheet device={device} onClose={readingSheet.close} />}
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import DeviceServiceCard from '../Inspections/DeviceServiceCard';
 import CountersSection from './CountersSection';
 import DeviceContractsCard from './DeviceContractsCard';
 
-export default function DeviceSummary({ device }) {
+export default function DeviceSummary({ device, onEnterReadings }) {
   const { t } = useTranslation('devices');
   const navigation = useNavigation();
   const { customerId, warrantyEnd } = device;
@@ -37,7 +37,7 @@ export default function DeviceSummary({ device }) {
         />
       </Card>
       <DeviceContractsCard device={device} />
-      <CountersSection device={device} />
+      <CountersSection device={device} onEnterReadings={onEnterReadings} />
       <DeviceServiceCard device={device} />
       <Section title={t('serviceHistory')} />
     </Column>
