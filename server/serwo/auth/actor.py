@@ -21,6 +21,7 @@ SELECT_SIGNED_IN_USER = (
     select(User.name, User.role, User.active)
     .join(RefreshToken)
     .where(RefreshToken.id == bindparam("refresh_token_id"))
+    .execution_options(prepare=True)
 )
 
 

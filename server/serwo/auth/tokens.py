@@ -4,7 +4,7 @@ import hashlib
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -26,6 +26,7 @@ class AccessClaims:
     user_id: UUID
     company_id: UUID
     refresh_token_id: UUID
+    expiry_timestamp: int
 
 
 class InvalidTokenError(UnauthorizedError):
@@ -48,12 +49,23 @@ def create_access_token(refresh_token: RefreshToken) -> str:
     return jwt.encode(claims, get_signing_key(), JWT_ALGORITHM)
 
 
-def decode_access_token(token: str) -> AccessClaims:
+@lru_cache(maxsize=1024)
+def verify_access_token(token: str) -> AccessClaims:
     try:
         claims = jwt.decode(token, get_signing_key(), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         raise InvalidTokenError from None
-    return AccessClaims(UUID(claims["sub"]), UUID(claims["cid"]), UUID(claims["sid"]))
+    return AccessClaims(
+        UUID(claims["sub"]), UUID(claims["cid"]), UUID(claims["sid"]), claims["exp"]
+    )
+
+
+def decode_access_token(token: str) -> AccessClaims:
+    """The signature is verified once for each token, and the expiry on every call."""
+    claims = verify_access_token(token)
+    if claims.expiry_timestamp <= get_now().timestamp():
+        raise InvalidTokenError
+    return claims
 
 
 def hash_secret(secret: str) -> str:

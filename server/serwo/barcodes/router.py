@@ -1,13 +1,14 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.barcodes import service
 from serwo.barcodes.schemas import BarcodeMatches, BarcodeQuery
 from serwo.core.database import SessionDependency
+from serwo.core.routing import create_router
 
-router = APIRouter(tags=["barcodes"], dependencies=ANY_ROLE)
+router = create_router(tags=["barcodes"], dependencies=ANY_ROLE)
 
 
 @router.get("/barcodes")

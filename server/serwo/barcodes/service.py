@@ -10,7 +10,7 @@ from serwo.catalog.models import Product
 from serwo.catalog.schemas import ProductResponse
 from serwo.catalog.service import select_products
 from serwo.core.pagination import fetch_items
-from serwo.core.search import match_substring
+from serwo.core.search import match_search_text
 from serwo.devices.models import Device
 from serwo.devices.schemas import DeviceResponse
 from serwo.devices.service import SELECT_DEVICES
@@ -33,7 +33,7 @@ def match_code(
     column: SQLColumnExpression[Any], search_column: SQLColumnExpression[str], code: str
 ) -> ColumnElement[bool]:
     """Match `column` to `code`, ignoring case. `search_column` contains it and has the index."""
-    return and_(func.lower(column) == func.lower(code), match_substring(search_column, code))
+    return and_(func.lower(column) == func.lower(code), match_search_text(search_column, code))
 
 
 def match_order_code(code: str) -> ColumnElement[bool]:

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from serwo.auth.actor import OFFICE_ROLES
 from serwo.billing import contract_invoices, issuing, runs
@@ -13,9 +13,10 @@ from serwo.billing.schemas import (
 from serwo.contracts.router import ContractId
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
+from serwo.core.routing import create_router
 from serwo.invoices.schemas import InvoiceQuery, InvoiceSummary
 
-router = APIRouter(tags=["billing"], dependencies=OFFICE_ROLES)
+router = create_router(tags=["billing"], dependencies=OFFICE_ROLES)
 
 
 @router.post("/billing-runs")

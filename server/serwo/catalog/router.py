@@ -3,7 +3,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import Path, Query
 
 from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, CurrentActor
 from serwo.catalog import partitions, service
@@ -17,8 +17,9 @@ from serwo.catalog.schemas import (
 )
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
+from serwo.core.routing import create_router
 
-router = APIRouter(tags=["catalog"], dependencies=ANY_ROLE)
+router = create_router(tags=["catalog"], dependencies=ANY_ROLE)
 
 ProductId = Annotated[UUID, Path(alias="productId")]
 

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import Path
 
 from serwo.auth.actor import ANY_ROLE, OWNER_ROLE
 from serwo.checklists import service
@@ -11,8 +11,9 @@ from serwo.checklists.schemas import (
     ChecklistTemplateUpdate,
 )
 from serwo.core.database import SessionDependency
+from serwo.core.routing import create_router
 
-router = APIRouter(tags=["checklists"], dependencies=ANY_ROLE)
+router = create_router(tags=["checklists"], dependencies=ANY_ROLE)
 
 TemplateId = Annotated[UUID, Path(alias="checklistTemplateId")]
 

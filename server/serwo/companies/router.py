@@ -1,11 +1,10 @@
-from fastapi import APIRouter
-
 from serwo.auth.actor import ANY_ROLE, OWNER_ROLE, CurrentActor
 from serwo.companies import service
 from serwo.companies.schemas import CompanyResponse, CompanyUpdate
 from serwo.core.database import SessionDependency
+from serwo.core.routing import create_router
 
-router = APIRouter(tags=["company"], dependencies=ANY_ROLE)
+router = create_router(tags=["company"], dependencies=ANY_ROLE)
 
 
 @router.get("/company")

@@ -1,15 +1,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import Path, Query
 
 from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, CurrentActor
 from serwo.contracts import queries, service
 from serwo.contracts.schemas import ContractCreate, ContractQuery, ContractResponse, ContractUpdate
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
+from serwo.core.routing import create_router
 
-router = APIRouter(tags=["contracts"], dependencies=ANY_ROLE)
+router = create_router(tags=["contracts"], dependencies=ANY_ROLE)
 
 ContractId = Annotated[UUID, Path(alias="contractId")]
 

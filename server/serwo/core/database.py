@@ -1,17 +1,19 @@
 """The engine, and the two scopes that commit: a request and a task."""
 
 import logging
+import sys
 from collections.abc import AsyncIterator, Callable, Iterator
 from contextlib import contextmanager
 from functools import cache
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 import anyio
 from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
-from sqlalchemy import Engine, create_engine
+from psycopg import Cursor
+from sqlalchemy import Engine, ExecutionContext, create_engine, event
 from sqlalchemy.orm import Session
 
 from serwo.core.config import get_settings
@@ -22,23 +24,39 @@ logger = logging.getLogger(__name__)
 POOL_SIZE = 10
 
 
+def execute_prepared(
+    cursor: Cursor[Any], statement: Any, parameters: Any, context: ExecutionContext
+) -> bool:
+    """Prepare a statement that has the execution option `prepare`, so that its plan is reused.
+
+    Use the option only where one plan suits all parameters: not for a search or a date range.
+    """
+    if not context.execution_options.get("prepare"):
+        return False
+    cursor.execute(statement, parameters, prepare=True)
+    return True
+
+
 @cache
 def get_engine() -> Engine:
-    return create_engine(
+    engine = create_engine(
         get_settings().database_url,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=5,
         pool_pre_ping=True,
+        pool_use_lifo=True,
         hide_parameters=True,
-        # A prepared statement's generic plan slows searches down, and JIT compilation takes
-        # longer than any of these queries.
         connect_args={
-            "prepare_threshold": None,
+            # Never prepares automatically. `None` would also disable `execute_prepared`.
+            "prepare_threshold": sys.maxsize,
+            # JIT compilation takes longer than any of these queries.
             "options": "-c timezone=UTC -c jit=off",
             "connect_timeout": 5,
         },
     )
+    event.listen(engine, "do_execute", execute_prepared)
+    return engine
 
 
 def create_session() -> Session:
@@ -85,7 +103,8 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
         session = create_session()
         try:
             yield session
-            await run_in_threadpool(commit_session, session)
+            if session.in_transaction():
+                await run_in_threadpool(commit_session, session)
         except BaseException:
             with anyio.CancelScope(shield=True):
                 await run_in_threadpool(session.close)

@@ -1,14 +1,14 @@
 from typing import Literal
 
-from fastapi import APIRouter
 from redis import RedisError
 from sqlalchemy import text
 
 from serwo.core.database import SessionDependency
 from serwo.core.redis_client import get_redis
+from serwo.core.routing import create_router
 from serwo.core.schemas import ApiModel
 
-router = APIRouter(tags=["health"])
+router = create_router(tags=["health"])
 
 
 class HealthResponse(ApiModel):

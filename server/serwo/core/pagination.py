@@ -87,7 +87,9 @@ def fetch_page(
         cursor_key = tuple_(*decode_cursor(query.cursor, key_columns))
         statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
     ordering = [column.desc() if descending else column.asc() for column in sort_key]
-    statement = statement.add_columns(*key_columns).order_by(*ordering).limit(query.limit + 1)
+    # The plan of a prepared statement depends on its limit, so the limit is part of the text.
+    limit = literal(query.limit + 1, literal_execute=True)
+    statement = statement.add_columns(*key_columns).order_by(*ordering).limit(limit)
 
     try:
         result = session.execute(statement)

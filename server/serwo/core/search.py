@@ -1,9 +1,19 @@
 """Substring search that ignores case, diacritics and separators in numbers."""
 
 import re
+from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import ColumnElement, Computed, Index, SQLColumnExpression, Text, and_, func, or_
+from sqlalchemy import (
+    ColumnElement,
+    Computed,
+    Index,
+    SQLColumnExpression,
+    Text,
+    and_,
+    func,
+    or_,
+)
 from sqlalchemy.orm import MappedColumn, mapped_column
 
 SEPARATED_NUMBER_PATTERN = re.compile(r"(PL)?[\s+().-]*[0-9][0-9\s().-]*", re.IGNORECASE)
@@ -25,14 +35,30 @@ def create_search_index(table_name: str) -> Index:
     )
 
 
-def match_substring(column: SQLColumnExpression[Any], term: str) -> ColumnElement[bool]:
+def build_like_pattern(term: str) -> str:
     escaped_term = re.sub(r"([\\%_])", r"\\\1", term)
-    return column.like(func.fold_search_text(f"%{escaped_term}%"))
+    return f"%{escaped_term}%"
+
+
+def build_pattern_groups(search_text: str) -> list[list[str]]:
+    """Return alternative groups of LIKE patterns. A row must match all patterns of one group."""
+    groups = [[build_like_pattern(term) for term in search_text.split() or [""]]]
+    if SEPARATED_NUMBER_PATTERN.fullmatch(search_text):
+        groups.append([build_like_pattern(re.sub(r"[^0-9]", "", search_text))])
+    return groups
+
+
+def match_pattern_groups(
+    column: SQLColumnExpression[Any], groups: Iterable[Iterable[object]]
+) -> ColumnElement[bool]:
+    return or_(
+        *(
+            and_(*(column.like(func.fold_search_text(pattern)) for pattern in group))
+            for group in groups
+        )
+    )
 
 
 def match_search_text(column: SQLColumnExpression[Any], search_text: str) -> ColumnElement[bool]:
     """Match rows whose search `column` contains every word of `search_text`."""
-    condition = and_(*(match_substring(column, term) for term in search_text.split() or [""]))
-    if SEPARATED_NUMBER_PATTERN.fullmatch(search_text):
-        return or_(condition, match_substring(column, re.sub(r"[^0-9]", "", search_text)))
-    return condition
+    return match_pattern_groups(column, build_pattern_groups(search_text))

@@ -8,7 +8,7 @@ statements or a bulk update by primary key: these need their own `company_id` co
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import event
+from sqlalchemy import event, literal
 from sqlalchemy.orm import LoaderCriteriaOption, ORMExecuteState, Session, with_loader_criteria
 
 from serwo.core.models import TenantModel
@@ -26,10 +26,12 @@ def get_company_id(session: Session) -> UUID:
 
 
 @lru_cache(maxsize=1024)
-def build_company_filter(company_id: UUID) -> LoaderCriteriaOption:
+def build_company_filter(company_id: UUID, *, is_prepared: bool) -> LoaderCriteriaOption:
+    """A prepared statement has `company_id` in its text, so its plan suits that company's size."""
+    parameter = literal(company_id, literal_execute=is_prepared)
     return with_loader_criteria(
         TenantModel,
-        lambda model: model.company_id == company_id,
+        lambda model: model.company_id == parameter,
         include_aliases=True,
         propagate_to_loaders=True,
     )
@@ -40,7 +42,10 @@ def apply_company_filter(state: ORMExecuteState) -> None:
     if state.is_column_load or state.execution_options.get("all_companies"):
         return
     if state.is_select or state.is_update or state.is_delete:
-        company_filter = build_company_filter(get_company_id(state.session))
+        is_prepared = state.execution_options.get("prepare", False)
+        company_filter = build_company_filter(
+            get_company_id(state.session), is_prepared=is_prepared
+        )
         state.statement = state.statement.options(company_filter)
 
 

@@ -1,11 +1,10 @@
-from fastapi import APIRouter
-
 from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
+from serwo.core.routing import create_router
 from serwo.dashboard import service
 from serwo.dashboard.schemas import DashboardResponse
 
-router = APIRouter(tags=["dashboard"], dependencies=ANY_ROLE)
+router = create_router(tags=["dashboard"], dependencies=ANY_ROLE)
 
 
 @router.get("/dashboard")

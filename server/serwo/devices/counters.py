@@ -1,15 +1,14 @@
 """The named counters of a device. A writer holds the device's lock."""
 
 from collections.abc import Sequence
-from itertools import chain
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ScalarSelect, select
 from sqlalchemy.orm import Session
 
 from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
+from serwo.core.json_rows import select_json_rows
 from serwo.core.pagination import get_item_columns
 from serwo.core.records import add_record, get_record, lock_record
 from serwo.devices.models import Device, DeviceCounter
@@ -23,13 +22,7 @@ MAX_COUNTER_COUNT = 10
 def select_counters_json() -> ScalarSelect[Any]:
     """Select the counters of the enclosing statement's device as one JSON array."""
     columns = get_item_columns(DeviceCounter, DeviceCounterResponse)
-    item = func.json_build_object(*chain.from_iterable((column.key, column) for column in columns))
-    items = func.json_agg(aggregate_order_by(item, DeviceCounter.position))
-    return (
-        select(func.coalesce(items, func.json_build_array()))
-        .where(DeviceCounter.device_id == Device.id)
-        .scalar_subquery()
-    )
+    return select_json_rows(columns, DeviceCounter.device_id == Device.id, DeviceCounter.position)
 
 
 def list_counters(session: Session, device_id: UUID) -> Sequence[DeviceCounter]:

@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import Path, Query
 
 from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, CurrentActor
 from serwo.core.clock import OccurredAt
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
+from serwo.core.routing import create_router
 from serwo.devices import counters, readings, service
 from serwo.devices.schemas import (
     CounterReadingCreate,
@@ -21,7 +22,7 @@ from serwo.devices.schemas import (
     DeviceUpdate,
 )
 
-router = APIRouter(tags=["devices"], dependencies=ANY_ROLE)
+router = create_router(tags=["devices"], dependencies=ANY_ROLE)
 
 DeviceId = Annotated[UUID, Path(alias="deviceId")]
 CounterId = Annotated[UUID, Path(alias="counterId")]

@@ -1,13 +1,14 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Form
+from fastapi import Form
 
 from serwo.auth.actor import OWNER_ROLE
 from serwo.core.database import SessionDependency
+from serwo.core.routing import create_router
 from serwo.imports import service
 from serwo.imports.schemas import ImportRequest, ImportResult
 
-router = APIRouter(tags=["imports"], dependencies=OWNER_ROLE)
+router = create_router(tags=["imports"], dependencies=OWNER_ROLE)
 
 
 @router.post("/imports")

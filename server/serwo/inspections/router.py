@@ -1,14 +1,15 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from serwo.auth.actor import ANY_ROLE
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
+from serwo.core.routing import create_router
 from serwo.inspections import service
 from serwo.inspections.schemas import DueDevice, DueDeviceQuery
 
-router = APIRouter(tags=["devices"], dependencies=ANY_ROLE)
+router = create_router(tags=["devices"], dependencies=ANY_ROLE)
 
 
 @router.get("/due-devices")

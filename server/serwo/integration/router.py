@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query
+from fastapi import Depends, Path, Query
 from fastapi.responses import FileResponse
 
 from serwo.auth.actor import OWNER_ROLE
@@ -9,6 +9,7 @@ from serwo.core.database import SessionDependency
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page, PageQuery
 from serwo.core.records import get_record
+from serwo.core.routing import create_router
 from serwo.integration import api_keys, archives, feed, upserts
 from serwo.integration.models import WorkspaceArchive
 from serwo.integration.schemas import (
@@ -30,8 +31,8 @@ from serwo.integration.upsert_schemas import (
 
 ZIP_MEDIA_TYPE = "application/zip"
 
-owner_router = APIRouter(dependencies=OWNER_ROLE)
-main_edition_router = APIRouter(
+owner_router = create_router(dependencies=OWNER_ROLE)
+main_edition_router = create_router(
     prefix="/integration", dependencies=[Depends(api_keys.authenticate_api_key)]
 )
 
@@ -120,6 +121,6 @@ def upsert_products(
     return upserts.upsert_products(session, items=request.items)
 
 
-router = APIRouter(tags=["integration"])
+router = create_router(tags=["integration"])
 router.include_router(owner_router)
 router.include_router(main_edition_router)

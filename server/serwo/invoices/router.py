@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, Response
+from fastapi import Path, Query, Response
 
 from serwo.auth.actor import OFFICE_ROLES, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.records import get_record
+from serwo.core.routing import create_router
 from serwo.invoices import (
     conversions,
     corrections,
@@ -40,7 +41,7 @@ from serwo.printing.schemas import PrintDocument
 from serwo.stock.document_queries import get_stock_document
 from serwo.stock.document_schemas import StockDocumentResponse
 
-router = APIRouter(tags=["invoices"], dependencies=OFFICE_ROLES)
+router = create_router(tags=["invoices"], dependencies=OFFICE_ROLES)
 router.include_router(ksef_router)
 
 InvoiceId = Annotated[UUID, Path(alias="invoiceId")]

@@ -1,11 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import Path, Query
 
 from serwo.auth.actor import ANY_ROLE, OWNER_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
+from serwo.core.routing import create_router
 from serwo.messages import service, templates
 from serwo.messages.models import MessageTemplateKey
 from serwo.messages.schemas import (
@@ -16,7 +17,7 @@ from serwo.messages.schemas import (
     MessageTemplateUpdate,
 )
 
-router = APIRouter(tags=["messages"], dependencies=ANY_ROLE)
+router = create_router(tags=["messages"], dependencies=ANY_ROLE)
 
 MessageId = Annotated[UUID, Path(alias="messageId")]
 TemplateKey = Annotated[MessageTemplateKey, Path(alias="templateKey")]

@@ -1,18 +1,19 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import Path, Query
 
 from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.core.clock import OccurredAt
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.records import get_record
+from serwo.core.routing import create_router
 from serwo.notes import service
 from serwo.notes.models import Note
 from serwo.notes.schemas import NoteCreate, NoteQuery, NoteResponse, NoteUpdate
 
-router = APIRouter(tags=["notes"], dependencies=ANY_ROLE)
+router = create_router(tags=["notes"], dependencies=ANY_ROLE)
 
 NoteId = Annotated[UUID, Path(alias="noteId")]
 

@@ -1,14 +1,15 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import Path
 
 from serwo.auth.actor import OWNER_ROLE
 from serwo.core.database import SessionDependency
+from serwo.core.routing import create_router
 from serwo.numbering import settings
 from serwo.numbering.models import DocumentType
 from serwo.numbering.schemas import NumberSeriesList, NumberSeriesResponse, NumberSeriesUpdate
 
-router = APIRouter(tags=["numbering"], dependencies=OWNER_ROLE)
+router = create_router(tags=["numbering"], dependencies=OWNER_ROLE)
 
 
 @router.get("/number-series")

@@ -8,28 +8,31 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     and_,
+    bindparam,
     case,
     func,
     or_,
     select,
-    union,
+    text,
 )
 from sqlalchemy.orm import Session
 
 from serwo.auth.models import User
 from serwo.core.clock import get_today, match_date_period, match_instant_period
+from serwo.core.joined_search import JoinedSearch, SearchSource
 from serwo.core.pagination import Page, fetch_page, get_item_columns
 from serwo.core.schemas import ApiModel
-from serwo.core.search import match_search_text
 from serwo.customers.models import Customer
 from serwo.devices.models import Device
 from serwo.orders.models import Order, OrderCoverage, OrderLine, OrderLocation
 from serwo.orders.schemas import OrderQuery, OrderSort, OrderSummary
 from serwo.orders.transitions import UNFINISHED_STATUSES, OrderStatus
 
-# A trigram index needs three characters.
-MIN_INDEXED_SEARCH_LENGTH = 3
-
+ORDER_SEARCH = JoinedSearch(
+    SearchSource(Order.customer_id, select(Customer.id), Customer.search_text),
+    SearchSource(Order.device_id, select(Device.id), Device.search_text),
+    SearchSource(Order.id, select(Order.id), Order.search_text),
+)
 EQUALITY_FILTERS = {
     "technician_id",
     "customer_id",
@@ -38,6 +41,7 @@ EQUALITY_FILTERS = {
     "location",
     "is_inspection",
 }
+PERIOD_FILTERS = ("date_from", "date_to", "scheduled_from", "scheduled_to", "is_today")
 # A null date sorts last.
 SORT_COLUMNS: dict[OrderSort, SQLColumnExpression[Any]] = {
     OrderSort.NEWEST: Order.created_at,
@@ -48,8 +52,10 @@ SORT_COLUMNS: dict[OrderSort, SQLColumnExpression[Any]] = {
 
 
 def build_visit_address_column() -> ColumnElement[str]:
-    locality = func.nullif(func.concat_ws(" ", Customer.postal_code, Customer.city), "")
-    customer_address = func.nullif(func.concat_ws(", ", Customer.address, locality), "")
+    # Constants in the text need no binding on each request.
+    space, comma, empty = (text(f"'{value}'") for value in (" ", ", ", ""))
+    locality = func.nullif(func.concat_ws(space, Customer.postal_code, Customer.city), empty)
+    customer_address = func.nullif(func.concat_ws(comma, Customer.address, locality), empty)
     is_on_site = Order.location == OrderLocation.MOBILE
     return case((is_on_site, func.coalesce(Order.site_address, customer_address)))
 
@@ -108,32 +114,11 @@ def match_order_period(date_from: date | None, date_to: date | None) -> ColumnEl
     )
 
 
-def match_order_search(search_text: str) -> ColumnElement[bool]:
-    """Match the order's number, customer or device."""
-    by_number, by_customer, by_device = (
-        match_search_text(model.search_text, search_text) for model in (Order, Customer, Device)
-    )
-    if len(search_text) < MIN_INDEXED_SEARCH_LENGTH:
-        return or_(by_number, by_customer, by_device)
-
-    # Materializing makes PostgreSQL use the trigram indexes instead of scanning by date.
-    matches = (
-        union(
-            select(Order.id).where(by_number),
-            select(Order.id).join(Customer, Customer.id == Order.customer_id).where(by_customer),
-            select(Order.id).join(Device, Device.id == Order.device_id).where(by_device),
-        )
-        .cte("matches")
-        .prefix_with("MATERIALIZED")
-    )
-    return Order.id.in_(select(matches.c.id))
-
-
 def build_order_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
     values = query.model_dump(include=EQUALITY_FILTERS, exclude_none=True, by_alias=False)
     conditions = [getattr(Order, name) == value for name, value in values.items()]
     if query.status:
-        conditions.append(Order.status.in_(query.status))
+        conditions.append(Order.status.in_(bindparam(None, query.status, literal_execute=True)))
     if query.date_from or query.date_to:
         conditions.append(match_order_period(query.date_from, query.date_to))
     if query.scheduled_from or query.scheduled_to:
@@ -147,15 +132,17 @@ def build_order_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
         conditions.append(match_today())
     if query.is_uninvoiced:
         conditions.append(match_uninvoiced())
-    if query.q:
-        conditions.append(match_order_search(query.q))
     return conditions
 
 
 def list_orders(session: Session, *, query: OrderQuery) -> Page[OrderSummary]:
+    conditions = build_order_conditions(query)
+    if query.q:
+        conditions.append(ORDER_SEARCH.match_text(session, query.q))
+    has_period = any(getattr(query, name) for name in PERIOD_FILTERS)
     return fetch_page(
         session,
-        SELECT_ORDER_SUMMARIES.where(*build_order_conditions(query)),
+        SELECT_ORDER_SUMMARIES.where(*conditions).execution_options(prepare=not has_period),
         item_model=OrderSummary,
         query=query,
         sort_key=(SORT_COLUMNS[query.sort], Order.id),

@@ -1,13 +1,12 @@
 """What orders show about stock: issued quantities and unposted WZ drafts."""
 
-from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Label, Select, case, func, select
+from sqlalchemy.orm import Session, aliased
 
 from serwo.customers.models import Customer
 from serwo.orders.models import OrderLine
@@ -42,28 +41,21 @@ SELECT_PENDING_ISSUES = (
 )
 
 
-def fetch_issued_quantities(session: Session, lines: Iterable[OrderLine]) -> dict[UUID, Decimal]:
-    """Return the issued quantity of each stock line, by line id.
-
-    `lines` holds all lines of its orders, by position. Lines of one product are filled in turn.
-    """
-    stock_lines = [line for line in lines if line.stock_product_id]
-    if not stock_lines:
-        return {}
-    rows = session.execute(
-        select(StockMovement.order_id, StockMovement.product_id, -func.sum(StockMovement.qty))
-        .where(StockMovement.order_id.in_({line.order_id for line in stock_lines}))
-        .group_by(StockMovement.order_id, StockMovement.product_id)
+def build_issued_qty_column() -> Label[Decimal]:
+    """The issued quantity of the enclosing statement's line. Lines of one product fill in turn."""
+    earlier_line = aliased(OrderLine)
+    product_qty = select(-func.sum(StockMovement.qty)).where(
+        StockMovement.order_id == OrderLine.order_id,
+        StockMovement.product_id == OrderLine.product_id,
     )
-    unallocated: defaultdict[tuple[UUID | None, UUID | None], Decimal] = defaultdict(Decimal)
-    for order_id, product_id, qty in rows:
-        unallocated[order_id, product_id] = qty
-
-    issued_quantities = {}
-    for line in stock_lines:
-        issued_quantities[line.id] = min(line.qty, unallocated[line.order_id, line.product_id])
-        unallocated[line.order_id, line.product_id] -= issued_quantities[line.id]
-    return issued_quantities
+    earlier_qty = select(func.coalesce(func.sum(earlier_line.qty), 0)).where(
+        earlier_line.order_id == OrderLine.order_id,
+        earlier_line.product_id == OrderLine.product_id,
+        earlier_line.position < OrderLine.position,
+    )
+    remaining_qty = func.greatest(product_qty.scalar_subquery() - earlier_qty.scalar_subquery(), 0)
+    issued_qty = func.least(OrderLine.qty, remaining_qty, type_=OrderLine.qty.type)
+    return case((OrderLine.product_id.is_not(None), issued_qty), else_=0).label("issued_qty")
 
 
 def fetch_pending_issues(

@@ -18,11 +18,12 @@ MAX_CATEGORY_COUNT = 50
 # Categories that differ only in letter case are one category.
 CATEGORY_KEY = func.lower(Payable.category)
 CATEGORY_NAME = func.max(Payable.category)
+PAYABLE_SEARCH_TEXT = Payable.search_text + " " + Supplier.search_text
 
 
 def match_payable_search(search_text: str) -> ColumnElement[bool]:
     """The statement must join `Supplier`."""
-    return match_search_text(Payable.search_text + " " + Supplier.search_text, search_text)
+    return match_search_text(PAYABLE_SEARCH_TEXT, search_text)
 
 
 def select_payables(item_model: type[PayableSummary]) -> Select[*tuple[Any, ...]]:

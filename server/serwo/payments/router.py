@@ -1,16 +1,17 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import Path, Query
 
 from serwo.auth.actor import OFFICE_ROLES, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
+from serwo.core.routing import create_router
 from serwo.payments import balances, open_documents, payable_queries, payables, schemas, service
 from serwo.payments.schemas import PayableResponse, PaymentNote, PaymentResponse
 from serwo.payments.snapshots import SnapshotSession
 
-router = APIRouter(tags=["payments"], dependencies=OFFICE_ROLES)
+router = create_router(tags=["payments"], dependencies=OFFICE_ROLES)
 
 PaymentId = Annotated[UUID, Path(alias="paymentId")]
 PayableId = Annotated[UUID, Path(alias="payableId")]

@@ -10,16 +10,21 @@ from serwo.auth.actor import Actor
 from serwo.core.clock import get_today, match_date_period
 from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
 from serwo.core.fields import serialize_money
+from serwo.core.joined_search import JoinedSearch, SearchSource
 from serwo.core.money import ZERO
 from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
 from serwo.core.records import add_record, find_created_record, lock_record, update_record
-from serwo.core.search import match_search_text
 from serwo.invoices.balances import apply_payment
 from serwo.invoices.models import Invoice
 from serwo.payments.models import Payable, Payment, PaymentKind
-from serwo.payments.payable_queries import match_payable_search
+from serwo.payments.payable_queries import PAYABLE_SEARCH_TEXT
 from serwo.payments.schemas import PaymentCreate, PaymentNote, PaymentQuery, PaymentResponse
 from serwo.suppliers.models import Supplier
+
+PAYMENT_SEARCH = JoinedSearch(
+    SearchSource(Payment.invoice_id, select(Invoice.id), Invoice.search_text),
+    SearchSource(Payment.payable_id, select(Payable.id).join(Supplier), PAYABLE_SEARCH_TEXT),
+)
 
 
 def select_payments() -> Select[*tuple[Any, ...]]:
@@ -42,9 +47,7 @@ def list_payments(session: Session, *, query: PaymentQuery) -> Page[PaymentRespo
     if query.payable_id:
         conditions.append(Payment.payable_id == query.payable_id)
     if query.q:
-        conditions.append(
-            match_search_text(Invoice.search_text, query.q) | match_payable_search(query.q)
-        )
+        conditions.append(PAYMENT_SEARCH.match_text(session, query.q))
     return fetch_page(
         session,
         select_payments().where(*conditions),

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Form, Response
+from fastapi import Depends, Form, Response
 from fastapi.responses import RedirectResponse
 
 from serwo.core.clock import OccurredAt
@@ -9,6 +9,7 @@ from serwo.core.database import SessionDependency
 from serwo.core.errors import ConflictError, RateLimitError
 from serwo.core.rate_limits import enforce_rate_limit
 from serwo.core.records import lock_record
+from serwo.core.routing import create_router
 from serwo.orders.estimate_schemas import EstimateAnswer
 from serwo.orders.estimates import answer_estimate
 from serwo.orders.models import Order
@@ -18,7 +19,7 @@ from serwo.workspaces.router import ClientAddress
 
 ADDRESS_RATE_LIMIT = "120/minute"
 
-router = APIRouter(prefix=STATUS_PAGE_PREFIX, include_in_schema=False)
+router = create_router(prefix=STATUS_PAGE_PREFIX, include_in_schema=False)
 
 
 class EstimateAnswerForm(EstimateAnswer):

@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, CurrentActor
 from serwo.core.database import SessionDependency
+from serwo.core.routing import create_router
 from serwo.messages import service as messages
 from serwo.messages.router import MessageId, TemplateKey
 from serwo.messages.schemas import MessageCreate, MessageResponse
@@ -20,7 +21,7 @@ from serwo.reminders.schemas import (
     TemplateRenderQuery,
 )
 
-router = APIRouter(tags=["messages"], dependencies=ANY_ROLE)
+router = create_router(tags=["messages"], dependencies=ANY_ROLE)
 
 
 @router.post("/reminders", dependencies=OFFICE_ROLES)

@@ -11,8 +11,8 @@ from serwo.catalog.costs import filter_cost_columns
 from serwo.catalog.models import Product
 from serwo.core.clock import match_date_period
 from serwo.core.errors import NotFoundError
+from serwo.core.joined_search import JoinedSearch, SearchSource
 from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
-from serwo.core.search import match_search_text
 from serwo.customers.models import Customer
 from serwo.stock.document_schemas import (
     StockDocumentQuery,
@@ -30,6 +30,11 @@ AVAILABLE_QTY = func.coalesce(StockLevel.qty, 0).label("available_qty")
 LINE_UNIT_COST = func.coalesce(StockDocumentLine.unit_cost, Product.cost_net)
 LINE_VALUE = func.round(
     (StockDocumentLine.qty - func.coalesce(StockDocumentLine.book_qty, 0)) * LINE_UNIT_COST, 2
+)
+DOCUMENT_SEARCH = JoinedSearch(
+    SearchSource(StockDocument.supplier_id, select(Supplier.id), Supplier.search_text),
+    SearchSource(StockDocument.customer_id, select(Customer.id), Customer.search_text),
+    SearchSource(StockDocument.id, select(StockDocument.id), StockDocument.search_text),
 )
 
 
@@ -115,18 +120,18 @@ def build_document_conditions(query: StockDocumentQuery) -> list[ColumnElement[b
                 StockDocument.target_warehouse_id == query.warehouse_id,
             )
         )
-    if query.q:
-        columns = (StockDocument.search_text, Supplier.search_text, Customer.search_text)
-        conditions.append(or_(*(match_search_text(column, query.q) for column in columns)))
     return conditions
 
 
 def list_stock_documents(
     session: Session, *, actor: Actor, query: StockDocumentQuery
 ) -> Page[StockDocumentSummary]:
+    conditions = build_document_conditions(query)
+    if query.q:
+        conditions.append(DOCUMENT_SEARCH.match_text(session, query.q))
     return fetch_page(
         session,
-        select_documents(actor).where(*build_document_conditions(query)),
+        select_documents(actor).where(*conditions),
         item_model=StockDocumentSummary,
         query=query,
         sort_key=(StockDocument.created_at, StockDocument.id),

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import Path, Query
 
 from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, OWNER_ROLE, CurrentActor
 from serwo.catalog.router import ProductId
@@ -9,6 +9,7 @@ from serwo.catalog.schemas import ProductResponse, ProductUpdate
 from serwo.catalog.service import get_product
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page, PageQuery
+from serwo.core.routing import create_router
 from serwo.stock import document_queries, documents, levels, posting, products, warehouses
 from serwo.stock.document_schemas import (
     StockDocumentCreate,
@@ -30,7 +31,7 @@ from serwo.stock.schemas import (
     WarehouseUpdate,
 )
 
-router = APIRouter(tags=["stock"], dependencies=ANY_ROLE)
+router = create_router(tags=["stock"], dependencies=ANY_ROLE)
 
 WarehouseId = Annotated[UUID, Path(alias="warehouseId")]
 DocumentId = Annotated[UUID, Path(alias="stockDocumentId")]

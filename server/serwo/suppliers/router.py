@@ -1,17 +1,18 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import Path, Query
 
 from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.records import get_record
+from serwo.core.routing import create_router
 from serwo.suppliers import service
 from serwo.suppliers.models import Supplier
 from serwo.suppliers.schemas import SupplierCreate, SupplierQuery, SupplierResponse, SupplierUpdate
 
-router = APIRouter(tags=["suppliers"], dependencies=ANY_ROLE)
+router = create_router(tags=["suppliers"], dependencies=ANY_ROLE)
 
 SupplierId = Annotated[UUID, Path(alias="supplierId")]
 

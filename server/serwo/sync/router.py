@@ -1,12 +1,11 @@
-from fastapi import APIRouter
-
 from serwo.auth.actor import CurrentActor
 from serwo.core.database import SessionDependency
+from serwo.core.routing import create_router
 from serwo.sync import record_sets, service
 from serwo.sync.live_updates import serve_live_updates
 from serwo.sync.schemas import SyncRequest, SyncResponse, WorkingSet
 
-router = APIRouter(tags=["sync"])
+router = create_router(tags=["sync"])
 router.add_api_websocket_route("/events", serve_live_updates)
 
 

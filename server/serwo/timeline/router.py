@@ -1,15 +1,16 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import Query
 
 from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
+from serwo.core.routing import create_router
 from serwo.customers.router import CustomerId
 from serwo.timeline import service
 from serwo.timeline.schemas import TimelineEntry, TimelineQuery
 
-router = APIRouter(tags=["timeline"], dependencies=ANY_ROLE)
+router = create_router(tags=["timeline"], dependencies=ANY_ROLE)
 
 
 @router.get("/customers/{customerId}/timeline")

@@ -1,12 +1,13 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import Depends, Request
 
 from serwo.core.config import get_settings
 from serwo.core.database import SessionDependency
 from serwo.core.errors import ForbiddenError
 from serwo.core.mail import is_mail_configured
 from serwo.core.rate_limits import enforce_rate_limit, reset_rate_limit
+from serwo.core.routing import create_router
 from serwo.staff.codes import issue_code
 from serwo.staff.models import CodePurpose
 from serwo.workspaces import creation, sign_in
@@ -20,7 +21,7 @@ from serwo.workspaces.schemas import (
     SignInResponse,
 )
 
-router = APIRouter(tags=["auth"])
+router = create_router(tags=["auth"])
 
 
 async def get_client_address(request: Request) -> str:

@@ -19,6 +19,7 @@ def sign_out(client):
 def expired_client(anonymous_client, override_settings, time_machine):
     override_settings(access_token_lifetime_seconds=900)
     client = register_workspace(anonymous_client)
+    read_json(client.get("/profile"))  # The server caches the claims of a used token.
     time_machine.move_to(get_now() + timedelta(seconds=901))
     return client
 

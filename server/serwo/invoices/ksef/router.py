@@ -1,13 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Response
+from fastapi import Path, Response
 
 from serwo.auth.actor import OFFICE_ROLES
 from serwo.companies.service import get_company
 from serwo.core.database import SessionDependency
 from serwo.core.files import describe_file_response
 from serwo.core.records import lock_record
+from serwo.core.routing import create_router
 from serwo.invoices.details import build_invoice_response
 from serwo.invoices.ksef import files, recording
 from serwo.invoices.ksef.recording import KsefNumberUpdate
@@ -16,7 +17,7 @@ from serwo.invoices.models import Invoice
 from serwo.invoices.schemas import InvoiceResponse
 from serwo.printing.responses import create_file_response
 
-router = APIRouter(dependencies=OFFICE_ROLES)
+router = create_router(dependencies=OFFICE_ROLES)
 
 InvoiceId = Annotated[UUID, Path(alias="invoiceId")]
 
