@@ -33,4 +33,16 @@ defineScenes('sync', [
       await page.getByText(t('sync:draftRestored')).waitFor();
     },
   },
+  {
+    name: 'restored-stock-document',
+    async steps({ page, api, navigate, t }) {
+      const { items } = await api.get('/stock-docs', { status: 'draft' });
+      const params = { stockDocumentId: items.find(({ orderId }) => !orderId).id };
+      await navigate('StockDocumentEditor', params);
+      await page.getByRole('button', { name: t('stepper.increase', { name: '' }) }).first().click();
+      await page.reload();
+      await navigate('StockDocumentEditor', params);
+      await page.getByText(t('sync:draftRestored')).waitFor();
+    },
+  },
 ]);

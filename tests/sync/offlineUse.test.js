@@ -235,6 +235,24 @@ describe('a refused change', () => {
     await waitFor(() => expect(server.listRecords('/notes')).toHaveLength(2));
   });
 
+  test('can be sent without its refused optional field', async () => {
+    const details = { fields: [{ path: 'email', code: 'invalid_email' }] };
+    server.refuseOperation('create_customer', { status: 422, code: 'validation_failed', details });
+    await renderApp({ role: 'technician', route: 'CustomerEditor' });
+    await fillField('Name or company', 'Jan Lis');
+    await fillField('E-mail', 'jan@firma.local');
+    await pressControl('Save customer');
+    await screen.findByRole('tab', { name: 'Devices' });
+    await navigate('UnsyncedChanges');
+    await screen.findByText(/did not accept this e-mail address/);
+    server.setHandler('create_customer', null);
+
+    await pressControl('Send without the e-mail address');
+
+    await screen.findByText('Everything is synced');
+    expect(server.listRecords('/customers')).toMatchObject([{ name: 'Jan Lis', email: null }]);
+  });
+
   test('leaves the queue on a confirmed Discard', async () => {
     await addRefusedNote(REASSIGNED);
 

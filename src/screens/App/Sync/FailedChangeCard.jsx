@@ -1,9 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
 import { Card, Column, IconTile, Row, Text } from '../../../components';
+import { findFieldRemoval } from '../../../sync/refusedFields';
 import ChangeDetails from './ChangeDetails';
 import { describeFailure, describeMutation } from './describeMutation';
 
 export default function FailedChangeCard({ mutation }) {
+  const { t } = useTranslation('sync');
   const { title, subtitle } = describeMutation(mutation);
+  const removal = findFieldRemoval(mutation);
   return (
     <Card>
       <Column gap="md">
@@ -16,7 +21,7 @@ export default function FailedChangeCard({ mutation }) {
             </Text>
           </Column>
         </Row>
-        <Text>{describeFailure(mutation.error)}</Text>
+        <Text>{removal ? t(`refusedFields.${removal.fieldName}`) : describeFailure(mutation.error)}</Text>
         <ChangeDetails mutation={mutation} />
       </Column>
     </Card>
