@@ -39,7 +39,10 @@ defineScenes('sync', [
       const { items } = await api.get('/stock-docs', { status: 'draft' });
       const params = { stockDocumentId: items.find(({ orderId }) => !orderId).id };
       await navigate('StockDocumentEditor', params);
-      await page.getByRole('button', { name: t('stepper.increase', { name: '' }) }).first().click();
+      await page
+        .getByRole('button', { name: t('stepper.increase', { name: '' }) })
+        .first()
+        .click();
       await page.reload();
       await navigate('StockDocumentEditor', params);
       await page.getByText(t('sync:draftRestored')).waitFor();

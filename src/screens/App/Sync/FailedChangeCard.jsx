@@ -21,7 +21,9 @@ export default function FailedChangeCard({ mutation }) {
             </Text>
           </Column>
         </Row>
-        <Text>{removal ? t(`refusedFields.${removal.fieldName}`) : describeFailure(mutation.error)}</Text>
+        <Text>
+          {removal ? t(`refusedFields.${removal.fieldName}`) : describeFailure(mutation.error)}
+        </Text>
         <ChangeDetails mutation={mutation} />
       </Column>
     </Card>
