@@ -17,12 +17,17 @@ export function isAnswered({ isChecked, numberValue, textValue }) {
   return isChecked || numberValue !== null || textValue !== null;
 }
 
+/** A text item holds remarks, so leaving it blank skips nothing. */
+export function countSkippedChecks(entries) {
+  return entries.filter((entry) => entry.type !== 'text' && !isAnswered(entry)).length;
+}
+
 /** A closed order keeps its checklist, of which the server stores the skipped items on sync. */
 function isChecklistFinal({ status, syncState, checklistAnswers = [] }) {
   return !OPEN_STATUSES.includes(status) && !(syncState && checklistAnswers.length > 0);
 }
 
-/** Returns the items of `template`, if any, with the answers of `order` to these and to removed items. */
+/** Returns the items of `template` with their answers, then the answers to removed items. */
 export function listChecklistEntries(order, template) {
   const answers = sortBy(order.checklistAnswers, 'position');
   if (!template || isChecklistFinal(order)) return answers;

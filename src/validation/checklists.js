@@ -18,7 +18,7 @@ export function createChecklistItemSchema(otherLabels) {
   });
 }
 
-/** By the field that holds a typed answer. A measurement, such as a temperature, can be negative. */
+/** By the answer's field. A measurement, such as a temperature, can be negative. */
 export const ANSWER_RULES = {
   numberValue: createDecimalRule({ decimalPlaces: 3, lessThan: 1e12, isSigned: true }),
   textValue: createTextRule(MAX_LENGTHS.longText),

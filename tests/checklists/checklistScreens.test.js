@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
 import { renderAppOffline } from '../support/offline';
-import { addOrder } from '../support/records';
+import { addOrder, buildOrderLine } from '../support/records';
 
 const BURNER = { label: 'Burner cleaned', type: 'tick', unit: null };
 const DRAUGHT = { label: 'Draught', type: 'number', unit: 'Pa' };
@@ -96,6 +96,19 @@ describe('answers', () => {
     await pressControl('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('closing an inspection with skipped checks asks first', async () => {
+    await openWorkTabOffline(addInspection({ status: 'done', lines: [buildOrderLine()] }));
+
+    await pressControl('Hand over');
+    await screen.findByText(/^2 items are not filled in/);
+    await pressControl('Fill in');
+
+    expect(
+      await screen.findByRole('button', { name: 'Hand over', disabled: false }),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Burner cleaned' })).toBeEnabled();
   });
 
   test("a colleague's checklist is read-only", async () => {

@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addDaysToDate, getToday } from '../../src/utils/dates';
-import { pressControl, renderApp, selectOption, server } from '../support/app';
+import { navigate, pressControl, renderApp, selectOption, server } from '../support/app';
+import { renderAppOffline } from '../support/offline';
 import { addCustomer, addOrder } from '../support/records';
 
 function addDueDevice(fields) {
@@ -46,6 +47,20 @@ test('a double tap creates one inspection, which replaces the button', async () 
   await waitForBodies('create_order', [
     expect.objectContaining({ deviceId: device.id, isInspection: true, dueDate: getToday() }),
   ]);
+});
+
+test('an inspection handed over offline is not offered again', async () => {
+  const device = addDueDevice();
+  const order = addOrder({ deviceId: device.id, isInspection: true, status: 'done' });
+  await renderAppOffline();
+  await navigate('OrderDetail', { orderId: order.id });
+  await pressControl('Hand over');
+  await screen.findByText('The order is closed');
+
+  await navigate('DeviceDetail', { deviceId: device.id });
+
+  await screen.findByRole('button', { name: /ZS\/1.*Not scheduled.*Handed over/ });
+  expect(screen.queryByText('Create order')).toBeNull();
 });
 
 test("Remind opens the device's service message", async () => {

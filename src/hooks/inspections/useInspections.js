@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
 import max from 'lodash/max';
 import { useMemo } from 'react';
@@ -6,16 +7,42 @@ import { OPEN_STATUSES } from '../../constants/orders';
 import { i18n } from '../../i18n';
 import { listDueDevices } from '../../services/api/inspections';
 import { useCompany, useCurrentUser } from '../../stores/sessionStore';
+import { applyPendingMutations } from '../../sync/applyPendingMutations';
+import { orderEntity } from '../../sync/entities/orderEntity';
+import { listCachedRecords } from '../../sync/recordCache';
 import { getToday } from '../../utils/dates';
 import { getNextServiceDate } from '../../utils/serviceDates';
 import { usePagedList } from '../common/usePagedList';
 import { useCompleteOrderList } from '../orders/useCompleteOrderList';
 import { useCreateOrder } from '../orders/useOrderWrites';
 import { useOwnTechnicianId } from '../schedule/useSchedule';
+import { useWriteQueue } from '../sync/useWriteQueue';
 
-/** The open inspection orders of one device, or of all, unsynced ones included. */
+function isUnsyncedHandover({ isInspection, status, syncState }) {
+  return isInspection && status === 'handed_over' && Boolean(syncState);
+}
+
+/**
+ * `ordersByDeviceId` holds the open inspection orders of one device, or of all, once they are
+ * loaded. One handed over offline counts as open, because its device's date has not moved yet.
+ */
 export function useOpenInspections(deviceId) {
-  return useCompleteOrderList({ deviceId, isInspection: true, status: OPEN_STATUSES });
+  const queryClient = useQueryClient();
+  const mutations = useWriteQueue((state) => state.mutations);
+  const { items, error, refetch } = useCompleteOrderList({
+    deviceId,
+    isInspection: true,
+    status: OPEN_STATUSES,
+  });
+
+  const ordersByDeviceId = useMemo(() => {
+    if (!items) return undefined;
+    const cachedOrders = listCachedRecords(queryClient, orderEntity);
+    const localOrders = applyPendingMutations(orderEntity, cachedOrders, mutations);
+    return keyBy([...localOrders.filter(isUnsyncedHandover), ...items], 'deviceId');
+  }, [queryClient, items, mutations]);
+
+  return { ordersByDeviceId, error, refetch };
 }
 
 /** The devices that are due for service, each with its `openOrder` if it has one. */
@@ -27,13 +54,13 @@ export function useDueDeviceList(filters) {
     fetchPage: listDueDevices,
     relatedEntities: ['customer', 'order'],
   });
-  const inspections = useOpenInspections();
-
-  const items = useMemo(() => {
-    if (!inspections.items) return undefined;
-    const ordersByDeviceId = keyBy(inspections.items, 'deviceId');
-    return devices.items?.map((device) => ({ ...device, openOrder: ordersByDeviceId[device.id] }));
-  }, [devices.items, inspections.items]);
+  const { ordersByDeviceId, ...inspections } = useOpenInspections();
+  const items = useMemo(
+    () =>
+      ordersByDeviceId &&
+      devices.items?.map((device) => ({ ...device, openOrder: ordersByDeviceId[device.id] })),
+    [devices.items, ordersByDeviceId],
+  );
 
   return {
     ...devices,

@@ -10,8 +10,8 @@ import ServiceDateBadge from './ServiceDateBadge';
 
 function ServiceDateCard({ device, date }) {
   const { t } = useTranslation('schedule');
-  const inspections = useOpenInspections(device.id).items;
-  const openOrder = inspections?.[0];
+  const { ordersByDeviceId } = useOpenInspections(device.id);
+  const openOrder = ordersByDeviceId?.[device.id];
   const isDue = !device.isArchived && countDaysUntil(date) <= SERVICE_LEAD_DAY_COUNT;
   const monthCount = device.serviceIntervalMonths;
   return (
@@ -23,7 +23,7 @@ function ServiceDateCard({ device, date }) {
           subtitle={monthCount && t('service.every', { count: monthCount })}
           trailing={isDue && <ServiceDateBadge date={date} />}
         />
-        {inspections && (isDue || openOrder) && (
+        {ordersByDeviceId && (isDue || openOrder) && (
           <InspectionActions canRemind device={device} openOrder={openOrder} />
         )}
       </Card>

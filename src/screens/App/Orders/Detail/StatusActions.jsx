@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '../../../../components';
+import { useConfirmSkippedItems } from '../../../../hooks/checklists/useConfirmSkippedItems';
 import { useChangeOrderStatus } from '../../../../hooks/orders/useChangeOrderStatus';
 import { useReturnUnrepairedAction } from '../../../../hooks/orders/useReturnUnrepairedAction';
 import { showError } from '../../../../stores/feedbackStore';
@@ -34,6 +35,7 @@ export default function StatusActions({ order, showsSecondary }) {
   const navigation = useNavigation();
   const changeOrderStatus = useChangeOrderStatus(order);
   const returnAction = useReturnUnrepairedAction(order);
+  const confirmSkippedItems = useConfirmSkippedItems(order);
   const [isChanging, setIsChanging] = useState(false);
   const [primaryName, secondaryName] = getActionNames(order);
 
@@ -46,7 +48,10 @@ export default function StatusActions({ order, showsSecondary }) {
   async function runAction(name) {
     setIsChanging(true);
     try {
-      await changeOrderStatus(ACTIONS[name].statuses);
+      const { statuses } = ACTIONS[name];
+      const isConfirmed = !statuses.includes('handed_over') || (await confirmSkippedItems());
+      if (isConfirmed) await changeOrderStatus(statuses);
+      else navigation.navigate('Work');
     } catch (error) {
       showError(error);
       if (error.code === 'order_has_no_lines') navigation.navigate('Work');
