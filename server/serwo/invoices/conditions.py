@@ -29,4 +29,4 @@ def match_missing_ksef_number() -> ColumnElement[bool]:
 
 
 def match_overdue() -> ColumnElement[bool]:
-    return and_(Invoice.balance > 0, Invoice.due_date < get_today())
+    return and_(Invoice.balance > 0, Invoice.balance_due_date < get_today())

@@ -112,7 +112,7 @@ def check_receipt_not_invoiced(session: Session, receipt: Invoice) -> None:
         )
 
 
-def resolve_correction_dates(correction: Invoice, original: Invoice) -> None:
+def resolve_correction_dates(correction: Invoice, original: Invoice, company: Company) -> None:
     correction.issue_date = correction.requested_issue_date or get_today()
     if correction.issue_date < original.issue_date:
         raise InvalidFieldsError({"issueDate": "before_original"})
@@ -123,7 +123,10 @@ def resolve_correction_dates(correction: Invoice, original: Invoice) -> None:
     # An invoice can precede its sale, and there is nothing to correct before the sale's period.
     effective_date = max(correction.issue_date, original.sale_date)
     correction.sale_date = original.sale_date if is_retroactive else effective_date
-    correction.due_date = original.due_date
+    due_date = original.due_date
+    if correction.total_gross > 0:
+        due_date = max(due_date, snapshots.get_default_due_date(correction, company))
+    correction.due_date = correction.balance_due_date = due_date
 
 
 def refresh_correction(
@@ -145,7 +148,7 @@ def refresh_correction(
         difference = sum_lines(correction.lines)
     store_totals(correction, difference)
 
-    resolve_correction_dates(correction, original)
+    resolve_correction_dates(correction, original, company)
     snapshots.store_seller(correction, company)
     snapshots.store_exemption_basis(
         correction, original.vat_exemption_basis or company.vat_exemption_basis

@@ -89,7 +89,7 @@ def build_invoice_response(session: Session, invoice: Invoice) -> InvoiceRespons
         customer_name=customer.name if customer else None,
         customer_email=customer.email if customer else None,
         order_number=order.number if order else None,
-        is_overdue=invoice.balance > 0 and invoice.due_date < get_today(),
+        is_overdue=invoice.balance > 0 and invoice.balance_due_date < get_today(),
         lines=[collect_line_fields(line, invoice) for line in invoice.lines],
         advances=invoice.advances if order else [],
         current_lines=[

@@ -9,7 +9,7 @@ from serwo.companies.service import get_company
 from serwo.core.clock import get_now, get_today
 from serwo.core.errors import ConflictError
 from serwo.core.records import lock_record
-from serwo.invoices.balances import add_to_balance
+from serwo.invoices.balances import add_to_balance, update_balance_due_date
 from serwo.invoices.conditions import match_issued
 from serwo.invoices.corrections import lock_corrected_state, refresh_correction
 from serwo.invoices.drafts import refresh_draft
@@ -37,11 +37,9 @@ def update_order(order: Order, invoice: Invoice) -> None:
         order.advance_gross -= deduction.gross
 
 
-def update_original_balance(session: Session, original: Invoice, correction: Invoice) -> None:
-    """Add `correction` to the balance of `original`, or of the receipt that it repeats."""
-    receipt_id = original.receipt_id
-    receivable = lock_record(session, Invoice, receipt_id) if receipt_id else original
-    add_to_balance(receivable, correction.total_gross)
+def lock_receivable(session: Session, original: Invoice) -> Invoice:
+    """Return the holder of a locked `original`'s balance: itself, or the receipt it repeats."""
+    return lock_record(session, Invoice, original.receipt_id) if original.receipt_id else original
 
 
 def assign_receipt_customer(session: Session, invoice: Invoice) -> None:
@@ -67,7 +65,7 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     state = lock_corrected_state(session, invoice.corrects_id) if invoice.corrects_id else None
     if state:
         refresh_correction(session, invoice, state, company=company, order=order)
-        update_original_balance(session, state.original, invoice)
+        receivable = lock_receivable(session, state.original)
     else:
         refresh_draft(session, invoice, company=company, order=order)
         if not invoice.lines:
@@ -87,6 +85,8 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     if invoice.is_receivable:
         add_to_balance(invoice, invoice.total_gross)
     if state:
+        add_to_balance(receivable, invoice.total_gross)
+        update_balance_due_date(session, receivable)
         update_stock_drafts(session, invoice, state)
     store_ksef_file(session, invoice, is_demo=company.is_demo)
     session.flush()

@@ -86,7 +86,9 @@ class Invoice(TenantModel):
         create_reference_index("proforma_id", unique=True),
         create_reference_index("receipt_id", unique=True),
         create_reference_index("ksef_number", unique=True),
-        create_partial_index("open_balance", "customer_id", "due_date", where="balance <> 0"),
+        create_partial_index(
+            "open_balance", "customer_id", "balance_due_date", where="balance <> 0"
+        ),
         create_partial_index("draft", "issue_date", where="status = 'draft'"),
         create_search_index("invoices"),
     )
@@ -132,6 +134,8 @@ class Invoice(TenantModel):
     # Both stay 0 unless `is_receivable`. Only `serwo.invoices.balances` writes them.
     paid: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     balance: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    # `due_date`, or a correction's due date when only increases by corrections are unpaid.
+    balance_due_date: Mapped[date]
 
     # Snapshots, taken on each save of a draft and for the last time on issue.
     seller_name: Mapped[str]

@@ -151,6 +151,7 @@ class InvoiceSummary(InvoiceReference):
     total_vat: Money
     paid: Money
     balance: Money
+    balance_due_date: date = Field(description="The due date of the oldest unpaid amount.")
     is_overdue: bool
     ksef_number: str | None
 

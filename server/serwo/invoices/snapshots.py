@@ -23,12 +23,16 @@ def get_default_sale_date(invoice: Invoice, order: Order | None) -> date:
     return invoice.issue_date
 
 
-def resolve_dates(invoice: Invoice, company: Company, order: Order | None) -> None:
+def get_default_due_date(invoice: Invoice, company: Company) -> date:
     is_transfer = invoice.payment_method is PaymentMethod.TRANSFER
-    payment_term = timedelta(days=company.payment_term_days if is_transfer else 0)
+    return invoice.issue_date + timedelta(days=company.payment_term_days if is_transfer else 0)
+
+
+def resolve_dates(invoice: Invoice, company: Company, order: Order | None) -> None:
     invoice.issue_date = invoice.requested_issue_date or get_today()
     invoice.sale_date = invoice.requested_sale_date or get_default_sale_date(invoice, order)
-    invoice.due_date = invoice.requested_due_date or invoice.issue_date + payment_term
+    invoice.due_date = invoice.requested_due_date or get_default_due_date(invoice, company)
+    invoice.balance_due_date = invoice.due_date
 
 
 def store_seller(invoice: Invoice, company: Company) -> None:

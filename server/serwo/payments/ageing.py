@@ -1,9 +1,10 @@
 """Ageing rules as SQL expressions. Invoices and payables share them."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 from enum import StrEnum
 
 from sqlalchemy import ColumnElement, Integer, case, literal, type_coerce
+from sqlalchemy.orm import InstrumentedAttribute
 
 from serwo.core.clock import get_today
 from serwo.invoices.models import Invoice
@@ -30,12 +31,16 @@ MAX_DAYS_OVERDUE = {
 OUTSTANDING_BUCKETS = (*MAX_DAYS_OVERDUE, AgeingBucket.OVER_90)
 
 
+def get_due_date_column(model: DocumentModel) -> InstrumentedAttribute[date]:
+    return Invoice.balance_due_date if model is Invoice else Payable.due_date
+
+
 def match_overdue_document(model: DocumentModel) -> ColumnElement[bool]:
-    return (model.balance > 0) & (model.due_date < get_today())
+    return (model.balance > 0) & (get_due_date_column(model) < get_today())
 
 
 def build_days_overdue(model: DocumentModel) -> ColumnElement[int]:
-    day_count = type_coerce(literal(get_today()) - model.due_date, Integer)
+    day_count = type_coerce(literal(get_today()) - get_due_date_column(model), Integer)
     return case((match_overdue_document(model), day_count), else_=0)
 
 
@@ -44,7 +49,7 @@ def build_bucket(model: DocumentModel) -> ColumnElement[str]:
     return case(
         (model.balance < 0, AgeingBucket.TO_REFUND.value),
         *(
-            (model.due_date >= today - timedelta(days=max_days), bucket.value)
+            (get_due_date_column(model) >= today - timedelta(days=max_days), bucket.value)
             for bucket, max_days in MAX_DAYS_OVERDUE.items()
         ),
         else_=AgeingBucket.OVER_90.value,

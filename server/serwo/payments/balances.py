@@ -16,6 +16,7 @@ from serwo.payments.ageing import (
     DocumentModel,
     build_bucket,
     build_days_overdue,
+    get_due_date_column,
     match_overdue_document,
 )
 from serwo.payments.models import Payable
@@ -70,7 +71,7 @@ def group_by_party(model: DocumentModel, party_id: Label[Any]) -> Subquery:
         *build_amount_columns(model),
         func.bool_or(match_overdue_document(model)).label("is_overdue"),
         func.max(build_days_overdue(model)).label("days_overdue"),
-        func.min(model.due_date).filter(model.balance > 0).label("earliest_due_date"),
+        func.min(get_due_date_column(model)).filter(model.balance > 0).label("earliest_due_date"),
         *(
             sum_balance(model, bucket_name == bucket.value).label(bucket.value)
             for bucket in OUTSTANDING_BUCKETS

@@ -8,7 +8,12 @@ from sqlalchemy.orm import Session
 from serwo.core.pagination import Page, fetch_page
 from serwo.core.search import match_search_text
 from serwo.invoices.models import Invoice
-from serwo.payments.ageing import DocumentModel, build_bucket, build_days_overdue
+from serwo.payments.ageing import (
+    DocumentModel,
+    build_bucket,
+    build_days_overdue,
+    get_due_date_column,
+)
 from serwo.payments.models import Payable
 from serwo.payments.payable_queries import match_payable_search
 from serwo.payments.schemas import (
@@ -34,7 +39,7 @@ def fetch_open_documents(
     statement = statement.where(model.balance != 0).add_columns(
         model.id,
         model.issue_date,
-        model.due_date,
+        get_due_date_column(model).label("due_date"),
         model.paid,
         model.balance,
         (model.paid + model.balance).label("gross"),
@@ -43,7 +48,7 @@ def fetch_open_documents(
     )
     if query.bucket:
         statement = statement.where(build_bucket(model) == query.bucket.value)
-    sort_key = (model.due_date, model.created_at, model.id)
+    sort_key = (get_due_date_column(model), model.created_at, model.id)
     return fetch_page(session, statement, item_model=item_model, query=query, sort_key=sort_key)
 
 

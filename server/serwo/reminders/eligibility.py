@@ -26,7 +26,7 @@ class UnpaidInvoice(ApiModel):
     customer_id: UUID
     number: str
     ksef_number: str | None
-    due_date: date
+    balance_due_date: date
     balance: Decimal
     next_reminder_date: date
 
@@ -44,7 +44,10 @@ def build_next_reminder_date() -> ColumnElement[date]:
     )
     last_reminder_date = build_business_date(last_reminded_at)
     return func.greatest(
-        get_today(), Invoice.due_date + 1, last_reminder_date + REMINDER_INTERVAL_DAYS, type_=Date
+        get_today(),
+        Invoice.balance_due_date + 1,
+        last_reminder_date + REMINDER_INTERVAL_DAYS,
+        type_=Date,
     )
 
 
@@ -58,7 +61,7 @@ def load_unpaid_invoices(
             build_next_reminder_date().label("next_reminder_date"),
         )
         .where(Invoice.balance > 0, Invoice.customer_id.in_(customer_ids))
-        .order_by(Invoice.due_date, Invoice.issued_at, Invoice.number)
+        .order_by(Invoice.balance_due_date, Invoice.issued_at, Invoice.number)
     )
     invoices_by_customer_id = defaultdict(list)
     for invoice in fetch_items(session, statement, UnpaidInvoice):

@@ -38,7 +38,7 @@ def plan_customer_reminder(
     is_within_daily_limit: bool,
 ) -> ReminderRecipient | ReminderSkipCode:
     today = get_today()
-    if not any(invoice.due_date < today for invoice in unpaid_invoices):
+    if not any(invoice.balance_due_date < today for invoice in unpaid_invoices):
         return ReminderSkipCode.NOT_OVERDUE
     invoices = [invoice for invoice in unpaid_invoices if invoice.next_reminder_date <= today]
     if not invoices:

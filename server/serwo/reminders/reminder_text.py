@@ -21,7 +21,7 @@ def sum_balances(invoices: Sequence[UnpaidInvoice]) -> Decimal:
 
 
 def format_invoice_line(invoice: UnpaidInvoice) -> str:
-    due_date = format_date(invoice.due_date)
+    due_date = format_date(invoice.balance_due_date)
     line = f"{invoice.number}: {format_money(invoice.balance)}, termin {due_date}"
     return f"{line}, nr KSeF {invoice.ksef_number}" if invoice.ksef_number else line
 

@@ -16,10 +16,10 @@ import BalanceBadge from './BalanceBadge';
 function StatusBadge({ invoice }) {
   const { t } = useTranslation('invoices');
   if (isDraft(invoice)) return <Badge label={t('statuses.draft')} />;
-  const { status, paid, balance, dueDate } = invoice;
+  const { status, paid, balance, balanceDueDate } = invoice;
   // A reference omits `balance`. A document that takes no payments stays "issued" at 0.
   if (balance === undefined || (status === 'issued' && Big(balance).eq(0))) return null;
-  return <BalanceBadge paid={paid} balance={balance} dueDate={dueDate} />;
+  return <BalanceBadge paid={paid} balance={balance} dueDate={balanceDueDate} />;
 }
 
 /** A sales document in a list or a card. It opens the document. */

@@ -1321,6 +1321,7 @@ def upgrade() -> None:
         sa.Column("total_gross", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("paid", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("balance", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("balance_due_date", sa.Date(), nullable=False),
         sa.Column("seller_name", sa.Text(), nullable=False),
         sa.Column("seller_nip", sa.Text(), nullable=True),
         sa.Column("seller_address", sa.Text(), nullable=True),
@@ -1436,7 +1437,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_invoices_open_balance",
         "invoices",
-        ["company_id", "customer_id", "due_date"],
+        ["company_id", "customer_id", "balance_due_date"],
         unique=False,
         postgresql_where=sa.text("balance <> 0"),
     )

@@ -10,7 +10,7 @@ import { sumMoney } from '../../../../utils/money';
 /** The balance, or for a document that takes no payments its total and the reason. */
 export default function AmountCard({ invoice }) {
   const { t } = useTranslation('invoices');
-  const { paid, balance, dueDate, totalGross } = invoice;
+  const { paid, balance, balanceDueDate, totalGross } = invoice;
 
   if (!invoice.isReceivable) {
     return (
@@ -31,7 +31,7 @@ export default function AmountCard({ invoice }) {
   const correctedGross = sumMoney([paid, balance]);
   return (
     <>
-      <BalanceCard total={correctedGross} paid={paid} balance={balance} dueDate={dueDate} />
+      <BalanceCard total={correctedGross} paid={paid} balance={balance} dueDate={balanceDueDate} />
       {!Big(correctedGross).eq(totalGross) && (
         <Notice
           {...INVOICE_ICONS.correction}
