@@ -1,5 +1,4 @@
 import { defineScenes, disconnectApi } from '../support';
-import { findCustomer } from '../support/customers';
 import { clickButton, clickTab } from '../support/orders';
 
 const LINES = [
@@ -7,12 +6,22 @@ const LINES = [
   ['part', 'Klawiatura podświetlana', 'szt.', '1', '289'],
 ].map(([kind, name, unit, qty, unitNet]) => ({ kind, name, unit, qty, unitNet, vatRate: '23' }));
 
+async function createDevice(api) {
+  const customer = await api.post('/customers', {
+    name: 'Biuro Rachunkowe Saldo',
+    phone: '+48600100200',
+    email: 'saldo@example.com',
+  });
+  const fields = { kind: 'Laptop', model: 'ThinkPad T14', serial: 'PF3K8L2M' };
+  return { customer, device: await api.post('/devices', { ...fields, customerId: customer.id }) };
+}
+
 /** Creates an order above its cost limit. `answer` is "pending", "accepted" or "declined". */
 async function createOrder(api, { answer, statuses = ['in_progress'] } = {}) {
-  const { items: devices } = await api.get('/devices', { q: 'ThinkPad' });
+  const { customer, device } = await createDevice(api);
   const order = await api.post('/orders', {
-    customerId: devices[0].customerId,
-    deviceId: devices[0].id,
+    customerId: customer.id,
+    deviceId: device.id,
     location: 'workshop',
     fault: 'Nie ładuje baterii. Klawiatura zalana herbatą.',
     accessories: 'Zasilacz 65 W, torba',
@@ -35,12 +44,10 @@ async function createOrder(api, { answer, statuses = ['in_progress'] } = {}) {
 async function openOrder({ api, navigate }, options) {
   const order = await createOrder(api, options);
   await navigate('OrderDetail', { orderId: order.id });
-  return order;
 }
 
 async function fillEditor({ page, api, navigate, t }) {
-  await navigate('OrderEditor', { customer: await findCustomer(api, 'Biuro Rachunkowe') });
-  await page.getByRole('radio', { name: /ThinkPad/ }).click();
+  await navigate('OrderEditor', await createDevice(api));
   await page.getByLabel(t('orders:fields.faultDescription')).fill('Nie ładuje baterii.');
   await page.getByRole('button', { name: t('intake:moreDetails.title') }).click();
   await page.getByLabel(t('intake:fields.accessories')).fill('Zasilacz 65 W, torba');
@@ -63,7 +70,7 @@ const STATUS_PAGE_STATES = {
   cancelled: { statuses: ['cancelled'] },
 };
 
-defineScenes('intake', [
+const SCENES = [
   { name: 'editor', height: 1300, steps: fillEditor },
   {
     name: 'created',
@@ -104,8 +111,13 @@ defineScenes('intake', [
     },
   },
   {
-    name: 'list',
-    steps: ({ page, t }) => clickTab(page, t('orders:title')),
+    name: 'report-email',
+    async steps(context) {
+      const { page, t } = context;
+      await openOrder(context, { answer: 'accepted', statuses: ['in_progress', 'done'] });
+      await page.getByRole('button', { name: t('intake:documents.names.service-report') }).click();
+      await clickButton(page, t('invoices:email.title'));
+    },
   },
   {
     name: 'report-offline',
@@ -131,4 +143,10 @@ defineScenes('intake', [
     height: options.answer && 1250,
     steps: async (context) => openStatusPage(context, await createOrder(context.api, options)),
   })),
-]);
+];
+
+// Each scene creates an order, which would crowd the seeded lists of other areas.
+defineScenes(
+  'intake',
+  SCENES.map((scene) => ({ ...scene, isEmpty: true })),
+);

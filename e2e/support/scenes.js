@@ -52,7 +52,7 @@ function defineScene(area, scene) {
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', testInfo.project.name, fileName),
     });
-    await recordCapturedRoute(page, stack);
+    if (page.url().startsWith(stack.previewUrl)) await recordCapturedRoute(page, stack);
     expect.soft(await findUntranslatedKeys(page), 'Untranslated keys').toEqual([]);
     expect.soft(await findAccessibilityViolations(page), 'Accessibility violations').toEqual([]);
   });

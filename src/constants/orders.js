@@ -20,9 +20,3 @@ export const SCHEDULE_ICON = 'calendar-month-outline';
 export const INSPECTION_ICON = 'calendar-sync-outline';
 export const PRIORITY_TONES = { high: 'amber', urgent: 'red' };
 export const ESTIMATE_TONES = { pending: 'amber', accepted: 'green', declined: 'red' };
-
-export const ORDER_DOCUMENT_ICONS = {
-  'intake-receipt': 'receipt-text-outline',
-  'device-label': 'qrcode',
-  'service-report': 'file-sign',
-};

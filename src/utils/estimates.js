@@ -1,4 +1,5 @@
 import { Big } from 'big.js';
+import isEqual from 'lodash/isEqual';
 
 import { OPEN_STATUSES } from '../constants/orders';
 import { isCovered } from './coverage';
@@ -9,8 +10,13 @@ export function hasEstimate(order) {
   return Boolean(order.estimateStatus) && !isCovered(order);
 }
 
-export function isEstimateOutdated({ estimate, totalGross }) {
-  return !Big(estimate.totalGross).eq(totalGross);
+/** Returns what the customer sees of each line, with decimals in one notation. */
+function listQuotedValues({ lines }) {
+  return lines.map(({ name, unit, qty, gross }) => [name, unit, Big(qty).toFixed(), gross]);
+}
+
+export function isEstimateOutdated(order) {
+  return !isEqual(listQuotedValues(order.estimate), listQuotedValues(order));
 }
 
 /** An estimate that still matches the order is replaced only after it is declined. */

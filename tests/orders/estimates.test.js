@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getCostLimitExcess } from '../../src/utils/estimates';
+import { getCostLimitExcess, isEstimateOutdated } from '../../src/utils/estimates';
 import { navigate, pressControl, renderApp, server } from '../support/app';
 import { addOrder, buildOrderLine } from '../support/records';
 
@@ -31,6 +31,15 @@ test.each([
   const order = { status: 'in_progress', costLimitGross: '200.00', ...TOTALS, ...fields };
 
   expect(getCostLimitExcess(order)).toBe(expected);
+});
+
+test.each([
+  [{ name: 'Diagnosis' }, true],
+  [{ qty: '2.000' }, false],
+])('after the line change %j, the estimate is outdated: %s', (changes, expected) => {
+  const order = { ...buildEstimateFields('pending'), lines: [buildOrderLine(changes)] };
+
+  expect(isEstimateOutdated(order)).toBe(expected);
 });
 
 test('an order over its cost limit warns and offers an estimate', async () => {

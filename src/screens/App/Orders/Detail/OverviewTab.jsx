@@ -1,8 +1,9 @@
-import { ActionBar, ScrollContent } from '../../../../components';
+import { ActionBar, Card, ScrollContent } from '../../../../components';
 import { UNFINISHED_STATUSES, UNSTARTED_STATUSES } from '../../../../constants/orders';
 import { OFFICE_ROLES } from '../../../../constants/roles';
 import { useHasRole } from '../../../../stores/sessionStore';
 import { canEditFields } from '../../../../utils/orders';
+import DocumentRow from '../Documents/DocumentRow';
 import DocumentsSection from '../Documents/DocumentsSection';
 import IntakePrintCard from '../Documents/IntakePrintCard';
 import EstimateSection from '../Estimate/EstimateSection';
@@ -25,6 +26,11 @@ export default function OverviewTab({ order, isNew }) {
       <ScrollContent>
         {isIntake && <IntakePrintCard order={order} />}
         <StatusProgress order={order} />
+        {!isUnfinished && (
+          <Card isList>
+            <DocumentRow order={order} kind="service-report" />
+          </Card>
+        )}
         {!isUnfinished && invoicesSection}
         <EstimateSection order={order} />
         <FaultCard order={order} />
@@ -32,7 +38,7 @@ export default function OverviewTab({ order, isNew }) {
         <PlanCard order={order} />
         <CoverageCard order={order} />
         {isUnfinished && invoicesSection}
-        <DocumentsSection order={order} />
+        <DocumentsSection order={order} showsReport={isUnfinished} />
         <StatusHistory order={order} />
       </ScrollContent>
       {canEditFields(order) && (

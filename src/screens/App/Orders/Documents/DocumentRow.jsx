@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, ListRow } from '../../../../components';
-import { ORDER_DOCUMENT_ICONS } from '../../../../constants/orders';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
 import {
   usePrintOrderDocument,
@@ -9,7 +8,12 @@ import {
 } from '../../../../hooks/orders/useOrderDocuments';
 import ReportEmailSheet from './ReportEmailSheet';
 
-/** `kind` is a key of ORDER_DOCUMENT_ICONS. */
+const DOCUMENT_ICONS = {
+  'intake-receipt': 'receipt-text-outline',
+  'device-label': 'qrcode',
+  'service-report': 'file-sign',
+};
+
 export default function DocumentRow({ order, kind }) {
   const { t } = useTranslation('intake');
   const menu = useDisclosure();
@@ -41,7 +45,7 @@ export default function DocumentRow({ order, kind }) {
   return (
     <>
       <ListRow
-        icon={ORDER_DOCUMENT_ICONS[kind]}
+        icon={DOCUMENT_ICONS[kind]}
         title={title}
         subtitle={t(`documents.descriptions.${kind}`)}
         onPress={menu.open}

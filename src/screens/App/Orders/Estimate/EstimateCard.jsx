@@ -103,7 +103,7 @@ export default function EstimateCard({ order, onReplace }) {
           <EstimateLines source={estimate} />
         </BottomSheet>
       )}
-      {answerSheet.isOpen && <AnswerSheet order={order} onClose={answerSheet.close} />}
+      {canAnswer && answerSheet.isOpen && <AnswerSheet order={order} onClose={answerSheet.close} />}
     </>
   );
 }

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, ErrorNotice } from '../../../../components';
 import { useComposeOrderMessage } from '../../../../hooks/orders/useComposeOrderMessage';
 import { useCreateEstimate } from '../../../../hooks/orders/useOrderDocuments';
-import { useIsOffline } from '../../../../stores/connectionStore';
 import { showSnackbar } from '../../../../stores/feedbackStore';
 import EstimateLines from './EstimateLines';
 
 /** Previews the order's current lines, and stores them as its estimate. */
 export default function NewEstimateSheet({ order, onClose }) {
   const { t } = useTranslation('intake');
-  const isOffline = useIsOffline();
   const { mutate, isPending, error } = useCreateEstimate(order);
   const composeMessage = useComposeOrderMessage(order);
 
@@ -34,9 +32,10 @@ export default function NewEstimateSheet({ order, onClose }) {
         onPress={() => createEstimate(() => composeMessage('estimate'))}
       />
       <Button
+        needsConnection
         variant="tonal"
         label={t('estimate.save')}
-        disabled={isPending || isOffline}
+        disabled={isPending}
         onPress={() => createEstimate(() => showSnackbar(t('estimate.saved')))}
       />
     </>
