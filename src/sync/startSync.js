@@ -59,9 +59,21 @@ export function startSync(workspace, signal) {
     queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   }
 
+  // The socket reconnects when the server restarts, which may have fixed the cause of the error.
+  async function retryAfterServerErrors() {
+    const { mutations, retryMutations } = writeQueue.getState();
+    const failedMutations = mutations.filter(({ error }) => error?.code === 'internal_error');
+    if (failedMutations.length === 0) return;
+    await retryMutations(failedMutations.map(({ id }) => id));
+    requestFlush();
+  }
+
   const reconnectSocket = startLiveUpdates({
     signal,
-    onSubscribe: synchronizeAll,
+    onSubscribe() {
+      synchronizeAll();
+      retryAfterServerErrors();
+    },
     onUnauthorized: requestSessionRefresh,
     onChanges(changes) {
       invalidateChanges(queryClient, changes);

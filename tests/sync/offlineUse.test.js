@@ -34,6 +34,7 @@ async function startWithQueuedNotes(noteCount) {
     JSON.stringify({ version: 1, mutations }),
   );
   await restartApp(adapters);
+  return adapters;
 }
 
 describe('reading', () => {
@@ -181,6 +182,17 @@ describe('a refused change', () => {
 
     await screen.findByText('Everything is synced');
     expect(server.listRecords('/notes')).toMatchObject([{ text: 'Gate code 1234' }]);
+  });
+
+  test('is sent again on the next connection if a server error was the cause', async () => {
+    server.refuseOperation('create_note', { code: 'internal_error' });
+    const adapters = await startWithQueuedNotes(1);
+    await screen.findByText('1 change needs your decision.');
+    server.setHandler('create_note', null);
+
+    await restartApp(adapters);
+
+    await waitFor(() => expect(server.listRecords('/notes')).toHaveLength(1));
   });
 
   test('is applied with the other refused ones on Retry all', async () => {
