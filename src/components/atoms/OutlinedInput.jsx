@@ -49,7 +49,8 @@ export default function OutlinedInput({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   input: { fontSize: typography.body.fontSize },
-  singleLine: { height: FIELD_HEIGHT },
+  // Paper draws the outline 2 pt taller than `height`.
+  singleLine: { height: FIELD_HEIGHT - 2 },
   multilineContent: { minHeight: 96, paddingTop: spacing.lg },
   contentBeforeTrailing: { paddingRight: TOUCH_TARGET_SIZE + spacing.xs },
   outline: { borderRadius: radius.input },

@@ -7,15 +7,16 @@ import Text from '../atoms/Text';
 export default function DetailRow({ label, value }) {
   if (!value) return null;
   return (
-    <Row gap="lg" align="baseline">
-      <Text variant="caption" color="textSecondary" style={styles.label}>
+    <Row wrap gap="lg" align="baseline">
+      <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text fill selectable align="right">
+      <Text selectable align="right" style={styles.value}>
         {value}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '50%' } });
+// A value that does not fit beside its label moves to its own line.
+const styles = StyleSheet.create({ value: { flexGrow: 1, maxWidth: '100%' } });

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { spacing } from '../../themes';
-import Column from '../atoms/Column';
 import Icon from '../atoms/Icon';
 import IconTile from '../atoms/IconTile';
 import Row from '../atoms/Row';
+import SplitRow from '../atoms/SplitRow';
 import SyncMark from '../atoms/SyncMark';
 import Text from '../atoms/Text';
 
@@ -27,7 +27,10 @@ export default function ListRow({
   const content = (
     <View style={styles.row}>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <Column fill>
+      <SplitRow
+        fill
+        trailing={trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+      >
         <Row gap="xs">
           <Text variant="bodyStrong" numberOfLines={2}>
             {title}
@@ -40,8 +43,7 @@ export default function ListRow({
           </Text>
         )}
         {badge && <Row style={styles.badge}>{badge}</Row>}
-      </Column>
-      {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+      </SplitRow>
     </View>
   );
   if (!onPress) return content;

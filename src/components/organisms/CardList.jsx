@@ -49,15 +49,18 @@ const createStyles = ({ colors }) =>
     heading: { marginTop: spacing.sm },
     row: {
       borderWidth: 1,
-      borderTopWidth: 0,
+      borderBottomWidth: 0,
       borderColor: colors.border,
       backgroundColor: colors.surface,
       overflow: 'hidden',
     },
     firstRow: {
-      borderTopWidth: 1,
       borderTopLeftRadius: radius.card,
       borderTopRightRadius: radius.card,
     },
-    lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+    lastRow: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    },
   });

@@ -47,7 +47,7 @@ export default function ScreenHeader({
           />
         )}
         <View style={styles.titles}>
-          <Text role="heading" variant="title" color="onHeader" numberOfLines={1}>
+          <Text role="heading" variant="title" color="onHeader" numberOfLines={subtitle ? 1 : 2}>
             {title}
           </Text>
           {Boolean(subtitle) && (

@@ -3,7 +3,7 @@ import { Big } from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Amount, Badge, Column, Row, Text, Touchable } from '../../../components';
+import { Amount, Badge, Column, Row, SplitRow, Text, Touchable } from '../../../components';
 import { spacing } from '../../../themes';
 import { formatShortDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/formatNumbers';
@@ -28,6 +28,16 @@ export default function PartyRow({ party, balance, leading, footnote }) {
       t('refundAmount', { amount: formatMoney(refundTotal) }),
     footnote,
   ];
+  const amount = (
+    <Column align="flex-end" gap="xs">
+      <Amount
+        value={isRefundOnly ? Big(refundTotal).neg() : outstandingTotal}
+        variant="bodyStrong"
+      />
+      {isOverdue && <Badge tone="red" label={t('daysOverdue', { count: balance.daysOverdue })} />}
+      {isRefundOnly && <Badge tone="teal" label={t('statuses.to_refund')} />}
+    </Column>
+  );
 
   return (
     <Row gap="none" align="stretch">
@@ -36,26 +46,14 @@ export default function PartyRow({ party, balance, leading, footnote }) {
         onPress={() => navigation.navigate('PartyBalance', party)}
         style={[styles.content, !leading && styles.paddedContent]}
       >
-        <Row gap="md" align="flex-start">
-          <Column fill>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {party.name}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
-            </Text>
-          </Column>
-          <Column align="flex-end" gap="xs">
-            <Amount
-              value={isRefundOnly ? Big(refundTotal).neg() : outstandingTotal}
-              variant="bodyStrong"
-            />
-            {isOverdue && (
-              <Badge tone="red" label={t('daysOverdue', { count: balance.daysOverdue })} />
-            )}
-            {isRefundOnly && <Badge tone="teal" label={t('statuses.to_refund')} />}
-          </Column>
-        </Row>
+        <SplitRow align="flex-start" trailing={amount}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {party.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        </SplitRow>
         {footnotes.filter(Boolean).map((text) => (
           <Text key={text} variant="caption" color="textSecondary">
             {text}

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
-  Column,
+  CardList,
   ListRow,
-  PagedList,
   QueryBoundary,
   Screen,
   ScrollContent,
@@ -18,7 +16,6 @@ import { useOfflineProduct, useSaveProduct } from '../../../hooks/catalog/usePro
 import { useArchiveAction } from '../../../hooks/common/useArchive';
 import { useStockLevelList, useStockMovementList } from '../../../hooks/stock/useStockLevels';
 import { useHasRole } from '../../../stores/sessionStore';
-import { spacing } from '../../../themes';
 import { formatRelativeDate } from '../../../utils/dates';
 import { formatSignedQuantity } from '../../../utils/stock';
 import { joinDetails } from '../../../utils/text';
@@ -42,13 +39,13 @@ function PartContent({ product }) {
   const { t } = useTranslation('catalog');
   const levelList = useStockLevelList({ productId: product.id });
   return (
-    <PagedList
+    <CardList
       list={useStockMovementList(product.id)}
       header={
-        <Column gap="md" style={styles.header}>
+        <>
           <ProductSummary product={product} levelList={levelList} />
           <Section title={t('movements')} />
-        </Column>
+        </>
       }
       renderItem={(movement) => <MovementRow movement={movement} />}
       emptyState={{
@@ -97,5 +94,3 @@ export default function ProductDetailScreen({ route }) {
     </QueryBoundary>
   );
 }
-
-const styles = StyleSheet.create({ header: { padding: spacing.lg, paddingBottom: 0 } });

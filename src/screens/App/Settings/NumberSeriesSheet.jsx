@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Chip, ChipRow, FormSheet, Notice, Text, TextField } from '../../../components';
+import {
+  Card,
+  Chip,
+  ChipRow,
+  FormSheet,
+  LabeledText,
+  Notice,
+  TextField,
+} from '../../../components';
 import { useForm } from '../../../hooks/common/useForm';
 import { useUpdateNumberSeries } from '../../../hooks/settings/useSettings';
 import { showSnackbar } from '../../../stores/feedbackStore';
@@ -49,12 +57,14 @@ export default function NumberSeriesSheet({ series, onClose }) {
       onClose={onClose}
     >
       <Card>
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('example')}
-        </Text>
-        <Text variant="headline" color="primary" align="center" aria-live="polite">
-          {formatExample(form.values)}
-        </Text>
+        <LabeledText
+          label={t('example')}
+          value={formatExample(form.values)}
+          variant="headline"
+          color="primary"
+          align="center"
+          aria-live="polite"
+        />
       </Card>
       <TextField name="pattern" type="verbatim" label={t('pattern')} hint={t('patternHint')} />
       {unusedPlaceholders.length > 0 && (

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, QueryBoundary, Screen, ScrollContent, Section } from '../../../components';
-import { STOCK_DOCUMENT_TYPES } from '../../../constants/stock';
+import { INVOICE_ICONS } from '../../../constants/invoices';
+import { STOCK_DOCUMENT_ICONS, STOCK_DOCUMENT_TYPES } from '../../../constants/stock';
 import { useNumberSeries } from '../../../hooks/settings/useSettings';
 import NumberSeriesSheet from './NumberSeriesSheet';
 
@@ -10,6 +11,11 @@ const DOCUMENT_TYPES_BY_GROUP = {
   service: ['order'],
   finance: ['invoice', 'correction', 'advance', 'proforma', 'receipt'],
   stock: STOCK_DOCUMENT_TYPES,
+};
+const DOCUMENT_ICONS = {
+  order: { icon: 'wrench-outline' },
+  ...INVOICE_ICONS,
+  ...STOCK_DOCUMENT_ICONS,
 };
 
 export default function NumberingSettingsScreen() {
@@ -20,6 +26,7 @@ export default function NumberingSettingsScreen() {
   const renderSeries = (series) => (
     <ListRow
       key={series.documentType}
+      {...DOCUMENT_ICONS[series.documentType]}
       title={t(`numbering.documentTypes.${series.documentType}`)}
       subtitle={t('numbering.next', { number: series.example })}
       onPress={() => setEditedSeries(series)}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '../../../components';
+import { ActionRow, Card, Notice } from '../../../components';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
 import {
   useResendInvitation,
@@ -14,27 +14,21 @@ function createFeedback(successMessage) {
   return { onSuccess: () => showSnackbar(successMessage), onError: showError };
 }
 
-function PendingInvitation({ user }) {
+function InvitationRow({ user }) {
   const { t } = useTranslation('staff');
   const { mutate, isPending } = useResendInvitation(user.id);
   return (
-    <>
-      <Notice tone="amber" icon="email-fast-outline" text={t('invitation.pending')} />
-      <Button
-        needsConnection
-        variant="outlined"
-        icon="email-sync-outline"
-        label={t('invitation.resend')}
-        isLoading={isPending}
-        onPress={() =>
-          mutate(undefined, createFeedback(t('invitation.sent', { email: user.email })))
-        }
-      />
-    </>
+    <ActionRow
+      needsConnection
+      icon="email-sync-outline"
+      label={t('invitation.resend')}
+      isLoading={isPending}
+      onPress={() => mutate(undefined, createFeedback(t('invitation.sent', { email: user.email })))}
+    />
   );
 }
 
-function ActivationButton({ user: { id, name, active } }) {
+function ActivationRow({ user: { id, name, active } }) {
   const { t } = useTranslation('staff', { keyPrefix: active ? 'disable' : 'enable' });
   const { mutate, isPending } = useSetUserActive(id);
 
@@ -51,9 +45,9 @@ function ActivationButton({ user: { id, name, active } }) {
   }
 
   return (
-    <Button
+    <ActionRow
       needsConnection
-      variant={active ? 'danger' : 'outlined'}
+      tone={active ? 'red' : 'green'}
       icon={active ? 'account-off-outline' : 'account-check-outline'}
       label={t('action')}
       isLoading={isPending}
@@ -67,20 +61,20 @@ export default function AccountActions({ user }) {
   const { t } = useTranslation('staff');
   const passwordSheet = useDisclosure();
   const passwordChange = useSetUserPassword(user.id);
+  const isInvited = user.active && user.isInvited;
   return (
     <>
-      {user.active && user.isInvited && <PendingInvitation user={user} />}
-      {user.active ? (
-        <Button
-          variant="outlined"
-          icon="lock-reset"
-          label={t('password.set')}
-          onPress={passwordSheet.open}
-        />
-      ) : (
-        <Notice tone="gray" icon="account-off-outline" text={t('disabledNotice')} />
+      {isInvited && (
+        <Notice tone="amber" icon="email-fast-outline" text={t('invitation.pending')} />
       )}
-      <ActivationButton user={user} />
+      {!user.active && <Notice tone="gray" icon="account-off-outline" text={t('disabledNotice')} />}
+      <Card isList>
+        {isInvited && <InvitationRow user={user} />}
+        {user.active && (
+          <ActionRow icon="lock-reset" label={t('password.set')} onPress={passwordSheet.open} />
+        )}
+        <ActivationRow user={user} />
+      </Card>
       {passwordSheet.isOpen && (
         <PasswordSheet
           title={t('password.set')}

@@ -41,7 +41,7 @@ function DocumentRow({ document }) {
       )}
       trailing={
         <Column align="flex-end">
-          {!number && <Badge tone="amber" label={t('statuses.draft')} />}
+          {!number && <Badge label={t('statuses.draft')} />}
           {number && totalValue && <Amount value={totalValue} variant="bodyStrong" />}
           <Text variant="caption" color="textSecondary">
             {formatRelativeDate(document.date)}

@@ -10,6 +10,7 @@ import {
 import { CONTRACT_ICON, CONTRACT_STATUS_TONES } from '../../../../constants/contracts';
 import { INVOICE_ICONS } from '../../../../constants/invoices';
 import { CHANNEL_ICONS } from '../../../../constants/messages';
+import { STOCK_DOCUMENT_ICONS } from '../../../../constants/stock';
 import { orderStatusTones } from '../../../../themes';
 import { formatDate } from '../../../../utils/dates';
 import { formatQuantity } from '../../../../utils/formatNumbers';
@@ -35,8 +36,7 @@ const ROW_PROP_SELECTORS = {
     trailing: <Amount value={entry.amount} variant="bodyStrong" />,
   }),
   delivery: (entry) => ({
-    icon: 'truck-delivery-outline',
-    tone: 'violet',
+    ...STOCK_DOCUMENT_ICONS.WZ,
     detail: appendOtherLineCount(
       `${entry.description} ×\u00A0${formatQuantity(entry.firstLineQty)}`,
       entry,
