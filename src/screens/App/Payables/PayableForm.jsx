@@ -8,7 +8,6 @@ import {
   DateField,
   FormScreen,
   Notice,
-  Row,
   SupplierPickerField,
   TextField,
 } from '../../../components';
@@ -69,10 +68,8 @@ export default function PayableForm({ payable, stockDocument }) {
         label={t('payable.gross')}
         hint={t('payable.grossHint')}
       />
-      <Row gap="md" align="flex-start">
-        <DateField fill name="issueDate" label={t('payable.issueDate')} />
-        <DateField fill name="dueDate" label={t('payable.dueDate')} />
-      </Row>
+      <DateField name="issueDate" label={t('payable.issueDate')} />
+      <DateField name="dueDate" label={t('payable.dueDate')} />
       <TextField name="category" label={t('payable.category')} suggestions={categories} />
       <TextField name="note" label={t('fields.note')} />
       <VatFields isVatExempt={isVatExempt} />
