@@ -1,5 +1,6 @@
 """Composes the HTTP API. Run it with `uvicorn --factory serwo.main:create_app`."""
 
+import gc
 from importlib.metadata import version
 
 import anyio
@@ -45,4 +46,6 @@ def create_app() -> FastAPI:
             allow_methods=["*"],
             allow_headers=["*"],
         )
+    # A full collection would otherwise traverse every class and function of every module.
+    gc.freeze()
     return app

@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from serwo.core.models import QuantityColumn, SortedTextColumn, TenantModel, UnitPriceColumn
@@ -19,6 +19,13 @@ class Product(TenantModel):
         UniqueConstraint("company_id", "sku"),
         Index(None, "company_id", "name", "id"),
         Index(None, "company_id", "barcode"),
+        Index(
+            "ix_products_minimum",
+            "company_id",
+            "id",
+            postgresql_include=["min_stock", "kind"],
+            postgresql_where=text("min_stock > 0 AND NOT is_archived"),
+        ),
         create_search_index("products"),
     )
     event_entity = "product"

@@ -9,7 +9,7 @@ from serwo.auth.actor import Actor
 from serwo.contracts.counter_prices import fetch_counter_prices
 from serwo.contracts.models import Contract, ContractDevice, ContractStatus
 from serwo.contracts.schemas import ContractQuery, ContractResponse, CoveredDevice
-from serwo.core.clock import get_today
+from serwo.core.clock import TODAY
 from serwo.core.errors import NotFoundError
 from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
 from serwo.core.search import match_search_text
@@ -18,11 +18,10 @@ from serwo.devices.models import Device
 
 
 def build_status_column() -> ColumnElement[str]:
-    today = get_today()
     return case(
         (Contract.is_archived, ContractStatus.ARCHIVED.value),
-        (Contract.start > today, ContractStatus.UPCOMING.value),
-        (Contract.end < today, ContractStatus.ENDED.value),
+        (Contract.start > TODAY, ContractStatus.UPCOMING.value),
+        (Contract.end < TODAY, ContractStatus.ENDED.value),
         else_=ContractStatus.ACTIVE.value,
     )
 

@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from zoneinfo import ZoneInfo
 
 from fastapi import Depends
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, and_, cast, func, true
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, and_, bindparam, cast, func, true
 
 BUSINESS_TIME_ZONE = ZoneInfo("Europe/Warsaw")
 
@@ -16,6 +16,10 @@ def get_now() -> datetime:
 
 def get_today() -> date:
     return get_business_date(get_now())
+
+
+# Evaluated on each execution, so a statement that uses it can be built once.
+TODAY = bindparam("today", callable_=get_today, type_=Date())
 
 
 def get_business_date(instant: datetime) -> date:

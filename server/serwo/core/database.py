@@ -50,8 +50,9 @@ def get_engine() -> Engine:
         connect_args={
             # Never prepares automatically. `None` would also disable `execute_prepared`.
             "prepare_threshold": sys.maxsize,
-            # JIT compilation takes longer than any of these queries.
-            "options": "-c timezone=UTC -c jit=off",
+            # JIT compilation takes longer than any of these queries, and the default
+            # `random_page_cost` describes a rotating disk.
+            "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
             "connect_timeout": 5,
         },
     )

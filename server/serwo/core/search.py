@@ -32,6 +32,8 @@ def create_search_index(table_name: str) -> Index:
         "search_text",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        # In kB. Every search reads the whole pending list, which is up to 4 MB by default.
+        postgresql_with={"gin_pending_list_limit": 256},
     )
 
 

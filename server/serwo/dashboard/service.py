@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, union_all
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
@@ -10,15 +10,22 @@ from serwo.customers.models import Customer
 from serwo.dashboard.schemas import DashboardResponse, FirstSteps
 from serwo.inspections.service import count_devices_awaiting_order
 from serwo.orders.models import Order
-from serwo.orders.queries import match_today
+from serwo.orders.queries import match_dated_today, match_today
 from serwo.orders.stock_queries import list_pending_stock_issues
-from serwo.orders.transitions import OPEN_STATUSES, OrderStatus
+from serwo.orders.transitions import OPEN_STATUSES, UNFINISHED_STATUSES, OrderStatus
 from serwo.payments.balances import get_receivable_amounts
 from serwo.stock.levels import count_low_stock_products
 
 
 def count_today_orders(session: Session) -> dict[OrderStatus, int]:
-    statement = select(Order.status, func.count()).where(match_today()).group_by(Order.status)
+    counts = select(Order.status, func.count()).group_by(Order.status)
+    # Overdue orders are the bulk, and an index covers them, so they are counted separately.
+    statement = union_all(
+        counts.where(
+            match_today(), Order.status.in_(UNFINISHED_STATUSES), Order.finished_at.is_(None)
+        ),
+        counts.where(match_dated_today(), Order.status.not_in(UNFINISHED_STATUSES)),
+    )
     return dict.fromkeys(OrderStatus, 0) | dict(session.execute(statement).all())
 
 
@@ -32,12 +39,15 @@ def count_open_orders(session: Session, *, technician_id: UUID) -> int:
 def find_first_steps(session: Session, *, owner_id: UUID) -> FirstSteps | None:
     """Return `None` once every step is complete."""
     company = get_company(session)
-    other_users = select(User.id).where(User.id != owner_id)
+    statements = [select(User.id).where(User.id != owner_id), select(Customer.id), select(Order.id)]
+    has_staff, has_customer, has_order = session.execute(
+        select(*(statement.exists() for statement in statements))
+    ).one()
     steps = FirstSteps(
         has_company_data=all([company.nip, company.address, company.postal_code, company.city]),
-        has_staff=session.scalar(other_users.limit(1)) is not None,
-        has_customer=session.scalar(select(Customer.id).limit(1)) is not None,
-        has_order=session.scalar(select(Order.id).limit(1)) is not None,
+        has_staff=has_staff,
+        has_customer=has_customer,
+        has_order=has_order,
     )
     return None if all(steps.model_dump().values()) else steps
 

@@ -89,6 +89,9 @@ class Invoice(TenantModel):
         create_partial_index(
             "open_balance", "customer_id", "balance_due_date", where="balance <> 0"
         ),
+        create_partial_index(
+            "open_due_date", "balance_due_date", "created_at", "id", "balance", where="balance <> 0"
+        ),
         create_partial_index("draft", "issue_date", where="status = 'draft'"),
         create_search_index("invoices"),
     )

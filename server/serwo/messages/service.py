@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, select, true, union
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
+from serwo.auth.models import Role
 from serwo.companies.service import get_company
 from serwo.core.config import get_settings
 from serwo.core.errors import NotFoundError
@@ -33,12 +34,12 @@ SELECT_MESSAGES = select(
 FILTER_NAMES = {"customer_id", "order_id", "invoice_id", "kind", "channel", "status"}
 
 
-def match_readable_messages(actor: Actor) -> ColumnElement[bool]:
-    return Message.kind == MessageKind.GENERAL if actor.is_technician else true()
+def match_readable_messages(role: Role) -> ColumnElement[bool]:
+    return Message.kind == MessageKind.GENERAL if role is Role.TECHNICIAN else true()
 
 
 def list_messages(session: Session, *, actor: Actor, query: MessageQuery) -> Page[MessageResponse]:
-    statement = SELECT_MESSAGES.where(match_readable_messages(actor))
+    statement = SELECT_MESSAGES.where(match_readable_messages(actor.role))
     for name, value in query.model_dump(
         include=FILTER_NAMES, exclude_none=True, by_alias=False
     ).items():
@@ -67,7 +68,9 @@ def list_messages(session: Session, *, actor: Actor, query: MessageQuery) -> Pag
 def get_messages(
     session: Session, *, actor: Actor, message_ids: Sequence[UUID]
 ) -> list[MessageResponse]:
-    statement = SELECT_MESSAGES.where(Message.id.in_(message_ids), match_readable_messages(actor))
+    statement = SELECT_MESSAGES.where(
+        Message.id.in_(message_ids), match_readable_messages(actor.role)
+    )
     return fetch_items(session, statement.order_by(Customer.name, Message.id), MessageResponse)
 
 

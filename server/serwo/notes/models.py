@@ -4,6 +4,7 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
 from serwo.core.models import TenantModel, create_tenant_foreign_key
+from serwo.core.search import create_search_column, create_search_index
 
 
 class Note(TenantModel):
@@ -15,6 +16,7 @@ class Note(TenantModel):
         Index(None, "company_id", "created_at", "id"),
         Index(None, "company_id", "customer_id", "created_at", "id"),
         Index(None, "company_id", "order_id", "created_at", "id"),
+        create_search_index("notes"),
     )
     event_entity = "note"
 
@@ -23,3 +25,4 @@ class Note(TenantModel):
     text: Mapped[str]
     author_id: Mapped[UUID]
     author_name: Mapped[str]
+    search_text: Mapped[str] = create_search_column("text")

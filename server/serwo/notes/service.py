@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor, require_role
@@ -25,7 +25,7 @@ def list_notes(session: Session, *, query: NoteQuery) -> Page[NoteResponse]:
     if query.order_id:
         statement = statement.where(Note.order_id == query.order_id)
     if query.q:
-        statement = statement.where(match_search_text(func.fold_search_text(Note.text), query.q))
+        statement = statement.where(match_search_text(Note.search_text, query.q))
     return fetch_page(
         session,
         statement,

@@ -70,7 +70,14 @@ def check_uninvoiced_qty(order: Order, *, line_id: UUID, name: str, qty: Decimal
         )
 
 
+def store_invoicing_state(order: Order) -> None:
+    order.has_uninvoiced_lines = any(
+        line.gross and get_uninvoiced_qty(line) for line in order.lines
+    )
+
+
 def add_invoiced_quantities(order: Order, quantities: Mapping[UUID, Decimal]) -> None:
     """Add signed `quantities`, keyed by order line id, to the lines of a locked `order`."""
     for line in order.lines:
         line.invoiced_qty += quantities.get(line.id, ZERO)
+    store_invoicing_state(order)

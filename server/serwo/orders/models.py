@@ -77,6 +77,40 @@ class Order(TenantModel):
         Index(None, "company_id", "finished_at", postgresql_where=text("finished_at IS NOT NULL")),
         Index(None, "company_id", "closed_at", postgresql_where=text("closed_at IS NOT NULL")),
         Index(None, "company_id", "contract_id", postgresql_where=text("contract_id IS NOT NULL")),
+        Index(
+            "ix_orders_due_date_sort",
+            "company_id",
+            text("COALESCE(due_date, '9999-12-31'::date)"),
+            "id",
+        ),
+        Index(
+            "ix_orders_uninvoiced",
+            "company_id",
+            "created_at",
+            "id",
+            postgresql_where=text("has_uninvoiced_lines"),
+        ),
+        # Covers the dashboard's counts.
+        Index(
+            "ix_orders_unfinished",
+            "company_id",
+            "status",
+            postgresql_include=[
+                "created_at",
+                "scheduled_at",
+                "finished_at",
+                "closed_at",
+                "due_date",
+            ],
+            postgresql_where=text("finished_at IS NULL"),
+        ),
+        Index(
+            "ix_orders_inspection",
+            "company_id",
+            "status",
+            "device_id",
+            postgresql_where=text("is_inspection"),
+        ),
         create_search_index("orders"),
     )
     event_entity = "order"
@@ -112,6 +146,8 @@ class Order(TenantModel):
     # Sums of the lines for reports, stored when the order is done.
     labour_net: Mapped[MoneyColumn] = mapped_column(default=ZERO)
     parts_net: Mapped[MoneyColumn] = mapped_column(default=ZERO)
+    # For the list filter. Stored when the order is done and when it is invoiced.
+    has_uninvoiced_lines: Mapped[bool] = mapped_column(default=False)
     # For an order that was opened offline, this precedes `created_at`.
     opened_at: Mapped[datetime]
     finished_at: Mapped[datetime | None]
@@ -156,12 +192,6 @@ class OrderLine(PricedLine, OrderChild):
     __table_args__ = (
         create_tenant_foreign_key("order_id", "orders"),
         create_tenant_foreign_key("product_id", "products"),
-        Index(
-            "ix_order_lines_uninvoiced",
-            "company_id",
-            "order_id",
-            postgresql_where=text("invoiced_qty < qty AND gross > 0"),
-        ),
     )
 
     kind: Mapped[ProductKind]

@@ -11,6 +11,7 @@ from sqlalchemy import (
     bindparam,
     case,
     func,
+    literal,
     or_,
     select,
     text,
@@ -24,7 +25,7 @@ from serwo.core.pagination import Page, fetch_page, get_item_columns
 from serwo.core.schemas import ApiModel
 from serwo.customers.models import Customer
 from serwo.devices.models import Device
-from serwo.orders.models import Order, OrderCoverage, OrderLine, OrderLocation
+from serwo.orders.models import Order, OrderCoverage, OrderLocation
 from serwo.orders.schemas import OrderQuery, OrderSort, OrderSummary
 from serwo.orders.transitions import UNFINISHED_STATUSES, OrderStatus
 
@@ -46,7 +47,7 @@ PERIOD_FILTERS = ("date_from", "date_to", "scheduled_from", "scheduled_to", "is_
 SORT_COLUMNS: dict[OrderSort, SQLColumnExpression[Any]] = {
     OrderSort.NEWEST: Order.created_at,
     OrderSort.OLDEST: Order.created_at,
-    OrderSort.DUE_DATE: func.coalesce(Order.due_date, date.max),
+    OrderSort.DUE_DATE: func.coalesce(Order.due_date, literal(date.max, literal_execute=True)),
     OrderSort.SCHEDULED_AT: func.coalesce(Order.scheduled_at, datetime.max.replace(tzinfo=UTC)),
 }
 
@@ -80,8 +81,8 @@ def select_orders(item_model: type[ApiModel]) -> Select[*tuple[Any, ...]]:
 SELECT_ORDER_SUMMARIES = select_orders(OrderSummary)
 
 
-def match_today() -> ColumnElement[bool]:
-    """Match orders created, scheduled, due or finished today, and unfinished overdue ones."""
+def match_dated_today() -> ColumnElement[bool]:
+    """Match orders created, scheduled, due or finished today."""
     today = get_today()
     return or_(
         match_instant_period(Order.created_at, today, today),
@@ -89,16 +90,19 @@ def match_today() -> ColumnElement[bool]:
         match_instant_period(Order.finished_at, today, today),
         match_instant_period(Order.closed_at, today, today),
         Order.due_date == today,
-        and_(Order.due_date < today, Order.status.in_(UNFINISHED_STATUSES)),
     )
 
 
+def match_today() -> ColumnElement[bool]:
+    is_overdue = and_(Order.due_date < get_today(), Order.status.in_(UNFINISHED_STATUSES))
+    return or_(is_overdue, match_dated_today())
+
+
 def match_uninvoiced() -> ColumnElement[bool]:
-    unbilled_order_ids = select(OrderLine.order_id).where(OrderLine.invoiced_qty < OrderLine.qty)
     return and_(
         Order.status.in_([OrderStatus.DONE, OrderStatus.HANDED_OVER]),
         Order.coverage == OrderCoverage.PAID,
-        Order.id.in_(unbilled_order_ids.where(OrderLine.gross > 0)),
+        Order.has_uninvoiced_lines,
     )
 
 

@@ -14,6 +14,7 @@ from serwo.core.records import get_record, lock_record
 from serwo.devices.models import Device
 from serwo.devices.service_dates import schedule_next_service
 from serwo.orders.access import lock_editable_order
+from serwo.orders.invoicing import store_invoicing_state
 from serwo.orders.models import Order, OrderStatusChange
 from serwo.orders.schemas import OrderStatusRequest
 from serwo.orders.stock_documents import issue_fitted_parts, rebuild_stock_drafts
@@ -98,6 +99,7 @@ def change_order_status(
         order.finished_at = occurred_at
         order.labour_net = order.sum_line_net(ProductKind.LABOUR)
         order.parts_net = order.sum_line_net(ProductKind.PART)
+        store_invoicing_state(order)
         issue_fitted_parts(session, order)
     elif order.status is OrderStatus.CANCELLED:
         rebuild_stock_drafts(session, order)

@@ -2,6 +2,8 @@ import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic import ConfigDict
+
 from serwo.core.fields import Money, Quantity
 from serwo.core.pagination import PageQuery
 from serwo.core.schemas import RESTRICTED, ApiModel
@@ -20,6 +22,8 @@ class TimelineKind(StrEnum):
 
 
 class TimelineQuery(PageQuery):
+    model_config = ConfigDict(frozen=True)
+
     kind: TimelineKind | None = None
 
 

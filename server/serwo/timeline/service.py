@@ -1,9 +1,11 @@
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_, union_all
+from sqlalchemy import Subquery, func, select, tuple_, union_all
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
+from serwo.auth.models import Role
 from serwo.core.pagination import Page, decode_cursor, fetch_page
 from serwo.core.records import get_record
 from serwo.core.search import match_search_text
@@ -28,21 +30,28 @@ def limit_to_page(source: EntrySelect, query: TimelineQuery) -> EntrySelect:
     return source.order_by(*(column.desc() for column in sort_key)).limit(query.limit + 1)
 
 
+@lru_cache(maxsize=16)
+def select_page_entries(role: Role, query: TimelineQuery) -> Subquery | None:
+    """Cached, because building this takes longer than running it. `None` if `role` reads none."""
+    sources = [
+        limit_to_page(source, query)
+        for kind, source in build_sources(role).items()
+        if query.kind in (None, kind)
+    ]
+    return union_all(*sources).subquery() if sources else None
+
+
 def list_timeline_entries(
     session: Session, *, actor: Actor, customer_id: UUID, query: TimelineQuery
 ) -> Page[TimelineEntry]:
     get_record(session, Customer, customer_id)
-    sources = [
-        limit_to_page(source, query)
-        for kind, source in build_sources(customer_id, actor).items()
-        if query.kind in (None, kind)
-    ]
-    if not sources:
+    entries = select_page_entries(actor.role, query)
+    if entries is None:
         return Page[TimelineEntry](items=[], next_cursor=None)
-    entries = union_all(*sources).subquery()
+
     return fetch_page(
         session,
-        select(entries),
+        select(entries).params(customer_id=customer_id),
         item_model=TimelineEntry,
         query=query,
         sort_key=[entries.c[name] for name in SORT_KEY_NAMES],

@@ -1,5 +1,6 @@
 """The SELECT of each kind of timeline entry. All have the same columns, for a UNION ALL."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     Uuid,
+    bindparam,
     cast,
     func,
     literal,
@@ -18,7 +20,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.types import TypeEngine
 
-from serwo.auth.actor import Actor
+from serwo.auth.models import Role
 from serwo.contracts.models import Contract
 from serwo.contracts.queries import build_status_column
 from serwo.core.clock import build_business_date
@@ -39,6 +41,7 @@ from serwo.timeline.schemas import TimelineKind
 
 EntrySelect = Select[*tuple[Any, ...]]
 
+CUSTOMER_ID = bindparam("customer_id", type_=Uuid())
 DETAIL_COLUMN_TYPES: dict[str, type[TypeEngine[Any]]] = {
     "title": Text,
     "description": Text,
@@ -77,7 +80,7 @@ def select_entries(
     )
 
 
-def select_orders(customer_id: UUID) -> EntrySelect:
+def select_orders() -> EntrySelect:
     return select_entries(
         TimelineKind.ORDER,
         record_id=Order.id,
@@ -85,10 +88,10 @@ def select_orders(customer_id: UUID) -> EntrySelect:
         title=Order.number,
         description=Order.fault,
         status=Order.status,
-    ).where(Order.customer_id == customer_id)
+    ).where(Order.customer_id == CUSTOMER_ID)
 
 
-def select_sales(customer_id: UUID) -> EntrySelect:
+def select_sales() -> EntrySelect:
     lines = select(InvoiceLine.name).where(InvoiceLine.invoice_id == Invoice.id)
     first_line_name = lines.order_by(InvoiceLine.position).limit(1).scalar_subquery()
     return select_entries(
@@ -103,10 +106,10 @@ def select_sales(customer_id: UUID) -> EntrySelect:
         invoice_type=Invoice.type,
         line_count=lines.with_only_columns(func.count(InvoiceLine.id)).scalar_subquery(),
         order_id=Invoice.order_id,
-    ).where(Invoice.customer_id == customer_id, match_issued())
+    ).where(Invoice.customer_id == CUSTOMER_ID, match_issued())
 
 
-def select_deliveries(customer_id: UUID) -> EntrySelect:
+def select_deliveries() -> EntrySelect:
     lines = select(StockDocumentLine).where(StockDocumentLine.document_id == StockDocument.id)
     first_line = lines.order_by(StockDocumentLine.position).limit(1)
     return select_entries(
@@ -120,34 +123,34 @@ def select_deliveries(customer_id: UUID) -> EntrySelect:
         line_count=lines.with_only_columns(func.count(StockDocumentLine.id)).scalar_subquery(),
         order_id=StockDocument.order_id,
     ).where(
-        StockDocument.customer_id == customer_id,
+        StockDocument.customer_id == CUSTOMER_ID,
         StockDocument.type == StockDocumentType.WZ,
         StockDocument.status == StockDocumentStatus.POSTED,
     )
 
 
-def select_devices(customer_id: UUID) -> EntrySelect:
+def select_devices() -> EntrySelect:
     return select_entries(
         TimelineKind.DEVICE,
         record_id=Device.id,
         occurred_at=Device.created_at,
         title=Device.name,
         description=Device.serial,
-    ).where(Device.customer_id == customer_id)
+    ).where(Device.customer_id == CUSTOMER_ID)
 
 
-def select_contracts(customer_id: UUID, actor: Actor) -> EntrySelect:
+def select_contracts(role: Role) -> EntrySelect:
     return select_entries(
         TimelineKind.CONTRACT,
         record_id=Contract.id,
         occurred_at=Contract.created_at,
         title=Contract.title,
         status=build_status_column(),
-        amount=None if actor.is_technician else Contract.monthly_net,
-    ).where(Contract.customer_id == customer_id)
+        amount=None if role is Role.TECHNICIAN else Contract.monthly_net,
+    ).where(Contract.customer_id == CUSTOMER_ID)
 
 
-def select_notes(customer_id: UUID) -> EntrySelect:
+def select_notes() -> EntrySelect:
     return select_entries(
         TimelineKind.NOTE,
         record_id=Note.id,
@@ -155,10 +158,10 @@ def select_notes(customer_id: UUID) -> EntrySelect:
         title=Note.text,
         order_id=Note.order_id,
         author_name=Note.author_name,
-    ).where(Note.customer_id == customer_id)
+    ).where(Note.customer_id == CUSTOMER_ID)
 
 
-def select_messages(customer_id: UUID, actor: Actor) -> EntrySelect:
+def select_messages(role: Role) -> EntrySelect:
     return select_entries(
         TimelineKind.MESSAGE,
         record_id=Message.id,
@@ -170,19 +173,20 @@ def select_messages(customer_id: UUID, actor: Actor) -> EntrySelect:
         is_simulated=Message.is_simulated,
         order_id=Message.order_id,
         author_name=Message.author_name,
-    ).where(Message.customer_id == customer_id, match_readable_messages(actor))
+    ).where(Message.customer_id == CUSTOMER_ID, match_readable_messages(role))
 
 
-def build_sources(customer_id: UUID, actor: Actor) -> dict[TimelineKind, EntrySelect]:
-    """Return the SELECT of each kind that `actor` may read."""
+@cache
+def build_sources(role: Role) -> dict[TimelineKind, EntrySelect]:
+    """Return the SELECT of each kind that `role` may read."""
     sources = {
-        TimelineKind.ORDER: select_orders(customer_id),
-        TimelineKind.DELIVERY: select_deliveries(customer_id),
-        TimelineKind.DEVICE: select_devices(customer_id),
-        TimelineKind.CONTRACT: select_contracts(customer_id, actor),
-        TimelineKind.NOTE: select_notes(customer_id),
-        TimelineKind.MESSAGE: select_messages(customer_id, actor),
+        TimelineKind.ORDER: select_orders(),
+        TimelineKind.DELIVERY: select_deliveries(),
+        TimelineKind.DEVICE: select_devices(),
+        TimelineKind.CONTRACT: select_contracts(role),
+        TimelineKind.NOTE: select_notes(),
+        TimelineKind.MESSAGE: select_messages(role),
     }
-    if not actor.is_technician:
-        sources[TimelineKind.SALE] = select_sales(customer_id)
+    if role is not Role.TECHNICIAN:
+        sources[TimelineKind.SALE] = select_sales()
     return sources

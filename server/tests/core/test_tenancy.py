@@ -30,8 +30,9 @@ def customer(owner_client):
         select(select(Customer.name).cte()),
         select(exists(select(Customer.id))),
         select(Device.id).union(select(Customer.id)),
+        select(Customer.id).execution_options(prepare=True),
     ],
-    ids=["entity", "column", "alias", "aggregate", "count", "cte", "exists", "union"],
+    ids=["entity", "column", "alias", "aggregate", "count", "cte", "exists", "union", "prepared"],
 )
 @pytest.mark.usefixtures("customer")
 def test_select_returns_only_own_rows(owner_client, other_company_client, statement):

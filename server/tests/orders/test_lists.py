@@ -78,6 +78,14 @@ def test_search_matches_number_customer_or_device(office_client, other_company_c
     assert list_faults(office_client, q=search_text) == ["match"]
 
 
+def test_search_with_many_matches_omits_none(office_client, monkeypatch):
+    monkeypatch.setattr("serwo.core.joined_search.MAX_MATCH_COUNT", 2)
+    for fault, name in {"A": "Jan Lis", "B": "Ewa Kot", "C": "Ewa Lis", "D": "Olga Lis"}.items():
+        create_order(office_client, create_customer(office_client, name=name), fault=fault)
+
+    assert list_faults(office_client, q="lis") == list("DCA")
+
+
 @pytest.mark.parametrize("search_text", ["%", "___", "\\"])
 def test_search_treats_wildcards_as_text(office_client, search_text):
     create_order(office_client)

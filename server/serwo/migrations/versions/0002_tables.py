@@ -188,6 +188,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "external_ids",
@@ -370,12 +371,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_products_minimum",
+        "products",
+        ["company_id", "id"],
+        unique=False,
+        postgresql_include=["min_stock", "kind"],
+        postgresql_where=sa.text("min_stock > 0 AND NOT is_archived"),
+    )
+    op.create_index(
         "ix_products_search_text",
         "products",
         ["search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "suppliers",
@@ -415,6 +425,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "users",
@@ -615,6 +626,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "messages",
@@ -744,6 +756,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "refresh_tokens",
@@ -1031,6 +1044,7 @@ def upgrade() -> None:
         sa.Column("advance_gross", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("labour_net", sa.Numeric(precision=22, scale=2), nullable=False),
         sa.Column("parts_net", sa.Numeric(precision=22, scale=2), nullable=False),
+        sa.Column("has_uninvoiced_lines", sa.Boolean(), nullable=False),
         sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
@@ -1134,12 +1148,41 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_orders_due_date_sort",
+        "orders",
+        ["company_id", sa.literal_column("COALESCE(due_date, '9999-12-31'::date)"), "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_orders_inspection",
+        "orders",
+        ["company_id", "status", "device_id"],
+        unique=False,
+        postgresql_where=sa.text("is_inspection"),
+    )
+    op.create_index(
         "ix_orders_search_text",
         "orders",
         ["search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
+        "ix_orders_unfinished",
+        "orders",
+        ["company_id", "status"],
+        unique=False,
+        postgresql_include=["created_at", "scheduled_at", "finished_at", "closed_at", "due_date"],
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.create_index(
+        "ix_orders_uninvoiced",
+        "orders",
+        ["company_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("has_uninvoiced_lines"),
     )
     op.create_table(
         "stock_levels",
@@ -1442,6 +1485,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("balance <> 0"),
     )
     op.create_index(
+        "ix_invoices_open_due_date",
+        "invoices",
+        ["company_id", "balance_due_date", "created_at", "id", "balance"],
+        unique=False,
+        postgresql_where=sa.text("balance <> 0"),
+    )
+    op.create_index(
         "ix_invoices_order_id",
         "invoices",
         ["company_id", "order_id"],
@@ -1469,6 +1519,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "notes",
@@ -1479,6 +1530,12 @@ def upgrade() -> None:
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("fold_search_text(coalesce(text, ''))", persisted=True),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id", "author_id"],
@@ -1516,6 +1573,15 @@ def upgrade() -> None:
         "notes",
         ["company_id", "order_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_notes_search_text",
+        "notes",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "order_checklist_answers",
@@ -1648,13 +1714,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_order_lines_company_id_id")),
     )
     op.create_index(op.f("ix_order_lines_order_id"), "order_lines", ["order_id"], unique=False)
-    op.create_index(
-        "ix_order_lines_uninvoiced",
-        "order_lines",
-        ["company_id", "order_id"],
-        unique=False,
-        postgresql_where=sa.text("invoiced_qty < qty AND gross > 0"),
-    )
     op.create_table(
         "order_photos",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1893,6 +1952,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "billed_months",
@@ -2267,6 +2327,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "stock_document_lines",
