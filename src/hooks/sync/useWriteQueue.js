@@ -46,9 +46,12 @@ export function useSyncRecords() {
     await requestFlush();
     const { mutations } = writeQueue.getState();
     const isUnsynced = mutations.some(({ type, payload }) =>
-      [payload.id, payload.orderId, type === 'update_customer' && payload.customerId].some(
-        (id) => id && recordIds.includes(id),
-      ),
+      [
+        payload.id,
+        payload.orderId,
+        type === 'update_customer' && payload.customerId,
+        ['update_device', 'create_counter_reading'].includes(type) && payload.deviceId,
+      ].some((id) => id && recordIds.includes(id)),
     );
     if (!isUnsynced) return;
     const hasFailure = mutations.some((mutation) => mutation.error);
