@@ -84,5 +84,5 @@ const createStyles = ({ colors }) =>
       borderBottomWidth: 1,
       borderBottomColor: colors.border,
     },
-    periods: { flexGrow: 1 },
+    periods: { flexGrow: 1, flexBasis: 136 },
   });
