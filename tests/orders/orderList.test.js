@@ -49,3 +49,15 @@ test('Clear filters undoes a search without results', async () => {
 
   expect(await screen.findByText('ZS/1/2027')).toBeOnTheScreen();
 });
+
+test("a list's header stays mounted when its first row arrives", async () => {
+  const device = server.addRecord('/devices', { name: 'Copier', serial: 'A7R0021' });
+  await renderApp({ route: 'DeviceDetail', params: { deviceId: device.id } });
+  const headerText = await screen.findByText(device.serial);
+
+  const order = addOrder({ deviceId: device.id });
+  server.publishChanges({ entity: 'order', id: order.id });
+
+  await screen.findByText(order.number);
+  expect(headerText).toBeOnTheScreen();
+});

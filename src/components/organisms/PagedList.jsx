@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/common/useBottomInset';
 import { usePullToRefresh, useRefetchOnFocus } from '../../hooks/common/useRefresh';
@@ -78,32 +78,22 @@ export default function PagedList({
 
   return (
     <>
-      {hasItems ? (
-        <FlashList
-          {...refreshProps}
-          data={list.items}
-          renderItem={renderRow}
-          keyExtractor={keyExtractor}
-          getItemType={getItemType}
-          onEndReached={list.fetchNextPage}
-          onEndReachedThreshold={1}
-          ListHeaderComponent={header}
-          ListFooterComponent={list.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}
-          maintainVisibleContentPosition={DISABLED}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ paddingBottom }}
-        />
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
-          contentContainerStyle={styles.stateContent}
-        >
-          {header}
-          <ListState list={list} {...stateProps} />
-        </ScrollView>
-      )}
+      <FlashList
+        {...refreshProps}
+        data={list.items}
+        renderItem={renderRow}
+        keyExtractor={keyExtractor}
+        getItemType={getItemType}
+        onEndReached={list.fetchNextPage}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<ListState list={list} {...stateProps} />}
+        ListFooterComponent={list.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}
+        maintainVisibleContentPosition={DISABLED}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={hasItems ? { paddingBottom } : styles.stateContent}
+      />
       {createAction && !showsEmptyState && <CreateButton {...createAction} />}
     </>
   );
