@@ -59,6 +59,13 @@ defineScenes('contracts', [
     },
   },
   { name: 'covered-order', height: 1200, steps: openCoveredOrder },
+  ...['work', 'signature'].map((tabName) => ({
+    name: `covered-${tabName}`,
+    async steps(context) {
+      await openCoveredOrder(context);
+      await clickTab(context.page, context.t(`orders:tabs.${tabName}`));
+    },
+  })),
   {
     name: 'coverage-choice',
     async steps(context) {

@@ -80,6 +80,16 @@ describe('the order', () => {
     expect(screen.queryByRole('button', { name: 'Create a document' })).toBeNull();
   });
 
+  test.each(['Work', 'Signature'])('says on the %s tab that it is not charged', async (tabName) => {
+    await openOrder({
+      coverage: 'warranty',
+      signature: { signerName: 'Jan Lis', totalGross: '246.00' },
+    });
+    await pressControl(tabName, 'tab');
+
+    expect(await screen.findByText('Not charged: under warranty')).toBeOnTheScreen();
+  });
+
   test('can become a paid one after the handover', async () => {
     await openOrder({ coverage: 'warranty', status: 'handed_over' }, 'office');
 

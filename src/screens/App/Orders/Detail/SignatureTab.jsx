@@ -16,6 +16,7 @@ import { useDisclosure } from '../../../../hooks/common/useDisclosure';
 import { useDraft } from '../../../../hooks/common/useDraft';
 import { formatInstant } from '../../../../utils/dates';
 import { formatMoney } from '../../../../utils/formatNumbers';
+import NotChargedNote from './NotChargedNote';
 import SignatureForm from './SignatureForm';
 import SignatureImage from './SignatureImage';
 
@@ -57,6 +58,7 @@ export default function SignatureTab({ order }) {
           <DetailRow label={t('signature.signedBy')} value={signature.signerName} />
           <DetailRow label={t('signature.signedAt')} value={formatInstant(signature.signedAt)} />
           <DetailRow label={t('signature.signedTotal')} value={formatMoney(signature.totalGross)} />
+          <NotChargedNote order={order} />
           <DetailRow label={t('signature.note')} value={signature.note} />
         </Card>
       </ScrollContent>

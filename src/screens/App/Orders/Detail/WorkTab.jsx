@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Notice, ScrollContent, SegmentedControl, Totals } from '../../../../components';
+import {
+  ActionBar,
+  Column,
+  Notice,
+  ScrollContent,
+  SegmentedControl,
+  Totals,
+} from '../../../../components';
 import { UNIT_PRICE_FIELDS } from '../../../../constants/pricing';
 import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { showError } from '../../../../stores/feedbackStore';
@@ -8,6 +15,7 @@ import { canEditFields, canEditLines } from '../../../../utils/orders';
 import EstimateSection from '../Estimate/EstimateSection';
 import ChecklistSection from './ChecklistSection';
 import LineSection from './LineSection';
+import NotChargedNote from './NotChargedNote';
 import StatusActions from './StatusActions';
 import StockIssueSection from './StockIssueSection';
 import WorkPerformedSection from './WorkPerformedSection';
@@ -44,7 +52,10 @@ export default function WorkTab({ order }) {
         <WorkPerformedSection order={order} />
       </ScrollContent>
       <ActionBar>
-        <Totals totals={order} />
+        <Column gap="xs">
+          <Totals totals={order} />
+          <NotChargedNote order={order} />
+        </Column>
         {canEditFields(order) && <StatusActions order={order} />}
       </ActionBar>
     </>
