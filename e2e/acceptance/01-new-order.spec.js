@@ -1,5 +1,5 @@
 import { expect, test } from '../support';
-import { clickButton, clickTab } from '../support/orders';
+import { clickButton, clickTab, createFirstOrder } from '../support/orders';
 
 test('the first order of an empty workspace is listed as new, with number 1', async ({
   openApp,
@@ -8,14 +8,7 @@ test('the first order of an empty workspace is listed as new, with number 1', as
   const page = await openApp(null);
   await clickButton(page, 'Try demo');
 
-  await clickButton(page, 'New order');
-  await clickButton(page, 'Customer');
-  await clickButton(page, 'New customer');
-  await page.getByLabel('Name or company').fill('Jan Lis');
-  await clickButton(page, 'Save customer');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  await page.getByLabel('Fault description').fill('Does not charge');
-  await clickButton(page, 'Create order');
+  await createFirstOrder(page, { customerName: 'Jan Lis' });
   await clickButton(page, 'Back');
   await clickTab(page, 'Orders');
 

@@ -1,6 +1,5 @@
-import fs from 'node:fs/promises';
-
 import { expect, navigate, test } from '../support';
+import { readSharedFile } from '../support/files';
 import { clickButton } from '../support/orders';
 
 test('customers are imported from a CSV file after a preview', async ({ workspace, openApp }) => {
@@ -23,8 +22,6 @@ test('the worker generates a JPK_V7 file, and the app shares it', async ({ openA
   await navigate(page, 'ExportEditor', { format: 'JPK_V7' });
 
   await clickButton(page, 'Generate file');
-  const download = page.waitForEvent('download');
-  await clickButton(page, 'Share file');
 
-  expect(await fs.readFile(await (await download).path(), 'utf8')).toContain('JPK_V7M (3)');
+  expect(await readSharedFile(page, 'Share file')).toContain('JPK_V7M (3)');
 });

@@ -1,6 +1,5 @@
-import fs from 'node:fs';
-
 import { expect, navigate, test } from '../support';
+import { readSharedFile } from '../support/files';
 import {
   clickMenuAction,
   clickSheetAction,
@@ -24,14 +23,6 @@ async function addCustomLine(page, { qty, unitNet }) {
   await fillField(page, 'Net price', unitNet);
   await clickButton(page, 'Add line');
   await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-async function readSharedFile(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    clickButton(page, buttonName),
-  ]);
-  return fs.readFileSync(await download.path(), 'utf8');
 }
 
 const TOTALS_CASES = [

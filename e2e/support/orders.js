@@ -25,6 +25,18 @@ export async function openListedOrder(page, order) {
   await page.getByRole('button', { name: order.number }).click();
 }
 
+/** From Today, creates a customer and an order without a device. */
+export async function createFirstOrder(page, { customerName }) {
+  await clickButton(page, 'New order');
+  await clickButton(page, 'Customer');
+  await clickButton(page, 'New customer');
+  await page.getByLabel('Name or company').fill(customerName);
+  await clickButton(page, 'Save customer');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByLabel('Fault description').fill('Does not charge');
+  await clickButton(page, 'Create order');
+}
+
 export async function addLabour(page, { name, unitNet }) {
   await clickTab(page, 'Work');
   await clickButton(page, 'Add labour');

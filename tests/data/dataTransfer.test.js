@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { getMonthPeriod } from '../../src/screens/App/Exports/exportFormats';
 import { fillField, pressControl, renderApp, server } from '../support/app';
 
 describe('exports', () => {
@@ -43,6 +44,18 @@ describe('exports', () => {
       expect(server.listCalls('create_export')).toMatchObject([
         { body: { options: { revenueAccount: '702', costAccount: '401' } } },
       ]),
+    );
+  });
+
+  test('a workspace from an earlier month exports the previous month by default', async () => {
+    server.company.createdAt = '2020-01-01T00:00:00Z';
+    await renderApp({ route: 'ExportEditor', params: { format: 'JPK_FA' } });
+
+    await pressControl('Generate file');
+
+    const periodFrom = getMonthPeriod(1).dateFrom;
+    await waitFor(() =>
+      expect(server.listCalls('create_export')).toMatchObject([{ body: { periodFrom } }]),
     );
   });
 

@@ -6,7 +6,7 @@ import { useForm } from '../../../hooks/common/useForm';
 import { useCreateExport } from '../../../hooks/exports/useExports';
 import { useCompany } from '../../../stores/sessionStore';
 import { ACCOUNT_OPTIONS, exportSchema } from '../../../validation/exports';
-import { getMonthPeriod } from './exportFormats';
+import { getDefaultPeriod } from './exportFormats';
 import ExportOptionFields from './ExportOptionFields';
 import ExportPeriodField from './ExportPeriodField';
 import ExportRefusalSheet from './ExportRefusalSheet';
@@ -17,11 +17,11 @@ const UNTESTED_FORMATS = ['insert_epp', 'comarch_optima', 'symfonia'];
 export default function ExportEditorScreen({ navigation, route }) {
   const { t } = useTranslation('exports');
   const { format, previousOptions } = route.params;
-  const { isDemo } = useCompany();
+  const company = useCompany();
   const creation = useCreateExport();
   const form = useForm({
     initialValues: {
-      period: getMonthPeriod(1),
+      period: getDefaultPeriod(company),
       warehouseId: null,
       options: {
         invoiceScope: 'all',
@@ -53,7 +53,7 @@ export default function ExportEditorScreen({ navigation, route }) {
         format={format}
         previousSurplus={creation.error?.details?.previousSurplus}
       />
-      {isDemo && <Notice icon="flask-outline" text={t('notices.demo')} />}
+      {company.isDemo && <Notice icon="flask-outline" text={t('notices.demo')} />}
       <Notice
         tone="gray"
         text={t(UNTESTED_FORMATS.includes(format) ? 'notices.untested' : 'notices.notSubmitted')}

@@ -4,7 +4,13 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 import upperFirst from 'lodash/upperFirst';
 
-import { formatDate, formatPeriod, getToday, serializeDate } from '../../../utils/dates';
+import {
+  formatDate,
+  formatPeriod,
+  getBusinessDate,
+  getToday,
+  serializeDate,
+} from '../../../utils/dates';
 
 export const FORMAT_ICONS = {
   JPK_V7: 'bank-outline',
@@ -20,6 +26,12 @@ export const FORMAT_ICONS = {
 export function getMonthPeriod(monthsAgo, date = getToday()) {
   const month = subMonths(parseISO(date), monthsAgo);
   return { dateFrom: serializeDate(startOfMonth(month)), dateTo: serializeDate(endOfMonth(month)) };
+}
+
+/** The previous month, or the current one for a workspace that was created in it. */
+export function getDefaultPeriod({ createdAt }) {
+  const previousMonth = getMonthPeriod(1);
+  return getBusinessDate(createdAt) > previousMonth.dateTo ? getMonthPeriod(0) : previousMonth;
 }
 
 /** Names a whole calendar month, and gives the dates of any other period. */
