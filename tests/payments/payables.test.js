@@ -140,3 +140,15 @@ describe('payable editor', () => {
     expect(await screen.findByRole('heading', { name: docNumber })).toBeOnTheScreen();
   });
 });
+
+test("a payment's note is edited from its row", async () => {
+  const payable = addPayable();
+  server.addRecord('/payments', { payableId: payable.id, kind: 'payment', note: 'Statement 1' });
+  await openPayable(payable);
+
+  await pressControl(/Statement 1/);
+  await fillField('Note', 'Statement 2');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/Statement 2/)).toBeOnTheScreen();
+});

@@ -12,9 +12,10 @@ import IconButton from '../atoms/IconButton';
 import ErrorNotice from '../molecules/ErrorNotice';
 import LineRow from '../molecules/LineRow';
 import Section from '../molecules/Section';
+import PaymentNoteSheet from './PaymentNoteSheet';
 import PaymentReversalSheet from './PaymentReversalSheet';
 
-function PaymentRow({ payment, onReverse }) {
+function PaymentRow({ payment, onEdit, onReverse }) {
   const { t } = useTranslation('payments');
   const { kind, method, date, userName, note, amount, isReversed } = payment;
   const isEffective = kind !== 'reversal' && !isReversed;
@@ -22,6 +23,7 @@ function PaymentRow({ payment, onReverse }) {
     <LineRow
       title={joinDetails(t(`${kind}.name`), formatShortDate(date))}
       subtitle={joinDetails(t(`methods.${method}`), abbreviateName(userName), note)}
+      onPress={onEdit}
     >
       {isEffective && (
         <IconButton
@@ -43,7 +45,8 @@ function PaymentRow({ payment, onReverse }) {
 export default function PaymentList({ invoiceId, payableId }) {
   const { t } = useTranslation('payments');
   const list = usePaymentList({ invoiceId, payableId });
-  const [selectedPayment, setSelectedPayment] = useState(null);
+  const [paymentToEdit, setPaymentToEdit] = useState(null);
+  const [paymentToReverse, setPaymentToReverse] = useState(null);
 
   if (!list.items && list.error) {
     return (
@@ -67,12 +70,19 @@ export default function PaymentList({ invoiceId, payableId }) {
           <PaymentRow
             key={payment.id}
             payment={payment}
-            onReverse={() => setSelectedPayment(payment)}
+            onEdit={() => setPaymentToEdit(payment)}
+            onReverse={() => setPaymentToReverse(payment)}
           />
         ))}
       </Card>
-      {selectedPayment && (
-        <PaymentReversalSheet payment={selectedPayment} onClose={() => setSelectedPayment(null)} />
+      {paymentToEdit && (
+        <PaymentNoteSheet payment={paymentToEdit} onClose={() => setPaymentToEdit(null)} />
+      )}
+      {paymentToReverse && (
+        <PaymentReversalSheet
+          payment={paymentToReverse}
+          onClose={() => setPaymentToReverse(null)}
+        />
       )}
     </Section>
   );

@@ -6,7 +6,7 @@ import { showSnackbar } from '../../stores/feedbackStore';
 import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/text';
-import { reversalSchema } from '../../validation/payments';
+import { paymentNoteSchema } from '../../validation/payments';
 import Text from '../atoms/Text';
 import TextField from '../molecules/fields/TextField';
 import FormSheet from './FormSheet';
@@ -16,7 +16,7 @@ export default function PaymentReversalSheet({ payment, onClose }) {
   const reversePayment = useReversePayment(payment.id);
   const form = useForm({
     initialValues: { note: '' },
-    validationSchema: reversalSchema,
+    validationSchema: paymentNoteSchema,
     async onSubmit(values) {
       await reversePayment(values);
       showSnackbar(t('reversal.recorded'));

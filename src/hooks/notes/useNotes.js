@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
-import { listNotes } from '../../services/api/notes';
+import { OFFICE_ROLES } from '../../constants/roles';
+import { listNotes, updateNote } from '../../services/api/notes';
+import { useHasRole } from '../../stores/sessionStore';
 import { noteEntity } from '../../sync/entities/noteEntity';
 import { useOfflineList } from '../common/useOfflineList';
+import { useServerMutation } from '../common/useServerMutation';
 import { useEnqueueMutations } from '../sync/useWriteQueue';
 
 export function useNoteList(filters) {
@@ -22,4 +25,17 @@ export function useCreateNote() {
       payload: { id: randomUUID(), customerId: customer.id, orderId: order?.id ?? null, text },
       context: { customerName: customer.name, orderNumber: order?.number },
     });
+}
+
+/** A note that is still in the write queue does not exist on the server. */
+export function useCanEditNote({ syncState }) {
+  return useHasRole(OFFICE_ROLES) && !syncState;
+}
+
+export function useUpdateNote(noteId) {
+  const { mutateAsync } = useServerMutation({
+    entities: ['note'],
+    mutationFn: (values) => updateNote(noteId, values),
+  });
+  return (values) => mutateAsync(values);
 }

@@ -1,7 +1,12 @@
 import { Big } from 'big.js';
 
 import { ApiError } from '../../services/api/errors';
-import { createPayment, listPayments, reversePayment } from '../../services/api/payments';
+import {
+  createPayment,
+  listPayments,
+  reversePayment,
+  updatePayment,
+} from '../../services/api/payments';
 import { formatMoney } from '../../utils/formatNumbers';
 import { usePagedList } from '../common/usePagedList';
 import { useRecordId } from '../common/useRecordId';
@@ -42,4 +47,12 @@ export function useReversePayment(paymentId) {
     entities: PAYMENT_ENTITIES,
     mutationFn: (values) => reversePayment(paymentId, values),
   }).mutateAsync;
+}
+
+export function useUpdatePayment(paymentId) {
+  const { mutateAsync } = useServerMutation({
+    entities: ['payment'],
+    mutationFn: (values) => updatePayment(paymentId, values),
+  });
+  return (values) => mutateAsync(values);
 }

@@ -6,3 +6,8 @@ import { sendRequest } from './client';
 export function listNotes(query) {
   return sendRequest('GET', '/notes', { query });
 }
+
+/** @returns {Promise<Schemas['NoteResponse']>} */
+export function updateNote(noteId, body) {
+  return sendRequest('PATCH', '/notes/{noteId}', { path: { noteId }, body });
+}

@@ -16,3 +16,8 @@ export function createPayment(body) {
 export function reversePayment(paymentId, body) {
   return sendRequest('POST', '/payments/{paymentId}/reverse', { path: { paymentId }, body });
 }
+
+/** @returns {Promise<Schemas['PaymentResponse']>} */
+export function updatePayment(paymentId, body) {
+  return sendRequest('PATCH', '/payments/{paymentId}', { path: { paymentId }, body });
+}

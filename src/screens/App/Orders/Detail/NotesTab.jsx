@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -5,6 +6,9 @@ import {
   ActionBar,
   Button,
   Card,
+  Column,
+  IconButton,
+  NoteEditSheet,
   NoteSheet,
   PagedList,
   Row,
@@ -13,20 +17,29 @@ import {
 } from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
 import { useDraft } from '../../../../hooks/common/useDraft';
-import { getNoteDraftKey, useNoteList } from '../../../../hooks/notes/useNotes';
+import { getNoteDraftKey, useCanEditNote, useNoteList } from '../../../../hooks/notes/useNotes';
 import { spacing } from '../../../../themes';
 import { formatInstant } from '../../../../utils/dates';
 import { joinDetails } from '../../../../utils/text';
 
-function renderNote(note) {
+function NoteCard({ note, onEdit }) {
+  const { t } = useTranslation('orders');
+  const canEdit = useCanEditNote(note);
   return (
     <Card style={styles.note}>
-      <Text selectable>{note.text}</Text>
-      <Row>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(note.authorName, formatInstant(note.createdAt))}
-        </Text>
-        <SyncMark syncState={note.syncState} />
+      <Row align="flex-start">
+        <Column fill gap="sm">
+          <Text selectable>{note.text}</Text>
+          <Row>
+            <Text variant="caption" color="textSecondary">
+              {joinDetails(note.authorName, formatInstant(note.createdAt))}
+            </Text>
+            <SyncMark syncState={note.syncState} />
+          </Row>
+        </Column>
+        {canEdit && (
+          <IconButton icon="pencil-outline" size={20} label={t('notes.edit')} onPress={onEdit} />
+        )}
       </Row>
     </Card>
   );
@@ -35,12 +48,13 @@ function renderNote(note) {
 export default function NotesTab({ order }) {
   const { t } = useTranslation('orders');
   const sheet = useDisclosure(useDraft(getNoteDraftKey(order)).isRestored);
+  const [editedNote, setEditedNote] = useState(null);
   return (
     <>
       <PagedList
         isPlain
         list={useNoteList({ orderId: order.id })}
-        renderItem={renderNote}
+        renderItem={(note) => <NoteCard note={note} onEdit={() => setEditedNote(note)} />}
         emptyState={{
           icon: 'note-text-outline',
           title: t('notes.emptyTitle'),
@@ -57,6 +71,13 @@ export default function NotesTab({ order }) {
           customer={{ id: order.customerId, name: order.customerName }}
           order={order}
           onClose={sheet.close}
+        />
+      )}
+      {editedNote && (
+        <NoteEditSheet
+          noteId={editedNote.id}
+          text={editedNote.text}
+          onClose={() => setEditedNote(null)}
         />
       )}
     </>
