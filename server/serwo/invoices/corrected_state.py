@@ -45,3 +45,9 @@ def load_corrected_state(session: Session, original: Invoice) -> CorrectedState:
         .order_by(Invoice.correction_index)
     )
     return apply_corrections(original, list(corrections))
+
+
+def removes_all_lines(correction: Invoice, state: CorrectedState) -> bool:
+    """Return whether `correction`, applied to `state`, leaves every quantity at 0."""
+    current_qty = sum(line.after.qty for line in state.lines.values())
+    return current_qty + sum(line.qty for line in correction.lines) == 0

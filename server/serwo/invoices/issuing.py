@@ -11,6 +11,7 @@ from serwo.core.errors import ConflictError
 from serwo.core.records import lock_record
 from serwo.invoices.balances import add_to_balance, update_balance_due_date
 from serwo.invoices.conditions import match_issued
+from serwo.invoices.corrected_state import CorrectedState, removes_all_lines
 from serwo.invoices.corrections import lock_corrected_state, refresh_correction
 from serwo.invoices.drafts import refresh_draft
 from serwo.invoices.ksef.files import store_ksef_file
@@ -21,17 +22,20 @@ from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
 from serwo.invoices.stock_issues import update_stock_drafts
 from serwo.numbering.models import DocumentType
 from serwo.numbering.service import allocate_number
-from serwo.orders.invoicing import add_invoiced_quantities
+from serwo.orders.invoicing import add_invoiced_quantities, store_invoicing_state
 from serwo.orders.models import Order
 
 
-def update_order(order: Order, invoice: Invoice) -> None:
+def update_order(order: Order, invoice: Invoice, state: CorrectedState | None) -> None:
     if invoice.type is InvoiceType.PROFORMA or invoice.receipt_id:
         return
     if invoice.base_type is InvoiceType.ADVANCE:
         order.advance_gross += invoice.total_gross
         return
     add_invoiced_quantities(order, sum_order_line_quantities(invoice.lines))
+    # A partial return is not unbilled work. A document corrected to zero is usually issued again.
+    if order.has_uninvoiced_lines or (state and removes_all_lines(invoice, state)):
+        store_invoicing_state(order)
     for deduction in invoice.advances:
         deduction.advance.is_deducted = True
         order.advance_gross -= deduction.gross
@@ -73,7 +77,7 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     check_exempt_seller(invoice, company)
     check_required_fields(invoice, company)
     if order:
-        update_order(order, invoice)
+        update_order(order, invoice, state)
     if invoice.receipt_id:
         assign_receipt_customer(session, invoice)
 

@@ -80,4 +80,3 @@ def add_invoiced_quantities(order: Order, quantities: Mapping[UUID, Decimal]) ->
     """Add signed `quantities`, keyed by order line id, to the lines of a locked `order`."""
     for line in order.lines:
         line.invoiced_qty += quantities.get(line.id, ZERO)
-    store_invoicing_state(order)

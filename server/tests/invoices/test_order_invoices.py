@@ -3,6 +3,7 @@ from datetime import timedelta
 from serwo.core.clock import get_now, get_today
 from tests.factories.customers import create_customer
 from tests.factories.invoices import (
+    build_corrected_line,
     build_invoice_line,
     create_issued_correction,
     create_issued_order_invoice,
@@ -106,6 +107,24 @@ def test_invoice_removes_order_from_uninvoiced_list(client, order):
     create_issued_order_invoice(client, order)
 
     assert list_uninvoiced_order_ids(client) == []
+
+
+def test_partial_return_leaves_order_off_uninvoiced_list(client, order):
+    change_order_status(client, order, "in_progress", "done")
+
+    create_issued_correction(client, create_issued_order_invoice(client, order))
+
+    assert list_uninvoiced_order_ids(client) == []
+
+
+def test_correction_to_zero_returns_order_to_uninvoiced_list(client, order):
+    change_order_status(client, order, "in_progress", "done")
+    invoice = create_issued_order_invoice(client, order)
+    lines = [build_corrected_line(invoice["currentLines"][0], qty="0")]
+
+    create_issued_correction(client, invoice, lines=lines)
+
+    assert list_uninvoiced_order_ids(client) == [order["id"]]
 
 
 def test_proforma_leaves_order_uninvoiced(client, order):
