@@ -64,3 +64,8 @@ export function stepLine(draft, line, delta) {
     ? upsertLine(draft, { ...currentLine, qty: '0' })
     : removeLine(draft, line);
 }
+
+/** The server receives a PZ line without `unitCost` at the product's average cost. */
+export function countUnpricedLines({ type, lines }) {
+  return type === 'PZ' ? lines.filter(({ unitCost }) => !unitCost).length : 0;
+}

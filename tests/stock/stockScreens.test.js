@@ -62,6 +62,26 @@ describe('document editor', () => {
     expect(server.listRecords('/stock-docs')).toMatchObject([{ lines: [{ qty: '2' }] }]);
   });
 
+  test('a PZ line without a purchase price is posted only after a confirmation', async () => {
+    addWarehouse();
+    addProduct();
+    server.setHandler('post_stock_document', ({ path }) => ({
+      id: path.stockDocumentId,
+      number: 'PZ/1/2027',
+    }));
+    await renderApp({ route: 'StockDocumentEditor', params: { type: 'PZ' } });
+    await pressControl('Add item');
+    await pressControl(/Pickup roller/);
+    await pressControl('Add to document');
+
+    await pressControl('Post');
+    await screen.findByText('1 item has no purchase price');
+    expect(server.listCalls('create_stock_document')).toEqual([]);
+    await pressControl('Post anyway');
+
+    expect(await screen.findByText('PZ/1/2027 posted')).toBeOnTheScreen();
+  });
+
   test('a 500-line stocktake mounts few rows and keeps a count of 0 with its book quantity', async () => {
     const lines = Array.from({ length: 500 }, (_value, index) =>
       buildLine({ name: `Part ${index}`, qty: '1', bookQty: '7' }),

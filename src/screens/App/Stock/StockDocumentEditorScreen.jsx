@@ -17,7 +17,8 @@ import { useStockDocument } from '../../../hooks/stock/useStockDocuments';
 import { useStockDraft } from '../../../hooks/stock/useStockDraft';
 import { useWarehouseList } from '../../../hooks/stock/useWarehouses';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { showSnackbar } from '../../../stores/feedbackStore';
+import { requestConfirmation, showSnackbar } from '../../../stores/feedbackStore';
+import { countUnpricedLines } from '../../../utils/stockDrafts';
 import { joinDetails } from '../../../utils/text';
 import DraftDetails from './Editor/DraftDetails';
 import DraftLines from './Editor/DraftLines';
@@ -45,6 +46,17 @@ function DocumentEditor({ document, opensDetail }) {
   }, [submission.data]);
 
   const postDraft = (confirmedLevels) => submission.mutate({ isPosting: true, confirmedLevels });
+
+  async function confirmAndPostDraft() {
+    const count = countUnpricedLines(draft);
+    const confirmation = {
+      title: t('unpriced.title', { count }),
+      message: t('unpriced.message'),
+      confirmLabel: t('unpriced.confirm'),
+      cancelLabel: t('unpriced.cancel'),
+    };
+    if (count === 0 || (await requestConfirmation(confirmation))) postDraft();
+  }
 
   return (
     <Screen
@@ -79,7 +91,7 @@ function DocumentEditor({ document, opensDetail }) {
             label={t('post')}
             disabled={lacksTarget || draft.lines.length === 0 || (isBusy && !isPosting)}
             isLoading={isBusy && isPosting}
-            onPress={postDraft}
+            onPress={confirmAndPostDraft}
           />
         </Row>
       </ActionBar>
