@@ -80,6 +80,7 @@ export { default as MessageButton } from './organisms/MessageButton';
 export { default as MessageRow } from './organisms/MessageRow';
 export { default as MessageStatusBadge } from './organisms/MessageStatusBadge';
 export { default as NewPartSheet } from './organisms/NewPartSheet';
+export { default as NoteEditSheet } from './organisms/NoteEditSheet';
 export { default as NoteSheet } from './organisms/NoteSheet';
 export { default as OrderPlanSheet } from './organisms/OrderPlanSheet';
 export { default as OrderRow } from './organisms/OrderRow';

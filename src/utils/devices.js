@@ -2,3 +2,8 @@
 export function getDeviceName({ kind, make, model }) {
   return (model ? [make, model] : [kind, make]).filter(Boolean).join(' ');
 }
+
+/** Returns the kind to show beside the name, which already has it if the device has no model. */
+export function getDeviceKindDetail({ kind, model }) {
+  return model ? kind : null;
+}

@@ -52,8 +52,8 @@ describe('the order editor', () => {
     await pressControl('Create order');
     await screen.findByText('Check the marked fields.');
 
-    await pressControl('Paid', 'radio');
-    await screen.findByRole('radio', { name: 'Paid', checked: true });
+    await pressControl('Chargeable', 'radio');
+    await screen.findByRole('radio', { name: 'Chargeable', checked: true });
     await pressControl('Create order');
 
     expect(await waitForRequests('create_order')).toMatchObject([
@@ -94,7 +94,7 @@ describe('the order', () => {
     await openOrder({ coverage: 'warranty', status: 'handed_over' }, 'office');
 
     await pressControl(/Under warranty/);
-    await pressControl(/Paid/, 'radio');
+    await pressControl(/Chargeable/, 'radio');
 
     expect(await waitForRequests('update_order')).toEqual([{ coverage: 'paid', contractId: null }]);
   });
@@ -103,6 +103,6 @@ describe('the order', () => {
     await openOrder({ lines: [buildOrderLine({ invoicedQty: '2' })] });
 
     await screen.findByText('Invoiced, so this cannot change');
-    expect(screen.queryByRole('button', { name: /Paid order/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Chargeable order/ })).toBeNull();
   });
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getToday } from '../../utils/dates';
+import { getDeviceKindDetail } from '../../utils/devices';
 import { joinDetails } from '../../utils/text';
 import Badge from '../atoms/Badge';
 import ListRow from '../molecules/ListRow';
@@ -16,7 +17,7 @@ export default function DeviceRow({ device, showsOwner, ...props }) {
       icon="devices"
       title={device.name}
       subtitle={joinDetails(
-        showsOwner ? device.customerName : device.kind,
+        showsOwner ? device.customerName : getDeviceKindDetail(device),
         device.serial && `S/N\u00A0${device.serial}`,
       )}
       syncState={device.syncState}

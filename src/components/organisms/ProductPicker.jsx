@@ -45,7 +45,7 @@ export default function ProductPicker({
       emptyState={{
         icon: PRODUCT_KIND_ICONS[kind ?? 'part'],
         title: t('emptyTitle'),
-        message: t('emptyMessage'),
+        message: t(onFreeText ? 'pickerEmptyMessage' : 'emptyMessage'),
       }}
       createAction={
         onFreeText && { label: freeTextLabel ?? t('customItem'), onPress: selectFreeText }

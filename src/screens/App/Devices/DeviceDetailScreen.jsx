@@ -8,6 +8,7 @@ import { useDisclosure } from '../../../hooks/common/useDisclosure';
 import { useDevice, useDeviceWrites } from '../../../hooks/devices/useDevices';
 import { useOrderList } from '../../../hooks/orders/useOrders';
 import { useHasRole } from '../../../stores/sessionStore';
+import { getDeviceKindDetail } from '../../../utils/devices';
 import { joinDetails } from '../../../utils/text';
 import DeviceSummary from './DeviceSummary';
 
@@ -23,7 +24,7 @@ function DeviceCard({ device }) {
   return (
     <Screen
       title={device.name}
-      subtitle={joinDetails(device.isArchived && t('archive.title'), device.kind)}
+      subtitle={joinDetails(device.isArchived && t('archive.title'), getDeviceKindDetail(device))}
       actions={[
         canEdit && {
           icon: 'pencil-outline',

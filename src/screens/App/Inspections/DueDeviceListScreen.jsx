@@ -8,6 +8,7 @@ import { useSearch } from '../../../hooks/common/useSearch';
 import { useDueDeviceList } from '../../../hooks/inspections/useInspections';
 import { spacing } from '../../../themes';
 import { formatShortDate } from '../../../utils/dates';
+import { getDeviceKindDetail } from '../../../utils/devices';
 import { joinDetails } from '../../../utils/text';
 import InspectionActions from './InspectionActions';
 import ServiceDateBadge from './ServiceDateBadge';
@@ -28,7 +29,7 @@ function DueDeviceCard({ device }) {
         </Row>
         <Row align="flex-start">
           <Text fill variant="caption" color="textSecondary" numberOfLines={2}>
-            {joinDetails(device.model && device.kind, device.name)}
+            {joinDetails(getDeviceKindDetail(device), device.name)}
           </Text>
           <Text variant="caption" color="textSecondary">
             {formatShortDate(device.nextServiceDate)}
