@@ -14,6 +14,7 @@ from serwo.exports.router import router as exports_router
 from serwo.imports.router import router as imports_router
 from serwo.inspections.router import router as inspections_router
 from serwo.integration.router import router as integration_router
+from serwo.invoices.ksef.router import router as ksef_router
 from serwo.invoices.router import router as invoices_router
 from serwo.messages.router import router as messages_router
 from serwo.notes.router import router as notes_router
@@ -42,6 +43,7 @@ ROUTERS = [
     barcodes_router,
     stock_router,
     suppliers_router,
+    ksef_router,
     invoices_router,
     payments_router,
     contracts_router,

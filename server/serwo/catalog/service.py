@@ -8,8 +8,8 @@ from serwo.auth.actor import Actor
 from serwo.catalog.costs import filter_cost_columns
 from serwo.catalog.models import Product
 from serwo.catalog.schemas import ProductCreate, ProductQuery, ProductResponse
-from serwo.core.errors import InvalidFieldsError, NotFoundError
-from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.errors import InvalidFieldsError
+from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
 from serwo.core.records import acquire_transaction_lock, add_record, find_created_record
 from serwo.core.search import match_search_text
 from serwo.core.tenancy import get_company_id
@@ -28,11 +28,8 @@ def select_products(actor: Actor) -> Select[*tuple[Any, ...]]:
 
 
 def get_product(session: Session, *, actor: Actor, product_id: UUID) -> ProductResponse:
-    statement = select_products(actor).where(Product.id == product_id)
-    products = fetch_items(session, statement, ProductResponse)
-    if not products:
-        raise NotFoundError("Product", product_id)
-    return products[0]
+    statement = select_products(actor)
+    return fetch_item(session, statement, ProductResponse, model=Product, record_id=product_id)
 
 
 def list_products(session: Session, *, actor: Actor, query: ProductQuery) -> Page[ProductResponse]:

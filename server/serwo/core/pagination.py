@@ -4,13 +4,14 @@ import base64
 from collections.abc import Sequence
 from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exc, literal, tuple_
 from sqlalchemy.orm import Session
 
-from serwo.core.errors import InvalidFieldsError
+from serwo.core.errors import InvalidFieldsError, NotFoundError
 from serwo.core.fields import OptionalName
 from serwo.core.models import Base
 from serwo.core.schemas import ApiModel
@@ -64,6 +65,21 @@ def fetch_items(
 ) -> list[Item]:
     """Run a `statement` whose column names are the field names of `item_model`."""
     return [item_model.model_validate(dict(row)) for row in session.execute(statement).mappings()]
+
+
+def fetch_item(
+    session: Session,
+    statement: Select[*tuple[Any, ...]],
+    item_model: type[Item],
+    *,
+    model: type[Base],
+    record_id: UUID,
+) -> Item:
+    """Return the row of `statement` for the `model` with `record_id`, or raise `NotFoundError`."""
+    items = fetch_items(session, statement.where(model.id == record_id), item_model)
+    if not items:
+        raise NotFoundError(model.__name__, record_id)
+    return items[0]
 
 
 def fetch_page(

@@ -10,7 +10,7 @@ from serwo.auth.actor import Actor
 from serwo.core.clock import get_now
 from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
 from serwo.core.events import record_change
-from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
 from serwo.core.records import add_record, find_created_record, get_record, lock_record
 from serwo.devices.counters import FIRST_POSITION, get_counter, get_or_create_counter
 from serwo.devices.models import CounterReading, Device, DeviceCounter
@@ -130,9 +130,9 @@ def delete_reading(session: Session, *, device_id: UUID, reading_id: UUID) -> No
 
 
 def get_reading(session: Session, *, reading_id: UUID) -> CounterReadingResponse:
-    statement = SELECT_READINGS.where(CounterReading.id == reading_id)
-    [reading] = fetch_items(session, statement, CounterReadingResponse)
-    return reading
+    return fetch_item(
+        session, SELECT_READINGS, CounterReadingResponse, model=CounterReading, record_id=reading_id
+    )
 
 
 def list_readings(

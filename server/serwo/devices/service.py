@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 from serwo.auth.actor import Actor, require_role
 from serwo.auth.models import Role
 from serwo.core.clock import get_business_date
-from serwo.core.errors import InvalidFieldsError, NotFoundError
-from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.errors import InvalidFieldsError
+from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
 from serwo.core.records import (
     add_record,
     find_created_record,
@@ -41,10 +41,7 @@ SELECT_DEVICES = select(
 
 
 def get_device(session: Session, *, device_id: UUID) -> DeviceResponse:
-    devices = fetch_items(session, SELECT_DEVICES.where(Device.id == device_id), DeviceResponse)
-    if not devices:
-        raise NotFoundError("Device", device_id)
-    return devices[0]
+    return fetch_item(session, SELECT_DEVICES, DeviceResponse, model=Device, record_id=device_id)
 
 
 def list_devices(session: Session, *, query: DeviceQuery) -> Page[DeviceResponse]:

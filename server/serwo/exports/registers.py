@@ -92,7 +92,7 @@ def build_sales_entry(invoice: Invoice, gtu_codes: Sequence[str]) -> RegisterEnt
         party=party,
         party_code=build_party_code(party, invoice.customer_id),
         totals=Amounts(invoice.total_net, invoice.total_vat),
-        rate_amounts={total.vat_rate: total.amounts for total in invoice.rate_totals},
+        rate_amounts=invoice.rate_amounts,
         ksef_number=invoice.ksef_number,
         base_type=invoice.base_type,
         original=invoice.original,

@@ -4,9 +4,9 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
-from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
+from serwo.core.errors import ConflictError, InvalidFieldsError
 from serwo.core.jobs import enqueue_job
-from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
 from serwo.core.records import add_record, find_created_record, get_record
 from serwo.exports.context import create_context
 from serwo.exports.exporters import check_export
@@ -43,10 +43,8 @@ def list_exports(session: Session, *, query: ExportQuery) -> Page[ExportResponse
 
 
 def get_export(session: Session, *, job_id: UUID) -> ExportResponse:
-    jobs = fetch_items(session, select_exports().where(ExportJob.id == job_id), ExportResponse)
-    if not jobs:
-        raise NotFoundError("ExportJob", job_id)
-    return jobs[0]
+    statement = select_exports()
+    return fetch_item(session, statement, ExportResponse, model=ExportJob, record_id=job_id)
 
 
 def get_downloadable_job(session: Session, *, job_id: UUID) -> ExportJob:

@@ -215,6 +215,10 @@ class Invoice(TenantModel):
         return is_sale and not self.is_draft and self.receipt_id is None
 
     @property
+    def rate_amounts(self) -> dict[VatRate, Amounts]:
+        return {total.vat_rate: total.amounts for total in self.rate_totals}
+
+    @property
     def seller(self) -> Party:
         address = (self.seller_address, self.seller_postal_code, self.seller_city)
         return Party(self.seller_name, self.seller_nip, *address)

@@ -2,7 +2,7 @@
 
 from serwo.core.money import Amounts, PriceMode, sum_amounts
 from serwo.invoices.models import Invoice, InvoiceAdvance, InvoiceLine, InvoiceType
-from serwo.invoices.totals import RateAmounts, sum_documents, sum_lines
+from serwo.invoices.totals import RateAmounts, sum_lines
 from serwo.invoices.values import LineValues
 from serwo.printing.formatting import (
     format_amount,
@@ -115,5 +115,5 @@ def build_tables(invoice: Invoice) -> list[TableBlock]:
         title = "Poprzednie zaliczki" if is_advance else "Odliczone zaliczki"
         tables.append(build_advance_table(title, invoice))
     if invoice.rate_totals:
-        tables.append(build_rate_table(totals_title, sum_documents([invoice])))
+        tables.append(build_rate_table(totals_title, invoice.rate_amounts))
     return tables

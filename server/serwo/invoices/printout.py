@@ -7,7 +7,6 @@ from sqlalchemy.orm import Session
 
 from serwo.companies.service import get_company
 from serwo.core.records import get_record
-from serwo.invoices.ksef.fa3 import list_address_lines
 from serwo.invoices.ksef.printout import build_verification_url, get_ksef_note
 from serwo.invoices.models import Invoice, InvoiceType, PaymentMethod
 from serwo.invoices.print_tables import build_tables, describe_reference
@@ -74,7 +73,7 @@ def build_header_fields(invoice: Invoice) -> list[PrintField]:
 
 def build_party(title: str, party: Party) -> PrintParty:
     nip_lines = [f"NIP {format_nip(party.nip)}"] if party.nip else []
-    return PrintParty(title=title, name=party.name, lines=list_address_lines(party) + nip_lines)
+    return PrintParty(title=title, name=party.name, lines=party.address_lines + nip_lines)
 
 
 def build_parties_block(invoice: Invoice) -> PartiesBlock:

@@ -19,7 +19,6 @@ from serwo.invoices import (
     stock_issues,
 )
 from serwo.invoices.details import build_invoice_response
-from serwo.invoices.ksef.router import router as ksef_router
 from serwo.invoices.models import Invoice
 from serwo.invoices.printout import build_print_document
 from serwo.invoices.schemas import (
@@ -42,7 +41,6 @@ from serwo.stock.document_queries import get_stock_document
 from serwo.stock.document_schemas import StockDocumentResponse
 
 router = create_router(tags=["invoices"], dependencies=OFFICE_ROLES)
-router.include_router(ksef_router)
 
 InvoiceId = Annotated[UUID, Path(alias="invoiceId")]
 

@@ -65,7 +65,7 @@ def get_amount_columns(amounts: Amounts) -> dict[str, Decimal]:
 
 
 def store_totals(invoice: Invoice, rate_amounts: RateAmounts) -> None:
-    if sum_documents([invoice]) != rate_amounts:
+    if invoice.rate_amounts != rate_amounts:
         invoice.rate_totals = [
             InvoiceRateTotal(position=position, vat_rate=vat_rate, **get_amount_columns(amounts))
             for position, (vat_rate, amounts) in enumerate(rate_amounts.items(), start=1)

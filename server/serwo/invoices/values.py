@@ -14,6 +14,14 @@ class Party:
     postal_code: str | None
     city: str | None
 
+    @property
+    def locality(self) -> str:
+        return " ".join(filter(None, [self.postal_code, self.city]))
+
+    @property
+    def address_lines(self) -> list[str]:
+        return list(filter(None, [self.address, self.locality]))
+
 
 @dataclass(frozen=True)
 class LineValues:

@@ -114,6 +114,7 @@ def build_message(draft: MessageDraft, *, company: Company, author_name: str) ->
     is_sms = draft.channel is MessageChannel.SMS
     if is_sms and is_sms_too_long(draft.body):
         raise InvalidFieldsError({"body": "sms_too_long"})
+    customer_contact = get_contact(draft.customer, draft.channel)
     return Message(
         id=draft.id,
         customer_id=draft.customer.id,
@@ -122,8 +123,7 @@ def build_message(draft: MessageDraft, *, company: Company, author_name: str) ->
         kind=draft.kind,
         channel=draft.channel,
         recipient=draft.recipient or require_contact(draft.customer, draft.channel),
-        has_custom_recipient=draft.recipient
-        not in {None, get_contact(draft.customer, draft.channel)},
+        has_custom_recipient=draft.recipient not in (None, customer_contact),
         subject=None if is_sms else draft.subject,
         body=draft.body,
         author_name=author_name,

@@ -8,8 +8,7 @@ from serwo.auth.actor import Actor
 from serwo.auth.models import Role
 from serwo.companies.service import get_company
 from serwo.core.config import get_settings
-from serwo.core.errors import NotFoundError
-from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.pagination import Page, fetch_item, fetch_items, fetch_page, get_item_columns
 from serwo.core.records import find_created_record, get_record
 from serwo.core.search import match_search_text
 from serwo.customers.models import Customer
@@ -40,9 +39,8 @@ def match_readable_messages(role: Role) -> ColumnElement[bool]:
 
 def list_messages(session: Session, *, actor: Actor, query: MessageQuery) -> Page[MessageResponse]:
     statement = SELECT_MESSAGES.where(match_readable_messages(actor.role))
-    for name, value in query.model_dump(
-        include=FILTER_NAMES, exclude_none=True, by_alias=False
-    ).items():
+    filters = query.model_dump(include=FILTER_NAMES, exclude_none=True, by_alias=False)
+    for name, value in filters.items():
         statement = statement.where(getattr(Message, name) == value)
     if query.q:
         statement = statement.where(
@@ -75,10 +73,8 @@ def get_messages(
 
 
 def get_message(session: Session, *, actor: Actor, message_id: UUID) -> MessageResponse:
-    messages = get_messages(session, actor=actor, message_ids=[message_id])
-    if not messages:
-        raise NotFoundError(Message.__name__, message_id)
-    return messages[0]
+    statement = SELECT_MESSAGES.where(match_readable_messages(actor.role))
+    return fetch_item(session, statement, MessageResponse, model=Message, record_id=message_id)
 
 
 def create_message(session: Session, *, actor: Actor, request: MessageCreate) -> Message:

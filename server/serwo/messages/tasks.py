@@ -5,6 +5,7 @@ from sqlalchemy import select
 from serwo.core.clock import get_now
 from serwo.core.database import open_session
 from serwo.core.jobs import celery_app
+from serwo.core.periodic_tasks import enqueue_records, schedule_task
 from serwo.messages.delivery import DELIVERY_TASK_NAME, attempt_delivery
 from serwo.messages.models import Message
 
@@ -21,27 +22,14 @@ def deliver_message(company_id: UUID, message_id: UUID) -> None:
 
 @celery_app.task(name=ENQUEUE_TASK_NAME)
 def enqueue_due_messages() -> None:
-    """Enqueue the retries that are due, and the messages whose task Redis or a worker lost.
-
-    The tasks expire at the next run, which enqueues them again, so a slow worker has no backlog.
-    """
-    with open_session() as session:
-        due_messages = session.execute(
-            select(Message.company_id, Message.id)
-            .where(Message.next_attempt_at <= get_now())
-            .order_by(Message.next_attempt_at)
-            .limit(ENQUEUE_BATCH_SIZE)
-            .execution_options(all_companies=True)
-        ).all()
-    for company_id, message_id in due_messages:
-        celery_app.send_task(
-            DELIVERY_TASK_NAME, (company_id, message_id), expires=ENQUEUE_INTERVAL_SECONDS
-        )
+    """Enqueue the retries that are due, and the messages whose task was lost."""
+    statement = (
+        select(Message.company_id, Message.id)
+        .where(Message.next_attempt_at <= get_now())
+        .order_by(Message.next_attempt_at)
+        .limit(ENQUEUE_BATCH_SIZE)
+    )
+    enqueue_records(DELIVERY_TASK_NAME, statement, expiry_seconds=ENQUEUE_INTERVAL_SECONDS)
 
 
-celery_app.add_periodic_task(
-    ENQUEUE_INTERVAL_SECONDS,
-    celery_app.signature(ENQUEUE_TASK_NAME),
-    name=ENQUEUE_TASK_NAME,
-    expires=ENQUEUE_INTERVAL_SECONDS,
-)
+schedule_task(ENQUEUE_TASK_NAME, interval_seconds=ENQUEUE_INTERVAL_SECONDS)

@@ -4,12 +4,12 @@ from uuid import UUID
 from fastapi import Path, Query
 
 from serwo.auth.actor import OFFICE_ROLES, CurrentActor
+from serwo.auth.snapshot_session import SnapshotSession
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.routing import create_router
 from serwo.payments import balances, open_documents, payable_queries, payables, schemas, service
 from serwo.payments.schemas import PayableResponse, PaymentNote, PaymentResponse
-from serwo.payments.snapshots import SnapshotSession
 
 router = create_router(tags=["payments"], dependencies=OFFICE_ROLES)
 

@@ -8,11 +8,11 @@ from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
 from serwo.core.clock import get_today, match_date_period
-from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
+from serwo.core.errors import ConflictError, InvalidFieldsError
 from serwo.core.fields import serialize_money
 from serwo.core.joined_search import JoinedSearch, SearchSource
 from serwo.core.money import ZERO
-from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
 from serwo.core.records import add_record, find_created_record, lock_record, update_record
 from serwo.invoices.balances import apply_payment
 from serwo.invoices.models import Invoice
@@ -59,10 +59,8 @@ def list_payments(session: Session, *, query: PaymentQuery) -> Page[PaymentRespo
 
 
 def get_payment(session: Session, *, payment_id: UUID) -> PaymentResponse:
-    items = fetch_items(session, select_payments().where(Payment.id == payment_id), PaymentResponse)
-    if not items:
-        raise NotFoundError("Payment", payment_id)
-    return items[0]
+    statement = select_payments()
+    return fetch_item(session, statement, PaymentResponse, model=Payment, record_id=payment_id)
 
 
 def post_payment(session: Session, payment: Payment, *, actor: Actor) -> Payment:

@@ -10,7 +10,7 @@ from serwo.messages import service as messages
 from serwo.messages.router import MessageId, TemplateKey
 from serwo.messages.schemas import MessageCreate, MessageResponse
 from serwo.reminders import eligibility, service
-from serwo.reminders.notifications import get_message_order, render_notification
+from serwo.reminders.composer import get_message_order, render_composer_template
 from serwo.reminders.planning import plan_reminders
 from serwo.reminders.schemas import (
     ReminderPreview,
@@ -65,4 +65,4 @@ def resend_message(
 def render_message_template(
     session: SessionDependency, key: TemplateKey, query: Annotated[TemplateRenderQuery, Query()]
 ) -> RenderedTemplate:
-    return render_notification(session, key=key, query=query)
+    return render_composer_template(session, key=key, query=query)

@@ -3,10 +3,12 @@
 from collections.abc import Iterable, Mapping, Sequence
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Any, TypeVar
+from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, DateTime, Integer, func, literal
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Integer, func, literal, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
+from serwo.auth.models import User
 from serwo.core.clock import get_day_start, match_date_period, match_instant_period
 from serwo.core.money import round_money
 from serwo.core.schemas import ApiModel
@@ -45,6 +47,7 @@ def sum_fields(totals_model: type[Totals], rows: Iterable[object]) -> Totals:
 
 def calculate_ratio(dividend: Decimal, divisor: Decimal | int) -> Decimal | None:
     """Divide to one decimal place. Return `None` if `divisor` is 0."""
+    # Adding 0 turns a negative zero into zero.
     return (dividend / divisor).quantize(Decimal("0.1"), ROUND_HALF_UP) + 0 if divisor else None
 
 
@@ -76,3 +79,8 @@ def build_report_fields(
         "interval": periods.interval,
         "series": series,
     }
+
+
+def get_user_names(session: Session) -> dict[UUID, str]:
+    """Return the names of all users, disabled ones too, in alphabetical order."""
+    return dict(session.execute(select(User.id, User.name).order_by(User.name, User.id)).all())

@@ -3,13 +3,13 @@ from typing import Annotated
 from fastapi import Path, Query, Response
 
 from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, OWNER_ROLE, CurrentActor
+from serwo.auth.snapshot_session import SnapshotSession
 from serwo.companies.service import get_company
 from serwo.core.csv_files import CSV_MEDIA_TYPE
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page
 from serwo.core.routing import create_router
 from serwo.customers.router import CustomerId
-from serwo.payments.snapshots import SnapshotSession
 from serwo.printing.responses import PDF_RESPONSES, create_file_response, create_pdf_response
 from serwo.printing.schemas import PrintDocument
 from serwo.reports import costs, files, sales, schemas, service_result, service_work, settlement

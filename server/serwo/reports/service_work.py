@@ -20,7 +20,6 @@ from serwo.reports.schemas import (
     WorkRow,
     WorkTotals,
 )
-from serwo.reports.user_names import get_user_names
 
 SECONDS_PER_DAY = 24 * 60 * 60
 
@@ -97,7 +96,7 @@ def build_service_work_report(session: Session, *, periods: ReportPeriods) -> Se
             location=location,
             **dict(calculate_work_totals([groups[user_id, location]])),
         )
-        for user_id, name in [*get_user_names(session).items(), (None, None)]
+        for user_id, name in [*aggregation.get_user_names(session).items(), (None, None)]
         for location in OrderLocation
         if (user_id, location) in groups
     ]

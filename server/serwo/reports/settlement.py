@@ -23,6 +23,7 @@ from serwo.orders.models import Order
 from serwo.reports.aggregation import (
     build_period_index,
     build_report_fields,
+    get_user_names,
     match_periods,
     sum_fields,
 )
@@ -34,7 +35,6 @@ from serwo.reports.schemas import (
     SettlementRow,
     SettlementTotals,
 )
-from serwo.reports.user_names import get_user_names
 
 
 @dataclass(frozen=True)

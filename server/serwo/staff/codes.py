@@ -16,7 +16,7 @@ from serwo.core.mail import is_mail_configured
 from serwo.staff.accounts import Account
 from serwo.staff.models import AccountCode, CodePurpose
 
-SEND_EMAIL_TASK = "staff.send_account_email"
+SEND_EMAIL_TASK_NAME = "staff.send_account_email"
 CODE_DIGIT_COUNT = 8
 MAX_ATTEMPT_COUNT = 5
 CODE_LIFETIMES = {
@@ -57,7 +57,7 @@ def issue_code(session: Session, *, account: Account, purpose: CodePurpose) -> N
         .values(**key, **values)
         .on_conflict_do_update(index_elements=list(key), set_=values)
     )
-    enqueue_job(session, SEND_EMAIL_TASK, code_id)
+    enqueue_job(session, SEND_EMAIL_TASK_NAME, code_id)
 
 
 def attempt_code(session: Session, *, account: Account, code: str) -> bool:

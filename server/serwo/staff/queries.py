@@ -5,8 +5,13 @@ from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
 from serwo.auth.models import Role, User
-from serwo.core.errors import NotFoundError
-from serwo.core.pagination import Page, PageQuery, fetch_items, fetch_page, get_item_columns
+from serwo.core.pagination import (
+    Page,
+    PageQuery,
+    fetch_item,
+    fetch_page,
+    get_item_columns,
+)
 from serwo.core.search import match_search_text
 from serwo.staff.schemas import UserResponse
 from serwo.stock.models import Warehouse
@@ -28,10 +33,7 @@ def redact_user(user: UserResponse, *, actor: Actor) -> UserResponse:
 
 
 def get_user(session: Session, *, user_id: UUID) -> UserResponse:
-    users = fetch_items(session, SELECT_USERS.where(User.id == user_id), UserResponse)
-    if not users:
-        raise NotFoundError("User", user_id)
-    return users[0]
+    return fetch_item(session, SELECT_USERS, UserResponse, model=User, record_id=user_id)
 
 
 def list_users(session: Session, *, actor: Actor, query: PageQuery) -> Page[UserResponse]:

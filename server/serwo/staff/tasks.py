@@ -14,8 +14,9 @@ from serwo.core.clock import get_now
 from serwo.core.database import open_session
 from serwo.core.jobs import celery_app, enqueue_job
 from serwo.core.mail import send_email
+from serwo.core.periodic_tasks import schedule_task
 from serwo.staff.accounts import Account, find_user
-from serwo.staff.codes import SEND_EMAIL_TASK
+from serwo.staff.codes import SEND_EMAIL_TASK_NAME
 from serwo.staff.emails import build_account_email
 from serwo.staff.models import AccountCode
 
@@ -49,7 +50,7 @@ def claim_email(session: Session, *, code_id: UUID) -> EmailMessage | None:
     return build_account_email(account_code, company_name=company.name)
 
 
-@celery_app.task(name=SEND_EMAIL_TASK)
+@celery_app.task(name=SEND_EMAIL_TASK_NAME)
 def send_account_email(_company_id: UUID, code_id: UUID) -> None:
     """Holds no lock during delivery: a request that waited for it would reveal the account."""
     with open_session() as session:
@@ -65,7 +66,7 @@ def send_account_email(_company_id: UUID, code_id: UUID) -> None:
 def enqueue_due_account_emails() -> None:
     with open_session() as session:
         for code_id in list_due_code_ids(session):
-            enqueue_job(session, SEND_EMAIL_TASK, code_id)
+            enqueue_job(session, SEND_EMAIL_TASK_NAME, code_id)
 
 
 @celery_app.task(name=DELETE_TASK_NAME)
@@ -76,9 +77,7 @@ def delete_expired_credentials() -> None:
             session.execute(statement.execution_options(all_companies=True))
 
 
-celery_app.add_periodic_task(
-    60, celery_app.signature(ENQUEUE_TASK_NAME), name=ENQUEUE_TASK_NAME, expires=60
-)
+schedule_task(ENQUEUE_TASK_NAME, interval_seconds=60)
 celery_app.add_periodic_task(
     crontab(minute=10), celery_app.signature(DELETE_TASK_NAME), name=DELETE_TASK_NAME
 )

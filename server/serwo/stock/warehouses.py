@@ -10,8 +10,8 @@ from serwo.auth.actor import Actor
 from serwo.auth.models import User
 from serwo.catalog.costs import filter_cost_columns
 from serwo.catalog.models import Product
-from serwo.core.errors import ConflictError, InvalidFieldsError, NotFoundError
-from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.errors import ConflictError, InvalidFieldsError
+from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
 from serwo.core.records import (
     acquire_transaction_lock,
     add_record,
@@ -42,11 +42,10 @@ def select_warehouses(actor: Actor) -> Select[*tuple[Any, ...]]:
 
 
 def get_warehouse(session: Session, *, actor: Actor, warehouse_id: UUID) -> WarehouseResponse:
-    statement = select_warehouses(actor).where(Warehouse.id == warehouse_id)
-    warehouses = fetch_items(session, statement, WarehouseResponse)
-    if not warehouses:
-        raise NotFoundError("Warehouse", warehouse_id)
-    return warehouses[0]
+    statement = select_warehouses(actor)
+    return fetch_item(
+        session, statement, WarehouseResponse, model=Warehouse, record_id=warehouse_id
+    )
 
 
 def list_warehouses(

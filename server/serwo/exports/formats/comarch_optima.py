@@ -14,7 +14,7 @@ from serwo.exports.registers import (
     stream_sales,
     summarize_registers,
 )
-from serwo.exports.xml_writer import open_xml_document
+from serwo.exports.writers import open_xml_document
 from serwo.invoices.ksef.number import get_acceptance_date
 from serwo.invoices.ksef.tax_xml import Elements, normalize_text
 from serwo.invoices.models import InvoiceType

@@ -85,7 +85,7 @@ def build_cells(entry: RegisterEntry) -> dict[str, object]:
         "Kontrahent": party.name,
         "NIP": party.nip,
         "Adres": party.address,
-        "Miejscowość": " ".join(filter(None, [party.postal_code, party.city])),
+        "Miejscowość": party.locality,
         "Netto": entry.totals.net,
         "VAT": entry.totals.vat,
         "Brutto": entry.totals.gross,

@@ -9,13 +9,13 @@ from typing import BinaryIO
 from serwo.core.clock import BUSINESS_TIME_ZONE, get_now
 from serwo.core.money import ZERO, Amounts, VatRate
 from serwo.exports.context import ExportContext, ExportSummary
-from serwo.exports.formats.windows_text import write_windows_lines
 from serwo.exports.registers import (
     RegisterEntry,
     stream_entries,
     stream_parties,
     summarize_registers,
 )
+from serwo.exports.writers import write_windows_lines
 from serwo.invoices.ksef.tax_xml import TEST_WATERMARK, get_system_name, normalize_text
 from serwo.invoices.models import InvoiceType
 from serwo.invoices.printout import PAYMENT_METHOD_NAMES

@@ -18,7 +18,7 @@ from serwo.exports.company_checks import require_company_fields
 from serwo.exports.context import ExportContext, ExportSummary
 from serwo.exports.formats.jpk_header import COMPANY_FIELDS, build_company_address, build_header
 from serwo.exports.invoice_queries import count_out_of_scope, match_invoice_scope, select_invoices
-from serwo.exports.xml_writer import XmlWriter, open_xml_document
+from serwo.exports.writers import XmlWriter, open_xml_document
 from serwo.invoices.ksef import fa3
 from serwo.invoices.ksef.tax_xml import Elements, RateElementNames, build_rate_elements
 from serwo.invoices.models import Invoice, InvoiceLine, InvoiceType
@@ -63,9 +63,8 @@ def get_invoice_kind(invoice: Invoice) -> str:
 
 
 def build_invoice(invoice: Invoice) -> Elements:
-    rate_amounts = {total.vat_rate: total.amounts for total in invoice.rate_totals}
     buyer = invoice.buyer
-    buyer_address_lines = fa3.list_address_lines(buyer) if buyer else []
+    buyer_address_lines = buyer.address_lines if buyer else []
     advance_numbers = [str(link.advance.number) for link in invoice.advances]
     return {
         "KodWaluty": "PLN",
@@ -74,11 +73,11 @@ def build_invoice(invoice: Invoice) -> Elements:
         "P_3A": invoice.buyer_name,
         "P_3B": ", ".join(buyer_address_lines) or None,
         "P_3C": invoice.seller_name,
-        "P_3D": ", ".join(fa3.list_address_lines(invoice.seller)),
+        "P_3D": ", ".join(invoice.seller.address_lines),
         "P_4B": invoice.seller_nip,
         "P_5B": invoice.buyer_nip,
         "P_6": fa3.get_distinct_sale_date(invoice),
-        **build_rate_elements(rate_amounts, RATE_ELEMENT_NAMES),
+        **build_rate_elements(invoice.rate_amounts, RATE_ELEMENT_NAMES),
         "P_15": invoice.total_gross,
         **dict.fromkeys(["P_16", "P_17", "P_18"], False),
         "P_18A": invoice.is_split_payment,

@@ -16,7 +16,7 @@ from serwo.exports.checks import require_period_within
 from serwo.exports.company_checks import require_company_fields
 from serwo.exports.context import BATCH_SIZE, ExportContext, ExportSummary, match_period
 from serwo.exports.formats.jpk_header import COMPANY_FIELDS, build_company_address, build_header
-from serwo.exports.xml_writer import open_xml_document
+from serwo.exports.writers import open_xml_document
 from serwo.invoices.ksef.tax_xml import Elements
 from serwo.reports.periods import Period
 from serwo.stock.models import (

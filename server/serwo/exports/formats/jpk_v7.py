@@ -25,7 +25,7 @@ from serwo.exports.formats.jpk_v7_records import (
     write_sales,
 )
 from serwo.exports.models import ExportJob
-from serwo.exports.xml_writer import open_xml_document
+from serwo.exports.writers import open_xml_document
 from serwo.invoices.ksef.tax_xml import Elements, WithAttributes, get_system_name
 from serwo.payments.models import Payable
 from serwo.reports.periods import Period

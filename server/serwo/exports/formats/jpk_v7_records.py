@@ -14,7 +14,7 @@ from serwo.exports.invoice_queries import (
     sum_rate_amounts,
 )
 from serwo.exports.registers import RegisterEntry, stream_invoice_entries, stream_payable_entries
-from serwo.exports.xml_writer import XmlWriter
+from serwo.exports.writers import XmlWriter
 from serwo.invoices.conditions import match_missing_ksef_number, match_tax_invoices
 from serwo.invoices.ksef.tax_xml import Elements, RateElementNames, build_rate_elements
 from serwo.invoices.models import Invoice, InvoiceType

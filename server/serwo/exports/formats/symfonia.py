@@ -5,7 +5,6 @@ from typing import BinaryIO
 
 from serwo.core.money import VatRate
 from serwo.exports.context import ExportContext, ExportSummary
-from serwo.exports.formats.windows_text import write_windows_lines
 from serwo.exports.registers import (
     RegisterEntry,
     stream_entries,
@@ -13,6 +12,7 @@ from serwo.exports.registers import (
     summarize_registers,
 )
 from serwo.exports.schemas import ExportOptions
+from serwo.exports.writers import write_windows_lines
 from serwo.invoices.ksef.number import get_acceptance_date
 from serwo.invoices.ksef.tax_xml import TEST_WATERMARK, normalize_text
 from serwo.invoices.values import Party

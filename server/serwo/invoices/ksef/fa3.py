@@ -79,16 +79,11 @@ def get_rate_code(vat_rate: VatRate) -> str:
     return "0 KR" if vat_rate is VatRate.RATE_0 else vat_rate.value
 
 
-def list_address_lines(party: Party) -> list[str]:
-    locality = " ".join(filter(None, [party.postal_code, party.city]))
-    return list(filter(None, [party.address, locality]))
-
-
 def build_party(party: Party | None) -> Elements:
     if party is None:
         return {"DaneIdentyfikacyjne": {"BrakID": YES}}
     identifier = {"NIP": party.nip} if party.nip else {"BrakID": YES}
-    address = dict(zip(("AdresL1", "AdresL2"), list_address_lines(party), strict=False))
+    address = dict(zip(("AdresL1", "AdresL2"), party.address_lines, strict=False))
     return {
         "DaneIdentyfikacyjne": {**identifier, "Nazwa": party.name},
         "Adres": {"KodKraju": "PL", **address} if address else None,
@@ -209,14 +204,13 @@ def build_payment(invoice: Invoice) -> Elements:
 
 def build_body(invoice: Invoice) -> Elements:
     is_advance = invoice.base_type is InvoiceType.ADVANCE
-    rate_amounts = {total.vat_rate: total.amounts for total in invoice.rate_totals}
     note_parts = textwrap.wrap(normalize_text(invoice.notes or ""), MAX_TEXT_LENGTH)
     return {
         "KodWaluty": "PLN",
         "P_1": invoice.issue_date,
         "P_2": invoice.number,
         "P_6": get_distinct_sale_date(invoice),
-        **build_rate_elements(rate_amounts, RATE_ELEMENT_NAMES),
+        **build_rate_elements(invoice.rate_amounts, RATE_ELEMENT_NAMES),
         "P_15": invoice.total_gross,
         "Adnotacje": build_annotations(invoice),
         "RodzajFaktury": get_invoice_kind(invoice),

@@ -1,7 +1,4 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import Path, Response
+from fastapi import Response
 
 from serwo.auth.actor import OFFICE_ROLES
 from serwo.companies.service import get_company
@@ -14,12 +11,11 @@ from serwo.invoices.ksef import files, recording
 from serwo.invoices.ksef.recording import KsefNumberUpdate
 from serwo.invoices.ksef.tax_xml import XML_MEDIA_TYPE, build_file_stem
 from serwo.invoices.models import Invoice
+from serwo.invoices.router import InvoiceId
 from serwo.invoices.schemas import InvoiceResponse
 from serwo.printing.responses import create_file_response
 
-router = create_router(dependencies=OFFICE_ROLES)
-
-InvoiceId = Annotated[UUID, Path(alias="invoiceId")]
+router = create_router(tags=["invoices"], dependencies=OFFICE_ROLES)
 
 
 @router.get(

@@ -1,6 +1,6 @@
-"""Writes an XML document to a file piece by piece."""
+"""Streams an XML document or lines of text to a file."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import BinaryIO
@@ -29,3 +29,8 @@ def open_xml_document(
     output_file.write(render_document_start(root_name, namespaces, is_test=is_test).encode())
     yield XmlWriter(output_file)
     output_file.write(f"</{root_name}>\n".encode())
+
+
+def write_windows_lines(output_file: BinaryIO, lines: Iterable[str]) -> None:
+    """Write `lines` as Windows-1250 with CRLF. A character outside the code page becomes "?"."""
+    output_file.writelines(f"{line}\r\n".encode("cp1250", errors="replace") for line in lines)

@@ -74,7 +74,7 @@ def get_recipient_id(
     return customer_id
 
 
-def render_notification(
+def render_composer_template(
     session: Session, *, key: MessageTemplateKey, query: TemplateRenderQuery
 ) -> RenderedTemplate:
     template = get_template(session, key=key)
