@@ -63,9 +63,14 @@ def anonymous_client(server_environment):
 
 
 @pytest.fixture(scope="session")
-def live_client(server_environment):
+def live_log_path(tmp_path_factory):
+    return tmp_path_factory.mktemp("logs") / "api.log"
+
+
+@pytest.fixture(scope="session")
+def live_client(server_environment, live_log_path):
     """An anonymous client of a uvicorn process that shares the database, Redis and files."""
-    with run_live_server() as client:
+    with run_live_server(log_path=live_log_path) as client:
         yield client
 
 

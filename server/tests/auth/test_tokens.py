@@ -5,10 +5,11 @@ from sqlalchemy import select
 
 from serwo.auth.models import RefreshToken
 from serwo.core.clock import get_now
+from serwo.core.database import open_session
 from serwo.staff.tasks import delete_expired_credentials
 from tests.factories.accounts import create_login, refresh_access, sign_in, update_user
 from tests.factories.workspaces import create_user_client, register_workspace
-from tests.support.api import UserClient, open_client_session, read_json, read_refusal
+from tests.support.api import UserClient, read_json, read_refusal
 
 
 def sign_out(client):
@@ -89,5 +90,5 @@ def test_cleanup_deletes_only_expired_refresh_tokens(owner_client, time_machine)
 
     delete_expired_credentials()
 
-    with open_client_session(owner_client) as session:
+    with open_session(owner_client.company_id) as session:
         assert str(session.scalars(select(RefreshToken.user_id)).one()) == owner_client.user["id"]

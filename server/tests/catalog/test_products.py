@@ -75,19 +75,22 @@ def test_update_sets_missing_cost_of_stock(office_client):
     assert read_json(send_update(office_client, product, costNet="9"))["costNet"] == "9.00"
 
 
-def test_list_filters_and_searches(office_client):
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ({}, ["Łożysko", "Montaż"]),
+        ({"kind": "labour"}, ["Montaż"]),
+        ({"isArchived": True}, ["Taśma"]),
+        ({"q": "lozysko br-608"}, ["Łożysko"]),
+        ({"q": "5901234123457"}, ["Łożysko"]),
+    ],
+)
+def test_list_holds_matching_products(office_client, query, expected):
     create_product(office_client, name="Łożysko", sku="BR-608", barcode="5901234123457")
     create_product(office_client, name="Montaż", kind="labour")
     send_update(office_client, create_product(office_client, name="Taśma"), isArchived=True)
 
-    def list_names(**query):
-        return read_items(office_client.get("/products", params=query), "name")
-
-    assert list_names() == ["Łożysko", "Montaż"]
-    assert list_names(kind="labour") == ["Montaż"]
-    assert list_names(isArchived=True) == ["Taśma"]
-    assert list_names(q="lozysko br-608") == ["Łożysko"]
-    assert list_names(q="5901234123457") == ["Łożysko"]
+    assert read_items(office_client.get("/products", params=query), "name") == expected
 
 
 def test_units_are_suggested_by_frequency(office_client):

@@ -10,7 +10,7 @@ from tests.factories.customers import create_customer
 from tests.factories.workspaces import register_workspace
 from tests.support.environment import create_temporary_database
 from tests.support.events import connect_events, receive_changes
-from tests.support.processes import read_log_entries, run_live_server
+from tests.support.processes import read_log_entries, run_live_server, wait_until
 
 
 @pytest.fixture
@@ -18,11 +18,11 @@ def log_path(server_environment, tmp_path):
     return tmp_path / "api.log"
 
 
-def test_request_is_logged_with_its_id_and_route(log_path):
-    with run_live_server(log_path=log_path) as live_client:
-        response = live_client.get("/customers/1")
+def test_request_is_logged_with_its_id_and_route(live_client, live_log_path):
+    response = live_client.get("/customers/1")
 
-    [entry] = read_log_entries(log_path, response)
+    [entry] = wait_until(lambda: read_log_entries(live_log_path, response))
+
     assert (entry["route"], entry["status"]) == ("/customers/{customerId}", 401)
 
 

@@ -11,7 +11,7 @@ from serwo.devices.models import Device
 from serwo.orders.models import Order
 from tests.factories.customers import create_customer
 from tests.factories.orders import build_order_line, create_order
-from tests.support.api import open_client_session, read_json
+from tests.support.api import read_json
 
 
 @pytest.fixture
@@ -36,15 +36,15 @@ def customer(owner_client):
 )
 @pytest.mark.usefixtures("customer")
 def test_select_returns_only_own_rows(owner_client, other_company_client, statement):
-    with open_client_session(owner_client) as session:
+    with open_session(owner_client.company_id) as session:
         assert session.scalar(statement)
-    with open_client_session(other_company_client) as session:
+    with open_session(other_company_client.company_id) as session:
         assert not session.scalar(statement)
 
 
 @pytest.mark.parametrize("statement", [update(Customer).values(name="Inna"), delete(Customer)])
 def test_bulk_write_skips_other_company(owner_client, other_company_client, customer, statement):
-    with open_client_session(other_company_client) as session:
+    with open_session(other_company_client.company_id) as session:
         session.execute(statement)
 
     assert read_json(owner_client.get(f"/customers/{customer['id']}")) == customer
@@ -66,7 +66,7 @@ def test_relationship_loads_own_rows_in_each_company(owner_client, other_company
     for client in (owner_client, other_company_client):
         [line] = create_order(client, lines=[build_order_line()])["lines"]
 
-        with open_client_session(client) as session:
+        with open_session(client.company_id) as session:
             order = session.scalars(select(Order).options(loader(Order.lines))).unique().one()
             assert [str(stored_line.id) for stored_line in order.lines] == [line["id"]]
 
@@ -74,12 +74,15 @@ def test_relationship_loads_own_rows_in_each_company(owner_client, other_company
 def test_lazy_load_does_not_inherit_opt_out(owner_client, other_company_client):
     order_id = UUID(create_order(owner_client, lines=[build_order_line()])["id"])
 
-    with open_client_session(other_company_client) as session:
+    with open_session(other_company_client.company_id) as session:
         assert session.get(Order, order_id, execution_options={"all_companies": True}).lines == []
 
 
 def test_database_refuses_reference_to_other_company(other_company_client, customer):
-    with pytest.raises(exc.IntegrityError), open_client_session(other_company_client) as session:
+    with (
+        pytest.raises(exc.IntegrityError),
+        open_session(other_company_client.company_id) as session,
+    ):
         session.add(Device(customer_id=UUID(customer["id"]), kind="Piec"))
 
 

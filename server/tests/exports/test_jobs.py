@@ -30,7 +30,7 @@ from tests.factories.exports import (
 from tests.factories.invoices import create_issued_invoice
 from tests.factories.stock import create_product, receive_stock
 from tests.support.api import read_items, read_refusal, record_queries
-from tests.support.processes import run_module, wait_until
+from tests.support.processes import discard_queued_jobs, run_worker, wait_until
 
 
 def replace_csv_writer(write_export):
@@ -44,9 +44,10 @@ def interrupt_export_task(client, job, error):
 
 
 def test_worker_completes_requested_export(owner_client):
+    discard_queued_jobs()
     job = create_export(owner_client)
 
-    with run_module(["celery", "--app", "serwo.worker", "worker", "--pool", "solo"]):
+    with run_worker():
         file_url = wait_until(lambda: get_export(owner_client, job)["fileUrl"])
 
     response = owner_client.get(file_url)
@@ -217,7 +218,7 @@ def test_periodic_task_enqueues_only_pending_jobs(owner_client):
     with patch.object(celery_app, "send_task") as send_task:
         enqueue_pending_exports()
 
-    company_id = UUID(owner_client.company["id"])
+    company_id = owner_client.company_id
     arguments = [call.args[1] for call in send_task.call_args_list if company_id in call.args[1]]
     assert arguments == [(company_id, UUID(pending_job["id"]))]
 

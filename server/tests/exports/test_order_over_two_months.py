@@ -21,9 +21,9 @@ from tests.factories.invoices import (
 from tests.factories.ksef import record_ksef_number
 from tests.factories.orders import build_order_line, create_order
 from tests.factories.payments import create_payment
+from tests.factories.printing import read_pdf_text
 from tests.factories.reports import get_report, read_columns
 from tests.factories.workspaces import complete_company_details, register_workspace
-from tests.invoices.responses import read_pdf_text
 from tests.support.api import read_items, read_json
 
 FEBRUARY_SALES = [("23", "70.11", "16.12"), ("8", "12.75", "1.02")]

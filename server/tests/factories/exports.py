@@ -23,7 +23,7 @@ def get_export(client, job):
 
 
 def run_export_task(client, job):
-    run_export_job(UUID(client.company["id"]), UUID(job["id"]))
+    run_export_job(client.company_id, UUID(job["id"]))
     return get_export(client, job)
 
 

@@ -25,26 +25,36 @@ def create_invoice(client, customer=None, **fields):
     return read_json(client.post("/invoices", json={**invoice, **fields}))
 
 
+def post_order_invoice(client, order, **fields):
+    return client.post("/invoices", json={"type": "invoice", "orderId": order["id"], **fields})
+
+
 def create_order_invoice(client, order, **fields):
     """Create a draft from the uninvoiced lines of `order`."""
-    invoice = {"type": "invoice", "customerId": order["customerId"], "orderId": order["id"]}
-    return read_json(client.post("/invoices", json={**invoice, **fields}))
+    return read_json(post_order_invoice(client, order, **fields))
+
+
+def post_correction(client, invoice, **fields):
+    return client.post(f"/invoices/{invoice['id']}/corrections", json={"reason": "Zwrot", **fields})
 
 
 def create_correction(client, invoice, **fields):
     """Create a draft correction. By default it sets the first line's qty to 1."""
     if not fields.keys() & {"lines", "advanceGross", "buyer"}:
         fields["lines"] = [build_corrected_line(invoice["currentLines"][0], qty="1")]
-    body = {"reason": "Zwrot", **fields}
-    return read_json(client.post(f"/invoices/{invoice['id']}/corrections", json=body))
+    return read_json(post_correction(client, invoice, **fields))
 
 
 def get_invoice(client, invoice):
     return read_json(client.get(f"/invoices/{invoice['id']}"))
 
 
+def post_issue(client, invoice):
+    return client.post(f"/invoices/{invoice['id']}/issue")
+
+
 def issue_invoice(client, invoice):
-    return read_json(client.post(f"/invoices/{invoice['id']}/issue"))
+    return read_json(post_issue(client, invoice))
 
 
 def convert_invoice(client, source, **fields):
@@ -81,3 +91,11 @@ def return_sold_part(client, invoice):
     """Correct a delivered sale from 2 parts to 1 and post the correction's PZ."""
     correction = create_issued_correction(client, invoice)
     return post_stock_document(client, {"id": correction["stockDocumentId"]})
+
+
+def read_totals(invoice):
+    return invoice["totalNet"], invoice["totalVat"], invoice["totalGross"]
+
+
+def read_rate_totals(invoice):
+    return {total["vatRate"]: (total["net"], total["vat"]) for total in invoice["rateTotals"]}

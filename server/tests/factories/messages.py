@@ -28,7 +28,7 @@ def get_message(client, message):
 
 def run_delivery_task(client, message):
     """Run the delivery task of `message` in this process and return the updated message."""
-    deliver_message(UUID(client.company["id"]), UUID(message["id"]))
+    deliver_message(client.company_id, UUID(message["id"]))
     return get_message(client, message)
 
 

@@ -1,3 +1,7 @@
+from io import BytesIO
+
+from PIL import Image
+
 from tests.factories.customers import create_customer
 from tests.support.api import read_json
 
@@ -34,3 +38,13 @@ def change_order_status(client, order, *statuses):
 def get_line_path(order):
     """Return the URL path of the first line of `order`."""
     return f"/orders/{order['id']}/lines/{order['lines'][0]['id']}"
+
+
+def encode_photo():
+    output_file = BytesIO()
+    Image.new("RGB", (60, 40)).save(output_file, "JPEG")
+    return output_file.getvalue()
+
+
+def create_photo(client, order):
+    return read_json(client.post(f"/orders/{order['id']}/photos", files={"file": encode_photo()}))

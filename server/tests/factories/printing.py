@@ -1,3 +1,7 @@
+from io import BytesIO
+
+from pypdf import PdfReader
+
 from serwo.printing import schemas
 from serwo.printing.schemas import ColumnType, PrintColumn, PrintDocument, PrintRow
 
@@ -14,3 +18,9 @@ def build_table_block(rows):
         columns=[PrintColumn(title="Nazwa", type=ColumnType.TEXT), *amount_columns],
         rows=[PrintRow(cells=cells) for cells in rows],
     )
+
+
+def read_pdf_text(content):
+    """Return the text of all pages, with each run of whitespace as one space."""
+    pages = PdfReader(BytesIO(content)).pages
+    return " ".join(word for page in pages for word in page.extract_text().split())

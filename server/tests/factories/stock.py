@@ -1,5 +1,4 @@
 import secrets
-from uuid import UUID
 
 from serwo.catalog.models import Product
 from serwo.catalog.schemas import ProductCreate
@@ -28,13 +27,13 @@ def create_product(client, **fields):
 def insert_products(client, product_count):
     """Store many parts without a request for each, and return their ids."""
     requests = [ProductCreate.model_validate(build_product()) for _ in range(product_count)]
-    with open_session(UUID(client.company["id"])) as session:
+    with open_session(client.company_id) as session:
         session.add_all(Product(**request.get_fields()) for request in requests)
     return [request.id for request in requests]
 
 
 def store_opening_stock(client, quantities):
-    with open_session(UUID(client.company["id"])) as session:
+    with open_session(client.company_id) as session:
         post_opening_stock(session, quantities=quantities)
 
 

@@ -1,5 +1,3 @@
-from uuid import UUID
-
 import pytest
 
 from tests.factories.integration import create_main_edition_client
@@ -12,4 +10,4 @@ def main_edition(owner_client):
 
 @pytest.fixture
 def company_id(owner_client):
-    return UUID(owner_client.company["id"])
+    return owner_client.company_id

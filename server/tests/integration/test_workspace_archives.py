@@ -19,9 +19,9 @@ from serwo.integration.tables import BUSINESS_TABLES
 from tests.factories.customers import create_customer
 from tests.factories.imports import post_import, read_outcomes
 from tests.factories.integration import create_api_key
-from tests.factories.orders import create_order
+from tests.factories.orders import create_order, create_photo
 from tests.support.api import read_items, read_json, read_refusal
-from tests.support.processes import run_module, wait_until
+from tests.support.processes import discard_queued_jobs, run_worker, wait_until
 
 
 def create_archive(client):
@@ -34,7 +34,7 @@ def get_archive(client, archive):
 
 def build_archive(client):
     archive = create_archive(client)
-    tasks.build_workspace_archive(UUID(client.company["id"]), UUID(archive["id"]))
+    tasks.build_workspace_archive(client.company_id, UUID(archive["id"]))
     return get_archive(client, archive)
 
 
@@ -47,17 +47,11 @@ def read_column(zip_file, table_name, column_name):
     return [row[column_name] for row in csv.DictReader(lines, delimiter=";")]
 
 
-def upload_photo(client, order):
-    image_file = BytesIO()
-    Image.new("RGB", (40, 30)).save(image_file, "JPEG")
-    files = {"file": image_file.getvalue()}
-    read_json(client.post(f"/orders/{order['id']}/photos", files=files))
-
-
 def test_worker_builds_archive(owner_client):
+    discard_queued_jobs()
     archive = create_archive(owner_client)
 
-    with run_module(["celery", "--app", "serwo.worker", "worker", "--pool", "solo"]):
+    with run_worker():
         file_url = wait_until(lambda: get_archive(owner_client, archive)["fileUrl"])
 
     zip_file = ZipFile(BytesIO(owner_client.get(file_url).content))
@@ -101,7 +95,7 @@ def test_archive_holds_no_credentials(owner_client):
 
 def test_archive_holds_photos(owner_client):
     order = create_order(owner_client)
-    upload_photo(owner_client, order)
+    create_photo(owner_client, order)
 
     zip_file = download_archive(owner_client)
 
@@ -110,7 +104,7 @@ def test_archive_holds_photos(owner_client):
 
 
 def test_archive_counts_missing_photo_files(owner_client, company_id):
-    upload_photo(owner_client, create_order(owner_client))
+    create_photo(owner_client, create_order(owner_client))
     rmtree(get_company_directory(company_id) / "photos")
 
     archive = build_archive(owner_client)

@@ -7,16 +7,14 @@ from tests.factories.invoices import (
     create_order_invoice,
     get_invoice,
     issue_invoice,
-)
-from tests.factories.orders import add_order_line, change_order_status, get_line_path
-from tests.factories.payments import create_payment
-from tests.invoices.responses import (
     post_correction,
     post_issue,
     post_order_invoice,
     read_rate_totals,
     read_totals,
 )
+from tests.factories.orders import add_order_line, change_order_status, get_line_path
+from tests.factories.payments import create_payment
 from tests.support.api import read_field_errors, read_json, read_refusal, run_concurrently
 
 

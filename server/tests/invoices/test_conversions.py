@@ -1,5 +1,5 @@
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import func, select
@@ -16,9 +16,9 @@ from tests.factories.invoices import (
     create_issued_order_invoice,
     get_invoice,
     issue_invoice,
+    post_correction,
 )
 from tests.factories.orders import get_order
-from tests.invoices.responses import post_correction
 from tests.support.api import read_field_errors, read_json, read_refusal, run_concurrently
 
 
@@ -32,7 +32,7 @@ def post_conversion(client, source, **fields):
 
 
 def sum_sales_gross(client):
-    with open_session(UUID(client.company["id"])) as session:
+    with open_session(client.company_id) as session:
         return session.scalar(select(func.sum(Invoice.total_gross)).where(match_sales()))
 
 

@@ -9,10 +9,13 @@ from tests.factories.invoices import (
     create_issued_correction,
     create_issued_invoice,
     get_invoice,
+    post_correction,
+    post_issue,
+    read_rate_totals,
+    read_totals,
 )
 from tests.factories.payments import create_payment
 from tests.factories.workspaces import complete_company_details
-from tests.invoices.responses import post_correction, post_issue, read_rate_totals, read_totals
 from tests.support.api import read_field_errors, read_json, read_refusal, run_concurrently
 
 

@@ -3,10 +3,15 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.customers import create_customer
-from tests.factories.invoices import build_invoice_line, create_invoice, get_invoice
+from tests.factories.invoices import (
+    build_invoice_line,
+    create_invoice,
+    get_invoice,
+    read_rate_totals,
+    read_totals,
+)
 from tests.factories.orders import create_order
 from tests.factories.stock import create_product
-from tests.invoices.responses import read_rate_totals, read_totals
 from tests.support.api import read_field_errors, read_items, read_json, read_refusal
 
 

@@ -4,7 +4,7 @@ import pytest
 
 from tests.factories.invoices import create_invoice, create_issued_invoice
 from tests.factories.messages import create_customer_with_contacts, run_delivery_task
-from tests.invoices.responses import read_pdf_text
+from tests.factories.printing import read_pdf_text
 from tests.support.api import read_items, read_json, read_refusal
 from tests.support.smtp import read_email_text
 

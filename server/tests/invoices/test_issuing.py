@@ -10,10 +10,10 @@ from tests.factories.invoices import (
     create_issued_invoice,
     get_invoice,
     issue_invoice,
+    post_issue,
 )
 from tests.factories.stock import create_product
 from tests.factories.workspaces import complete_company_details, create_demo_workspace
-from tests.invoices.responses import post_issue
 from tests.support.api import read_json, read_refusal, record_queries, run_concurrently
 
 

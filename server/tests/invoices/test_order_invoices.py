@@ -8,6 +8,9 @@ from tests.factories.invoices import (
     create_issued_correction,
     create_issued_order_invoice,
     create_order_invoice,
+    post_issue,
+    post_order_invoice,
+    read_totals,
 )
 from tests.factories.orders import (
     build_order_line,
@@ -15,7 +18,6 @@ from tests.factories.orders import (
     create_order,
     get_line_path,
 )
-from tests.invoices.responses import post_issue, post_order_invoice, read_totals
 from tests.support.api import (
     read_field_errors,
     read_items,

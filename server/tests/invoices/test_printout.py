@@ -11,8 +11,8 @@ from tests.factories.invoices import (
     create_issued_order_invoice,
 )
 from tests.factories.payments import create_payment
+from tests.factories.printing import read_pdf_text
 from tests.factories.stock import create_product
-from tests.invoices.responses import read_pdf_text
 from tests.support.api import read_json
 
 

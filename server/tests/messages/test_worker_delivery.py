@@ -8,11 +8,15 @@ from tests.factories.messages import create_customer_with_contacts, create_messa
 from tests.factories.reminders import create_overdue_invoice, read_skip_codes, send_reminders
 from tests.factories.workspaces import complete_company_details, register_workspace
 from tests.support.environment import create_redis_key_prefix, create_temporary_database
-from tests.support.processes import reserve_closed_port, run_live_server, run_module, wait_until
+from tests.support.processes import (
+    CELERY_ARGUMENTS,
+    reserve_closed_port,
+    run_live_server,
+    run_module,
+    run_worker,
+    wait_until,
+)
 from tests.support.smtp import read_email_text
-
-CELERY_ARGUMENTS = ["celery", "--app", "serwo.worker"]
-WORKER_ARGUMENTS = [*CELERY_ARGUMENTS, "worker", "--concurrency", "2"]
 
 
 @pytest.fixture
@@ -22,7 +26,7 @@ def environment(smtp_server):
         yield {
             "DATABASE_URL": database_url,
             "REDIS_KEY_PREFIX": key_prefix,
-            **{name.upper(): str(value) for name, value in smtp_server.get_settings().items()},
+            **smtp_server.get_environment(),
         }
 
 
@@ -32,7 +36,7 @@ def wait_until_sent(client, message):
 
 def test_worker_sends_overdue_reminder_once(environment, smtp_server):
     with (
-        run_module(WORKER_ARGUMENTS, environment=environment),
+        run_worker(environment=environment),
         run_live_server(environment=environment) as anonymous_client,
     ):
         client = register_workspace(anonymous_client)
@@ -63,7 +67,7 @@ def test_scheduler_recovers_message_queued_without_redis_or_worker(
         message = create_message(client)
 
         with (
-            run_module(WORKER_ARGUMENTS, environment=environment),
+            run_worker(environment=environment),
             run_module(beat_arguments, environment=environment),
         ):
             wait_until_sent(client, message)

@@ -1,5 +1,5 @@
 from io import BytesIO
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import pytest
 from PIL import ExifTags, Image
@@ -130,4 +130,4 @@ def test_delete_removes_files(office_client, order):
     assert office_client.delete(path).status_code == 204
 
     assert office_client.get(path).status_code == 404
-    assert list(get_company_directory(UUID(office_client.company["id"])).rglob("*.jpg")) == []
+    assert list(get_company_directory(office_client.company_id).rglob("*.jpg")) == []

@@ -1,4 +1,4 @@
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import pytest
 
@@ -170,7 +170,7 @@ def test_pending_issues_are_only_drafts_of_orders(office_client, product, short_
     lines = [build_stock_line(product, 9)]
     create_stock_document(office_client, "WZ", lines, customerId=short_order["customerId"])
 
-    with open_session(UUID(office_client.company["id"])) as session:
+    with open_session(office_client.company_id) as session:
         [issue] = list_pending_stock_issues(session)
 
     assert issue.model_dump(mode="json") == short_order["pendingStockIssue"]

@@ -8,6 +8,7 @@ from serwo.core.clock import get_day_start, get_today
 from tests.factories.customers import create_customer
 from tests.factories.invoices import create_invoice, create_issued_correction, create_issued_invoice
 from tests.factories.payments import create_payable, create_payment
+from tests.factories.reminders import format_relative_date
 from tests.factories.stock import create_supplier
 from tests.support.api import read_items, read_json
 
@@ -36,17 +37,21 @@ def ledger(request):
 
 
 def get_due_date(days_overdue):
-    return str(get_today() - timedelta(days=days_overdue))
+    return format_relative_date(-days_overdue)
 
 
 def get_totals(client, ledger=RECEIVABLES, **query):
     return read_json(client.get(ledger.path, params=query))["totals"]
 
 
-def test_bucket_boundaries(demo_client, ledger):
-    party = ledger.create_party(demo_client)
+def create_documents_at_bucket_boundaries(client, ledger):
+    party = ledger.create_party(client)
     for days_overdue in [0, 1, 30, 31, 60, 61, 90, 91]:
-        ledger.create_document(demo_client, party, dueDate=get_due_date(days_overdue))
+        ledger.create_document(client, party, dueDate=get_due_date(days_overdue))
+
+
+def test_bucket_boundaries(demo_client, ledger):
+    create_documents_at_bucket_boundaries(demo_client, ledger)
 
     documents = read_json(demo_client.get(f"{ledger.path}/documents"))["items"]
 
@@ -60,7 +65,13 @@ def test_bucket_boundaries(demo_client, ledger):
         90: "days_61_90",
         91: "over_90",
     }
+
+
+def test_bucket_totals_sum_their_documents(demo_client, ledger):
+    create_documents_at_bucket_boundaries(demo_client, ledger)
+
     amounts = [bucket["amount"] for bucket in get_totals(demo_client, ledger)["buckets"]]
+
     assert amounts == ["246.00", "492.00", "492.00", "492.00", "246.00"]
 
 

@@ -12,12 +12,18 @@ from sqlalchemy import create_engine, text
 
 from serwo.migrations import upgrade_database
 from tests.support.environment import create_temporary_database
-from tests.support.processes import LOOPBACK_HOST, is_listening, wait_until
+from tests.support.processes import (
+    CELERY_ARGUMENTS,
+    LOOPBACK_HOST,
+    UVICORN_ARGUMENTS,
+    is_listening,
+    wait_until,
+)
 from tests.support.smtp import find_free_port
 
 RECOVERY_TIMEOUT_SECONDS = 300
-UVICORN_COMMAND = [sys.executable, "-m", "uvicorn", "--factory", "serwo.main:create_app"]
-CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app", "serwo.worker"]
+UVICORN_COMMAND = [sys.executable, "-m", *UVICORN_ARGUMENTS]
+CELERY_COMMAND = [sys.executable, "-m", *CELERY_ARGUMENTS]
 # A thread pool has no child processes that would outlive SIGKILL.
 WORKER_COMMAND = [*CELERY_COMMAND, "worker", "--pool", "threads", "--concurrency", "2"]
 BEAT_COMMAND = [*CELERY_COMMAND, "beat", "--scheduler", "celery.beat:Scheduler"]
@@ -51,7 +57,7 @@ class Cluster:
         redis_port = find_free_port()
         environment = {
             **os.environ,
-            **{name.upper(): str(value) for name, value in smtp_server.get_settings().items()},
+            **smtp_server.get_environment(),
             "DATABASE_URL": database_url,
             "REDIS_URL": f"redis://{LOOPBACK_HOST}:{redis_port}",
             "LOG_LEVEL": "WARNING",

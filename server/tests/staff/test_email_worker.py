@@ -2,21 +2,9 @@
 
 import pytest
 
-from serwo.core.config import get_settings
-from serwo.core.redis_client import get_redis
 from serwo.staff.tasks import enqueue_due_account_emails
 from tests.factories.accounts import get_account, read_codes
-from tests.support.processes import read_log_entries, run_module, wait_until
-
-
-def discard_queued_jobs():
-    return get_redis().delete(f"{get_settings().redis_key_prefix}celery")
-
-
-def run_worker(smtp_server, log_path=None):
-    environment = {name.upper(): str(value) for name, value in smtp_server.get_settings().items()}
-    arguments = ["celery", "--quiet", "--app", "serwo.worker", "worker", "--concurrency", "1"]
-    return run_module(arguments, environment=environment, log_path=log_path)
+from tests.support.processes import discard_queued_jobs, read_log_entries, run_worker, wait_until
 
 
 @pytest.fixture
@@ -33,11 +21,11 @@ def reset_response(anonymous_client, smtp_server, account):
 
 @pytest.mark.usefixtures("reset_response")
 def test_email_is_sent_after_redis_lost_its_job(smtp_server, account):
-    assert discard_queued_jobs() == 1
+    assert discard_queued_jobs()
 
     enqueue_due_account_emails()
 
-    with run_worker(smtp_server):
+    with run_worker(environment=smtp_server.get_environment()):
         assert len(wait_until(lambda: read_codes(smtp_server, account))) == 1
 
 
@@ -45,7 +33,7 @@ def test_failed_job_is_logged_without_recipient(smtp_server, account, reset_resp
     log_path = tmp_path / "worker.log"
     smtp_server.recipient_reply = "550 No such user"
 
-    with run_worker(smtp_server, log_path):
+    with run_worker(environment=smtp_server.get_environment(), log_path=log_path):
         wait_until(lambda: "Job finished." in log_path.read_text())
 
     failure_entry, _result_entry = read_log_entries(log_path, reset_response)

@@ -3,12 +3,12 @@ from datetime import datetime
 import pytest
 from sqlalchemy import select
 
+from serwo.core.database import open_session
 from serwo.orders.models import Order
 from tests.factories.accounts import build_user, create_user, generate_password, update_user
 from tests.factories.orders import build_order_line, change_order_status, create_order
 from tests.factories.workspaces import create_user_client
 from tests.support.api import (
-    open_client_session,
     read_field_errors,
     read_items,
     read_json,
@@ -29,7 +29,7 @@ def close_order(client):
 
 
 def list_stored_commissions(client):
-    with open_client_session(client) as session:
+    with open_session(client.company_id) as session:
         return session.scalars(select(Order.commission_pct).order_by(Order.closed_at)).all()
 
 

@@ -109,19 +109,39 @@ def test_posted_document_is_immutable(office_client, method):
     assert read_refusal(response) == (409, "document_already_posted")
 
 
-def test_list_filters_and_searches(owner_client):
-    van, product = create_van(owner_client), create_product(owner_client)
-    supplier = create_supplier(owner_client, name="Hurtownia Żak")
+def list_types(client, **query):
+    return read_items(client.get("/stock-docs", params=query), "type")
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ({}, ["MM", "PZ"]),
+        ({"status": "draft"}, ["MM"]),
+        ({"q": "zak"}, ["PZ"]),
+        ({"q": "77/b"}, ["PZ"]),
+        ({"dateTo": "2020-01-01"}, []),
+    ],
+)
+def test_list_holds_matching_documents(owner_client, query, expected):
+    product, supplier = create_product(owner_client), create_supplier(owner_client, name="Żak")
     receive_stock(owner_client, product, 5, supplierId=supplier["id"], referenceNumber="FA 77/B")
+    create_stock_document(owner_client, "MM", [], targetWarehouseId=create_van(owner_client)["id"])
+
+    assert list_types(owner_client, **query) == expected
+
+
+def test_warehouse_filter_matches_target_of_transfer(owner_client):
+    van = create_van(owner_client)
+    create_stock_document(owner_client, "PZ", [])
     create_stock_document(owner_client, "MM", [], targetWarehouseId=van["id"])
 
-    def list_types(**query):
-        return read_items(owner_client.get("/stock-docs", params=query), "type")
+    assert list_types(owner_client, warehouseId=van["id"]) == ["MM"]
 
-    assert list_types() == ["MM", "PZ"]
-    assert list_types(status="draft") == ["MM"]
-    assert list_types(warehouseId=van["id"]) == ["MM"]
-    assert list_types(supplierId=supplier["id"]) == ["PZ"]
-    assert list_types(q="zak") == ["PZ"]
-    assert list_types(q="77/b") == ["PZ"]
-    assert list_types(dateTo="2020-01-01") == []
+
+def test_list_filters_by_supplier(owner_client):
+    supplier = create_supplier(owner_client)
+    create_stock_document(owner_client, "PZ", [], supplierId=supplier["id"])
+    create_stock_document(owner_client, "WZ", [])
+
+    assert list_types(owner_client, supplierId=supplier["id"]) == ["PZ"]

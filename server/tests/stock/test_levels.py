@@ -1,5 +1,3 @@
-from uuid import UUID
-
 import pytest
 
 from serwo.core.database import open_session
@@ -49,7 +47,7 @@ def test_low_stock_of_warehouse_shows_its_quantities(office_client, van, product
 
 
 def test_low_stock_count_matches_filter(office_client, products):
-    with open_session(UUID(office_client.company["id"])) as session:
+    with open_session(office_client.company_id) as session:
         assert count_low_stock_products(session) == 2
 
 

@@ -1,7 +1,6 @@
 """Random sequences of stock documents and order changes, checked after every step."""
 
 from collections import Counter
-from uuid import UUID
 
 from hypothesis import HealthCheck, seed, settings, strategies
 from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_state_machine_as_test
@@ -121,7 +120,7 @@ class StockMachine(RuleBasedStateMachine):
             self.start_order()
 
     def fetch_rows(self, model, *options):
-        with open_session(UUID(self.client.company["id"])) as session:
+        with open_session(self.client.company_id) as session:
             return session.scalars(select(model).options(*options)).all()
 
     @invariant()

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import event
 
-from serwo.core.database import get_engine, open_session
+from serwo.core.database import get_engine
 
 
 class UserClient:
@@ -19,6 +19,7 @@ class UserClient:
         self.refresh_token = sign_in["refreshToken"]
         self.user = sign_in["user"]
         self.company = sign_in["company"]
+        self.company_id = UUID(self.company["id"])
 
     @property
     def headers(self):
@@ -33,11 +34,6 @@ class UserClient:
     put = partialmethod(request, "PUT")
     patch = partialmethod(request, "PATCH")
     delete = partialmethod(request, "DELETE")
-
-
-def open_client_session(client):
-    """Run one database transaction in the workspace of `client`."""
-    return open_session(UUID(client.company["id"]))
 
 
 def read_json(response):

@@ -40,6 +40,7 @@ def create_temporary_database():
     name = f"serwo_test_{secrets.token_hex(6)}"
     with connect_database_server() as connection:
         connection.execute(text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
+        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
     try:
         yield make_url(DATABASE_SERVER_URL).set(database=name).render_as_string(hide_password=False)
     finally:

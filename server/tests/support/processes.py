@@ -10,11 +10,15 @@ from contextlib import contextmanager, nullcontext
 
 import httpx2
 
+from serwo.core.config import get_settings
+from serwo.core.redis_client import get_redis
 from tests.support.smtp import find_free_port
 
 LOOPBACK_HOST = "127.0.0.1"
 TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.05
+UVICORN_ARGUMENTS = ["uvicorn", "--factory", "serwo.main:create_app"]
+CELERY_ARGUMENTS = ["celery", "--quiet", "--app", "serwo.worker"]
 
 
 def wait_until(get_value, timeout_seconds=TIMEOUT_SECONDS):
@@ -61,7 +65,7 @@ def run_module(arguments, *, environment=None, log_path=None):
 def run_live_server(*, environment=None, log_path=None):
     """Start uvicorn and yield an anonymous HTTP client of it."""
     port = find_free_port()
-    arguments = ["uvicorn", "--factory", "serwo.main:create_app", "--port", str(port)]
+    arguments = [*UVICORN_ARGUMENTS, "--port", str(port)]
     with (
         run_module(arguments, environment=environment, log_path=log_path) as process,
         httpx2.Client(
@@ -73,6 +77,15 @@ def run_live_server(*, environment=None, log_path=None):
     ):
         wait_until(lambda: is_listening(process, port))
         yield client
+
+
+def run_worker(**options):
+    return run_module([*CELERY_ARGUMENTS, "worker", "--concurrency", "2"], **options)
+
+
+def discard_queued_jobs():
+    """Drop the jobs that earlier tests left. Return whether there were any."""
+    return bool(get_redis().delete(f"{get_settings().redis_key_prefix}celery"))
 
 
 def read_log_entries(log_path, response):

@@ -1,10 +1,7 @@
 """A workspace with one record of each kind, each created on first use."""
 
 from functools import cached_property
-from io import BytesIO
 from uuid import UUID, uuid4
-
-from PIL import Image
 
 from serwo.integration.tasks import build_workspace_archive
 from tests.factories import accounts, invoices, messages, payments, stock, workspaces
@@ -16,7 +13,7 @@ from tests.factories.estimates import create_estimate, post_phone_answer
 from tests.factories.exports import create_ready_export
 from tests.factories.integration import create_api_key, create_main_edition_client
 from tests.factories.notes import create_note
-from tests.factories.orders import build_order_line, change_order_status, create_order
+from tests.factories.orders import build_order_line, change_order_status, create_order, create_photo
 from tests.factories.reminders import create_overdue_invoice, send_reminders
 from tests.support.api import read_json
 
@@ -24,12 +21,6 @@ from tests.support.api import read_json
 EXPORT_PERIOD = {"periodFrom": "2026-02-01", "periodTo": "2026-02-28"}
 BILLED_MONTHS = ["2026-04", "2026-05"]
 BARCODE = "5901234123457"
-
-
-def encode_photo():
-    output_file = BytesIO()
-    Image.new("RGB", (60, 40)).save(output_file, "JPEG")
-    return output_file.getvalue()
 
 
 class SampleClients:
@@ -191,8 +182,7 @@ class SampleRecords:
 
     @cached_property
     def photo(self):
-        path = f"/orders/{self.order['id']}/photos"
-        return read_json(self.owner.post(path, files={"file": encode_photo()}))
+        return create_photo(self.owner, self.order)
 
     @cached_property
     def signature(self):
@@ -286,5 +276,5 @@ class SampleRecords:
     @cached_property
     def workspace_archive(self):
         archive = self.post_record("/workspace-archives")
-        build_workspace_archive(UUID(self.owner.company["id"]), UUID(archive["id"]))
+        build_workspace_archive(self.owner.company_id, UUID(archive["id"]))
         return archive

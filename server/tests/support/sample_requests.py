@@ -7,12 +7,13 @@ from tests.factories.checklists import build_checklist_answer, build_checklist_t
 from tests.factories.counters import build_counter_price
 from tests.factories.invoices import build_corrected_line, build_invoice_line
 from tests.factories.ksef import build_ksef_number
+from tests.factories.orders import encode_photo
 from tests.factories.payments import build_payable, build_payment, build_vat_amount
 from tests.factories.reminders import format_relative_date
 from tests.factories.stock import build_part_line, build_product, build_stock_line
 from tests.factories.sync import build_note_mutation
 from tests.factories.workspaces import generate_credentials
-from tests.support.sample_records import BARCODE, EXPORT_PERIOD, encode_photo
+from tests.support.sample_records import BARCODE, EXPORT_PERIOD
 
 
 def get_parameter_value(records, name):

@@ -33,6 +33,10 @@ class SmtpServer:
             "smtp_sender_address": SENDER_ADDRESS,
         }
 
+    def get_environment(self):
+        """Return `get_settings` as the environment variables of a subprocess."""
+        return {name.upper(): str(value) for name, value in self.get_settings().items()}
+
     def start(self):
         self.controller = Controller(
             self, "127.0.0.1", self.port, server_hostname="localhost", **self.smtp_options

@@ -5,11 +5,11 @@ from contextlib import contextmanager
 import pytest
 from websockets.exceptions import ConnectionClosed
 
+from serwo.core.database import open_session
 from serwo.customers.models import Customer
 from tests.factories.accounts import generate_password, update_user
 from tests.factories.customers import create_customer
 from tests.factories.orders import add_order_line
-from tests.support.api import open_client_session
 from tests.support.events import connect_events, receive_changes
 from tests.support.processes import reserve_closed_port, run_live_server
 
@@ -64,7 +64,7 @@ def test_refused_write_publishes_nothing(websocket, owner_client):
 
 
 def test_bulk_change_is_published_without_ids(websocket, owner_client):
-    with open_client_session(owner_client) as session:
+    with open_session(owner_client.company_id) as session:
         session.add_all(Customer(name="Jan Lis") for _ in range(51))
 
     assert receive_changes(websocket) == [{"entity": "customer", "id": None}]

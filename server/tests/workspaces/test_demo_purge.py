@@ -1,6 +1,5 @@
 from datetime import timedelta
 from unittest.mock import patch
-from uuid import UUID
 
 import pytest
 from sqlalchemy import func, select
@@ -29,7 +28,7 @@ from tests.factories.workspaces import create_demo_workspace
 
 
 def get_file_path(client):
-    return get_company_directory(UUID(client.company["id"])) / "photos" / "photo.jpg"
+    return get_company_directory(client.company_id) / "photos" / "photo.jpg"
 
 
 def populate_workspace(client):
@@ -57,7 +56,7 @@ def count_rows(client):
     with open_session() as session:
         for table in Base.metadata.sorted_tables:
             column = table.columns["company_id" if "company_id" in table.columns else "id"]
-            statement = select(func.count()).where(column == UUID(client.company["id"]))
+            statement = select(func.count()).where(column == client.company_id)
             if row_count := session.scalar(statement):
                 row_counts[table.name] = row_count
     return row_counts
@@ -75,7 +74,7 @@ def test_purge_deletes_all_rows_and_files(demo_client, advance_days):
     purge_inactive_demos()
 
     assert count_rows(demo_client) == {}
-    assert not get_company_directory(UUID(demo_client.company["id"])).exists()
+    assert not get_company_directory(demo_client.company_id).exists()
 
 
 @pytest.mark.usefixtures("demo_client")
@@ -108,7 +107,7 @@ def test_real_workspace_is_kept_even_if_named(owner_client, advance_days):
     advance_days(400)
 
     purge_inactive_demos()
-    purge_demo(UUID(owner_client.company["id"]))
+    purge_demo(owner_client.company_id)
 
     assert count_rows(owner_client) == expected_counts
 

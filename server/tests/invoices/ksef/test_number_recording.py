@@ -25,7 +25,7 @@ from tests.support.api import (
 
 
 def get_verification_url(client, invoice):
-    with open_session(UUID(client.company["id"])) as session:
+    with open_session(client.company_id) as session:
         record = session.get_one(Invoice, UUID(invoice["id"]))
         return build_verification_url(session, record, is_demo=False)
 
