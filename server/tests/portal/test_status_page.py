@@ -17,7 +17,7 @@ from tests.factories.orders import (
 from tests.factories.reports import close_order
 from tests.support.api import read_json, read_refusal
 from tests.support.events import connect_events, receive_changes
-from tests.support.processes import read_log_entries, run_live_server
+from tests.support.processes import read_log_entries, wait_until
 
 
 @pytest.fixture
@@ -159,11 +159,11 @@ def test_page_is_rate_limited(anonymous_client, url, monkeypatch):
     assert [anonymous_client.get(url).status_code for _ in range(3)] == [200, 200, 429]
 
 
-def test_log_holds_no_token(url, tmp_path):
-    log_path, token = tmp_path / "api.log", url.rpartition("/")[2]
-    with run_live_server(log_path=log_path) as client:
-        response = client.get(f"/s/{token}")
+def test_log_holds_no_token(live_client, live_log_path, url):
+    token = url.rpartition("/")[2]
 
-    [entry] = read_log_entries(log_path, response)
+    response = live_client.get(f"/s/{token}")
+
+    [entry] = wait_until(lambda: read_log_entries(live_log_path, response))
     assert entry["status"] == 200
-    assert token not in log_path.read_text()
+    assert token not in live_log_path.read_text()
