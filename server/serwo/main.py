@@ -32,6 +32,13 @@ def create_api() -> FastAPI:
     return app
 
 
+def configure_garbage_collector() -> None:
+    """Skip the objects of start-up, and collect less often than once in a typical request."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(10_000)
+
+
 def create_app() -> FastAPI:
     settings = get_settings()
     configure_logging()
@@ -46,6 +53,5 @@ def create_app() -> FastAPI:
             allow_methods=["*"],
             allow_headers=["*"],
         )
-    # A full collection would otherwise traverse every class and function of every module.
-    gc.freeze()
+    configure_garbage_collector()
     return app

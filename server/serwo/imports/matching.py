@@ -5,6 +5,7 @@ from collections import Counter
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
+from functools import lru_cache
 from itertools import product
 from typing import Any
 from uuid import UUID
@@ -39,6 +40,8 @@ class MatchRule:
         return self.confidence in (Confidence.IDENTICAL, Confidence.CERTAIN)
 
 
+# Each rule folds the same values of a row again.
+@lru_cache
 def fold_text(text: str) -> str:
     return TYPOGRAPHIC_PUNCTUATION_PATTERN.sub(
         lambda match: ASCII_PUNCTUATION[match[0]], text.casefold()
@@ -70,6 +73,8 @@ class RecordIndex:
         return self.indexes[field_names]
 
     def find_records(self, values: Values, rule: MatchRule) -> list[Values]:
+        if not self.records:
+            return []
         equal_key = build_key(values, rule.equal_fields)
         if None in equal_key and rule.confidence is not Confidence.IDENTICAL:
             return []

@@ -1,4 +1,7 @@
-"""Reads an uploaded CSV or XLSX file into rows of cells, within fixed limits."""
+"""Reads an uploaded CSV or XLSX file into rows of cells, within fixed limits.
+
+The two parsers are large and rarely needed, so they load on first use.
+"""
 
 import csv
 import re
@@ -12,9 +15,6 @@ from io import BytesIO, StringIO
 from math import inf
 from typing import Any, BinaryIO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
-
-import charset_normalizer
-from openpyxl import load_workbook
 
 from serwo.core.errors import DomainError
 from serwo.imports.errors import ImportFileError, ImportLimitError
@@ -60,6 +60,8 @@ def read_csv_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[Cell]]]
 
 def read_csv_sheets(content: bytes) -> list[Sheet]:
     """Return one reading of `content` for each delimiter."""
+    import charset_normalizer  # noqa: PLC0415
+
     # A one-byte sample selects the first encoding that decodes all of `content`. A larger one is
     # scored as prose, which refuses some tables and reads some UTF-8 as Windows-1250.
     match = charset_normalizer.from_bytes(
@@ -141,6 +143,8 @@ def read_worksheet_rows(worksheet: Any) -> Iterator[tuple[int, list[Cell]]]:
 
 
 def read_workbook_sheets(content: bytes) -> list[Sheet]:
+    from openpyxl import load_workbook  # noqa: PLC0415
+
     with convert_workbook_errors():
         workbook = load_workbook(decompress_workbook(content), read_only=True, data_only=True)
     return [

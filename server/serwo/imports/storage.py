@@ -7,6 +7,7 @@ from psycopg.errors import UniqueViolation
 from sqlalchemy import exc, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
+from serwo.core.bulk_inserts import build_record_set
 from serwo.core.errors import ConflictError
 from serwo.core.events import record_change
 from serwo.core.models import TenantModel
@@ -14,7 +15,6 @@ from serwo.core.records import acquire_transaction_lock
 from serwo.core.tenancy import get_company_id
 from serwo.imports.rows import Row, Values
 from serwo.imports.schemas import ImportOutcome
-from serwo.stock.bulk_inserts import build_record_set
 
 
 @contextmanager

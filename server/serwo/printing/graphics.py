@@ -6,7 +6,6 @@ from itertools import groupby
 from pathlib import Path
 
 from PIL import Image, ImageOps
-from reportlab.graphics.barcode.qrencoder import QRCode, QRErrorCorrectLevel
 
 from serwo.printing.schemas import PrintPhoto, QrCodeBlock
 
@@ -19,6 +18,9 @@ def create_qr_code_block(
     content: str, *, heading: str = "", lines: list[str] | None = None
 ) -> QrCodeBlock:
     """Encode `content`. Each horizontal run of dark modules becomes one line of the path."""
+    # This import loads most of ReportLab.
+    from reportlab.graphics.barcode.qrencoder import QRCode, QRErrorCorrectLevel  # noqa: PLC0415
+
     qr_code = QRCode(None, QRErrorCorrectLevel.M)
     qr_code.addData(content)
     qr_code.make()

@@ -9,11 +9,11 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from serwo.catalog.models import Product, ProductKind
+from serwo.core.bulk_inserts import build_bulk_insert
 from serwo.core.clock import get_today
 from serwo.core.errors import InvalidFieldsError, NotFoundError
 from serwo.core.events import record_change
 from serwo.core.records import add_record
-from serwo.stock.bulk_inserts import build_bulk_insert
 from serwo.stock.models import StockDocument, StockDocumentLine
 
 

@@ -23,11 +23,13 @@ def post_opening_stock(session: Session, *, quantities: Mapping[UUID, Decimal]) 
     Labour and products whose stock has ever moved are skipped, so a repeated call adds nothing.
     """
     # All product locks precede the number counter's, which the first PZ takes.
-    lock_product_costs(session, [product_id for product_id, qty in quantities.items() if qty > 0])
+    costs = lock_product_costs(
+        session, [product_id for product_id, qty in quantities.items() if qty > 0]
+    )
     labour_ids = select(Product.id).where(Product.kind == ProductKind.LABOUR)
     skipped_ids = {*session.scalars(labour_ids), *session.scalars(select(StockLevel.product_id))}
     lines = [
-        DraftLine(product_id, qty)
+        DraftLine(product_id, qty, costs.get(product_id))
         for product_id, qty in quantities.items()
         if qty > 0 and product_id not in skipped_ids
     ]

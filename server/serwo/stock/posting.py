@@ -7,13 +7,15 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import Select, select, tuple_, update
 from sqlalchemy.orm import Session
 
 from serwo.catalog.costs import calculate_unit_cost
 from serwo.catalog.models import Product
+from serwo.core.bulk_inserts import build_bulk_insert
 from serwo.core.clock import get_business_date, get_now
 from serwo.core.errors import ConflictError
 from serwo.core.events import record_change
@@ -21,7 +23,6 @@ from serwo.core.money import ZERO, round_money
 from serwo.core.records import lock_record
 from serwo.numbering.models import DocumentType
 from serwo.numbering.service import allocate_number
-from serwo.stock.bulk_inserts import build_bulk_insert
 from serwo.stock.document_queries import LINE_UNIT_COST
 from serwo.stock.document_schemas import ProductQuantityInput
 from serwo.stock.models import (
@@ -90,19 +91,27 @@ def fetch_levels(session: Session, product_ids: Collection[UUID]) -> Levels:
 
 def finalize_lines(session: Session, document: StockDocument) -> list[LevelChange]:
     """Copy each product's current fields and cost to its lines, and return what they move."""
-    lines = session.execute(
+    is_of_document = StockDocumentLine.document_id == document.id
+    values: dict[Any, Any] = {
+        StockDocumentLine.sku: Product.sku,
+        StockDocumentLine.name: Product.name,
+        StockDocumentLine.unit: Product.unit,
+        StockDocumentLine.unit_cost: LINE_UNIT_COST,
+    }
+    is_outdated = tuple_(*values).is_distinct_from(tuple_(*values.values()))
+    session.execute(
         update(StockDocumentLine)
-        .where(
-            StockDocumentLine.document_id == document.id, StockDocumentLine.product_id == Product.id
-        )
-        .values(sku=Product.sku, name=Product.name, unit=Product.unit, unit_cost=LINE_UNIT_COST)
-        .returning(
+        .where(is_of_document, StockDocumentLine.product_id == Product.id, is_outdated)
+        .values(values)
+        .execution_options(synchronize_session=False)
+    )
+    lines = session.execute(
+        select(
             StockDocumentLine.product_id,
             StockDocumentLine.qty,
             StockDocumentLine.book_qty,
             StockDocumentLine.unit_cost,
-        )
-        .execution_options(synchronize_session=False)
+        ).where(is_of_document)
     )
     changes = []
     for line in lines:
