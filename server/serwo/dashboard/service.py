@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, union_all
+from sqlalchemy import exists, func, select, union_all
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
@@ -39,9 +39,8 @@ def count_open_orders(session: Session, *, technician_id: UUID) -> int:
 def find_first_steps(session: Session, *, owner_id: UUID) -> FirstSteps | None:
     """Return `None` once every step is complete."""
     company = get_company(session)
-    statements = [select(User.id).where(User.id != owner_id), select(Customer.id), select(Order.id)]
     has_staff, has_customer, has_order = session.execute(
-        select(*(statement.exists() for statement in statements))
+        select(exists(User.id).where(User.id != owner_id), exists(Customer.id), exists(Order.id))
     ).one()
     steps = FirstSteps(
         has_company_data=all([company.nip, company.address, company.postal_code, company.city]),

@@ -22,6 +22,7 @@ from serwo.messages.attachments import PdfAttachment, store_attachment
 from serwo.messages.delivery import DELIVERY_TASK_NAME, mark_sent
 from serwo.messages.models import Message, MessageChannel, MessageKind, MessageStatus
 from serwo.messages.sms_encoding import is_sms_too_long
+from serwo.messages.sms_gateway import get_sms_gateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -59,7 +60,7 @@ def is_channel_available(company: Company, channel: MessageChannel) -> bool:
         return True
     if channel is MessageChannel.EMAIL:
         return is_mail_configured()
-    return get_settings().sms_gateway_url is not None
+    return get_sms_gateway() is not None
 
 
 def require_channel(company: Company, channel: MessageChannel) -> None:
