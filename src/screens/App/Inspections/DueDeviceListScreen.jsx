@@ -68,7 +68,7 @@ export default function DueDeviceListScreen({ navigation }) {
           message: t('due.emptyMessage'),
           action: {
             variant: 'outlined',
-            label: t('devices:showAll'),
+            label: t('due.showDevices'),
             onPress: () => navigation.navigate('Devices'),
           },
         }}
