@@ -30,7 +30,7 @@ test("the office edits a note on the order's Notes tab", async () => {
 test("the office edits a note in the customer's history", async () => {
   const note = addOrderNote();
   server.setHandler('list_timeline_entries', () => ({
-    items: [{ kind: 'note', id: note.id, title: note.text }],
+    items: [{ kind: 'note', id: note.id, title: note.text, authorName: 'Ewa Nowak' }],
   }));
   const params = { customerId: note.customerId };
   await renderApp({ role: 'office', route: 'CustomerDetail', params });
