@@ -34,7 +34,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
   );
 }
 
-const createStyles = ({ colors }) =>
+const createStyles = ({ colors, dark }) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
@@ -54,5 +54,5 @@ const createStyles = ({ colors }) =>
       borderWidth: 3,
       borderColor: colors.surfaceVariant,
     },
-    selected: { backgroundColor: colors.surface },
+    selected: { backgroundColor: dark ? colors.headerField : colors.surface },
   });

@@ -1,8 +1,10 @@
 import { Big } from 'big.js';
 import truncate from 'lodash/truncate';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Card, EmptyState, Headline, Text } from '../../../components';
+import { Badge, Card, Column, Headline, IconTile, Text } from '../../../components';
+import { spacing } from '../../../themes';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney, formatQuantity } from '../../../utils/formatNumbers';
 import { formatReportPeriod, includesToday } from '../../../utils/reportPeriods';
@@ -44,6 +46,21 @@ function ChangeBadge({ changePct, isLowerBetter }) {
   );
 }
 
+function EmptyChart() {
+  const { t } = useTranslation('reports');
+  return (
+    <Column align="center" gap="sm" style={styles.emptyChart}>
+      <IconTile icon="chart-bar" size={64} />
+      <Text variant="bodyStrong" align="center">
+        {t('emptyChartTitle')}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('emptyChartMessage')}
+      </Text>
+    </Column>
+  );
+}
+
 /** The headline figure of `report` against the previous period, and its chart. */
 export default function ReportSummary({ reportName, report }) {
   const { t } = useTranslation('reports');
@@ -71,14 +88,12 @@ export default function ReportSummary({ reportName, report }) {
         })}
       </Text>
       {points.every((point) => Big(point.value).eq(0)) ? (
-        <EmptyState
-          icon="chart-bar"
-          title={t('emptyChartTitle')}
-          message={t('emptyChartMessage')}
-        />
+        <EmptyChart />
       ) : (
         <ReportChart label={t('chart', { label })} points={points} />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ emptyChart: { paddingVertical: spacing.xxl } });

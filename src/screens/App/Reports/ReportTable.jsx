@@ -7,6 +7,8 @@ import { formatAmount, formatQuantity } from '../../../utils/formatNumbers';
 
 // The mean width of a character in a cell, in points.
 const CHARACTER_WIDTH = 8;
+// With less room for its label, a row shows its cells under the label.
+const MIN_LABEL_WIDTH = 72;
 
 /** The API sends a count as a number and an amount as a string. */
 function formatCell(value) {
@@ -14,27 +16,30 @@ function formatCell(value) {
 }
 
 function TableRow({ label, details, cells, widths, variant = 'caption', color, onPress }) {
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible onPress={onPress} style={styles.row}>
-      <Row gap="md">
-        <Row fill gap="none">
+      <Row wrap gap="md" justify="flex-end">
+        <Row gap="none" style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           <Text variant={onPress ? 'label' : variant} color={onPress ? 'primary' : color}>
             {label}
           </Text>
           {onPress && <Icon name="chevron-right" size={16} color="primary" />}
         </Row>
-        {cells.map((text, index) => (
-          <Text
-            key={index}
-            variant={variant}
-            color={color}
-            align="right"
-            style={[styles.cell, { minWidth: widths[index] }]}
-          >
-            {text}
-          </Text>
-        ))}
+        <Row wrap gap="md" justify="flex-end" style={styles.cells}>
+          {cells.map((text, index) => (
+            <Text
+              key={index}
+              variant={variant}
+              color={color}
+              align="right"
+              style={[styles.cell, { minWidth: widths[index] }]}
+            >
+              {text}
+            </Text>
+          ))}
+        </Row>
       </Row>
       {Boolean(details) && (
         <Text variant="small" color="textSecondary">
@@ -92,5 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  label: { flexGrow: 1 },
+  cells: { maxWidth: '100%' },
   cell: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });
