@@ -1,31 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyCard, ErrorNotice, Row, Skeleton, StatTile } from '../../../components';
+import {
+  Card,
+  EmptyCard,
+  ErrorNotice,
+  ListRow,
+  Row,
+  Skeleton,
+  StatTile,
+} from '../../../components';
 import { formatMoney } from '../../../utils/formatNumbers';
 
 function Tiles({ dashboard: { overdueTotal, overdueCount, lowStockCount } }) {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
+  const lowStock = {
+    icon: 'package-variant-closed',
+    tone: lowStockCount > 0 ? 'amber' : 'green',
+    onPress: () => navigation.navigate('StockLevels', { isLow: true }),
+  };
+  const lowStockText = t('lowStock.productCount', { count: lowStockCount });
+
+  // A technician gets no `overdueTotal`, and a single tile would leave half of its row empty.
+  if (!overdueTotal) {
+    return (
+      <Card isList>
+        <ListRow {...lowStock} title={t('lowStock.label')} subtitle={lowStockText} />
+      </Card>
+    );
+  }
   return (
     <Row gap="md" align="stretch">
-      {Boolean(overdueTotal) && (
-        <StatTile
-          icon={overdueCount > 0 ? 'alert-circle-outline' : 'check-circle-outline'}
-          tone={overdueCount > 0 ? 'red' : 'green'}
-          label={t('overdue.label')}
-          value={formatMoney(overdueTotal)}
-          caption={t('overdue.invoiceCount', { count: overdueCount })}
-          onPress={() => navigation.navigate('Balances')}
-        />
-      )}
       <StatTile
-        icon="package-variant-closed"
-        tone={lowStockCount > 0 ? 'amber' : 'green'}
+        icon={overdueCount > 0 ? 'alert-circle-outline' : 'check-circle-outline'}
+        tone={overdueCount > 0 ? 'red' : 'green'}
+        label={t('overdue.label')}
+        value={formatMoney(overdueTotal)}
+        caption={t('overdue.invoiceCount', { count: overdueCount })}
+        onPress={() => navigation.navigate('Balances')}
+      />
+      <StatTile
+        {...lowStock}
         label={t('lowStock.label')}
-        value={t('lowStock.productCount', { count: lowStockCount })}
+        value={lowStockText}
         caption={t('lowStock.caption')}
-        onPress={() => navigation.navigate('StockLevels', { isLow: true })}
       />
     </Row>
   );

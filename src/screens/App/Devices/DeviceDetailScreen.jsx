@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { OrderRow, PagedList, QueryBoundary, ReadingSheet, Screen } from '../../../components';
+import { CardList, OrderRow, QueryBoundary, ReadingSheet, Screen } from '../../../components';
 import { OFFICE_ROLES } from '../../../constants/roles';
 import { useArchiveAction } from '../../../hooks/common/useArchive';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
@@ -34,7 +34,7 @@ function DeviceCard({ device }) {
       ]}
       menuActions={[canEdit && archiveAction]}
     >
-      <PagedList
+      <CardList
         list={useOrderList({ deviceId: device.id })}
         header={<DeviceSummary device={device} onEnterReadings={readingSheet.open} />}
         renderItem={(order) => <OrderRow order={order} showsFault />}

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card, Column, DetailRow, ListRow, Section } from '../../../components';
-import { spacing } from '../../../themes';
+import { Card, DetailRow, ListRow, Section } from '../../../components';
 import { formatDate, getToday } from '../../../utils/dates';
 import DeviceServiceCard from '../Inspections/DeviceServiceCard';
 import CountersSection from './CountersSection';
@@ -20,7 +18,7 @@ export default function DeviceSummary({ device, onEnterReadings }) {
     });
 
   return (
-    <Column gap="md" style={styles.summary}>
+    <>
       <Card>
         <DetailRow label={t('fields.kind')} value={device.kind} />
         <DetailRow label={t('fields.make')} value={device.make} />
@@ -40,8 +38,6 @@ export default function DeviceSummary({ device, onEnterReadings }) {
       <CountersSection device={device} onEnterReadings={onEnterReadings} />
       <DeviceServiceCard device={device} />
       <Section title={t('serviceHistory')} />
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ summary: { padding: spacing.lg, paddingBottom: 0 } });
