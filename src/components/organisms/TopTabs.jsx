@@ -1,7 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../themes';
+import { spacing, TOUCH_TARGET_SIZE } from '../../themes';
 import { useStyles } from '../../themes/useStyles';
 import Icon from '../atoms/Icon';
 import Text from '../atoms/Text';
@@ -86,7 +86,7 @@ const createStyles = ({ colors }) =>
     tabList: { flexGrow: 1, flexDirection: 'row' },
     tab: {
       flexGrow: 1,
-      minWidth: 64,
+      minWidth: TOUCH_TARGET_SIZE,
       alignItems: 'center',
       gap: 2,
       paddingHorizontal: spacing.xs,
