@@ -15,7 +15,7 @@ from serwo.billing.usage import (
     list_increases,
 )
 from serwo.contracts.schemas import DatedCounterPrice
-from serwo.reports.periods import ONE_DAY, Period, get_month_start
+from serwo.core.periods import ONE_DAY, Period, get_month_start
 
 # A device is often installed and read a few days before its contract starts.
 MAX_OPENING_READING_AGE = timedelta(days=7)

@@ -7,7 +7,8 @@ from serwo.billing.schemas import FeeCharge
 from serwo.contracts.models import Contract, ContractPastFee
 from serwo.contracts.price_changes import get_fee
 from serwo.core.money import VatRate, round_money
-from serwo.reports.periods import Interval, Period, split_period
+from serwo.core.periods import Period
+from serwo.reports.periods import Interval, split_period
 
 
 def calculate_fees(

@@ -4,16 +4,15 @@ from collections.abc import Sequence
 from datetime import date
 
 from serwo.billing.models import BilledUsage
-from serwo.billing.periods import includes_day
 from serwo.billing.schemas import ReadingKind
 from serwo.billing.usage import CounterHistory
 from serwo.core.clock import get_today
-from serwo.reports.periods import ONE_DAY
+from serwo.core.periods import ONE_DAY
 
 
 def get_last_reading_kind(history: CounterHistory, usage: BilledUsage) -> ReadingKind:
     next_day = usage.date_to + ONE_DAY
-    is_continued = any(includes_day(period, next_day) for period in history.price_periods)
+    is_continued = any(next_day in period for period in history.price_periods)
     return ReadingKind.MONTHLY if is_continued else ReadingKind.CLOSING
 
 

@@ -6,15 +6,7 @@ from decimal import Decimal
 from itertools import takewhile
 
 from serwo.contracts.models import Contract
-from serwo.reports.periods import ONE_DAY, Period, get_month_start
-
-
-def get_month(day: date) -> Period:
-    return Period(get_month_start(day), get_month_start(day, 1) - ONE_DAY)
-
-
-def includes_day(period: Period, day: date) -> bool:
-    return period.date_from <= day <= period.date_to
+from serwo.core.periods import ONE_DAY, Period, get_month
 
 
 def find_unbilled_period(
@@ -24,9 +16,7 @@ def find_unbilled_period(
     term = Period(contract.start, contract.end or date.max)
 
     def is_unbilled(day: date) -> bool:
-        return includes_day(term, day) and not any(
-            includes_day(item, day) for item in billed_periods
-        )
+        return day in term and not any(day in item for item in billed_periods)
 
     days = [month.date_from + index * ONE_DAY for index in range(month.day_count)]
     date_from = next(filter(is_unbilled, days), None)
@@ -36,7 +26,7 @@ def find_unbilled_period(
 
     # A contract that was extended after its last month was billed still owes the rest of it.
     previous_month = get_month(month.date_from - ONE_DAY)
-    if any(includes_day(previous_month, item.date_to) for item in billed_periods):
+    if any(item.date_to in previous_month for item in billed_periods):
         while is_unbilled(date_from - ONE_DAY):
             date_from -= ONE_DAY
     return Period(date_from, date_to)

@@ -14,11 +14,11 @@ from serwo.contracts.counter_prices import PRICE_START, SELECT_DATED_PRICES
 from serwo.contracts.models import Contract, ContractCounterPrice
 from serwo.contracts.schemas import DatedCounterPrice
 from serwo.core.pagination import fetch_items
+from serwo.core.periods import Period, get_month_start
 from serwo.customers.models import Customer
 from serwo.devices.models import CounterReading
 from serwo.devices.readings import READING_SORT_KEY
 from serwo.invoices.models import Invoice
-from serwo.reports.periods import Period, get_month_start
 
 
 def fetch_contracts(

@@ -11,7 +11,7 @@ from serwo.billing.charges import CounterCharges, calculate_counter_charges
 from serwo.billing.fees import calculate_fees
 from serwo.billing.lines import build_contract_lines
 from serwo.billing.models import BilledMonth
-from serwo.billing.periods import find_unbilled_period, get_month
+from serwo.billing.periods import find_unbilled_period
 from serwo.billing.schemas import (
     BillingInvoice,
     BillingItem,
@@ -29,12 +29,12 @@ from serwo.contracts.service import lock_contracts
 from serwo.core.clock import get_today
 from serwo.core.errors import InvalidFieldsError
 from serwo.core.money import PriceMode, sum_amounts
+from serwo.core.periods import Period, get_month, get_month_start
 from serwo.core.records import get_record
 from serwo.invoices.drafts import create_invoice
 from serwo.invoices.lines import build_request_lines
 from serwo.invoices.models import InvoiceType
 from serwo.invoices.schemas import InvoiceCreate, InvoiceLineInput
-from serwo.reports.periods import Period, get_month_start
 
 
 def create_draft(
@@ -122,10 +122,7 @@ def bill_contracts(
 
     for contract, customer_name in contracts:
         for billed_period, invoice in invoices[contract.id].items():
-            if (
-                billed_period.date_from <= month.date_to
-                and billed_period.date_to >= month.date_from
-            ):
+            if billed_period.has_overlap(month):
                 item = build_item(contract, customer_name, billed_period)
                 yield SkippedContract(
                     **dict(item), code=BillingSkipCode.ALREADY_BILLED, invoice=invoice

@@ -12,10 +12,11 @@ from decimal import ROUND_HALF_UP, Decimal
 from itertools import pairwise
 
 from serwo.billing.models import BilledUsage
-from serwo.billing.periods import get_month, prorate_by_days
+from serwo.billing.periods import prorate_by_days
 from serwo.core.clock import get_business_date
+from serwo.core.periods import ONE_DAY, Period, get_month
 from serwo.devices.models import CounterReading
-from serwo.reports.periods import ONE_DAY, Interval, Period, split_period
+from serwo.reports.periods import Interval, split_period
 
 
 @dataclass(frozen=True)

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from serwo.contracts.models import Contract, ContractDevice, VisitPeriod
-from serwo.devices.service_dates import add_months
+from serwo.core.periods import add_months
 
 
 def fetch_listed_device_ids(session: Session, contract: Contract) -> set[UUID]:

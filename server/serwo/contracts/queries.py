@@ -10,8 +10,7 @@ from serwo.contracts.counter_prices import fetch_counter_prices
 from serwo.contracts.models import Contract, ContractDevice, ContractStatus
 from serwo.contracts.schemas import ContractQuery, ContractResponse, CoveredDevice
 from serwo.core.clock import TODAY
-from serwo.core.errors import NotFoundError
-from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.pagination import Page, fetch_item, fetch_items, fetch_page, get_item_columns
 from serwo.core.search import match_search_text
 from serwo.customers.models import Customer
 from serwo.devices.models import Device
@@ -70,13 +69,13 @@ def list_active_coverage(session: Session, *, customer_ids: set[UUID]) -> list[C
 
 
 def get_contract(session: Session, *, actor: Actor, contract_id: UUID) -> ContractResponse:
-    statement = select_contracts(has_fees=not actor.is_technician).where(Contract.id == contract_id)
-    contracts = fetch_items(session, statement, ContractResponse)
-    if not contracts:
-        raise NotFoundError(Contract.__name__, contract_id)
-    load_covered_devices(session, contracts)
-    load_counter_prices(session, contracts, actor=actor)
-    return contracts[0]
+    statement = select_contracts(has_fees=not actor.is_technician)
+    contract = fetch_item(
+        session, statement, ContractResponse, model=Contract, record_id=contract_id
+    )
+    load_covered_devices(session, [contract])
+    load_counter_prices(session, [contract], actor=actor)
+    return contract
 
 
 def list_contracts(

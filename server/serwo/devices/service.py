@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -9,6 +9,7 @@ from serwo.auth.models import Role
 from serwo.core.clock import get_business_date
 from serwo.core.errors import InvalidFieldsError
 from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
+from serwo.core.periods import add_months
 from serwo.core.records import (
     add_record,
     find_created_record,
@@ -29,7 +30,6 @@ from serwo.devices.schemas import (
     DeviceResponse,
     DeviceUpdate,
 )
-from serwo.devices.service_dates import schedule_next_service
 
 MAX_KIND_COUNT = 30
 
@@ -64,6 +64,11 @@ def list_device_kinds(session: Session) -> list[str]:
     """Return the kinds that the company has used, the most frequent first."""
     statement = select(Device.kind).group_by(Device.kind).order_by(func.count().desc(), Device.kind)
     return list(session.scalars(statement.limit(MAX_KIND_COUNT)))
+
+
+def schedule_next_service(device: Device, *, last_service_date: date) -> None:
+    interval = device.service_interval_months
+    device.next_service_date = add_months(last_service_date, interval) if interval else None
 
 
 def complete_device_change(

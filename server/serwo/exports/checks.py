@@ -8,10 +8,10 @@ from sqlalchemy.orm import Session
 
 from serwo.core.errors import ConflictError
 from serwo.core.fields import serialize_money
+from serwo.core.periods import Period
 from serwo.exports.context import ExportContext, match_period
 from serwo.exports.invoice_queries import count_invoices, count_out_of_scope, match_invoice_scope
 from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
-from serwo.reports.periods import Period
 
 MAX_LISTED_DRAFT_COUNT = 50
 

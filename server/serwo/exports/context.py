@@ -10,9 +10,9 @@ from sqlalchemy.orm import Session
 from serwo.companies.models import Company
 from serwo.companies.service import get_company
 from serwo.core.clock import match_date_period
+from serwo.core.periods import Period
 from serwo.exports.models import ExportJob
 from serwo.exports.schemas import ExportOptions
-from serwo.reports.periods import Period
 
 # The number of documents that an export holds in memory.
 BATCH_SIZE = 250

@@ -4,11 +4,11 @@ from sqlalchemy import ColumnElement, Select, and_, func, select
 from sqlalchemy.orm import Session
 
 from serwo.core.money import Amounts, VatRate
+from serwo.core.periods import Period
 from serwo.exports.context import BATCH_SIZE, ExportContext, match_period
 from serwo.exports.schemas import InvoiceScope
 from serwo.invoices.conditions import match_issued, match_tax_invoices
 from serwo.invoices.models import Invoice, InvoiceRateTotal
-from serwo.reports.periods import Period
 
 
 def match_receipt_invoices(period: Period) -> ColumnElement[bool]:

@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import Session, selectinload
 
 from serwo.core.money import Amounts, VatRate, sum_amounts
+from serwo.core.periods import Period
 from serwo.exports.context import BATCH_SIZE, ExportContext, ExportSummary, match_period
 from serwo.exports.invoice_queries import (
     count_invoices,
@@ -19,7 +20,6 @@ from serwo.exports.invoice_queries import (
 from serwo.invoices.models import Invoice, InvoiceLine, InvoiceType, PaymentMethod
 from serwo.invoices.values import Party
 from serwo.payments.models import KsefMarker, Payable
-from serwo.reports.periods import Period
 from serwo.reports.sales import match_period_sales
 from serwo.suppliers.models import Supplier
 

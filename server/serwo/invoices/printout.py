@@ -1,6 +1,5 @@
 """The Polish `PrintDocument` of each type of invoice."""
 
-from collections.abc import Mapping
 from decimal import Decimal
 
 from sqlalchemy.orm import Session
@@ -11,11 +10,11 @@ from serwo.invoices.ksef.printout import build_verification_url, get_ksef_note
 from serwo.invoices.models import Invoice, InvoiceType, PaymentMethod
 from serwo.invoices.print_tables import build_tables, describe_reference
 from serwo.invoices.values import Party
+from serwo.printing.blocks import build_amounts_block, build_fields
 from serwo.printing.formatting import (
     DEMO_WATERMARK,
     format_bank_account,
     format_date,
-    format_money,
     format_nip,
 )
 from serwo.printing.graphics import create_qr_code_block
@@ -55,10 +54,6 @@ def get_title(invoice: Invoice) -> str:
     if invoice.type is InvoiceType.INVOICE and invoice.is_final:
         return "Faktura końcowa"
     return TITLES[invoice.type]
-
-
-def build_fields(values: Mapping[str, str | None]) -> list[PrintField]:
-    return [PrintField(label=label, value=value) for label, value in values.items() if value]
 
 
 def build_header_fields(invoice: Invoice) -> list[PrintField]:
@@ -124,10 +119,7 @@ def get_total_amounts(invoice: Invoice) -> dict[str, Decimal]:
 
 
 def build_totals_block(invoice: Invoice) -> TotalsBlock:
-    amounts = get_total_amounts(invoice)
-    fields = build_fields({label: format_money(amount) for label, amount in amounts.items()})
-    fields[-1].is_emphasized = True
-    return TotalsBlock(fields=fields)
+    return build_amounts_block(get_total_amounts(invoice))
 
 
 def build_payment_block(invoice: Invoice) -> FieldsBlock | None:

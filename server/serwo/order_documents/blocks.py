@@ -13,11 +13,12 @@ from serwo.companies.models import Company
 from serwo.companies.service import get_company
 from serwo.core.records import get_record
 from serwo.customers.models import Customer
-from serwo.invoices.printout import build_fields, build_party
+from serwo.invoices.printout import build_party
 from serwo.invoices.values import Party
 from serwo.orders.details import get_order
 from serwo.orders.models import OrderCoverage
 from serwo.orders.schemas import OrderResponse
+from serwo.printing.blocks import build_fields
 from serwo.printing.formatting import DEMO_WATERMARK, NO_BREAK_SPACE
 from serwo.printing.schemas import (
     FieldsBlock,

@@ -10,7 +10,6 @@ from serwo.checklists.models import ChecklistItemType
 from serwo.core.clock import get_now
 from serwo.devices.models import CounterReading, DeviceCounter
 from serwo.devices.readings import READING_SORT_KEY, SELECT_READINGS
-from serwo.invoices.printout import build_fields
 from serwo.order_documents.blocks import (
     DocumentSource,
     build_document,
@@ -26,7 +25,8 @@ from serwo.orders.photos import PhotoSize, get_photo_path
 from serwo.orders.schemas import OrderResponse, OrderSignatureResponse
 from serwo.orders.transitions import OrderStatus
 from serwo.printing import schemas
-from serwo.printing.formatting import format_amount, format_instant, format_money, format_quantity
+from serwo.printing.blocks import build_amounts_block
+from serwo.printing.formatting import format_amount, format_instant, format_quantity
 from serwo.printing.graphics import create_print_photo
 from serwo.printing.schemas import ColumnType, PrintColumn, PrintRow, PrintSignature
 
@@ -54,9 +54,7 @@ def build_totals_block(order: OrderResponse) -> schemas.TotalsBlock | None:
     if order.coverage is not OrderCoverage.PAID or not order.lines:
         return None
     amounts = {"Netto": order.total_net, "VAT": order.total_vat, "Razem brutto": order.total_gross}
-    fields = build_fields({label: format_money(amount) for label, amount in amounts.items()})
-    fields[-1].is_emphasized = True
-    return schemas.TotalsBlock(fields=fields)
+    return build_amounts_block(amounts)
 
 
 def build_line_blocks(order: OrderResponse) -> list[schemas.PrintBlock | None]:

@@ -12,7 +12,7 @@ from serwo.core.clock import get_business_date, get_now, get_today
 from serwo.core.errors import ConflictError
 from serwo.core.records import get_record, lock_record
 from serwo.devices.models import Device
-from serwo.devices.service_dates import schedule_next_service
+from serwo.devices.service import schedule_next_service
 from serwo.orders.access import lock_editable_order
 from serwo.orders.invoicing import store_invoicing_state
 from serwo.orders.models import Order, OrderStatusChange

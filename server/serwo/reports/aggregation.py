@@ -11,8 +11,9 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 from serwo.auth.models import User
 from serwo.core.clock import get_day_start, match_date_period, match_instant_period
 from serwo.core.money import round_money
+from serwo.core.periods import Period
 from serwo.core.schemas import ApiModel
-from serwo.reports.periods import Period, ReportPeriods
+from serwo.reports.periods import ReportPeriods
 from serwo.reports.schemas import Headline, ReportUnit, SeriesPoint
 
 Totals = TypeVar("Totals", bound=ApiModel)

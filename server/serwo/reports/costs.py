@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import Session
 
 from serwo.core.money import ZERO
+from serwo.core.periods import Period
 from serwo.payments.models import Payable
 from serwo.payments.payable_queries import CATEGORY_KEY, CATEGORY_NAME
 from serwo.reports.aggregation import (
@@ -15,7 +16,7 @@ from serwo.reports.aggregation import (
     match_periods,
     sum_fields,
 )
-from serwo.reports.periods import Period, ReportPeriods
+from serwo.reports.periods import ReportPeriods
 from serwo.reports.schemas import CostKind, CostRow, CostsReport, CostTotals
 from serwo.stock.models import StockDocument, StockDocumentType, StockMovement
 

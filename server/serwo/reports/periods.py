@@ -5,8 +5,7 @@ from datetime import date, timedelta
 from enum import StrEnum
 
 from serwo.core.errors import InvalidFieldsError
-
-ONE_DAY = timedelta(days=1)
+from serwo.core.periods import ONE_DAY, Period, get_month_start
 
 
 class Interval(StrEnum):
@@ -22,18 +21,6 @@ MAX_ALLOWED_DAYS = {Interval.DAY: 366, Interval.WEEK: 5 * 366, Interval.MONTH: 3
 
 
 @dataclass(frozen=True)
-class Period:
-    """Both dates are included."""
-
-    date_from: date
-    date_to: date
-
-    @property
-    def day_count(self) -> int:
-        return (self.date_to - self.date_from).days + 1
-
-
-@dataclass(frozen=True)
 class ReportPeriods:
     current: Period
     previous: Period
@@ -44,11 +31,6 @@ class ReportPeriods:
     def compared(self) -> list[Period]:
         """The consecutive periods that a report aggregates: `previous`, then `subperiods`."""
         return [self.previous, *self.subperiods]
-
-
-def get_month_start(day: date, month_offset: int = 0) -> date:
-    year, month_index = divmod(day.year * 12 + day.month - 1 + month_offset, 12)
-    return date(year, month_index + 1, 1)
 
 
 def get_next_start(day: date, interval: Interval) -> date:

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from serwo.core.clock import get_today
 from serwo.core.money import ZERO, VatRate
 from serwo.core.pagination import fetch_items
+from serwo.core.periods import Period
 from serwo.core.records import get_record
 from serwo.customers.models import Customer
 from serwo.invoices.conditions import match_sales
@@ -23,7 +24,7 @@ from serwo.reports.aggregation import (
     match_periods,
     sum_fields,
 )
-from serwo.reports.periods import Period, ReportPeriods, get_trailing_year
+from serwo.reports.periods import ReportPeriods, get_trailing_year
 from serwo.reports.schemas import (
     CustomerFinancials,
     SalesReport,

@@ -9,10 +9,11 @@ from pydantic import Field, PlainSerializer, ValidationInfo, field_validator
 from serwo.core.fields import DateInput, DecimalSchema, Money, Percent, Quantity, create_field_error
 from serwo.core.money import ZERO, VatRate
 from serwo.core.pagination import PageQuery
+from serwo.core.periods import Period
 from serwo.core.schemas import ApiModel
 from serwo.orders.models import OrderLocation
 from serwo.payments.schemas import BalanceAmounts
-from serwo.reports.periods import Interval, Period, ReportPeriods, build_report_periods
+from serwo.reports.periods import Interval, ReportPeriods, build_report_periods
 
 
 class ReportName(StrEnum):

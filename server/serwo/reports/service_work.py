@@ -9,9 +9,10 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
+from serwo.core.periods import Period
 from serwo.orders.models import Order, OrderLocation
 from serwo.reports import aggregation
-from serwo.reports.periods import Period, ReportPeriods
+from serwo.reports.periods import ReportPeriods
 from serwo.reports.schemas import (
     LocationWork,
     ReportUnit,

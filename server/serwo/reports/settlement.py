@@ -17,6 +17,7 @@ from sqlalchemy.orm import Session
 
 from serwo.core.money import ZERO, round_money
 from serwo.core.pagination import Page, fetch_page
+from serwo.core.periods import Period, get_month_start
 from serwo.core.search import match_search_text
 from serwo.customers.models import Customer
 from serwo.orders.models import Order
@@ -27,7 +28,7 @@ from serwo.reports.aggregation import (
     match_periods,
     sum_fields,
 )
-from serwo.reports.periods import Interval, Period, ReportPeriods, get_month_start, split_period
+from serwo.reports.periods import Interval, ReportPeriods, split_period
 from serwo.reports.schemas import (
     SettlementOrder,
     SettlementOrderQuery,

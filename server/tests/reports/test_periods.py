@@ -2,7 +2,8 @@ from datetime import date
 
 import pytest
 
-from serwo.reports.periods import Period, get_previous_period, get_trailing_year
+from serwo.core.periods import Period
+from serwo.reports.periods import get_previous_period, get_trailing_year
 from tests.factories.reports import get_report, read_columns, request_report
 from tests.support.api import read_field_errors
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import aliased, selectinload
 
 from serwo.core.errors import ConflictError
 from serwo.core.money import ZERO, Amounts, PriceMode, VatRate, sum_amounts
+from serwo.core.periods import Period
 from serwo.exports.checks import (
     require_dates_within,
     require_invoices_in_scope,
@@ -23,7 +24,6 @@ from serwo.invoices.ksef import fa3
 from serwo.invoices.ksef.tax_xml import Elements, RateElementNames, build_rate_elements
 from serwo.invoices.models import Invoice, InvoiceLine, InvoiceType
 from serwo.invoices.values import LineValues
-from serwo.reports.periods import Period
 
 NAMESPACES = {
     "xmlns": "http://jpk.mf.gov.pl/wzor/2022/02/17/02171/",

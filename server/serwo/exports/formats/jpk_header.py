@@ -2,8 +2,8 @@
 
 from serwo.companies.models import Company
 from serwo.core.clock import get_now
+from serwo.core.periods import Period
 from serwo.invoices.ksef.tax_xml import Elements, WithAttributes
-from serwo.reports.periods import Period
 
 ADDRESS_FIELDS = {
     "etd:Wojewodztwo": "voivodeship",

@@ -11,6 +11,7 @@ from sqlalchemy.orm import selectinload
 
 from serwo.core.fields import serialize_quantity
 from serwo.core.money import ZERO, round_money
+from serwo.core.periods import Period
 from serwo.customers.models import Customer
 from serwo.exports.checks import require_period_within
 from serwo.exports.company_checks import require_company_fields
@@ -18,7 +19,6 @@ from serwo.exports.context import BATCH_SIZE, ExportContext, ExportSummary, matc
 from serwo.exports.formats.jpk_header import COMPANY_FIELDS, build_company_address, build_header
 from serwo.exports.writers import open_xml_document
 from serwo.invoices.ksef.tax_xml import Elements
-from serwo.reports.periods import Period
 from serwo.stock.models import (
     StockDocument,
     StockDocumentLine,

@@ -1,6 +1,5 @@
 """JPK_V7M(3) or JPK_V7K(3), by the company's VAT filing: one month's records and declaration."""
 
-from calendar import monthrange
 from datetime import date, timedelta
 from decimal import Decimal
 from typing import BinaryIO
@@ -11,6 +10,7 @@ from serwo.companies.models import Company, LegalForm, VatFiling
 from serwo.core.clock import get_now
 from serwo.core.errors import ConflictError
 from serwo.core.fields import serialize_money
+from serwo.core.periods import Period, get_month
 from serwo.exports.checks import require_dates_within, require_no_drafts, require_period_within
 from serwo.exports.company_checks import require_company_fields
 from serwo.exports.context import ExportContext, ExportSummary, match_period
@@ -28,7 +28,6 @@ from serwo.exports.models import ExportJob
 from serwo.exports.writers import open_xml_document
 from serwo.invoices.ksef.tax_xml import Elements, WithAttributes, get_system_name
 from serwo.payments.models import Payable
-from serwo.reports.periods import Period
 
 # The form's name and its namespace.
 FORMS = {
@@ -43,8 +42,7 @@ SOLE_TRADER_FIELDS = (*COMPANY_FIELDS, "owner_first_name", "owner_last_name", "o
 
 
 def require_calendar_month(period: Period) -> None:
-    _, day_count = monthrange(period.date_from.year, period.date_from.month)
-    if period != Period(period.date_from.replace(day=1), period.date_from.replace(day=day_count)):
+    if period != get_month(period.date_from):
         raise ConflictError(
             "period_not_calendar_month", "JPK_V7 covers exactly one calendar month."
         )

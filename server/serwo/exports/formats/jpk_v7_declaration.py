@@ -6,6 +6,7 @@ from sqlalchemy import func, select
 
 from serwo.companies.models import VatFiling
 from serwo.core.money import ZERO, VatRate
+from serwo.core.periods import Period
 from serwo.exports.context import ExportContext, match_period
 from serwo.exports.invoice_queries import sum_rate_amounts
 from serwo.invoices.ksef.tax_xml import (
@@ -15,7 +16,6 @@ from serwo.invoices.ksef.tax_xml import (
     build_rate_elements,
 )
 from serwo.payments.models import Payable
-from serwo.reports.periods import Period
 from serwo.reports.sales import match_period_sales
 
 RATE_ELEMENT_NAMES: RateElementNames = {
