@@ -12,8 +12,9 @@ PACKAGE_DIRECTORY = Path(__file__).parent.parent
 
 def import_models() -> None:
     """Import each package's `models` module, which adds its tables to `Base.metadata`."""
-    for path in sorted(PACKAGE_DIRECTORY.glob("*/models.py")):
-        import_module(f"serwo.{path.parent.name}.models")
+    for path in sorted(PACKAGE_DIRECTORY.rglob("models.py")):
+        package_names = path.parent.relative_to(PACKAGE_DIRECTORY.parent).parts
+        import_module(".".join([*package_names, "models"]))
 
 
 def upgrade_database(engine: Engine) -> None:

@@ -61,15 +61,10 @@ def test_dashboard_counts_devices_without_inspection(
     ("is_inspection", "expected"), [(True, "2031-02-28"), (False, "2026-08-01")]
 )
 def test_only_inspection_sets_next_date(owner_client, customer, device, is_inspection, expected):
-    order = create_order(
-        owner_client,
-        customer,
-        deviceId=device["id"],
-        isInspection=is_inspection,
-        lines=[build_order_line()],
-    )
+    fields = {"deviceId": device["id"], "isInspection": is_inspection}
 
     with time_machine.travel("2030-08-31T10:00:00Z"):
+        order = create_order(owner_client, customer, lines=[build_order_line()], **fields)
         close_order(owner_client, order)
 
     assert get_device(owner_client, device)["nextServiceDate"] == expected

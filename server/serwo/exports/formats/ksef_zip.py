@@ -15,8 +15,9 @@ from serwo.core.errors import ConflictError
 from serwo.exports.context import ExportContext, ExportSummary
 from serwo.exports.invoice_queries import count_out_of_scope, match_invoice_scope, select_invoices
 from serwo.invoices.ksef.files import share_ksef_file
+from serwo.invoices.ksef.models import InvoiceKsefFile
 from serwo.invoices.ksef.tax_xml import build_file_stem
-from serwo.invoices.models import Invoice, InvoiceKsefFile
+from serwo.invoices.models import Invoice
 
 WITHHELD_FILE_NAME = "POMINIETE.txt"
 WITHHELD_NOTE = (

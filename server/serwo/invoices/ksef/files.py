@@ -17,7 +17,8 @@ from serwo.core.clock import get_now
 from serwo.core.errors import ConflictError
 from serwo.core.records import lock_record
 from serwo.invoices.ksef.fa3 import build_fa3_file, list_advance_invoices
-from serwo.invoices.models import Invoice, InvoiceKsefFile
+from serwo.invoices.ksef.models import InvoiceKsefFile
+from serwo.invoices.models import Invoice
 
 # Captures a referenced KSeF number, or "" for a reference to an invoice issued outside KSeF.
 REFERENCE_NUMBER_PATTERN = re.compile(r"<NrKSeFFa(?:Korygowanej|Zaliczkowej)>([^<]+)|<NrKSeFZ?N>")

@@ -5,7 +5,8 @@ from base64 import urlsafe_b64encode
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from serwo.invoices.models import Invoice, InvoiceKsefFile, PaymentMethod
+from serwo.invoices.ksef.models import InvoiceKsefFile
+from serwo.invoices.models import Invoice, PaymentMethod
 
 PRODUCTION_QR_HOST = "qr.ksef.mf.gov.pl"
 TEST_QR_HOST = "qr-test.ksef.mf.gov.pl"
