@@ -5,9 +5,9 @@ from dataclasses import dataclass, field
 from datetime import date, timedelta
 from uuid import UUID
 
-from serwo.billing.missing_readings import find_missing_reading_dates
+from serwo.billing.missing_readings import find_missing_reading_dates, get_last_reading_kind
 from serwo.billing.models import BilledUsage
-from serwo.billing.schemas import CounterUsage, MissingReading
+from serwo.billing.schemas import CounterUsage, MissingReading, ReadingKind
 from serwo.billing.usage import (
     CounterHistory,
     calculate_allowance,
@@ -15,6 +15,7 @@ from serwo.billing.usage import (
     list_increases,
 )
 from serwo.contracts.schemas import DatedCounterPrice
+from serwo.core.money import round_money
 from serwo.core.periods import ONE_DAY, Period, get_month_start
 
 # A device is often installed and read a few days before its contract starts.
@@ -100,3 +101,26 @@ def calculate_counter_charges(
         billed_usage.unit_count = usage.unit_count
         charges.usages.append(usage)
     return charges
+
+
+def calculate_late_charges(
+    month: Period, prices: Sequence[DatedCounterPrice], histories: Mapping[UUID, CounterHistory]
+) -> CounterCharges:
+    """Return what a counter's last invoice, in `month`, lacks. No later invoice would take it."""
+    late_charges = CounterCharges()
+    for price in prices:
+        history = histories[price.counter_id]
+        billed = [usage for usage in history.billed_usages if usage.date_to == price.date_to]
+        is_last = billed and get_last_reading_kind(history, billed[0]) is ReadingKind.CLOSING
+        if not is_last or price.date_to not in month:
+            continue
+        period = Period(billed[0].date_from, price.date_to)
+        charges = calculate_counter_charges(period, [price], histories)
+        late_charges.missing_readings.extend(charges.missing_readings)
+        for usage in charges.usages:
+            billed_count = sum(item.unit_count or 0 for item in billed)
+            usage.allowance = max(usage.allowance - billed_count, 0)
+            if round_money(usage.excess_count * usage.unit_net):
+                late_charges.usages.append(usage)
+                late_charges.billed_usages.extend(charges.billed_usages)
+    return late_charges

@@ -44,9 +44,9 @@ def build_fee_line(title: str, fee: FeeCharge) -> InvoiceLineInput:
 
 
 def build_contract_lines(
-    title: str, fees: Sequence[FeeCharge], usages: Sequence[CounterUsage]
+    title: str, fees: Sequence[FeeCharge], usages: Sequence[CounterUsage], vat_rate: VatRate
 ) -> list[InvoiceLineInput]:
     """Raise `ValidationError` if a quantity or a fee exceeds the bounds of an invoice line."""
     fee_lines = [build_fee_line(title, fee) for fee in fees if fee.net]
     charged_usages = (usage for usage in usages if usage.excess_count and usage.unit_net)
-    return fee_lines + [build_usage_line(usage, fees[-1].vat_rate) for usage in charged_usages]
+    return fee_lines + [build_usage_line(usage, vat_rate) for usage in charged_usages]

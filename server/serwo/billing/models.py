@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, UniqueConstraint
+from sqlalchemy import BigInteger, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from serwo.core.models import TenantModel, create_tenant_foreign_key
@@ -14,7 +14,7 @@ class BilledMonth(TenantModel):
     __table_args__ = (
         create_tenant_foreign_key("contract_id", "contracts"),
         create_tenant_foreign_key("invoice_id", "invoices", ondelete="CASCADE"),
-        UniqueConstraint("contract_id", "date_from"),
+        Index(None, "contract_id", "date_from", unique=True, postgresql_where=text("has_fee")),
         Index(None, "company_id", "month_start"),
     )
 
@@ -23,6 +23,8 @@ class BilledMonth(TenantModel):
     # The days whose fee the invoice holds. They can start in the previous month.
     date_from: Mapped[date]
     date_to: Mapped[date]
+    # False on an invoice for usage that was read after the counter's last invoice.
+    has_fee: Mapped[bool] = mapped_column(default=True)
     invoice_id: Mapped[UUID] = mapped_column(unique=True)
 
 

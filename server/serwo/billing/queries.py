@@ -39,10 +39,10 @@ def fetch_contracts(
     return session.execute(statement).all()
 
 
-def fetch_invoices_by_period(
+def fetch_billed_periods(
     session: Session, month_start: date
-) -> defaultdict[UUID, dict[Period, Invoice]]:
-    """Return the invoices of a month and of the two months adjacent to it, by contract id."""
+) -> defaultdict[UUID, dict[Invoice, Period]]:
+    """Return the period of each invoice of a month and the two adjacent ones, by contract id."""
     first_month, last_month = get_month_start(month_start, -1), get_month_start(month_start, 1)
     rows = session.execute(
         select(BilledMonth, Invoice)
@@ -50,10 +50,10 @@ def fetch_invoices_by_period(
         .where(BilledMonth.month_start.between(first_month, last_month))
         .order_by(BilledMonth.date_from)
     )
-    invoices: defaultdict[UUID, dict[Period, Invoice]] = defaultdict(dict)
+    periods: defaultdict[UUID, dict[Invoice, Period]] = defaultdict(dict)
     for billed, invoice in rows:
-        invoices[billed.contract_id][Period(billed.date_from, billed.date_to)] = invoice
-    return invoices
+        periods[billed.contract_id][invoice] = Period(billed.date_from, billed.date_to)
+    return periods
 
 
 def fetch_dated_prices(

@@ -1,13 +1,14 @@
 """A billing run: one draft invoice for each contract and month."""
 
 from collections.abc import Iterator
+from datetime import date
 from uuid import UUID
 
 from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
 from serwo.billing import queries
-from serwo.billing.charges import CounterCharges, calculate_counter_charges
+from serwo.billing.charges import CounterCharges, calculate_counter_charges, calculate_late_charges
 from serwo.billing.fees import calculate_fees
 from serwo.billing.lines import build_contract_lines
 from serwo.billing.models import BilledMonth
@@ -24,11 +25,11 @@ from serwo.billing.schemas import (
 )
 from serwo.companies.service import get_company
 from serwo.contracts.models import Contract
-from serwo.contracts.price_changes import fetch_past_fees
+from serwo.contracts.price_changes import fetch_past_fees, get_fee
 from serwo.contracts.service import lock_contracts
 from serwo.core.clock import get_today
 from serwo.core.errors import InvalidFieldsError
-from serwo.core.money import PriceMode, sum_amounts
+from serwo.core.money import PriceMode, VatRate, sum_amounts
 from serwo.core.periods import Period, get_month, get_month_start
 from serwo.core.records import get_record
 from serwo.invoices.drafts import create_invoice
@@ -38,7 +39,12 @@ from serwo.invoices.schemas import InvoiceCreate, InvoiceLineInput
 
 
 def create_draft(
-    session: Session, item: BillingItem, lines: list[InvoiceLineInput], charges: CounterCharges
+    session: Session,
+    item: BillingItem,
+    lines: list[InvoiceLineInput],
+    charges: CounterCharges,
+    *,
+    has_fee: bool,
 ) -> UUID:
     request = InvoiceCreate(
         type=InvoiceType.INVOICE, customer_id=item.customer_id, sale_date=item.date_to, lines=lines
@@ -50,6 +56,7 @@ def create_draft(
             month_start=get_month_start(item.date_to),
             date_from=item.date_from,
             date_to=item.date_to,
+            has_fee=has_fee,
             invoice_id=invoice_id,
         )
     )
@@ -71,22 +78,27 @@ def bill_contract(
     item: BillingItem,
     fees: list[FeeCharge],
     charges: CounterCharges,
+    *,
+    vat_rate: VatRate,
     request: BillingRunRequest,
 ) -> BillingInvoice | SkippedContract:
     fields = {**dict(item), "missing_readings": charges.missing_readings}
     if is_reading_required(charges, request):
         return SkippedContract(**fields, code=BillingSkipCode.MISSING_READINGS)
     try:
-        inputs = build_contract_lines(item.contract_title, fees, charges.usages)
+        inputs = build_contract_lines(item.contract_title, fees, charges.usages, vat_rate)
     except ValidationError:
         return SkippedContract(**fields, code=BillingSkipCode.AMOUNT_TOO_LARGE)
     lines = build_request_lines(inputs, PriceMode.NET)
     totals = sum_amounts(line.amounts for line in lines)
     if not totals.gross:
         return SkippedContract(**fields, code=BillingSkipCode.NOTHING_TO_BILL)
+    draft_id = None
+    if not request.dry_run:
+        draft_id = create_draft(session, item, inputs, charges, has_fee=bool(fees))
     return BillingInvoice(
         **fields,
-        id=None if request.dry_run else create_draft(session, item, inputs, charges),
+        id=draft_id,
         fees=fees,
         usages=charges.usages,
         lines=lines,
@@ -115,28 +127,36 @@ def bill_contracts(
     month = get_month(request.month_start)
     contracts = queries.fetch_contracts(session, month, request.contract_id)
     contract_ids = [contract.id for contract, _ in contracts]
-    invoices = queries.fetch_invoices_by_period(session, request.month_start)
+    billed_periods = queries.fetch_billed_periods(session, request.month_start)
     past_fees = fetch_past_fees(session, contract_ids)
     prices = queries.fetch_dated_prices(session, contract_ids)
     histories = queries.fetch_counter_histories(session, contract_ids)
 
     for contract, customer_name in contracts:
-        for billed_period, invoice in invoices[contract.id].items():
+        for invoice, billed_period in billed_periods[contract.id].items():
             if billed_period.has_overlap(month):
                 item = build_item(contract, customer_name, billed_period)
                 yield SkippedContract(
                     **dict(item), code=BillingSkipCode.ALREADY_BILLED, invoice=invoice
                 )
-        period = find_unbilled_period(contract, month, list(invoices[contract.id]))
-        if period is None:
-            continue
+        period = find_unbilled_period(contract, month, list(billed_periods[contract.id].values()))
+        if period:
+            fees = calculate_fees(contract, period, past_fees[contract.id], default_vat_rate)
+            charges = calculate_counter_charges(period, prices[contract.id], histories)
+        else:
+            fees, charges = [], calculate_late_charges(month, prices[contract.id], histories)
+            if not (charges.usages or charges.missing_readings):
+                continue
+            last_day = min(contract.end or date.max, month.date_to)
+            period = Period(max(contract.start, month.date_from), last_day)
+
         item = build_item(contract, customer_name, period)
         if contract.is_archived:
             yield SkippedContract(**dict(item), code=BillingSkipCode.ARCHIVED)
             continue
-        fees = calculate_fees(contract, period, past_fees[contract.id], default_vat_rate)
-        charges = calculate_counter_charges(period, prices[contract.id], histories)
-        yield bill_contract(session, item, fees, charges, request)
+        fee = get_fee(contract, past_fees[contract.id], period.date_to)
+        vat_rate = fee.vat_rate or default_vat_rate
+        yield bill_contract(session, item, fees, charges, vat_rate=vat_rate, request=request)
 
 
 def create_billing_run(session: Session, *, request: BillingRunRequest) -> BillingRun:

@@ -1962,6 +1962,7 @@ def upgrade() -> None:
         sa.Column("month_start", sa.Date(), nullable=False),
         sa.Column("date_from", sa.Date(), nullable=False),
         sa.Column("date_to", sa.Date(), nullable=False),
+        sa.Column("has_fee", sa.Boolean(), nullable=False),
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -1980,9 +1981,6 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_billed_months")),
         sa.UniqueConstraint("company_id", "id", name=op.f("uq_billed_months_company_id_id")),
-        sa.UniqueConstraint(
-            "contract_id", "date_from", name=op.f("uq_billed_months_contract_id_date_from")
-        ),
         sa.UniqueConstraint("invoice_id", name=op.f("uq_billed_months_invoice_id")),
     )
     op.create_index(
@@ -1990,6 +1988,13 @@ def upgrade() -> None:
         "billed_months",
         ["company_id", "month_start"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_billed_months_contract_id_date_from"),
+        "billed_months",
+        ["contract_id", "date_from"],
+        unique=True,
+        postgresql_where=sa.text("has_fee"),
     )
     op.create_table(
         "billed_usages",
