@@ -7,6 +7,7 @@ from serwo.companies.models import Company
 from serwo.core.mail import collapse_whitespace
 from serwo.customers.models import Customer
 from serwo.messages.schemas import MessageText
+from serwo.printing.formatting import format_phone
 
 PLACEHOLDER_PATTERN = re.compile(r"\{([^{}]*)\}")
 
@@ -21,7 +22,8 @@ def build_common_values(company: Company, customer: Customer) -> PlaceholderValu
     return {
         "customerName": customer.name,
         "companyName": company.name,
-        "companyPhone": company.phone,
+        # The GSM alphabet has no no-break space.
+        "companyPhone": company.phone and format_phone(company.phone, separator=" "),
         "companyAddress": ", ".join(filter(None, [company.address, company.city])),
     }
 

@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-import phonenumbers
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
@@ -19,7 +18,7 @@ from serwo.orders.details import get_order
 from serwo.orders.models import OrderCoverage
 from serwo.orders.schemas import OrderResponse
 from serwo.printing.blocks import build_fields
-from serwo.printing.formatting import DEMO_WATERMARK, NO_BREAK_SPACE
+from serwo.printing.formatting import DEMO_WATERMARK, format_phone
 from serwo.printing.schemas import (
     FieldsBlock,
     PartiesBlock,
@@ -47,13 +46,6 @@ def load_document_source(session: Session, *, actor: Actor, order_id: UUID) -> D
     order = get_order(session, actor=actor, order_id=order_id)
     customer = get_record(session, Customer, order.customer_id)
     return DocumentSource(order, customer, get_company(session))
-
-
-def format_phone(number: str) -> str:
-    """`+48600100200` gives `+48 600 100 200`."""
-    number_format = phonenumbers.PhoneNumberFormat.INTERNATIONAL
-    text = phonenumbers.format_number(phonenumbers.parse(number), number_format)
-    return text.replace(" ", NO_BREAK_SPACE)
 
 
 def build_contact_party(title: str, contact: Company | Customer) -> PrintParty:

@@ -9,12 +9,17 @@ from sqlalchemy.orm import Session
 from serwo.companies.service import get_company
 from serwo.core.records import get_record
 from serwo.devices.models import Device
-from serwo.order_documents.blocks import format_phone
 from serwo.orders.estimates import find_current_estimate
 from serwo.orders.models import EstimateStatus, Order, OrderEstimate
 from serwo.orders.transitions import OPEN_STATUSES, UNFINISHED_STATUSES
 from serwo.portal.progress import STEP_NAMES, STEP_NUMBERS, get_headline
-from serwo.printing.formatting import format_date, format_instant, format_money, format_quantity
+from serwo.printing.formatting import (
+    format_date,
+    format_instant,
+    format_money,
+    format_phone,
+    format_quantity,
+)
 
 # The URL is a credential, so it must reach no cache, search index or other site.
 PAGE_HEADERS = {

@@ -4,6 +4,7 @@ import textwrap
 from datetime import date, datetime
 from decimal import Decimal
 
+import phonenumbers
 from stdnum.pl import nip
 
 from serwo.core.clock import BUSINESS_TIME_ZONE
@@ -59,3 +60,10 @@ def format_bank_account(number: str) -> str:
     prefix_length = 2 if compact_number.isdigit() else 4
     groups = textwrap.wrap(compact_number[prefix_length:], 4)
     return " ".join([compact_number[:prefix_length], *groups])
+
+
+def format_phone(number: str, *, separator: str = NO_BREAK_SPACE) -> str:
+    """`+48600100200` gives `+48 600 100 200`."""
+    number_format = phonenumbers.PhoneNumberFormat.INTERNATIONAL
+    text = phonenumbers.format_number(phonenumbers.parse(number), number_format)
+    return text.replace(" ", separator)

@@ -42,7 +42,7 @@ def test_render_template_for_order(owner_client, technician_client):
         "Koszt: 246,00\u00a0zł",
         "Adres: ul. Piotrkowska 12, Łódź",
         "Serwis Testowy",
-        "tel. +48426301020",
+        "tel. +48 42 630 10 20",
     ]
 
 
