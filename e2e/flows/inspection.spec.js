@@ -61,7 +61,7 @@ test('a scheduled inspection with a checklist, done offline, to its service repo
     await page.getByRole('checkbox', { name: 'Burner cleaned' }).click();
     await page.getByRole('textbox', { name: 'Flue draught' }).fill('-12,5');
     await page.getByRole('textbox', { name: 'Advice' }).fill('Replace the seal next year');
-    await clickButton(page, 'Finish and hand over');
+    await clickButton(page, 'Finish visit');
     await clickButton(page, 'Close anyway');
     await expect(page.getByText('Handed over · Hotel Mewa')).toBeVisible();
     await expect(page.getByText('3 of 4 completed')).toBeVisible();

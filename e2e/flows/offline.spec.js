@@ -67,7 +67,7 @@ test('a whole visit done offline reaches the server once after a restart', async
   await addNote(page, 'Use the yard entrance');
   await drawSignature(page);
   await clickTab(page, 'Overview');
-  await clickButton(page, 'Finish and hand over');
+  await clickButton(page, 'Finish visit');
   await expect(page.getByText('Handed over · Piekarnia Kłos')).toBeVisible();
   await restartAndSync(page);
 

@@ -64,7 +64,7 @@ test('an order without lines cannot be marked as done', async () => {
 test('an on-site order is finished and handed over in one tap', async () => {
   const { order } = await openOrder({ location: 'mobile', lines: [buildOrderLine()] });
 
-  await pressControl('Finish and hand over');
+  await pressControl('Finish visit');
 
   await waitFor(() => expect(order.status).toBe('handed_over'));
 });
