@@ -11,6 +11,8 @@ FROM python:3.11-slim
 RUN useradd --uid 10001 serwo && install --directory --owner serwo /var/lib/serwo/files
 COPY --from=build /opt/serwo /opt/serwo
 ENV PATH=/opt/serwo/bin:$PATH FILE_STORAGE_DIRECTORY=/var/lib/serwo/files
+# glibc otherwise keeps a separate heap for each thread.
+ENV MALLOC_ARENA_MAX=1
 USER serwo
 EXPOSE 8000
 CMD ["uvicorn", "--factory", "serwo.main:create_app", "--host", "0.0.0.0", "--ws-max-size", "4096"]

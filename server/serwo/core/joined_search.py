@@ -4,6 +4,7 @@ No index serves an OR across tables, so the ids of the matching records are fetc
 are many, a scan in the list's order fills a page sooner.
 """
 
+import re
 from collections import ChainMap
 from functools import lru_cache
 from typing import Any, NamedTuple
@@ -28,9 +29,10 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Session
 
-from serwo.core.search import build_pattern_groups, match_pattern_groups
+from serwo.core.search import build_pattern_groups, match_pattern_groups, match_search_text
 
 MAX_MATCH_COUNT = 500
+TRIGRAM_PATTERN = re.compile(r"[^\W_]{3}")
 ID_ARRAY = ARRAY(Uuid())
 
 
@@ -55,11 +57,14 @@ class JoinedSearch:
             {f"pattern_{group_index}_{index}": pattern for index, pattern in enumerate(group)}
             for group_index, group in enumerate(groups)
         ]
-        statement = select_matching_ids(self, tuple(map(tuple, named_groups)))
+        has_trigram = TRIGRAM_PATTERN.search(search_text) is not None
+        statement = select_matching_ids(
+            self, tuple(map(tuple, named_groups)), has_trigram=has_trigram
+        )
         matches = session.execute(statement, dict(ChainMap(*named_groups))).all()
         if sum(len(ids) for _, ids in matches) >= MAX_MATCH_COUNT:
             return or_(
-                *(match_pattern_groups(source.text_column, groups) for source in self.sources)
+                *(match_search_text(source.text_column, search_text) for source in self.sources)
             )
         conditions = [
             self.sources[index].key_column == any_(literal(ids, ID_ARRAY)) for index, ids in matches
@@ -69,10 +74,16 @@ class JoinedSearch:
 
 @lru_cache
 def select_matching_ids(
-    search: JoinedSearch, parameter_names: tuple[tuple[str, ...], ...]
+    search: JoinedSearch, parameter_names: tuple[tuple[str, ...], ...], *, has_trigram: bool
 ) -> Select[*tuple[Any, ...]]:
     """Select the index and the ids of each source that matches the named groups of patterns."""
-    groups = [[bindparam(name, type_=Text) for name in names] for names in parameter_names]
+    groups: list[list[Any]] = [
+        [func.fold_search_text(bindparam(name, type_=Text)) for name in names]
+        for names in parameter_names
+    ]
+    if has_trigram:
+        # A subquery hides its pattern from the planner, so one plan with the indexes is reused.
+        groups = [[select(pattern).scalar_subquery() for pattern in group] for group in groups]
     statements = [
         source.id_statement.add_columns(literal_column(str(index)).label("source_index")).where(
             match_pattern_groups(source.text_column, groups)
@@ -80,4 +91,8 @@ def select_matching_ids(
         for index, source in enumerate(search.sources)
     ]
     record_id, source_index = union_all(*statements).limit(MAX_MATCH_COUNT).subquery().columns
-    return select(source_index, func.array_agg(record_id)).group_by(source_index)
+    return (
+        select(source_index, func.array_agg(record_id))
+        .group_by(source_index)
+        .execution_options(prepare=has_trigram)
+    )

@@ -51,16 +51,12 @@ def build_pattern_groups(search_text: str) -> list[list[str]]:
 
 
 def match_pattern_groups(
-    column: SQLColumnExpression[Any], groups: Iterable[Iterable[object]]
+    column: SQLColumnExpression[Any], folded_groups: Iterable[Iterable[ColumnElement[Any]]]
 ) -> ColumnElement[bool]:
-    return or_(
-        *(
-            and_(*(column.like(func.fold_search_text(pattern)) for pattern in group))
-            for group in groups
-        )
-    )
+    return or_(*(and_(*map(column.like, group)) for group in folded_groups))
 
 
 def match_search_text(column: SQLColumnExpression[Any], search_text: str) -> ColumnElement[bool]:
     """Match rows whose search `column` contains every word of `search_text`."""
-    return match_pattern_groups(column, build_pattern_groups(search_text))
+    groups = build_pattern_groups(search_text)
+    return match_pattern_groups(column, (map(func.fold_search_text, group) for group in groups))

@@ -5,10 +5,10 @@ A session with no company sees no tenant rows. A statement opts out with
 statements or a bulk update by primary key: these need their own `company_id` condition.
 """
 
-from functools import lru_cache
 from uuid import UUID
+from weakref import WeakKeyDictionary
 
-from sqlalchemy import event, literal
+from sqlalchemy import BindParameter, Executable, Uuid, bindparam, event, literal
 from sqlalchemy.orm import LoaderCriteriaOption, ORMExecuteState, Session, with_loader_criteria
 
 from serwo.core.models import TenantModel
@@ -25,28 +25,46 @@ def get_company_id(session: Session) -> UUID:
     return company_id
 
 
-@lru_cache(maxsize=1024)
-def build_company_filter(company_id: UUID, *, is_prepared: bool) -> LoaderCriteriaOption:
-    """A prepared statement has `company_id` in its text, so its plan suits that company's size."""
-    parameter = literal(company_id, literal_execute=is_prepared)
+def build_company_filter(company_id: BindParameter[UUID]) -> LoaderCriteriaOption:
     return with_loader_criteria(
         TenantModel,
-        lambda model: model.company_id == parameter,
+        lambda model: model.company_id == company_id,
         include_aliases=True,
         propagate_to_loaders=True,
     )
 
 
+SELECT_FILTER = build_company_filter(bindparam("tenant_id", type_=Uuid()))
+# A prepared statement has the id in its text, so that its plan suits that company's size.
+PREPARED_SELECT_FILTER = build_company_filter(
+    bindparam("prepared_tenant_id", type_=Uuid(), literal_execute=True)
+)
+# Reusing the filtered copy of a module-level statement also reuses its cache key.
+filtered_selects: WeakKeyDictionary[Executable, Executable] = WeakKeyDictionary()
+
+
+def get_filtered_select(statement: Executable) -> Executable:
+    if statement not in filtered_selects:
+        is_prepared = statement.get_execution_options().get("prepare")
+        filtered_selects[statement] = statement.options(
+            PREPARED_SELECT_FILTER if is_prepared else SELECT_FILTER
+        )
+    return filtered_selects[statement]
+
+
 @event.listens_for(Session, "do_orm_execute")
 def apply_company_filter(state: ORMExecuteState) -> None:
+    company_id = get_company_id(state.session)
+    if state.is_select:
+        state.parameters = dict(
+            state.parameters or {}, tenant_id=company_id, prepared_tenant_id=company_id
+        )
     if state.is_column_load or state.execution_options.get("all_companies"):
         return
-    if state.is_select or state.is_update or state.is_delete:
-        is_prepared = state.execution_options.get("prepare", False)
-        company_filter = build_company_filter(
-            get_company_id(state.session), is_prepared=is_prepared
-        )
-        state.statement = state.statement.options(company_filter)
+    if state.is_select:
+        state.statement = get_filtered_select(state.statement)
+    elif state.is_update or state.is_delete:
+        state.statement = state.statement.options(build_company_filter(literal(company_id)))
 
 
 @event.listens_for(Session, "transient_to_pending")

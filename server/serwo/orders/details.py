@@ -69,6 +69,7 @@ SELECT_ORDERS = (
     )
     .where(Order.id.in_(bindparam("order_ids")))
 )
+PREPARED_SELECT_ORDERS = SELECT_ORDERS.execution_options(prepare=True)
 CHECKLIST_ANSWERS = select_children(
     OrderChecklistAnswer,
     ChecklistAnswerResponse,
@@ -93,8 +94,8 @@ def fetch_orders(
     session: Session, *, actor: Actor, order_ids: Sequence[UUID]
 ) -> list[OrderResponse]:
     # The text of the statement depends on the number of ids.
-    options = {"prepare": len(order_ids) == 1}
-    rows = session.execute(SELECT_ORDERS, {"order_ids": order_ids}, execution_options=options).all()
+    statement = PREPARED_SELECT_ORDERS if len(order_ids) == 1 else SELECT_ORDERS
+    rows = session.execute(statement, {"order_ids": order_ids}).all()
     pending_issues = fetch_pending_issues_by_order_id(
         session, [row.id for row in rows if row.has_stock_draft]
     )

@@ -51,7 +51,7 @@ def list_timeline_entries(
 
     return fetch_page(
         session,
-        select(entries).params(customer_id=customer_id),
+        select(entries).params(customer_id=customer_id).execution_options(prepare=not query.q),
         item_model=TimelineEntry,
         query=query,
         sort_key=[entries.c[name] for name in SORT_KEY_NAMES],
