@@ -14,6 +14,8 @@ export const UNSTARTED_STATUSES = ['new', 'assigned'];
 export const UNFINISHED_STATUSES = [...UNSTARTED_STATUSES, 'in_progress', 'waiting_parts'];
 export const OPEN_STATUSES = [...UNFINISHED_STATUSES, 'done'];
 
+export const DEFAULT_DURATION_MINUTES = 60;
+
 export const ORDER_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 export const LOCATION_ICONS = { workshop: 'store-outline', mobile: 'van-utility' };
 export const SCHEDULE_ICON = 'calendar-month-outline';

@@ -9,6 +9,7 @@ const DEFAULT_PREFERENCES = {
   theme: 'system',
   language: 'system',
   serverUrl: null,
+  hiddenFirstStepsCompanyId: null,
   // From the last sign-in, to fill in the next one.
   workspaceCode: '',
   email: '',

@@ -12,7 +12,7 @@ import { findProductsByCode } from './catalogIndex';
 import { getCatalogQueryOptions } from './catalogStorage';
 import { deviceEntity } from './entities/deviceEntity';
 import { orderEntity } from './entities/orderEntity';
-import { listCachedRecords } from './recordCache';
+import { listLocalRecords } from './recordCache';
 
 /** Resolves to the response of `sendRequest`, or to null if the server is unreachable. */
 async function requestIfOnline(sendRequest) {
@@ -25,9 +25,8 @@ async function requestIfOnline(sendRequest) {
   }
 }
 
-function listLocalRecords({ queryClient, writeQueue }, entity) {
-  const { mutations } = writeQueue.getState();
-  return applyPendingMutations(entity, listCachedRecords(queryClient, entity), mutations);
+function listWorkspaceRecords({ queryClient, writeQueue }, entity) {
+  return listLocalRecords(queryClient, entity, writeQueue.getState().mutations);
 }
 
 async function findLocalRecords(workspace, code) {
@@ -35,11 +34,11 @@ async function findLocalRecords(workspace, code) {
   const matchesCode = (text) => text?.toLowerCase() === code.toLowerCase();
   return {
     products: findProductsByCode(catalog, code),
-    devices: listLocalRecords(workspace, deviceEntity).filter(
+    devices: listWorkspaceRecords(workspace, deviceEntity).filter(
       (device) => !device.isArchived && matchesCode(device.serial),
     ),
     // A device label carries the order's number. An intake receipt's link ends in the order's id.
-    orders: listLocalRecords(workspace, orderEntity).filter(
+    orders: listWorkspaceRecords(workspace, orderEntity).filter(
       (order) => matchesCode(order.number) || code.endsWith(`#${order.id}`),
     ),
   };
@@ -69,6 +68,6 @@ export async function findOpenOrders(workspace, deviceId) {
   const page = await requestIfOnline(() => listOrders(filters));
   const orders = page
     ? applyPendingMutations(orderEntity, page.items, workspace.writeQueue.getState().mutations)
-    : listLocalRecords(workspace, orderEntity);
+    : listWorkspaceRecords(workspace, orderEntity);
   return orders.filter((order) => orderEntity.matchesFilters(order, filters));
 }

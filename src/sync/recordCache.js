@@ -2,6 +2,7 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
+import { applyPendingMutations } from './applyPendingMutations';
 import { OFFLINE_ENTITIES } from './entities';
 import { getChangeFilters } from './invalidateChanges';
 
@@ -27,8 +28,10 @@ function listRecordCopies(queryClient, entity, updatedAfter = 0) {
     .flatMap((source) => source.records);
 }
 
-export function listCachedRecords(queryClient, entity) {
-  return uniqBy(listRecordCopies(queryClient, entity), 'id');
+/** Returns every downloaded record of `entity`, with the queued `mutations` applied. */
+export function listLocalRecords(queryClient, entity, mutations) {
+  const records = uniqBy(listRecordCopies(queryClient, entity), 'id');
+  return applyPendingMutations(entity, records, mutations);
 }
 
 /** Returns the record's newest complete copy that was downloaded after `updatedAfter`. */

@@ -15,6 +15,11 @@ export function formatNip(nip) {
   return nip.replace(/^(\d{3})(\d{3})(\d{2})(\d{2})$/, '$1-$2-$3-$4');
 }
 
+/** Returns a row's detail such as "NIP 123-456-32-18", or null without a `nip`. */
+export function formatNipDetail(nip) {
+  return nip ? `NIP ${formatNip(nip)}` : null;
+}
+
 /** Returns the E.164 form of a valid phone number in `text`, or null. */
 export function parsePhone(text) {
   const phoneNumber = parsePhoneNumberFromString(text, 'PL');

@@ -1,7 +1,8 @@
 import Big from 'big.js';
 
+import { addDaysToDate, getBusinessDate, getToday } from './dates';
 import { formatMoney, formatQuantity, formatVatRate } from './formatNumbers';
-import { calculateLineAmounts, calculateTotals, sumMoney } from './money';
+import { calculateLineAmounts, calculateTotals, getUnitPrice, sumMoney } from './money';
 import { joinDetails } from './text';
 
 export function isDraft(invoice) {
@@ -15,10 +16,26 @@ export function getInvoiceKind({ type, isFinal, receiptId }) {
   return isFinal ? 'final' : type;
 }
 
-export function formatLinePrice({ qty, unit, unitNet, unitGross, vatRate }) {
+export function isImmediatePayment(paymentMethod) {
+  return paymentMethod !== 'transfer';
+}
+
+/** Returns the `saleDate` and `dueDate` that the server gives a document that requests none. */
+export function getDefaultDates(values, { type, orderFinishedAt, paymentTermDays }) {
+  const issueDate = values.issueDate ?? getToday();
+  const isDatedByIssue = ['advance', 'receipt'].includes(type);
+  return {
+    saleDate: orderFinishedAt && !isDatedByIssue ? getBusinessDate(orderFinishedAt) : issueDate,
+    dueDate: isImmediatePayment(values.paymentMethod)
+      ? issueDate
+      : addDaysToDate(issueDate, paymentTermDays),
+  };
+}
+
+export function formatLinePrice(line) {
   return joinDetails(
-    `${formatQuantity(qty)} ${unit} × ${formatMoney(unitNet ?? unitGross)}`,
-    formatVatRate(vatRate),
+    `${formatQuantity(line.qty)} ${line.unit} × ${formatMoney(getUnitPrice(line))}`,
+    formatVatRate(line.vatRate),
   );
 }
 

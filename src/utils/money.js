@@ -16,6 +16,11 @@ export function getVatPercent(vatRate) {
   return Big(vatRate === 'zw' ? 0 : vatRate);
 }
 
+/** A line has a price in only one of the two fields. */
+export function getUnitPrice({ unitNet, unitGross }) {
+  return unitNet ?? unitGross;
+}
+
 export function sumMoney(amounts) {
   return amounts.reduce((total, amount) => total.plus(amount), Big(0)).toFixed(2);
 }

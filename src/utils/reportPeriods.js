@@ -8,9 +8,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfYear } from 'date-fns/startOfYear';
-import upperFirst from 'lodash/upperFirst';
 
-import { formatDate, getToday, serializeDate } from './dates';
+import { formatDate, formatMonth, getToday, serializeDate } from './dates';
 
 export const PERIOD_PRESETS = {
   month: { monthCount: 1, getStart: startOfMonth },
@@ -45,6 +44,6 @@ export function formatReportPeriod({ dateFrom, dateTo }) {
     return `${formatDate(dateFrom, startPattern)} – ${formatDate(dateTo)}`;
   }
   return isSameMonth(start, end)
-    ? upperFirst(formatDate(dateFrom, 'LLLL yyyy'))
+    ? formatMonth(dateFrom)
     : `${formatDate(dateFrom, `LLL${yearPattern}`)} – ${formatDate(dateTo, 'LLL yyyy')}`;
 }

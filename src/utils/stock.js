@@ -17,6 +17,22 @@ export function getAvailableQuantity(stock, productId) {
   return stock && (stock.quantities[productId] ?? '0');
 }
 
+/** Only an order line with a catalogue part moves stock. */
+export function isStockedLine({ kind, productId }) {
+  return kind === 'part' && Boolean(productId);
+}
+
+export function getUnissuedQuantity({ qty, issuedQty }) {
+  return Big(qty).minus(issuedQty ?? 0);
+}
+
+export function canPostStockIssue({ canEdit, status, lines }) {
+  const hasUnissuedParts = lines.some(
+    (line) => isStockedLine(line) && getUnissuedQuantity(line).gt(0),
+  );
+  return canEdit && status !== 'cancelled' && hasUnissuedParts;
+}
+
 export function formatUnitQuantity(qty, unit) {
   return `${formatQuantity(qty)}\u00A0${unit}`;
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getToday } from '../../utils/dates';
-import { getDeviceKindDetail } from '../../utils/devices';
+import { getDeviceKindDetail, isUnderWarranty } from '../../utils/devices';
 import { joinDetails } from '../../utils/text';
 import Badge from '../atoms/Badge';
 import ListRow from '../molecules/ListRow';
@@ -11,7 +10,6 @@ import ListRow from '../molecules/ListRow';
 export default function DeviceRow({ device, showsOwner, ...props }) {
   const { t } = useTranslation('devices');
   const navigation = useNavigation();
-  const isUnderWarranty = Boolean(device.warrantyEnd) && device.warrantyEnd >= getToday();
   return (
     <ListRow
       icon="devices"
@@ -21,7 +19,7 @@ export default function DeviceRow({ device, showsOwner, ...props }) {
         device.serial && `S/N\u00A0${device.serial}`,
       )}
       syncState={device.syncState}
-      badge={isUnderWarranty && <Badge tone="green" label={t('warranty')} />}
+      badge={isUnderWarranty(device) && <Badge tone="green" label={t('warranty')} />}
       onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
       {...props}
     />

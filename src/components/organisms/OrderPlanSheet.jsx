@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { UNSTARTED_STATUSES } from '../../constants/orders';
+import { DEFAULT_DURATION_MINUTES, UNSTARTED_STATUSES } from '../../constants/orders';
 import { OFFICE_ROLES } from '../../constants/roles';
 import { useForm } from '../../hooks/common/useForm';
 import { useOrderWrites } from '../../hooks/orders/useOrderWrites';
@@ -16,7 +16,11 @@ import FormSheet from './FormSheet';
 import TechnicianField from './TechnicianField';
 import VisitField from './VisitField';
 
-const EMPTY_PLAN = { technicianId: null, scheduledAt: null, durationMinutes: 60 };
+const EMPTY_PLAN = {
+  technicianId: null,
+  scheduledAt: null,
+  durationMinutes: DEFAULT_DURATION_MINUTES,
+};
 
 /**
  * Changes the technician and the visit time of `order`. The form starts with the non-null

@@ -1,4 +1,4 @@
-import { formatNip } from '../../utils/contactDetails';
+import { formatNipDetail } from '../../utils/contactDetails';
 import { joinDetails } from '../../utils/text';
 import ListRow from '../molecules/ListRow';
 
@@ -7,7 +7,7 @@ export default function SupplierRow({ supplier: { name, nip, city }, ...props })
     <ListRow
       icon="truck-delivery-outline"
       title={name}
-      subtitle={joinDetails(nip && `NIP ${formatNip(nip)}`, city)}
+      subtitle={joinDetails(formatNipDetail(nip), city)}
       {...props}
     />
   );

@@ -3,12 +3,12 @@ import { useMemo } from 'react';
 
 import { useIsOffline } from '../../stores/connectionStore';
 import { applyPendingMutations } from '../../sync/applyPendingMutations';
-import { listCachedRecords } from '../../sync/recordCache';
+import { listLocalRecords } from '../../sync/recordCache';
 import { useWriteQueue } from '../sync/useWriteQueue';
 import { usePagedList } from './usePagedList';
 
 function listLocalItems({ queryClient, entity, filters, mutations }) {
-  return applyPendingMutations(entity, listCachedRecords(queryClient, entity), mutations)
+  return listLocalRecords(queryClient, entity, mutations)
     .filter((record) => entity.matchesFilters(record, filters))
     .sort(entity.getComparator(filters));
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { applyPendingMutations } from '../../sync/applyPendingMutations';
 import { findCachedRecord } from '../../sync/recordCache';
-import { useWriteQueue } from '../sync/useWriteQueue';
+import { useIsOnServer, useWriteQueue } from '../sync/useWriteQueue';
 
 /**
  * Loads one record of an offline entity, in the shape that `QueryBoundary` takes: its newest
@@ -12,11 +12,11 @@ import { useWriteQueue } from '../sync/useWriteQueue';
 export function useOfflineRecord({ entity, recordId, fetchRecord, relatedEntities }) {
   const queryClient = useQueryClient();
   const mutations = useWriteQueue((state) => state.mutations);
-  const isCreatePending = mutations.some(({ payload }) => payload.id === recordId);
+  const isOnServer = useIsOnServer(recordId);
   const query = useQuery({
     queryKey: [entity.name, 'detail', recordId],
     queryFn: () => fetchRecord(recordId),
-    enabled: Boolean(recordId) && !isCreatePending,
+    enabled: Boolean(recordId) && isOnServer,
     meta: { entities: relatedEntities },
   });
   const { data: serverRecord, dataUpdatedAt } = query;

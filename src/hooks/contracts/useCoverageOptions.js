@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findCoverageError, getVisitDate } from '../../utils/coverage';
 import { formatDate, getBusinessDate, getToday } from '../../utils/dates';
+import { isUnderWarranty } from '../../utils/devices';
 import { useDevice } from '../devices/useDevices';
 import { useCustomerContracts } from './useContracts';
 
@@ -17,8 +18,7 @@ export function useCoverageOptions(order) {
 
   const intakeDate = createdAt ? getBusinessDate(createdAt) : getToday();
   const warrantyText =
-    Boolean(warrantyEnd) &&
-    warrantyEnd >= intakeDate &&
+    isUnderWarranty({ warrantyEnd }, intakeDate) &&
     t('coverage.warrantyUntil', { date: formatDate(warrantyEnd) });
   const contractOptions = contracts
     .map((contract) => ({

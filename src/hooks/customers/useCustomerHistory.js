@@ -4,14 +4,13 @@ import { useMemo } from 'react';
 
 import { getCustomerFinancials, listTimelineEntries } from '../../services/api/customerHistory';
 import { useIsOffline } from '../../stores/connectionStore';
-import { applyPendingMutations } from '../../sync/applyPendingMutations';
 import { deviceEntity } from '../../sync/entities/deviceEntity';
 import { noteEntity } from '../../sync/entities/noteEntity';
 import { orderEntity } from '../../sync/entities/orderEntity';
-import { listCachedRecords } from '../../sync/recordCache';
+import { listLocalRecords } from '../../sync/recordCache';
 import { buildTimelineEntry, mergeTimelineEntries } from '../../utils/timeline';
 import { usePagedList } from '../common/usePagedList';
-import { useWriteQueue } from '../sync/useWriteQueue';
+import { useIsOnServer, useWriteQueue } from '../sync/useWriteQueue';
 
 const LOCAL_ENTITIES = [orderEntity, deviceEntity, noteEntity];
 const TIMELINE_ENTITIES = [
@@ -23,13 +22,6 @@ const TIMELINE_ENTITIES = [
   'note',
   'message',
 ];
-
-/** The server answers 404 for a customer whose creation is still in the write queue. */
-function useIsOnServer(customerId) {
-  return useWriteQueue(
-    ({ mutations }) => !mutations.some(({ payload }) => payload.id === customerId),
-  );
-}
 
 function useServerTimeline(filters) {
   return usePagedList({
@@ -44,7 +36,7 @@ function useServerTimeline(filters) {
 /** Returns the entries of the customer's downloaded and queued orders, devices and notes. */
 function listLocalEntries({ queryClient, mutations, customerId }) {
   return LOCAL_ENTITIES.flatMap((entity) =>
-    applyPendingMutations(entity, listCachedRecords(queryClient, entity), mutations)
+    listLocalRecords(queryClient, entity, mutations)
       .filter((record) => record.customerId === customerId)
       .map((record) => buildTimelineEntry(entity.name, record)),
   );

@@ -7,9 +7,8 @@ import { OPEN_STATUSES } from '../../constants/orders';
 import { i18n } from '../../i18n';
 import { listDueDevices } from '../../services/api/inspections';
 import { useCompany, useCurrentUser } from '../../stores/sessionStore';
-import { applyPendingMutations } from '../../sync/applyPendingMutations';
 import { orderEntity } from '../../sync/entities/orderEntity';
-import { listCachedRecords } from '../../sync/recordCache';
+import { listLocalRecords } from '../../sync/recordCache';
 import { getToday } from '../../utils/dates';
 import { getNextServiceDate } from '../../utils/serviceDates';
 import { usePagedList } from '../common/usePagedList';
@@ -37,8 +36,7 @@ export function useOpenInspections(deviceId) {
 
   const ordersByDeviceId = useMemo(() => {
     if (!items) return undefined;
-    const cachedOrders = listCachedRecords(queryClient, orderEntity);
-    const localOrders = applyPendingMutations(orderEntity, cachedOrders, mutations);
+    const localOrders = listLocalRecords(queryClient, orderEntity, mutations);
     return keyBy([...localOrders.filter(isUnsyncedHandover), ...items], 'deviceId');
   }, [queryClient, items, mutations]);
 

@@ -12,6 +12,13 @@ export function useWriteQueue(selector) {
   return useStore(useWorkspace().writeQueue, selector);
 }
 
+/** The server answers 404 for a record whose create is still in the write queue. */
+export function useIsOnServer(recordId) {
+  return useWriteQueue(
+    ({ mutations }) => !mutations.some(({ payload }) => payload.id === recordId),
+  );
+}
+
 /**
  * Returns a function that queues one or more `{ type, payload, context }` together.
  * It resolves once they are stored on the phone, without waiting for the server.

@@ -2,7 +2,7 @@
 import pick from 'lodash/pick';
 import unionBy from 'lodash/unionBy';
 
-import { UNSTARTED_STATUSES } from '../../constants/orders';
+import { DEFAULT_DURATION_MINUTES, UNSTARTED_STATUSES } from '../../constants/orders';
 import { calculateLineAmounts, calculateTotals } from '../../utils/money';
 import { getSyncState } from '../applyPendingMutations';
 
@@ -19,7 +19,7 @@ export function createPendingOrder(mutation) {
     number: null,
     status: 'new',
     canEdit: true,
-    durationMinutes: 60,
+    durationMinutes: DEFAULT_DURATION_MINUTES,
     createdAt: mutation.occurredAt,
     lines: [],
     statusHistory: [],

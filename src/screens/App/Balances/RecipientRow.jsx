@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Amount, BottomSheet, Card, Column, Icon, ListRow, Row, Text } from '../../../components';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
-import { formatPhone } from '../../../utils/contactDetails';
+import { formatRecipient } from '../../../utils/messages';
 
 /** A customer who will get `reminder`. It opens the text of the message. */
 export default function RecipientRow({ reminder, channel }) {
   const { t } = useTranslation('payments');
   const sheet = useDisclosure();
   const { customerName, recipient, overdueTotal, invoiceIds, subject, body } = reminder;
-  const contact = channel === 'sms' ? formatPhone(recipient) : recipient;
+  const contact = formatRecipient({ channel, recipient });
   return (
     <>
       <ListRow

@@ -7,7 +7,7 @@ import { OFFICE_ROLES } from '../../../constants/roles';
 import { useArchiveAction } from '../../../hooks/common/useArchive';
 import { useCustomer, useCustomerWrites } from '../../../hooks/customers/useCustomers';
 import { useHasRole } from '../../../stores/sessionStore';
-import { formatNip } from '../../../utils/contactDetails';
+import { formatNipDetail } from '../../../utils/contactDetails';
 import { joinDetails } from '../../../utils/text';
 import ContractList from '../Contracts/ContractList';
 import CustomerDetailsTab from './CustomerDetailsTab';
@@ -26,7 +26,7 @@ function CustomerCard({ customer }) {
       title={customer.name}
       subtitle={joinDetails(
         customer.isArchived && t('archive.title'),
-        customer.nip && `NIP ${formatNip(customer.nip)}`,
+        formatNipDetail(customer.nip),
         customer.city,
       )}
       actions={[

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, ContactButtons, DetailRow, MessageButton, ScrollContent } from '../../../components';
 import { formatAddress, formatNip, formatPhone } from '../../../utils/contactDetails';
-import { formatDate } from '../../../utils/dates';
+import { formatDate, getBusinessDate } from '../../../utils/dates';
 
 export default function CustomerDetailsTab({ customer }) {
   const { t } = useTranslation('customers');
@@ -21,7 +21,10 @@ export default function CustomerDetailsTab({ customer }) {
         />
         <DetailRow label={t('contact.email')} value={customer.email} />
         <DetailRow label={t('contact.address')} value={address} />
-        <DetailRow label={t('customerSince')} value={formatDate(customer.createdAt)} />
+        <DetailRow
+          label={t('customerSince')}
+          value={formatDate(getBusinessDate(customer.createdAt))}
+        />
       </Card>
     </ScrollContent>
   );

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { Big } from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Section } from '../../../components';
-import { formatQuantity } from '../../../utils/formatNumbers';
+import { formatUnitQuantity, getShortQuantity } from '../../../utils/stock';
 import { joinDetails } from '../../../utils/text';
 
-function formatShortItem({ name, unit, requiredQty, availableQty }) {
-  return `${name} (${formatQuantity(Big(requiredQty).minus(availableQty))}\u00A0${unit})`;
+function formatShortItem(item) {
+  return `${item.name} (${formatUnitQuantity(getShortQuantity(item), item.unit)})`;
 }
 
 /** Finished orders whose WZ is still a draft, with the quantities that their warehouse lacks. */

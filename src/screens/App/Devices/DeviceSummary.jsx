@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, DetailRow, ListRow, Section } from '../../../components';
-import { formatDate, getToday } from '../../../utils/dates';
+import { formatDate } from '../../../utils/dates';
+import { isUnderWarranty } from '../../../utils/devices';
 import DeviceServiceCard from '../Inspections/DeviceServiceCard';
 import CountersSection from './CountersSection';
 import DeviceContractsCard from './DeviceContractsCard';
@@ -13,7 +14,7 @@ export default function DeviceSummary({ device, onEnterReadings }) {
   const { customerId, warrantyEnd } = device;
   const warrantyText =
     warrantyEnd &&
-    t(warrantyEnd >= getToday() ? 'warrantyUntil' : 'warrantyEnded', {
+    t(isUnderWarranty(device) ? 'warrantyUntil' : 'warrantyEnded', {
       date: formatDate(warrantyEnd),
     });
 

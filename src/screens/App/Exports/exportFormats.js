@@ -2,10 +2,9 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
-import upperFirst from 'lodash/upperFirst';
 
 import {
-  formatDate,
+  formatMonth,
   formatPeriod,
   getBusinessDate,
   getToday,
@@ -38,5 +37,5 @@ export function getDefaultPeriod({ createdAt }) {
 export function formatExportPeriod(dateFrom, dateTo) {
   const month = getMonthPeriod(0, dateFrom);
   const isMonth = month.dateFrom === dateFrom && month.dateTo === dateTo;
-  return isMonth ? upperFirst(formatDate(dateFrom, 'LLLL yyyy')) : formatPeriod(dateFrom, dateTo);
+  return isMonth ? formatMonth(dateFrom) : formatPeriod(dateFrom, dateTo);
 }

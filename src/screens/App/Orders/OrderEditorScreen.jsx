@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../../../components';
 import { useOrder } from '../../../hooks/orders/useOrders';
 import { useCreateOrder, useOrderWrites } from '../../../hooks/orders/useOrderWrites';
+import { useOwnTechnicianId } from '../../../hooks/schedule/useSchedule';
 import { useStaff } from '../../../hooks/users/useStaff';
 import { useCompany, useCurrentUser } from '../../../stores/sessionStore';
 import OrderForm from './Editor/OrderForm';
@@ -14,7 +15,7 @@ function NewOrderForm({ initialValues, onSubmitted }) {
   const staff = useStaff();
   const priceMode = useCompany().defaultPriceMode;
   const createOrder = useCreateOrder();
-  const technicianId = user.role === 'technician' ? user.id : null;
+  const technicianId = useOwnTechnicianId() ?? null;
 
   function submitOrder(values) {
     const { fields, relatedNames } = convertFormValues(values, [user, ...staff]);

@@ -1,11 +1,10 @@
-import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ErrorNotice, QueryBoundary, Screen } from '../../../components';
 import { useOwnTechnicianId, useWeekSchedule } from '../../../hooks/schedule/useSchedule';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { addDaysToDate, formatDate, getToday } from '../../../utils/dates';
+import { addDaysToDate, formatMonth, getToday } from '../../../utils/dates';
 import { DAYS_PER_WEEK, findOverlaps } from '../../../utils/schedule';
 import DayView from './DayView';
 import ScheduleActions from './ScheduleActions';
@@ -54,7 +53,7 @@ export default function ScheduleScreen({ route }) {
   return (
     <Screen
       title={t('title')}
-      subtitle={upperFirst(formatDate(date, 'LLLL yyyy'))}
+      subtitle={formatMonth(date)}
       background="surface"
       actions={[
         date !== getToday() && {

@@ -10,10 +10,10 @@ import {
   TextField,
   VatRateField,
 } from '../../../components';
+import { PRICE_MODES } from '../../../constants/pricing';
 
 const LEGAL_FORMS = ['sole_trader', 'company'];
 const VAT_FILINGS = ['monthly', 'quarterly', 'exempt'];
-const PRICE_MODES = ['net', 'gross'];
 const OWNER_FIELDS = ['ownerFirstName', 'ownerLastName', 'ownerBirthDate'];
 
 function useOptions(keyPrefix, values) {

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardList, NoteSheet } from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
 import { useCustomerTimeline } from '../../../../hooks/customers/useCustomerHistory';
-import { formatDate } from '../../../../utils/dates';
+import { formatMonth } from '../../../../utils/dates';
 import HistoryHeader from './HistoryHeader';
 import NoteDetailSheet from './NoteDetailSheet';
 import TimelineRow from './TimelineRow';
@@ -54,7 +53,7 @@ export default function HistoryTab({ customer }) {
             onAddNote={addNote}
           />
         }
-        getHeading={({ date }) => upperFirst(formatDate(date, 'LLLL yyyy'))}
+        getHeading={({ date }) => formatMonth(date)}
         renderItem={(entry) => <TimelineRow entry={entry} onPress={() => openEntry(entry)} />}
         emptyState={{
           icon: 'timeline-text-outline',

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CustomerRow, ListRow } from '../../../../components';
-import { formatAddress, formatNip } from '../../../../utils/contactDetails';
+import { formatAddress, formatNipDetail } from '../../../../utils/contactDetails';
 import { isDraft } from '../../../../utils/invoices';
 import KsefRow from './KsefRow';
 
 function formatBuyerDetails(buyer) {
-  return [buyer.nip && `NIP ${formatNip(buyer.nip)}`, formatAddress(buyer)]
-    .filter(Boolean)
-    .join('\n');
+  return [formatNipDetail(buyer.nip), formatAddress(buyer)].filter(Boolean).join('\n');
 }
 
 /** The buyer as the document names them, its order, and its KSeF state. */

@@ -12,28 +12,19 @@ import {
 } from '../../../../components';
 import { useSubmitCorrection } from '../../../../hooks/invoices/useSubmitInvoice';
 import { formatMoney } from '../../../../utils/formatNumbers';
-import { calculateInvoiceTotals } from '../../../../utils/invoices';
-import { parseDecimal } from '../../../../utils/money';
 import { joinDetails } from '../../../../utils/text';
 import { createCorrectionSchema } from '../../../../validation/invoices';
-import { buildCorrectionFields, getCorrectionValues, isLineChanged } from './correctionFormValues';
+import {
+  buildCorrectionFields,
+  calculateDifference,
+  getCorrectionValues,
+} from './correctionFormValues';
 import DocumentFormScreen from './DocumentFormScreen';
 import IssueDateField from './IssueDateField';
 import LinesField from './LinesField';
 import { useDocumentForm } from './useDocumentForm';
 
 const REASON_KEYS = ['return', 'discount', 'mistake', 'buyer'];
-
-function calculateLineDifference(lines, priceMode) {
-  const changedLines = lines.filter(isLineChanged);
-  const previousLines = changedLines.flatMap((line) => line.before ?? []);
-  return calculateInvoiceTotals(changedLines, priceMode, previousLines);
-}
-
-function calculateAdvanceDifference(advanceGrossText, currentGross) {
-  const newGross = Big(parseDecimal(advanceGrossText) ?? currentGross);
-  return { totalGross: newGross.minus(currentGross).toFixed(2) };
-}
 
 function BuyerFields() {
   const { t } = useTranslation('invoices');
@@ -67,11 +58,9 @@ export default function CorrectionForm({ invoice }) {
       submitCorrection({ fields: buildCorrectionFields(values, baseType), isIssuing }),
   });
 
-  const { lines, advanceGross, correctsBuyer } = form.values;
+  const { lines, correctsBuyer } = form.values;
   const isAdvance = baseType === 'advance';
-  const difference = isAdvance
-    ? calculateAdvanceDifference(advanceGross, currentGross)
-    : calculateLineDifference(lines, priceMode);
+  const difference = calculateDifference(form.values, invoice);
   const hasIncrease = Object.values(difference).some((amount) => Big(amount).gt(0));
 
   function correctToZero() {

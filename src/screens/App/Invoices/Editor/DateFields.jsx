@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, DateField, Section } from '../../../../components';
 import { useCompany } from '../../../../stores/sessionStore';
-import { addDaysToDate, getBusinessDate, getToday } from '../../../../utils/dates';
-import { isImmediatePayment } from './invoiceFormValues';
+import { getDefaultDates } from '../../../../utils/invoices';
 import IssueDateField from './IssueDateField';
 
 /** A date that is not chosen shows the default that the server will give it. */
@@ -12,13 +11,7 @@ export default function DateFields({ type, orderFinishedAt }) {
   const { t } = useTranslation('invoices');
   const { paymentTermDays } = useCompany();
   const { values } = useFormikContext();
-  const issueDate = values.issueDate ?? getToday();
-  const isDatedByIssue = ['advance', 'receipt'].includes(type);
-  const defaultSaleDate =
-    orderFinishedAt && !isDatedByIssue ? getBusinessDate(orderFinishedAt) : issueDate;
-  const defaultDueDate = isImmediatePayment(values.paymentMethod)
-    ? issueDate
-    : addDaysToDate(issueDate, paymentTermDays);
+  const defaultDates = getDefaultDates(values, { type, orderFinishedAt, paymentTermDays });
   return (
     <Section title={t('editor.dates')}>
       <Column gap="md">
@@ -28,14 +21,14 @@ export default function DateFields({ type, orderFinishedAt }) {
             isOptional
             name="saleDate"
             label={t('fields.saleDate', { context: type })}
-            defaultDate={defaultSaleDate}
+            defaultDate={defaultDates.saleDate}
           />
         )}
         <DateField
           isOptional
           name="dueDate"
           label={t('fields.dueDate')}
-          defaultDate={defaultDueDate}
+          defaultDate={defaultDates.dueDate}
         />
       </Column>
     </Section>

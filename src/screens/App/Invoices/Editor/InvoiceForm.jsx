@@ -9,7 +9,7 @@ import {
   TextField,
   Totals,
 } from '../../../../components';
-import { UNIT_PRICE_FIELDS } from '../../../../constants/pricing';
+import { PRICE_MODES } from '../../../../constants/pricing';
 import { useSubmitInvoice } from '../../../../hooks/invoices/useSubmitInvoice';
 import { useCompany } from '../../../../stores/sessionStore';
 import { formatMoney } from '../../../../utils/formatNumbers';
@@ -36,7 +36,7 @@ function SaleFields({ priceMode, canChoosePriceMode, advances, totals }) {
           isLabelHidden
           name="priceMode"
           label={t('pricing.priceMode')}
-          options={Object.keys(UNIT_PRICE_FIELDS).map((value) => ({
+          options={PRICE_MODES.map((value) => ({
             value,
             label: t(`pricing.priceModes.${value}`),
           }))}

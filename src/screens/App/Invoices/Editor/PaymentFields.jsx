@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField, Column, Section, SegmentedControl } from '../../../../components';
 import { PAYMENT_METHOD_ICONS } from '../../../../constants/payments';
-import { isImmediatePayment } from './invoiceFormValues';
+import { isImmediatePayment } from '../../../../utils/invoices';
 
 export default function PaymentFields({ acceptsPayment }) {
   const { t } = useTranslation('invoices');

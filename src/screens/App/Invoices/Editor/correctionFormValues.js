@@ -3,7 +3,8 @@ import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 
 import { formatDecimalInput } from '../../../../utils/formatNumbers';
-import { sumMoney } from '../../../../utils/money';
+import { calculateInvoiceTotals } from '../../../../utils/invoices';
+import { getUnitPrice, parseDecimal, sumMoney } from '../../../../utils/money';
 import { CORRECTABLE_BUYER_FIELDS } from '../../../../validation/invoices';
 import { buildFormLine, LINE_VALUE_FIELDS } from './invoiceFormValues';
 
@@ -15,17 +16,13 @@ const EMPTY_CORRECTION = {
   requestedIssueDate: null,
 };
 
-function getUnitPrice(line) {
-  return Big(line.unitNet ?? line.unitGross);
-}
-
 /** Whether a form line is added, or differs from `before`, its values before this correction. */
 export function isLineChanged({ before, ...line }) {
   return (
     !before ||
     ['name', 'unit', 'vatRate'].some((fieldName) => line[fieldName] !== before[fieldName]) ||
     !Big(line.qty).eq(before.qty) ||
-    !getUnitPrice(line).eq(getUnitPrice(before))
+    !Big(getUnitPrice(line)).eq(getUnitPrice(before))
   );
 }
 
@@ -53,6 +50,20 @@ export function getCorrectionValues(invoice) {
     issueDate: correction.requestedIssueDate,
     notes: correction.notes ?? '',
   };
+}
+
+/** Returns the totals by which the form's values change the document. An advance has only a gross. */
+export function calculateDifference(
+  { lines, advanceGross },
+  { baseType, priceMode, currentGross },
+) {
+  if (baseType === 'advance') {
+    const newGross = Big(parseDecimal(advanceGross) ?? currentGross);
+    return { totalGross: newGross.minus(currentGross).toFixed(2) };
+  }
+  const changedLines = lines.filter(isLineChanged);
+  const previousLines = changedLines.flatMap((line) => line.before ?? []);
+  return calculateInvoiceTotals(changedLines, priceMode, previousLines);
 }
 
 export function buildCorrectionFields(values, baseType) {

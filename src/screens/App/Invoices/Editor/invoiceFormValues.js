@@ -2,6 +2,7 @@ import pick from 'lodash/pick';
 import uniqueId from 'lodash/uniqueId';
 
 import { formatDecimalInput } from '../../../../utils/formatNumbers';
+import { isImmediatePayment } from '../../../../utils/invoices';
 
 export const LINE_VALUE_FIELDS = [
   'name',
@@ -17,10 +18,6 @@ const LINE_FIELDS = [...LINE_VALUE_FIELDS, 'orderLineId'];
 /** `key` identifies the line while the form is open. */
 export function buildFormLine(line) {
   return { ...pick(line, LINE_FIELDS), key: uniqueId('line') };
-}
-
-export function isImmediatePayment(paymentMethod) {
-  return paymentMethod !== 'transfer';
 }
 
 export function getNewInvoiceValues({ type, customer = null, billing, defaultPriceMode }) {

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,12 +20,13 @@ import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { useTechnicianStock } from '../../../../hooks/stock/useStockLevels';
 import { showError } from '../../../../stores/feedbackStore';
 import { formatMoney, formatQuantity, formatVatRate } from '../../../../utils/formatNumbers';
+import { getUnitPrice } from '../../../../utils/money';
 import { canEditLines } from '../../../../utils/orders';
-import { getAvailableQuantity } from '../../../../utils/stock';
+import { getAvailableQuantity, getUnissuedQuantity, isStockedLine } from '../../../../utils/stock';
 import { joinDetails } from '../../../../utils/text';
 
 function describePrice(line, detail = `VAT ${formatVatRate(line.vatRate)}`) {
-  return joinDetails(formatMoney(line.unitNet ?? line.unitGross), detail);
+  return joinDetails(formatMoney(getUnitPrice(line)), detail);
 }
 
 /** The order's lines of one `kind`: "labour" or "part". */
@@ -48,8 +48,8 @@ export default function LineSection({ order, kind }) {
   }
 
   function getSubtitleProps(line) {
-    if (!stock || line.kind !== 'part' || !line.productId) return { subtitle: describePrice(line) };
-    const unissuedQty = Big(line.qty).minus(line.issuedQty ?? 0);
+    if (!stock || !isStockedLine(line)) return { subtitle: describePrice(line) };
+    const unissuedQty = getUnissuedQuantity(line);
     if (unissuedQty.lte(0)) return { subtitle: describePrice(line, t('stock:order.issued')) };
     return {
       subtitle: describePrice(line, describeStock(line.productId, line.unit)),

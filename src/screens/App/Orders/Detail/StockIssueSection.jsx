@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, Notice, ShortageList, ShortageSheet } from '../../../../components';
 import { usePostOrderStockIssue } from '../../../../hooks/stock/useStockDocuments';
 import { showSnackbar } from '../../../../stores/feedbackStore';
+import { canPostStockIssue } from '../../../../utils/stock';
 
 function PendingIssue({ issue: { documentId, warehouseName, shortItems } }) {
   const { t } = useTranslation('stock');
@@ -31,10 +31,6 @@ function PendingIssue({ issue: { documentId, warehouseName, shortItems } }) {
 export default function StockIssueSection({ order }) {
   const { t } = useTranslation('stock');
   const { mutate, error, isPending, reset } = usePostOrderStockIssue(order.id);
-  const hasUnissuedParts = order.lines.some(
-    ({ kind, productId, qty, issuedQty = 0 }) =>
-      kind === 'part' && productId && Big(qty).gt(issuedQty),
-  );
 
   function postIssue() {
     mutate(undefined, { onSuccess: ({ number }) => showSnackbar(t('posted', { number })) });
@@ -48,7 +44,7 @@ export default function StockIssueSection({ order }) {
       ) : (
         <ErrorNotice error={error} />
       )}
-      {hasUnissuedParts && order.canEdit && order.status !== 'cancelled' && (
+      {canPostStockIssue(order) && (
         <Button
           needsConnection
           variant="outlined"

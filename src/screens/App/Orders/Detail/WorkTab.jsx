@@ -8,7 +8,7 @@ import {
   SegmentedControl,
   Totals,
 } from '../../../../components';
-import { UNIT_PRICE_FIELDS } from '../../../../constants/pricing';
+import { PRICE_MODES } from '../../../../constants/pricing';
 import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { showError } from '../../../../stores/feedbackStore';
 import { canEditFields, canEditLines } from '../../../../utils/orders';
@@ -37,7 +37,7 @@ export default function WorkTab({ order }) {
         {canEditLines(order) && order.lines.length === 0 && (
           <SegmentedControl
             label={t('pricing.priceMode')}
-            options={Object.keys(UNIT_PRICE_FIELDS).map((value) => ({
+            options={PRICE_MODES.map((value) => ({
               value,
               label: t(`pricing.priceModes.${value}`),
             }))}

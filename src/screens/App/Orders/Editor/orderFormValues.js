@@ -1,5 +1,6 @@
 import isMatch from 'lodash/isMatch';
 
+import { DEFAULT_DURATION_MINUTES } from '../../../../constants/orders';
 import { formatDecimalInput } from '../../../../utils/formatNumbers';
 import { getInitialValues } from '../../../../utils/formValues';
 
@@ -19,7 +20,7 @@ export const EMPTY_ORDER = {
   location: 'workshop',
   siteAddress: '',
   scheduledAt: null,
-  durationMinutes: 60,
+  durationMinutes: DEFAULT_DURATION_MINUTES,
   dueDate: null,
   priority: 'normal',
   technicianId: null,
