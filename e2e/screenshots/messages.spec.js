@@ -39,7 +39,7 @@ defineScenes('messages', [
     name: 'composer-email',
     async steps({ page, api, navigate, t }) {
       const customer = await findCustomer(api, 'Spółdzielnia');
-      await navigate('MessageComposer', { customerId: customer.id, templateKind: 'on_my_way' });
+      await navigate('MessageComposer', { customerId: customer.id, templateKey: 'on_my_way' });
       await page.getByRole('radio', { name: t('messages:channels.email') }).click();
     },
   },

@@ -10,17 +10,17 @@ import { OverlayCountContext } from '../hooks/common/useOverlayRegistration';
 export default function ScreenLayout({ children }) {
   const navigation = useNavigation();
   const [overlayCount, setOverlayCount] = useState(0);
-  const isCovered = overlayCount > 0;
+  const isUnderOverlay = overlayCount > 0;
 
   // On iOS a back swipe over an overlay would remove the whole screen.
   useEffect(() => {
-    if (!isCovered) return undefined;
+    if (!isUnderOverlay) return undefined;
     navigation.setOptions({ gestureEnabled: false });
     return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation, isCovered]);
+  }, [navigation, isUnderOverlay]);
 
   // An overlay's `aria-modal` confines the screen reader on iOS only.
-  const isHidden = isCovered && Platform.OS === 'android';
+  const isHidden = isUnderOverlay && Platform.OS === 'android';
   return (
     <OverlayCountContext value={setOverlayCount}>
       <Portal.Host>

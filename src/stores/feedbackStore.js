@@ -1,6 +1,7 @@
 import uniqueId from 'lodash/uniqueId';
 import { create } from 'zustand';
 
+import { i18n } from '../i18n';
 import { getErrorMessage } from '../utils/errorMessages';
 
 export const useFeedbackStore = create(() => ({ snackbar: null, confirmation: null }));
@@ -28,5 +29,24 @@ export function requestConfirmation({ title, message, confirmLabel, cancelLabel,
     useFeedbackStore.setState({
       confirmation: { title, message, confirmLabel, cancelLabel, isDestructive, onAnswer },
     });
+  });
+}
+
+export function confirmDeletion({ title, message }) {
+  return requestConfirmation({
+    title,
+    message,
+    confirmLabel: i18n.t('actions.delete'),
+    isDestructive: true,
+  });
+}
+
+export function confirmDiscard() {
+  return requestConfirmation({
+    title: i18n.t('discard.title'),
+    message: i18n.t('discard.message'),
+    confirmLabel: i18n.t('actions.discard'),
+    cancelLabel: i18n.t('discard.keepEditing'),
+    isDestructive: true,
   });
 }

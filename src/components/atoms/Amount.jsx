@@ -4,9 +4,9 @@ import { formatMoney } from '../../utils/formatNumbers';
 import Text from './Text';
 
 /** An amount in złoty, with tabular digits. It never wraps or truncates. */
-export default function Amount({ value, style, ...props }) {
+export default function Amount({ value, ...props }) {
   return (
-    <Text {...props} style={[styles.amount, style]}>
+    <Text {...props} style={styles.amount}>
       {formatMoney(value)}
     </Text>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../atoms/Button';
 
 /** Ends a line's sheet. It calls the sheet's `onClose`, and then `onRemove`. */
-export default function RemoveLineButton({ onRemove, onClose }) {
+export default function RemoveLineButton({ label, onRemove, onClose }) {
   const { t } = useTranslation();
 
   function removeLine() {
@@ -15,7 +15,7 @@ export default function RemoveLineButton({ onRemove, onClose }) {
     <Button
       variant="danger"
       icon="trash-can-outline"
-      label={t('pricing.removeLine')}
+      label={label ?? t('pricing.removeLine')}
       onPress={removeLine}
     />
   );

@@ -34,15 +34,9 @@ function NewCustomerSheet({ searchText, onCreate, onClose }) {
 }
 
 /** Its value is a customer, with at least `id` and `name`, or null. It can create one inline. */
-export default function CustomerPickerField({
-  name = 'customer',
-  label,
-  isOptional,
-  disabled,
-  onChange,
-}) {
+export default function CustomerPickerField({ label, isOptional, disabled, onChange }) {
   const { t } = useTranslation('customers');
-  const { value, setValue, errorText } = useFormField(name);
+  const { value, setValue, errorText } = useFormField('customer');
   const picker = useDisclosure();
   const [newCustomerText, setNewCustomerText] = useState(null);
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
-import { confirmDiscard } from '../../hooks/common/useForm';
+import { confirmDiscard } from '../../stores/feedbackStore';
 import BottomSheet from '../molecules/BottomSheet';
 import Form from './Form';
 import FormActions from './FormActions';

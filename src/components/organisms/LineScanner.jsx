@@ -18,7 +18,7 @@ export default function LineScanner({
   lines,
   getSubtitle,
   renderStepper,
-  isCovered,
+  isUnderOverlay,
   onAdd,
   onFreeText,
   onClose,
@@ -50,7 +50,7 @@ export default function LineScanner({
             canCreate && { label: t('catalog:new'), onPress: setNewBarcode },
             onFreeText && { label: t('catalog:customItem'), onPress: onFreeText },
           ]}
-          isCovered={isCovered || Boolean(newBarcode)}
+          isUnderOverlay={isUnderOverlay || Boolean(newBarcode)}
           onMatch={({ record }) => addProduct(record)}
           onClose={onClose}
         >

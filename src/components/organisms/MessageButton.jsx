@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../atoms/Button';
 
 /** A child of `ContactButtons` that opens the composer. */
-export default function MessageButton({ customerId, orderId, templateKind }) {
+export default function MessageButton({ customerId, orderId, templateKey }) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   return (
@@ -14,7 +14,7 @@ export default function MessageButton({ customerId, orderId, templateKind }) {
       variant="tonal"
       icon="message-text-outline"
       label={t('write')}
-      onPress={() => navigation.navigate('MessageComposer', { customerId, orderId, templateKind })}
+      onPress={() => navigation.navigate('MessageComposer', { customerId, orderId, templateKey })}
     />
   );
 }

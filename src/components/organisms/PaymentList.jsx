@@ -51,10 +51,7 @@ export default function PaymentList({ invoiceId, payableId }) {
   if (!list.items && list.error) {
     return (
       <Section title={t('list.title')}>
-        <ErrorNotice
-          error={list.error}
-          action={{ label: t('actions.retry'), onPress: list.refetch }}
-        />
+        <ErrorNotice error={list.error} onRetry={list.refetch} />
       </Section>
     );
   }

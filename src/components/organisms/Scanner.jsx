@@ -48,14 +48,14 @@ function CameraUnavailable({ title, isDenied, onRetry, onClose }) {
 
 /**
  * Reads codes from the camera or the keyboard, and calls `onCode(code)` for each. `children` show
- * above the typed entry. `isPaused` ignores the camera; `isCovered` also releases the focus.
+ * above the typed entry. `isPaused` ignores the camera; `isUnderOverlay` also releases the focus.
  */
 export default function Scanner({
   title,
   submitLabel,
   doneLabel,
   isPaused,
-  isCovered,
+  isUnderOverlay,
   isLoading,
   onCode,
   onClose,
@@ -78,7 +78,7 @@ export default function Scanner({
         <Viewfinder
           title={title}
           isActive={isActive}
-          onCode={(code) => !isPaused && !isCovered && submitCode(code)}
+          onCode={(code) => !isPaused && !isUnderOverlay && submitCode(code)}
           onMountError={() => setHasMountError(true)}
           onClose={onClose}
         />
@@ -100,7 +100,7 @@ export default function Scanner({
           label={t(hasCamera ? 'typeCode' : 'code')}
           submitLabel={submitLabel}
           doneLabel={doneLabel}
-          isCovered={isCovered}
+          isUnderOverlay={isUnderOverlay}
           isLoading={isLoading}
           onCode={submitCode}
           onDone={onClose}

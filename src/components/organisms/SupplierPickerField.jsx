@@ -11,9 +11,9 @@ import SupplierRow from './SupplierRow';
 import SupplierSheet from './SupplierSheet';
 
 /** Its value is a supplier, with at least `id` and `name`, or null. It can create one inline. */
-export default function SupplierPickerField({ name = 'supplier', isOptional, disabled }) {
+export default function SupplierPickerField({ isOptional, disabled }) {
   const { t } = useTranslation('catalog');
-  const { value, setValue, errorText } = useFormField(name);
+  const { value, setValue, errorText } = useFormField('supplier');
   const picker = useDisclosure();
   const [newSupplierValues, setNewSupplierValues] = useState(null);
 

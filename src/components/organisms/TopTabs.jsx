@@ -48,7 +48,7 @@ function TabBar({ tabs, activeName, onSelect }) {
  * Icon tabs that continue the header. `tabs` are `{ name, label, icon, content }` or false.
  * `banner` shows under the status banner on every tab.
  */
-export default function TopTabs({ tabs, initialName, banner }) {
+export default function TopTabs({ tabs, banner }) {
   const visibleTabs = tabs.filter(Boolean);
 
   const renderTabBar = ({ state, navigation }) => (
@@ -65,7 +65,6 @@ export default function TopTabs({ tabs, initialName, banner }) {
 
   return (
     <Tab.Navigator
-      initialRouteName={initialName}
       backBehavior="none"
       tabBar={renderTabBar}
       screenOptions={{ lazy: true, animationEnabled: false }}

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import { confirmDiscard } from './useForm';
+import { confirmDiscard } from '../../stores/feedbackStore';
 
 /** Asks before the screen is left while `hasEdits` is true. */
 export function useDiscardGuard(hasEdits, onDiscard) {

@@ -1,19 +1,7 @@
 import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 
-import { i18n } from '../../i18n';
-import { requestConfirmation } from '../../stores/feedbackStore';
 import { getChangedFields } from '../../utils/formValues';
-
-export function confirmDiscard() {
-  return requestConfirmation({
-    title: i18n.t('discard.title'),
-    message: i18n.t('discard.message'),
-    confirmLabel: i18n.t('actions.discard'),
-    cancelLabel: i18n.t('discard.keepEditing'),
-    isDestructive: true,
-  });
-}
 
 /**
  * Formik with the app's submit rules. `onSubmit(values, changedValues)` gets values cast by

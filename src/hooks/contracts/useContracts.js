@@ -56,7 +56,7 @@ export function useContract(contractId) {
 }
 
 /** Offline it falls back to the working set's copy, which lacks the prices that an editor needs. */
-export function useDownloadedContract(contractId) {
+export function useOfflineContract(contractId) {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const { data, error, isStale, refetch } = useContract(contractId);

@@ -19,7 +19,7 @@ export function useChangeOrderStatus(order) {
         StackActions.push('MessageComposer', {
           customerId: order.customerId,
           orderId: order.id,
-          templateKind: 'ready_for_pickup',
+          templateKey: 'ready_for_pickup',
         }),
       ),
   };

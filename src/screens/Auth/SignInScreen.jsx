@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -16,6 +15,7 @@ import {
   TextButton,
 } from '../../components';
 import { useAuthOptions, useServerUrl, useSignIn, useStartDemo } from '../../hooks/auth/useAuth';
+import { useDisclosure } from '../../hooks/common/useDisclosure';
 import { useForm } from '../../hooks/common/useForm';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { useSessionStore } from '../../stores/sessionStore';
@@ -36,7 +36,7 @@ export default function SignInScreen({ navigation }) {
   const { workspaceCode, email } = usePreferencesStore();
   const signOutCode = useSessionStore((state) => state.signOutCode);
   const hasServer = Boolean(useServerUrl());
-  const [isServerSheetOpen, setIsServerSheetOpen] = useState(!hasServer);
+  const serverSheet = useDisclosure(!hasServer);
   const canRegister = useAuthOptions().data?.registrationEnabled;
   const signIn = useSignIn();
   const demo = useStartDemo();
@@ -49,18 +49,14 @@ export default function SignInScreen({ navigation }) {
     },
   });
 
-  const openServerSheet = () => setIsServerSheetOpen(true);
-  const requireServer = (action) => (hasServer ? action : openServerSheet);
+  const requireServer = (action) => (hasServer ? action : serverSheet.open);
   const openAccountScreen = (routeName) =>
     navigation.navigate(routeName, {
       account: { workspaceCode: form.values.workspaceCode, email: form.values.email },
     });
 
   const error = demo.error ?? signIn.error ?? (signOutCode && { code: signOutCode });
-  const retryAction = error?.code === 'server_unreachable' && {
-    label: t('actions.retry'),
-    onPress: requireServer(demo.error ? demo.mutate : form.submitOnce),
-  };
+  const retryRequest = requireServer(demo.error ? demo.mutate : form.submitOnce);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -99,7 +95,10 @@ export default function SignInScreen({ navigation }) {
               onPress={requireServer(() => openAccountScreen('ForgotPassword'))}
             />
           </Row>
-          <ErrorNotice error={error} action={retryAction} />
+          <ErrorNotice
+            error={error}
+            onRetry={error?.code === 'server_unreachable' && retryRequest}
+          />
           <Column gap="md">
             <Button
               label={t('signIn')}
@@ -126,11 +125,11 @@ export default function SignInScreen({ navigation }) {
                 />
               </Row>
             )}
-            <ServerAddressButton onPress={openServerSheet} />
+            <ServerAddressButton onPress={serverSheet.open} />
           </Column>
         </View>
       </KeyboardAwareScrollView>
-      {isServerSheetOpen && <ServerAddressSheet onClose={() => setIsServerSheetOpen(false)} />}
+      {serverSheet.isOpen && <ServerAddressSheet onClose={serverSheet.close} />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing, TOUCH_TARGET_SIZE } from '../../../themes';
+import CheckboxIcon from '../../atoms/CheckboxIcon';
 import Column from '../../atoms/Column';
-import Icon from '../../atoms/Icon';
 import Text from '../../atoms/Text';
 import Touchable from '../../atoms/Touchable';
 import { useFormField } from './useFormField';
@@ -17,11 +17,7 @@ export default function CheckboxField({ name, label, hint }) {
       onPress={() => setValue(!value)}
       style={styles.row}
     >
-      <Icon
-        name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={24}
-        color={value ? 'primary' : 'textSecondary'}
-      />
+      <CheckboxIcon isChecked={value} />
       <Column fill>
         <Text>{label}</Text>
         {Boolean(hint) && (

@@ -13,7 +13,7 @@ export default function CodeEntry({
   label,
   submitLabel,
   doneLabel,
-  isCovered,
+  isUnderOverlay,
   isLoading,
   onCode,
   onDone,
@@ -25,11 +25,11 @@ export default function CodeEntry({
 
   // `showSoftInputOnFocus` takes effect on the next focus.
   useEffect(() => {
-    if (isCovered) return undefined;
+    if (isUnderOverlay) return undefined;
     const input = inputRef.current;
     input.focus();
     return () => input.blur();
-  }, [isCovered, hasKeyboard]);
+  }, [isUnderOverlay, hasKeyboard]);
 
   function submitCode(code) {
     setText('');

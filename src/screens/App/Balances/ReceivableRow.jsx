@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Touchable } from '../../../components';
+import { CheckboxIcon, Icon, Touchable } from '../../../components';
 import { formatShortDate } from '../../../utils/dates';
 import PartyRow from './PartyRow';
 
@@ -23,11 +23,7 @@ export default function ReceivableRow({ balance, reminderStatus, isSelected, onT
       onPress={onToggle}
       style={styles.leading}
     >
-      <Icon
-        name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={24}
-        color={isSelected ? 'primary' : 'textSecondary'}
-      />
+      <CheckboxIcon isChecked={isSelected} />
     </Touchable>
   ) : (
     <View style={styles.leading}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormSheet, SegmentedField, TextField } from '../../../components';
+import { FormSheet, RemoveLineButton, SegmentedField, TextField } from '../../../components';
 import { ITEM_TYPE_ICONS } from '../../../constants/checklists';
 import { useForm } from '../../../hooks/common/useForm';
 import { getInitialValues } from '../../../utils/formValues';
@@ -17,11 +17,6 @@ export default function ChecklistItemSheet({ item, otherItems, onSubmit, onRemov
     validationSchema: createChecklistItemSchema(otherItems.map(({ label }) => label)),
     onSubmit,
   });
-
-  function removeItem() {
-    onClose();
-    onRemove();
-  }
 
   return (
     <FormSheet
@@ -43,14 +38,7 @@ export default function ChecklistItemSheet({ item, otherItems, onSubmit, onRemov
       {form.values.type === 'number' && (
         <TextField name="unit" type="verbatim" label={t('unit')} suggestions={UNIT_SUGGESTIONS} />
       )}
-      {item && (
-        <Button
-          variant="danger"
-          icon="trash-can-outline"
-          label={t('remove')}
-          onPress={removeItem}
-        />
-      )}
+      {item && <RemoveLineButton label={t('remove')} onRemove={onRemove} onClose={onClose} />}
     </FormSheet>
   );
 }

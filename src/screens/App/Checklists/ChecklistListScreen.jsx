@@ -7,7 +7,7 @@ import {
   useChecklistTemplates,
   useDeleteChecklistTemplate,
 } from '../../../hooks/checklists/useChecklistTemplates';
-import { requestConfirmation, showError, showSnackbar } from '../../../stores/feedbackStore';
+import { confirmDeletion, showError, showSnackbar } from '../../../stores/feedbackStore';
 import { spacing } from '../../../themes';
 
 export default function ChecklistListScreen({ navigation }) {
@@ -15,12 +15,10 @@ export default function ChecklistListScreen({ navigation }) {
   const { data: templates, error, isStale, refetch } = useChecklistTemplates();
   const { mutateAsync: deleteTemplate } = useDeleteChecklistTemplate();
 
-  async function confirmDeletion({ id, deviceKind }) {
-    const isConfirmed = await requestConfirmation({
+  async function requestDeletion({ id, deviceKind }) {
+    const isConfirmed = await confirmDeletion({
       title: t('delete.title', { deviceKind }),
       message: t('delete.message'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await deleteTemplate(id).then(() => showSnackbar(t('delete.done')), showError);
   }
@@ -41,7 +39,7 @@ export default function ChecklistListScreen({ navigation }) {
           icon="trash-can-outline"
           color="textSecondary"
           label={t('delete.action', { deviceKind: template.deviceKind })}
-          onPress={() => confirmDeletion(template)}
+          onPress={() => requestDeletion(template)}
         />
       </Row>
     );

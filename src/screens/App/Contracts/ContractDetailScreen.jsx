@@ -5,7 +5,7 @@ import { QueryBoundary, Screen, TopTabs } from '../../../components';
 import { CONTRACT_ICON } from '../../../constants/contracts';
 import { OFFICE_ROLES } from '../../../constants/roles';
 import { useArchiveAction } from '../../../hooks/common/useArchive';
-import { useDownloadedContract, useUpdateContract } from '../../../hooks/contracts/useContracts';
+import { useOfflineContract, useUpdateContract } from '../../../hooks/contracts/useContracts';
 import { useHasRole } from '../../../stores/sessionStore';
 import InvoicesTab from './InvoicesTab';
 import TermsTab from './TermsTab';
@@ -60,7 +60,7 @@ function ContractDetail({ contract, onRefresh }) {
 
 export default function ContractDetailScreen({ route }) {
   const { t } = useTranslation('contracts');
-  const query = useDownloadedContract(route.params.contractId);
+  const query = useOfflineContract(route.params.contractId);
   return (
     <QueryBoundary query={query} screenTitle={t('contract')}>
       {(contract) => (

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
+  CheckboxIcon,
   DeviceRow,
   EmptyCard,
   ErrorNotice,
   FieldMessage,
-  Icon,
   RecordPicker,
   Section,
   Skeleton,
@@ -40,13 +40,7 @@ export default function CoveredDevicesField({ customerId }) {
         role="checkbox"
         aria-checked={isCovered}
         device={device}
-        trailing={
-          isCovered ? (
-            <Icon name="checkbox-marked" color="primary" />
-          ) : (
-            <Icon name="checkbox-blank-outline" />
-          )
-        }
+        trailing={<CheckboxIcon isChecked={isCovered} size={22} />}
         onPress={() => setValue(xorBy(coveredDevices, [device], 'id'))}
       />
     );

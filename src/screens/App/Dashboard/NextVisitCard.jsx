@@ -64,7 +64,7 @@ export default function NextVisitCard({ visit }) {
               navigation.navigate('MessageComposer', {
                 customerId,
                 orderId,
-                templateKind: 'on_my_way',
+                templateKey: 'on_my_way',
               })
             }
           />

@@ -7,14 +7,7 @@ const MAX_ROW_COUNT = 8;
 
 function OrderRows({ list, emptyMessage }) {
   const { t } = useTranslation();
-  if (!list.items && list.error) {
-    return (
-      <ErrorNotice
-        error={list.error}
-        action={{ label: t('actions.retry'), onPress: list.refetch }}
-      />
-    );
-  }
+  if (!list.items && list.error) return <ErrorNotice error={list.error} onRetry={list.refetch} />;
   if (!list.items) return <Skeleton rowCount={3} />;
   if (list.items.length === 0) {
     return <EmptyCard message={list.isIncomplete ? t('states.onlyDownloaded') : emptyMessage} />;

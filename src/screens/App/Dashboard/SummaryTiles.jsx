@@ -58,9 +58,7 @@ export default function SummaryTiles({ query: { data, error, refetch } }) {
   if (!data && isUnreachable) return <EmptyCard message={t('figuresNotDownloaded')} />;
   return (
     <>
-      {!isUnreachable && (
-        <ErrorNotice error={error} action={{ label: t('actions.retry'), onPress: refetch }} />
-      )}
+      {!isUnreachable && <ErrorNotice error={error} onRetry={refetch} />}
       {data && <Tiles dashboard={data} />}
     </>
   );

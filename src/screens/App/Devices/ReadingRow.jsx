@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, IconButton, ListRow, Row } from '../../../components';
 import { OFFICE_ROLES } from '../../../constants/roles';
 import { useDeleteReading } from '../../../hooks/devices/useReadings';
-import { requestConfirmation, showError, showSnackbar } from '../../../stores/feedbackStore';
+import { confirmDeletion, showError, showSnackbar } from '../../../stores/feedbackStore';
 import { useHasRole } from '../../../stores/sessionStore';
 import { countUnits, formatReadingDate } from '../../../utils/counters';
 import { formatQuantity } from '../../../utils/formatNumbers';
@@ -17,12 +17,10 @@ export default function ReadingRow({ reading, previousReading }) {
   const showsIncrease =
     previousReading && ![reading, previousReading].some(({ syncState }) => syncState === 'failed');
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  async function requestDeletion() {
+    const isConfirmed = await confirmDeletion({
       title: t('readings.deleteTitle', { value }),
       message: t('readings.deleteMessage'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed)
       await deleteReading(reading).then(() => showSnackbar(t('readings.deleted')), showError);
@@ -47,7 +45,7 @@ export default function ReadingRow({ reading, previousReading }) {
               icon="delete-outline"
               color="textSecondary"
               label={t('readings.delete', { value })}
-              onPress={confirmDeletion}
+              onPress={requestDeletion}
             />
           )}
         </Row>

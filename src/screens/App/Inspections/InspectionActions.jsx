@@ -45,7 +45,7 @@ export default function InspectionActions({ device, openOrder, canRemind }) {
 
   function openReminder() {
     const { customerId, id: deviceId } = device;
-    navigation.navigate('MessageComposer', { customerId, deviceId, templateKind: 'service_due' });
+    navigation.navigate('MessageComposer', { customerId, deviceId, templateKey: 'service_due' });
   }
 
   if (openOrder) return <OpenOrderRow order={openOrder} />;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { InvoiceRow, InvoiceTypeSheet, PagedList, Screen, SearchField } from '../../../components';
 import { INVOICE_ICONS } from '../../../constants/invoices';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
-import { useSearch } from '../../../hooks/common/useSearch';
+import { useListFilters } from '../../../hooks/common/useListFilters';
 import { useInvoiceList } from '../../../hooks/invoices/useInvoices';
 import InvoiceFilterBar from './InvoiceFilterBar';
 
@@ -12,18 +12,11 @@ function renderInvoice(invoice) {
 }
 
 /** Params: `filters`, with the query parameters of `GET /invoices`. */
-export default function InvoiceListScreen({ navigation, route }) {
+export default function InvoiceListScreen() {
   const { t } = useTranslation('invoices');
-  const search = useSearch();
+  const { search, filters, isFiltered, changeFilters, clearFilters } = useListFilters();
   const typeSheet = useDisclosure();
-  const filters = route.params?.filters ?? {};
-  const list = useInvoiceList({ ...filters, q: search.q });
-  const isFiltered = [search.q, ...Object.values(filters)].some(Boolean);
-
-  function clearFilters() {
-    search.changeText('');
-    navigation.setParams({ filters: {} });
-  }
+  const list = useInvoiceList(filters);
 
   return (
     <Screen
@@ -32,10 +25,7 @@ export default function InvoiceListScreen({ navigation, route }) {
       headerContent={<SearchField search={search} placeholder={t('searchPlaceholder')} />}
     >
       {(isFiltered || list.items?.length !== 0) && (
-        <InvoiceFilterBar
-          filters={filters}
-          onChange={(changes) => navigation.setParams({ filters: { ...filters, ...changes } })}
-        />
+        <InvoiceFilterBar filters={filters} onChange={changeFilters} />
       )}
       <PagedList
         list={list}
@@ -46,7 +36,7 @@ export default function InvoiceListScreen({ navigation, route }) {
           message: t('emptyMessage'),
         }}
         createAction={{ label: t('new'), onPress: typeSheet.open }}
-        onClearFilters={isFiltered ? clearFilters : undefined}
+        onClearFilters={clearFilters}
       />
       {typeSheet.isOpen && <InvoiceTypeSheet onClose={typeSheet.close} />}
     </Screen>

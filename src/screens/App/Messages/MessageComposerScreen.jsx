@@ -79,10 +79,10 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
   );
 }
 
-/** Params: `customerId`, and optionally `orderId`, `deviceId` and `templateKind`, a template key. */
+/** Params: `customerId`, and optionally `orderId`, `deviceId` and `templateKey`. */
 export default function MessageComposerScreen({ route }) {
   const { t } = useTranslation('messages');
-  const { customerId, orderId, deviceId, templateKind } = route.params;
+  const { customerId, orderId, deviceId, templateKey } = route.params;
   return (
     <QueryBoundary query={useCustomer(customerId)} screenTitle={t('new')}>
       {(customer) => (
@@ -90,7 +90,7 @@ export default function MessageComposerScreen({ route }) {
           customer={customer}
           orderId={orderId}
           deviceId={deviceId}
-          initialTemplateKey={templateKind}
+          initialTemplateKey={templateKey}
         />
       )}
     </QueryBoundary>

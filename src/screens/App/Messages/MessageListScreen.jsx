@@ -11,7 +11,7 @@ import {
 import { MESSAGE_CHANNELS, MESSAGE_KINDS, MESSAGE_STATUSES } from '../../../constants/messages';
 import { OFFICE_ROLES } from '../../../constants/roles';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
-import { useSearch } from '../../../hooks/common/useSearch';
+import { useListFilters } from '../../../hooks/common/useListFilters';
 import { useMessageList } from '../../../hooks/messages/useMessages';
 import { useHasRole } from '../../../stores/sessionStore';
 import RecipientPicker from './RecipientPicker';
@@ -30,7 +30,7 @@ function MessageFilterBar({ filters, onChange }) {
         label={t(`fields.${name}`)}
         options={values.map((value) => ({ value, label: t(`${labelGroup}.${value}`) }))}
         value={filters[name]}
-        onChange={(value) => onChange({ ...filters, [name]: value })}
+        onChange={(value) => onChange({ [name]: value })}
       />
     );
   }
@@ -44,20 +44,12 @@ function MessageFilterBar({ filters, onChange }) {
   );
 }
 
-/** The filters live in `route.params.filters`, so another screen can open a filtered log. */
-export default function MessageListScreen({ navigation, route }) {
+/** Params: `filters`, with the query parameters of `GET /messages`. */
+export default function MessageListScreen() {
   const { t } = useTranslation('messages');
-  const search = useSearch();
+  const { search, filters, isFiltered, changeFilters, clearFilters } = useListFilters();
   const recipientPicker = useDisclosure();
-  const filters = route.params?.filters ?? {};
-  const list = useMessageList({ ...filters, q: search.q });
-  const isFiltered = Boolean(search.q) || Object.values(filters).some(Boolean);
-  const setFilters = (newFilters) => navigation.setParams({ filters: newFilters });
-
-  function clearFilters() {
-    search.changeText('');
-    setFilters({});
-  }
+  const list = useMessageList(filters);
 
   return (
     <Screen
@@ -65,7 +57,7 @@ export default function MessageListScreen({ navigation, route }) {
       headerContent={<SearchField search={search} placeholder={t('searchPlaceholder')} />}
     >
       {(isFiltered || list.items?.length !== 0) && (
-        <MessageFilterBar filters={filters} onChange={setFilters} />
+        <MessageFilterBar filters={filters} onChange={changeFilters} />
       )}
       <PagedList
         list={list}
@@ -76,7 +68,7 @@ export default function MessageListScreen({ navigation, route }) {
           message: t('emptyMessage'),
         }}
         createAction={{ label: t('new'), onPress: recipientPicker.open }}
-        onClearFilters={isFiltered ? clearFilters : undefined}
+        onClearFilters={clearFilters}
       />
       {recipientPicker.isOpen && <RecipientPicker onClose={recipientPicker.close} />}
     </Screen>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet, OrderRow, PagedList, Screen, SearchField } from '../../../components';
 import { SCHEDULE_ICON } from '../../../constants/orders';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
-import { useSearch } from '../../../hooks/common/useSearch';
+import { useListFilters } from '../../../hooks/common/useListFilters';
 import { useOrderList } from '../../../hooks/orders/useOrders';
 import { useScanAction } from '../../../hooks/scanner/useScanAction';
 import OrderFilterBar from './OrderFilterBar';
@@ -14,24 +14,13 @@ function renderOrder(order) {
   return <OrderRow order={order} />;
 }
 
-/** The filters live in `route.params.filters`, so another screen can open a filtered list. */
-export default function OrderListScreen({ navigation, route }) {
+/** Params: `filters`, with the query parameters of `GET /orders`. */
+export default function OrderListScreen({ navigation }) {
   const { t } = useTranslation('orders');
-  const search = useSearch();
+  const { search, filters, isFiltered, changeFilters, clearFilters } = useListFilters();
   const scanAction = useScanAction();
   const sortSheet = useDisclosure();
-  const { sort, ...filters } = route.params?.filters ?? {};
-  const list = useOrderList({ ...filters, sort, q: search.q });
-  const isFiltered = Boolean(search.q) || Object.values(filters).some(Boolean);
-
-  function changeFilters(changes) {
-    navigation.setParams({ filters: { ...filters, sort, ...changes } });
-  }
-
-  function clearFilters() {
-    search.changeText('');
-    navigation.setParams({ filters: { sort } });
-  }
+  const list = useOrderList(filters);
 
   return (
     <Screen
@@ -61,13 +50,13 @@ export default function OrderListScreen({ navigation, route }) {
           message: t('emptyMessage'),
         }}
         createAction={{ label: t('new'), onPress: () => navigation.navigate('OrderEditor') }}
-        onClearFilters={isFiltered ? clearFilters : undefined}
+        onClearFilters={clearFilters}
       />
       {sortSheet.isOpen && (
         <OptionSheet
           title={t('sort.title')}
           options={SORT_ORDERS.map((value) => ({ value, label: t(`sort.${value}`) }))}
-          value={sort ?? 'newest'}
+          value={filters.sort ?? 'newest'}
           onChange={(value) => changeFilters({ sort: value })}
           onClose={sortSheet.close}
         />

@@ -18,7 +18,7 @@ import {
 } from '../../../components';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
 import { useDeletePayable, usePayable } from '../../../hooks/payments/usePayables';
-import { requestConfirmation, showError, showSnackbar } from '../../../stores/feedbackStore';
+import { confirmDeletion, showError, showSnackbar } from '../../../stores/feedbackStore';
 import { formatDate } from '../../../utils/dates';
 import VatSection from './VatSection';
 
@@ -51,12 +51,10 @@ function PayableDetail({ payable, onRefresh }) {
   const deletePayable = useDeletePayable();
   const { id: payableId, docNumber, gross, paid, balance, dueDate, receivedDate } = payable;
 
-  async function confirmDeletion() {
-    const isConfirmed = await requestConfirmation({
+  async function requestDeletion() {
+    const isConfirmed = await confirmDeletion({
       title: t('payable.deleteTitle', { docNumber }),
       message: t('payable.deleteMessage'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deletePayable(payableId);
@@ -81,7 +79,7 @@ function PayableDetail({ payable, onRefresh }) {
           tone: 'red',
           label: t('payable.delete'),
           needsConnection: true,
-          onPress: () => confirmDeletion().catch(showError),
+          onPress: () => requestDeletion().catch(showError),
         },
       ]}
     >

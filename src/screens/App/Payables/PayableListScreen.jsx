@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,7 +11,7 @@ import {
   Screen,
   SearchField,
 } from '../../../components';
-import { useSearch } from '../../../hooks/common/useSearch';
+import { useListFilters } from '../../../hooks/common/useListFilters';
 import { usePayableCategories, usePayableList } from '../../../hooks/payments/usePayables';
 import { formatShortDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
@@ -43,18 +42,10 @@ function PayableRow({ payable, onPress }) {
 
 export default function PayableListScreen({ navigation }) {
   const { t } = useTranslation('payments');
-  const search = useSearch();
+  const { search, filters, isFiltered, changeFilters, clearFilters } = useListFilters();
   const categories = usePayableCategories();
-  const [status, setStatus] = useState();
-  const [category, setCategory] = useState();
-  const list = usePayableList({ ...STATUS_FILTERS[status], category, q: search.q });
-  const isFiltered = Boolean(search.q || status || category);
-
-  function clearFilters() {
-    search.changeText('');
-    setStatus(undefined);
-    setCategory(undefined);
-  }
+  const { status, category, q } = filters;
+  const list = usePayableList({ ...STATUS_FILTERS[status], category, q });
 
   return (
     <Screen
@@ -70,13 +61,13 @@ export default function PayableListScreen({ navigation }) {
               label: t(`payable.statusFilters.${value}`),
             }))}
             value={status}
-            onChange={setStatus}
+            onChange={(value) => changeFilters({ status: value })}
           />
           <FilterChip
             label={t('payable.category')}
             options={categories.map((value) => ({ value, label: value }))}
             value={category}
-            onChange={setCategory}
+            onChange={(value) => changeFilters({ category: value })}
           />
         </ChipRow>
       )}
@@ -97,7 +88,7 @@ export default function PayableListScreen({ navigation }) {
           label: t('payable.new'),
           onPress: () => navigation.navigate('PayableEditor'),
         }}
-        onClearFilters={isFiltered ? clearFilters : undefined}
+        onClearFilters={clearFilters}
       />
     </Screen>
   );

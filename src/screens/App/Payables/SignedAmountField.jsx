@@ -1,10 +1,8 @@
-import { Platform } from 'react-native';
-
 import { TextField } from '../../../components';
-
-// The decimal keypad has no minus key.
-const KEYBOARD_TYPE = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
+import { SIGNED_KEYBOARD_TYPE } from '../../../constants/keyboards';
 
 export default function SignedAmountField(props) {
-  return <TextField type="verbatim" selectTextOnFocus keyboardType={KEYBOARD_TYPE} {...props} />;
+  return (
+    <TextField type="verbatim" selectTextOnFocus keyboardType={SIGNED_KEYBOARD_TYPE} {...props} />
+  );
 }

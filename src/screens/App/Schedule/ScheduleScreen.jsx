@@ -74,11 +74,7 @@ export default function ScheduleScreen({ route }) {
     >
       <ScheduleToolbar view={view} onChange={changeView} />
       {Boolean(schedule.items) && !isOffline && (
-        <ErrorNotice
-          isBanner
-          error={schedule.error}
-          action={{ label: t('actions.retry'), onPress: schedule.refetch }}
-        />
+        <ErrorNotice isBanner error={schedule.error} onRetry={schedule.refetch} />
       )}
       <Column fill>
         <QueryBoundary query={{ ...schedule, data: schedule.items }}>{renderPeriod}</QueryBoundary>

@@ -19,7 +19,7 @@ import {
   usePostStockDocument,
   useStockDocument,
 } from '../../../hooks/stock/useStockDocuments';
-import { requestConfirmation, showError, showSnackbar } from '../../../stores/feedbackStore';
+import { confirmDeletion, showError, showSnackbar } from '../../../stores/feedbackStore';
 import { useHasRole } from '../../../stores/sessionStore';
 import { formatUnitQuantity } from '../../../utils/stock';
 import { joinDetails } from '../../../utils/text';
@@ -66,12 +66,8 @@ function DocumentDetail({ document, onRefresh }) {
   }
 
   async function deleteDraft() {
-    const confirmation = {
-      title: t('deleteTitle'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    };
-    if (!(await requestConfirmation(confirmation))) return;
+    const isConfirmed = await confirmDeletion({ title: t('deleteTitle') });
+    if (!isConfirmed) return;
     deletion.mutate(undefined, {
       onSuccess() {
         showSnackbar(t('draftDeleted'));

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,7 +16,7 @@ import {
 import { OFFICE_ROLES } from '../../../constants/roles';
 import { STOCK_DOCUMENT_ICONS, STOCK_DOCUMENT_TYPES } from '../../../constants/stock';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
-import { useSearch } from '../../../hooks/common/useSearch';
+import { useListFilters } from '../../../hooks/common/useListFilters';
 import { useStockDocumentList } from '../../../hooks/stock/useStockDocuments';
 import { useHasRole } from '../../../stores/sessionStore';
 import { formatRelativeDate } from '../../../utils/dates';
@@ -53,22 +52,15 @@ function DocumentRow({ document }) {
   );
 }
 
-/** Params: the initial filters, such as `warehouseId` or `status`. */
-export default function StockDocumentListScreen({ route }) {
+/** Params: `filters`, with the query parameters of `GET /stock-docs`. */
+export default function StockDocumentListScreen() {
   const { t } = useTranslation('stock');
   const canCreate = useHasRole(OFFICE_ROLES);
-  const search = useSearch();
+  const { search, filters, changeFilters, clearFilters } = useListFilters();
   const typeSheet = useDisclosure();
-  const [filters, setFilters] = useState(route.params ?? {});
-  const isFiltered = Boolean(search.q) || Object.values(filters).some(Boolean);
 
   function getFilterProps(name) {
-    return { value: filters[name], onChange: (value) => setFilters({ ...filters, [name]: value }) };
-  }
-
-  function clearFilters() {
-    search.changeText('');
-    setFilters({});
+    return { value: filters[name], onChange: (value) => changeFilters({ [name]: value }) };
   }
 
   return (
@@ -90,7 +82,7 @@ export default function StockDocumentListScreen({ route }) {
         <WarehouseFilter {...getFilterProps('warehouseId')} />
       </ChipRow>
       <PagedList
-        list={useStockDocumentList({ ...filters, q: search.q })}
+        list={useStockDocumentList(filters)}
         renderItem={(document) => <DocumentRow document={document} />}
         emptyState={{
           icon: 'file-document-multiple-outline',
@@ -98,7 +90,7 @@ export default function StockDocumentListScreen({ route }) {
           message: t('documents.emptyMessage'),
         }}
         createAction={canCreate && { label: t('documents.new'), onPress: typeSheet.open }}
-        onClearFilters={isFiltered ? clearFilters : undefined}
+        onClearFilters={clearFilters}
       />
       {typeSheet.isOpen && (
         <DocumentTypeSheet warehouseId={filters.warehouseId} onClose={typeSheet.close} />

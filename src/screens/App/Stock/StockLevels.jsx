@@ -117,7 +117,7 @@ export default function StockLevels({ isRoot, initialFilters }) {
         {
           icon: 'file-document-multiple-outline',
           label: t('documents.title'),
-          onPress: () => navigation.navigate('StockDocuments', { warehouseId }),
+          onPress: () => navigation.navigate('StockDocuments', { filters: { warehouseId } }),
         },
       ]}
       headerContent={

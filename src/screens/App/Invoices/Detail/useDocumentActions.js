@@ -10,7 +10,7 @@ import {
   usePrintInvoice,
   useShareInvoicePdf,
 } from '../../../../hooks/invoices/useInvoiceActions';
-import { requestConfirmation, showError, showSnackbar } from '../../../../stores/feedbackStore';
+import { confirmDeletion, showError, showSnackbar } from '../../../../stores/feedbackStore';
 import { isDraft } from '../../../../utils/invoices';
 
 /** Returns the actions on `invoice` by name. An action that it does not allow is false. */
@@ -46,11 +46,7 @@ export function useDocumentActions(invoice, { onBuyerMissing }) {
   }
 
   async function deleteDraft() {
-    const isConfirmed = await requestConfirmation({
-      title: t('detail.deleteTitle'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion({ title: t('detail.deleteTitle') });
     if (!isConfirmed) return;
     deletion.mutate(undefined, {
       onSuccess() {

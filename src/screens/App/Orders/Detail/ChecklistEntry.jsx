@@ -1,27 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
+  CheckboxIcon,
   Column,
   FieldMessage,
-  Icon,
   OutlinedInput,
   Row,
   Text,
   Touchable,
 } from '../../../../components';
+import { SIGNED_KEYBOARD_TYPE } from '../../../../constants/keyboards';
 import { useAutosavedInput } from '../../../../hooks/checklists/useAutosavedInput';
 import { showError } from '../../../../stores/feedbackStore';
 import { FIELD_HEIGHT, spacing } from '../../../../themes';
 import { formatAnswerValue } from '../../../../utils/checklists';
 import { formatDecimalInput } from '../../../../utils/formatNumbers';
 import { ANSWER_RULES } from '../../../../validation/checklists';
-
-// The decimal keypad has no minus sign.
-const SIGNED_KEYBOARD_TYPE = Platform.select({
-  ios: 'numbers-and-punctuation',
-  default: 'numeric',
-});
 
 function TickEntry({ entry, isEditable, onSave }) {
   const { label, isChecked } = entry;
@@ -34,11 +29,7 @@ function TickEntry({ entry, isEditable, onSave }) {
       onPress={() => onSave({ ...entry, isChecked: !isChecked }).catch(showError)}
     >
       <Row gap="md" style={styles.entry}>
-        <Icon
-          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          size={24}
-          color={isChecked && isEditable ? 'primary' : 'textSecondary'}
-        />
+        <CheckboxIcon isChecked={isChecked} disabled={!isEditable} />
         <Text fill>{label}</Text>
       </Row>
     </Touchable>

@@ -41,7 +41,7 @@ export default function CustomerCard({ order }) {
           <MessageButton
             customerId={customerId}
             orderId={order.id}
-            templateKind={getSuggestedTemplateKey(order)}
+            templateKey={getSuggestedTemplateKey(order)}
           />
         </ContactButtons>
       </View>

@@ -128,7 +128,7 @@ export default function LineSection({ order, kind }) {
           lines={order.lines}
           getSubtitle={(line) => getSubtitleProps(line).subtitle}
           renderStepper={renderStepper}
-          isCovered={Boolean(customLine)}
+          isUnderOverlay={Boolean(customLine)}
           onAdd={addProduct}
           onFreeText={(name) => setCustomLine({ name })}
           onClose={scanner.close}

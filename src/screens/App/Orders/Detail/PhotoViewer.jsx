@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Overlay, Screen } from '../../../../components';
 import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { usePhotoSource } from '../../../../hooks/orders/usePhotoSource';
-import { requestConfirmation, showError } from '../../../../stores/feedbackStore';
+import { confirmDeletion, showError } from '../../../../stores/feedbackStore';
 import { formatInstant } from '../../../../utils/dates';
 import ZoomableImage from './ZoomableImage';
 
@@ -13,13 +13,9 @@ export default function PhotoViewer({ order, photo, onClose }) {
   const source = usePhotoSource({ orderId: order.id, photo, size: 'full' });
   const title = t(`photos.${photo.stage}`);
 
-  async function confirmDeletion() {
-    const confirmation = {
-      title: t('photos.deleteTitle'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    };
-    if (await requestConfirmation(confirmation)) await deletePhoto(photo).then(onClose, showError);
+  async function requestDeletion() {
+    const isConfirmed = await confirmDeletion({ title: t('photos.deleteTitle') });
+    if (isConfirmed) await deletePhoto(photo).then(onClose, showError);
   }
 
   return (
@@ -35,7 +31,7 @@ export default function PhotoViewer({ order, photo, onClose }) {
           order.canEdit && {
             icon: 'trash-can-outline',
             label: t('photos.delete'),
-            onPress: confirmDeletion,
+            onPress: requestDeletion,
           },
         ]}
       >

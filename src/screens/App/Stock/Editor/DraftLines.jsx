@@ -50,9 +50,7 @@ export default function DraftLines({ draft: { type, warehouseId, lines }, action
   const header = (
     <>
       {children}
-      {!canAdd && (
-        <ErrorNotice error={error} action={{ label: t('actions.retry'), onPress: refetch }} />
-      )}
+      {!canAdd && <ErrorNotice error={error} onRetry={refetch} />}
       <Button
         variant="tonal"
         icon="barcode-scan"

@@ -9,37 +9,33 @@ import IconButton from '../atoms/IconButton';
 import Row from '../atoms/Row';
 import Text from '../atoms/Text';
 
-/** Steps the quantity of the item `name` by 1. At 1 or less it calls `onRemove`, or stops at 0. */
-export default function QuantityStepper({ name, value, onChange, onRemove }) {
+/**
+ * Reports each tap as `onStep(line, delta)`, to be added to the current quantity, because two taps
+ * can precede one render. With `allowsZero` it stops at 0 instead of offering removal.
+ */
+export default function LineStepper({ line, allowsZero, onStep }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const quantity = Big(value);
+  const { name } = line;
+  const quantity = Big(line.qty);
+  const isRemoval = !allowsZero && quantity.lte(1);
   return (
     <Row gap="none" style={[styles.stepper, { backgroundColor: colors.surfaceVariant }]}>
-      {onRemove && quantity.lte(1) ? (
-        <IconButton
-          icon="trash-can-outline"
-          size={18}
-          label={t('stepper.remove', { name })}
-          onPress={() => onRemove()}
-        />
-      ) : (
-        <IconButton
-          icon="minus"
-          size={18}
-          label={t('stepper.decrease', { name })}
-          disabled={quantity.eq(0)}
-          onPress={() => onChange(quantity.gt(1) ? quantity.minus(1).toFixed() : '0')}
-        />
-      )}
+      <IconButton
+        icon={isRemoval ? 'trash-can-outline' : 'minus'}
+        size={18}
+        label={t(isRemoval ? 'stepper.remove' : 'stepper.decrease', { name })}
+        disabled={allowsZero && quantity.eq(0)}
+        onPress={() => onStep(line, -1)}
+      />
       <Text variant="bodyStrong" align="center" style={styles.value}>
-        {formatQuantity(value)}
+        {formatQuantity(quantity)}
       </Text>
       <IconButton
         icon="plus"
         size={18}
         label={t('stepper.increase', { name })}
-        onPress={() => onChange(quantity.plus(1).toFixed())}
+        onPress={() => onStep(line, 1)}
       />
     </Row>
   );
