@@ -54,7 +54,7 @@ export function resolveReference({ $ref }) {
 export function createDefaultString({ format, pattern }) {
   if (format === 'uuid') return randomUUID();
   if (format === 'date-time') return new Date().toISOString();
-  if (format === 'date') return new Date().toISOString().slice(0, 10);
+  if (format === 'date') return new Date().toLocaleDateString('sv', { timeZone: 'Europe/Warsaw' });
   return pattern ? '0' : '';
 }
 

@@ -3,10 +3,7 @@ import { screen } from '@testing-library/react-native';
 import logins from '../../dev/logins.json';
 import { getToday } from '../../src/utils/dates';
 import { fillField, pressControl, renderApp, selectOption, server } from '../support/app';
-
-function listBodies(operationId) {
-  return server.listCalls(operationId).map(({ body }) => body);
-}
+import { listRequestBodies } from '../support/requests';
 
 test('More lists no company settings for the office', async () => {
   await renderApp({ role: 'office' });
@@ -26,7 +23,7 @@ describe('company', () => {
 
     await pressControl('More', 'tab');
     expect(await screen.findByText('Rowery Szprycha')).toBeOnTheScreen();
-    expect(listBodies('update_company')).toEqual([{ name: 'Rowery Szprycha' }]);
+    expect(listRequestBodies('update_company')).toEqual([{ name: 'Rowery Szprycha' }]);
   });
 
   test("a sole trader's birth date is sent as an ISO date", async () => {
@@ -37,7 +34,7 @@ describe('company', () => {
     await pressControl('Save');
 
     await screen.findByText('Company details saved');
-    expect(listBodies('update_company')).toEqual([
+    expect(listRequestBodies('update_company')).toEqual([
       { legalForm: 'sole_trader', ownerBirthDate: '1981-04-07' },
     ]);
   });
@@ -87,7 +84,7 @@ describe('numbering', () => {
     await pressControl('Save');
 
     await screen.findByText('Saved. Next number: FV/120/2027');
-    expect(listBodies('update_number_series')).toEqual([{ nextNumber: 120 }]);
+    expect(listRequestBodies('update_number_series')).toEqual([{ nextNumber: 120 }]);
   });
 
   test('a used series has no starting number field', async () => {
@@ -136,7 +133,7 @@ describe('staff', () => {
     await pressControl('Send invitation');
 
     await screen.findByRole('heading', { name: 'Staff member' });
-    expect(listBodies('create_user')).toEqual([
+    expect(listRequestBodies('create_user')).toEqual([
       {
         id: expect.any(String),
         name: 'Jan Lis',
@@ -157,7 +154,7 @@ describe('staff', () => {
     await pressControl('Create account');
 
     await screen.findByText('Account created');
-    expect(listBodies('create_user')).toMatchObject([{ password: logins.password }]);
+    expect(listRequestBodies('create_user')).toMatchObject([{ password: logins.password }]);
   });
 
   test('the refusal to demote the last owner is explained', async () => {
@@ -179,7 +176,7 @@ describe('staff', () => {
     await pressControl('Disable account');
 
     await screen.findByRole('button', { name: 'Enable account' });
-    expect(listBodies('update_user')).toEqual([{ active: false }]);
+    expect(listRequestBodies('update_user')).toEqual([{ active: false }]);
   });
 
   test('a pending invitation can be resent', async () => {
@@ -202,7 +199,7 @@ describe('staff', () => {
     await pressControl('Save password');
 
     await screen.findByText('Password saved');
-    expect(listBodies('set_user_password')).toEqual([{ password: logins.password }]);
+    expect(listRequestBodies('set_user_password')).toEqual([{ password: logins.password }]);
   });
 });
 
@@ -219,7 +216,7 @@ test('a user changes their password from More', async () => {
   await pressControl('Save password');
 
   await screen.findByText('Password saved');
-  expect(listBodies('change_own_password')).toEqual([
+  expect(listRequestBodies('change_own_password')).toEqual([
     { currentPassword: logins.password, newPassword },
   ]);
 });

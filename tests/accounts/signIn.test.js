@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import logins from '../../dev/logins.json';
 import { fillField, pressControl, renderApp, restartApp, server } from '../support/app';
+import { readStoredText } from '../support/storage';
 
 const ACCOUNT = { workspaceCode: logins.workspaceCode, email: logins.users.office.email };
 
@@ -27,11 +28,6 @@ function findDashboard() {
   return screen.findByRole('heading', { name: 'Today' });
 }
 
-async function readAllValues(storage) {
-  const keys = await storage.getAllKeys();
-  return (await Promise.all(keys.map((key) => storage.getItem(key)))).join('\n');
-}
-
 describe('sign-in', () => {
   test('the tokens are stored only in tokenStorage', async () => {
     const { tokenStorage, keyValueStorage } = await openSignIn();
@@ -42,8 +38,8 @@ describe('sign-in', () => {
     const tokenPattern = new RegExp(
       [...server.accessTokens.keys(), ...server.refreshTokens.keys()].join('|'),
     );
-    expect(await readAllValues(tokenStorage)).toMatch(tokenPattern);
-    expect(await readAllValues(keyValueStorage)).not.toMatch(tokenPattern);
+    expect(await readStoredText(tokenStorage)).toMatch(tokenPattern);
+    expect(await readStoredText(keyValueStorage)).not.toMatch(tokenPattern);
   });
 
   test('wrong credentials are explained and the input stays', async () => {

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
 import { renderAppOffline } from '../support/offline';
 import { addOrder, buildOrderLine } from '../support/records';
+import { listRequestBodies } from '../support/requests';
 
 const BURNER = { label: 'Burner cleaned', type: 'tick', unit: null };
 const DRAUGHT = { label: 'Draught', type: 'number', unit: 'Pa' };
@@ -159,9 +160,11 @@ describe('templates', () => {
     await pressControl('Remove item');
     await saveChecklist();
 
-    expect(server.listCalls('update_checklist_template')[0].body).toEqual({
-      items: [DRAUGHT, BURNER],
-    });
+    expect(listRequestBodies('update_checklist_template')).toEqual([
+      {
+        items: [DRAUGHT, BURNER],
+      },
+    ]);
   });
 
   test('a repeated label is refused', async () => {

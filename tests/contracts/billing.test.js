@@ -4,7 +4,8 @@ import { screen } from '@testing-library/react-native';
 
 import { addDaysToDate, getBusinessDate, getMonthStart } from '../../src/utils/dates';
 import { fillField, pressControl, renderApp, server } from '../support/app';
-import { addCopier, buildCounterPrice, waitForRequests } from '../support/contracts';
+import { addCopier, buildCounterPrice } from '../support/contracts';
+import { listRequestBodies, waitForRequestBodies } from '../support/requests';
 
 const MONTH = getMonthStart(-1).slice(0, 7);
 const LAST_DAY = addDaysToDate(getMonthStart(), -1);
@@ -20,10 +21,7 @@ function buildUnreadContract(kind) {
 }
 
 function listDraftRequests() {
-  return server
-    .listCalls('create_billing_run')
-    .map(({ body }) => body)
-    .filter(({ dryRun }) => !dryRun);
+  return listRequestBodies('create_billing_run').filter(({ dryRun }) => !dryRun);
 }
 
 test('the preview shows the calculation and creates no draft', async () => {
@@ -51,7 +49,7 @@ test("a missing reading is dated at the month's last day", async () => {
 
   await pressControl('Save readings');
 
-  const [{ readAt }] = await waitForRequests('create_counter_reading');
+  const [{ readAt }] = await waitForRequestBodies('create_counter_reading');
   expect(getBusinessDate(readAt)).toBe(LAST_DAY);
 });
 

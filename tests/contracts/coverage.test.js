@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { getToday } from '../../src/utils/dates';
 import { fillField, pressControl, renderApp } from '../support/app';
-import { addContract, addCopier, getOwner, waitForRequests } from '../support/contracts';
+import { addContract, addCopier, getOwner } from '../support/contracts';
+import { openOrder } from '../support/orders';
 import { addOrder, buildOrderLine } from '../support/records';
+import { waitForRequestBodies } from '../support/requests';
 
 async function openNewOrder(device, values) {
   await renderApp({
@@ -11,10 +13,6 @@ async function openNewOrder(device, values) {
     params: { customer: getOwner(device), device, ...values },
   });
   await fillField('Fault description', 'Paper jams');
-}
-
-async function openOrder(fields, role) {
-  await renderApp({ role, route: 'OrderDetail', params: { orderId: addOrder(fields).id } });
 }
 
 describe('the order editor', () => {
@@ -39,7 +37,7 @@ describe('the order editor', () => {
     await screen.findByRole('radio', { name: 'Copier service', checked: true });
     await pressControl('Create order');
 
-    expect(await waitForRequests('create_order')).toMatchObject([
+    expect(await waitForRequestBodies('create_order')).toMatchObject([
       { coverage: 'contract', contractId: contract.id },
     ]);
   });
@@ -56,7 +54,7 @@ describe('the order editor', () => {
     await screen.findByRole('radio', { name: 'Chargeable', checked: true });
     await pressControl('Create order');
 
-    expect(await waitForRequests('create_order')).toMatchObject([
+    expect(await waitForRequestBodies('create_order')).toMatchObject([
       { coverage: 'paid', contractId: null },
     ]);
   });
@@ -67,40 +65,49 @@ describe('the order', () => {
     const { id: contractId } = addContract(addCopier());
     const contractVisit = { contractId, visitNumber: 5, includedVisits: 4, visitPeriod: 'year' };
 
-    await openOrder({ coverage: 'contract', contractId, contractVisit });
+    await openOrder(addOrder({ coverage: 'contract', contractId, contractVisit }), {
+      role: 'owner',
+    });
 
     expect(await screen.findByText('Visit 5 of 4 a year')).toBeOnTheScreen();
     expect(screen.getByText('Over the limit')).toBeOnTheScreen();
   });
 
   test('offers no invoice for covered work', async () => {
-    await openOrder({ coverage: 'warranty', status: 'done', lines: [buildOrderLine()] });
+    await openOrder(addOrder({ coverage: 'warranty', status: 'done', lines: [buildOrderLine()] }), {
+      role: 'owner',
+    });
 
     await screen.findByText(/Warranty work is not invoiced/);
     expect(screen.queryByRole('button', { name: 'Create a document' })).toBeNull();
   });
 
   test.each(['Work', 'Signature'])('says on the %s tab that it is not charged', async (tabName) => {
-    await openOrder({
-      coverage: 'warranty',
-      signature: { signerName: 'Jan Lis', totalGross: '246.00' },
-    });
+    await openOrder(
+      addOrder({
+        coverage: 'warranty',
+        signature: { signerName: 'Jan Lis', totalGross: '246.00' },
+      }),
+      { role: 'owner' },
+    );
     await pressControl(tabName, 'tab');
 
     expect(await screen.findByText('Not charged: under warranty')).toBeOnTheScreen();
   });
 
   test('can become a paid one after the handover', async () => {
-    await openOrder({ coverage: 'warranty', status: 'handed_over' }, 'office');
+    await openOrder(addOrder({ coverage: 'warranty', status: 'handed_over' }), { role: 'office' });
 
     await pressControl(/Under warranty/);
     await pressControl(/Chargeable/, 'radio');
 
-    expect(await waitForRequests('update_order')).toEqual([{ coverage: 'paid', contractId: null }]);
+    expect(await waitForRequestBodies('update_order')).toEqual([
+      { coverage: 'paid', contractId: null },
+    ]);
   });
 
   test('stays a paid one once it is invoiced', async () => {
-    await openOrder({ lines: [buildOrderLine({ invoicedQty: '2' })] });
+    await openOrder(addOrder({ lines: [buildOrderLine({ invoicedQty: '2' })] }), { role: 'owner' });
 
     await screen.findByText('Invoiced, so this cannot change');
     expect(screen.queryByRole('button', { name: /Chargeable order/ })).toBeNull();

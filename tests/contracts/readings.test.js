@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, navigate, pressControl, renderApp, server } from '../support/app';
-import { addCopier, waitForRequests } from '../support/contracts';
+import { addCopier } from '../support/contracts';
+import { waitForRequestBodies } from '../support/requests';
 
 async function openReadingSheet(device) {
   await renderApp({ role: 'technician', route: 'DeviceDetail', params: { deviceId: device.id } });
@@ -33,7 +34,7 @@ test('one sheet saves the readings of all counters', async () => {
 
   await pressControl('Save readings');
 
-  expect(await waitForRequests('create_counter_reading', 2)).toMatchObject([
+  expect(await waitForRequestBodies('create_counter_reading', 2)).toMatchObject([
     { counterId: device.counters[0].id, value: 15321 },
     { counterId: device.counters[1].id, value: 2400 },
   ]);
@@ -49,7 +50,7 @@ test('a lower reading is saved only as a replaced counter', async () => {
   await screen.findAllByLabelText('New counter started at');
   await pressControl('Save readings');
 
-  expect(await waitForRequests('create_counter_reading')).toMatchObject([
+  expect(await waitForRequestBodies('create_counter_reading')).toMatchObject([
     { value: 800, isCounterReplaced: true },
   ]);
 });
@@ -86,7 +87,7 @@ test('the office renames a counter', async () => {
 
   await pressControl('Save');
 
-  expect(await waitForRequests('update_device_counter')).toEqual([{ name: 'Black' }]);
+  expect(await waitForRequestBodies('update_device_counter')).toEqual([{ name: 'Black' }]);
 });
 
 test('a technician cannot delete a reading or rename a counter', async () => {

@@ -28,17 +28,6 @@ async function addNote(text) {
   await pressControl('Save note');
 }
 
-function addContract(fields) {
-  const { id: customerId, name: customerName } = addCustomer();
-  return server.addRecord('/contracts', {
-    customerId,
-    customerName,
-    title: 'Copier service',
-    status: 'active',
-    ...fields,
-  });
-}
-
 describe('history', () => {
   test('entries have one heading for each month', async () => {
     setTimeline(
@@ -130,59 +119,5 @@ describe('history', () => {
 
     const row = await screen.findByRole('button', { name: /Ring twice/ });
     expect(within(row).getByRole('img')).toBeOnTheScreen();
-  });
-});
-
-describe('contracts', () => {
-  test('an edit sends only the changed field', async () => {
-    const contract = addContract({ monthlyNet: '300.00', includedVisits: 4, devices: [{}] });
-    await renderApp({ route: 'ContractEditor', params: { contractId: contract.id } });
-    await fillField('Monthly fee, net', '1 250,5');
-
-    await pressControl('Save contract');
-
-    await screen.findByText('Contract saved');
-    expect(server.listCalls('update_contract')[0].body).toEqual({ monthlyNet: '1250.5' });
-  });
-
-  test('an end before the start is a field error', async () => {
-    const contract = addContract({ monthlyNet: '300.00', start: '2026-03-02', end: '2026-03-01' });
-    await renderApp({ route: 'ContractEditor', params: { contractId: contract.id } });
-
-    await pressControl('Save contract');
-
-    expect(await screen.findByText('The end cannot be before the start.')).toBeOnTheScreen();
-  });
-
-  test("choosing another customer drops the previous customer's devices", async () => {
-    const customer = addCustomer();
-    addCustomer({ name: 'Jan Lis' });
-    server.addRecord('/devices', { customerId: customer.id, name: 'bizhub C258' });
-    await renderApp({ route: 'ContractEditor', params: { customer } });
-    await pressControl(/bizhub/, 'checkbox');
-
-    await pressControl(`Customer: ${customer.name}`);
-    await pressControl(/Jan Lis/);
-
-    expect(await screen.findByText('This customer has no devices yet.')).toBeOnTheScreen();
-  });
-
-  test('a technician reads the coverage and cannot edit it', async () => {
-    const contract = addContract({
-      includedVisits: 4,
-      visitPeriod: 'year',
-      devices: [{ name: 'bizhub C258' }],
-    });
-
-    await renderApp({
-      role: 'technician',
-      route: 'ContractDetail',
-      params: { contractId: contract.id },
-    });
-
-    expect(await screen.findByText('4 a year')).toBeOnTheScreen();
-    expect(screen.getByText('bizhub C258')).toBeOnTheScreen();
-    expect(screen.queryByText('net a month')).not.toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Edit contract' })).not.toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import LineRow from '../../src/components/molecules/LineRow';
 import { fillField, pressControl, renderApp, server } from '../support/app';
 import { addCustomer, addOrder, buildOrderLine } from '../support/records';
+import { listRequestBodies } from '../support/requests';
 
 jest.mock('../../src/components/molecules/LineRow', () => ({
   __esModule: true,
@@ -54,10 +55,6 @@ async function openDraftEditor(fields, role) {
     });
   });
   await renderApp({ role, route: 'InvoiceEditor', params: { invoiceId: draft.id } });
-}
-
-function listRequestBodies(operationId) {
-  return server.listCalls(operationId).map(({ body }) => body);
 }
 
 describe('editor', () => {

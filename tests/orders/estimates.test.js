@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getCostLimitExcess, isEstimateOutdated } from '../../src/utils/estimates';
-import { navigate, pressControl, renderApp, server } from '../support/app';
+import { navigate, pressControl, server } from '../support/app';
+import { openOrder } from '../support/orders';
 import { addOrder, buildOrderLine } from '../support/records';
 
 const TOTALS = { totalNet: '200.00', totalVat: '46.00', totalGross: '246.00' };
@@ -10,10 +11,9 @@ function buildEstimateFields(status) {
   return { estimateStatus: status, estimate: { status, lines: [buildOrderLine()], ...TOTALS } };
 }
 
-async function openOrder(fields) {
+async function openPricedOrder(fields) {
   const order = addOrder({ lines: [buildOrderLine()], ...TOTALS, ...fields });
-  await renderApp({ role: 'technician', route: 'OrderDetail', params: { orderId: order.id } });
-  await screen.findByRole('tab', { name: 'Work' });
+  await openOrder(order);
   return order;
 }
 
@@ -43,7 +43,7 @@ test.each([
 });
 
 test('an order over its cost limit warns and offers an estimate', async () => {
-  await openOrder({ costLimitGross: '200.00' });
+  await openPricedOrder({ costLimitGross: '200.00' });
 
   expect(screen.getByText(/46,00.zł over the customer’s limit/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Prepare an estimate' })).toBeOnTheScreen();
@@ -54,7 +54,7 @@ test('sending a new estimate opens the composer with its template', async () => 
   server.setHandler('render_message_template', ({ path }) => ({
     body: `Template ${path.templateKey}`,
   }));
-  await openOrder();
+  await openPricedOrder();
 
   await pressControl('Work', 'tab');
   await pressControl('Prepare an estimate');
@@ -65,7 +65,7 @@ test('sending a new estimate opens the composer with its template', async () => 
 });
 
 test("the customer's answer appears without a refresh", async () => {
-  const order = await openOrder(buildEstimateFields('pending'));
+  const order = await openPricedOrder(buildEstimateFields('pending'));
   await screen.findByText('Awaiting answer');
 
   Object.assign(order.estimate, { status: 'accepted', answerChannel: 'status_page' });
@@ -75,7 +75,7 @@ test("the customer's answer appears without a refresh", async () => {
 });
 
 test('a queued line change marks the estimate outdated', async () => {
-  await openOrder(buildEstimateFields('accepted'));
+  await openPricedOrder(buildEstimateFields('accepted'));
   server.setReachable(false);
 
   await pressControl('Work', 'tab');
@@ -85,7 +85,7 @@ test('a queued line change marks the estimate outdated', async () => {
 });
 
 test('an order is declined and returned offline, then synced', async () => {
-  const order = await openOrder(buildEstimateFields('pending'));
+  const order = await openPricedOrder(buildEstimateFields('pending'));
   server.setReachable(false);
 
   await pressControl('Record answer');
@@ -105,7 +105,7 @@ test('an order is declined and returned offline, then synced', async () => {
 
 test("an answer that contradicts the customer's own is explained", async () => {
   server.refuseOperation('answer_order_estimate', { code: 'estimate_already_answered' });
-  await openOrder(buildEstimateFields('pending'));
+  await openPricedOrder(buildEstimateFields('pending'));
 
   await pressControl('Record answer');
   await pressControl(/^Accepts 246,00/);
@@ -115,7 +115,7 @@ test("an answer that contradicts the customer's own is explained", async () => {
 });
 
 test('a read-only order shows its estimate without actions', async () => {
-  await openOrder({ ...buildEstimateFields('pending'), canEdit: false });
+  await openPricedOrder({ ...buildEstimateFields('pending'), canEdit: false });
 
   expect(screen.getByText('Awaiting answer')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Record answer' })).toBeNull();

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, navigate, pressControl, renderApp, server } from '../support/app';
+import { openOrder } from '../support/orders';
 import { addCustomer, addOrder, buildOrderLine } from '../support/records';
+import { waitForRequestBodies } from '../support/requests';
 
 const STATUS_URL = 'https://serwo.example/s/token';
 
@@ -14,13 +16,6 @@ jest.mock('expo-camera', () => {
     }),
   };
 });
-
-async function openOrder(fields) {
-  const order = addOrder(fields);
-  const adapters = await renderApp({ route: 'OrderDetail', params: { orderId: order.id } });
-  await screen.findByRole('tab', { name: 'Work' });
-  return { order, adapters };
-}
 
 async function startNewOrder() {
   const adapters = await renderApp({ route: 'OrderEditor', params: { customer: addCustomer() } });
@@ -49,8 +44,7 @@ describe('intake details', () => {
     await fillField('Cost limit (gross)', '');
     await pressControl('Save');
 
-    await waitFor(() => expect(server.listCalls('update_order')).toHaveLength(1));
-    expect(server.listCalls('update_order')[0].body).toEqual({ costLimitGross: null });
+    expect(await waitForRequestBodies('update_order')).toEqual([{ costLimitGross: null }]);
   });
 });
 
@@ -72,7 +66,7 @@ describe('documents', () => {
 
   test('an order with a refused change is not printed', async () => {
     server.refuseOperation('update_order_line', { code: 'order_lines_locked' });
-    await openOrder({ lines: [buildOrderLine()] });
+    await openOrder(addOrder({ lines: [buildOrderLine()] }), { role: 'owner' });
     await pressControl('Work', 'tab');
     await pressControl('Increase: Service hour');
     await pressControl('Overview', 'tab');
@@ -85,7 +79,9 @@ describe('documents', () => {
   });
 
   test("the service report is e-mailed to the customer's address", async () => {
-    await openOrder({ customer: addCustomer({ email: 'jan@example.com' }) });
+    await openOrder(addOrder({ customer: addCustomer({ email: 'jan@example.com' }) }), {
+      role: 'owner',
+    });
 
     await pressControl(/^Service report/);
     await pressControl('Send by e-mail');
@@ -102,7 +98,8 @@ describe('documents', () => {
     ['label', (order) => order.number],
     ['receipt', (order) => `${STATUS_URL}#${order.id}`],
   ])("the %s's code opens a downloaded order offline", async (_name, getCode) => {
-    const { order } = await openOrder();
+    const order = addOrder();
+    await openOrder(order, { role: 'owner' });
     await pressControl('Back');
     server.setReachable(false);
 
@@ -117,7 +114,7 @@ describe('documents', () => {
 describe('the status link', () => {
   test('is shared as text', async () => {
     server.setHandler('create_status_link', () => ({ url: STATUS_URL }));
-    const { adapters } = await openOrder();
+    const adapters = await openOrder(addOrder(), { role: 'owner' });
 
     await pressControl(/^Status link/);
     await pressControl('Share link');
@@ -127,7 +124,7 @@ describe('the status link', () => {
 
   test('is not put in a message after it has expired', async () => {
     server.refuseOperation('create_status_link', { code: 'status_link_expired' });
-    await openOrder({ status: 'handed_over' });
+    await openOrder(addOrder({ status: 'handed_over' }), { role: 'owner' });
 
     await pressControl(/^Status link/);
     await pressControl('Send in a message');
@@ -136,7 +133,7 @@ describe('the status link', () => {
   });
 
   test('is revoked after a confirmation', async () => {
-    await openOrder();
+    await openOrder(addOrder(), { role: 'owner' });
 
     await pressControl(/^Status link/);
     await pressControl('Revoke link');

@@ -1,8 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { fillField, pressControl, renderApp } from '../support/app';
+import { fillField, pressControl } from '../support/app';
+import { drawSignature, openOrder, SIGNATURE_PATH } from '../support/orders';
 import { addCustomer, addOrder, buildOrderLine } from '../support/records';
 
 const mockResize = jest.fn();
@@ -24,18 +24,8 @@ jest.mock('expo-image-manipulator', () => ({
   },
 }));
 
-async function openOrder(fields, tabName = 'Overview') {
-  const order = addOrder(fields);
-  const adapters = await renderApp({
-    role: 'technician',
-    route: 'OrderDetail',
-    params: { orderId: order.id, screen: tabName },
-  });
-  return { order, adapters };
-}
-
 test('Call dials the customer', async () => {
-  const { adapters } = await openOrder({ customer: addCustomer({ phone: '+48600100200' }) });
+  const adapters = await openOrder(addOrder({ customer: addCustomer({ phone: '+48600100200' }) }));
 
   await pressControl('Call');
 
@@ -43,10 +33,12 @@ test('Call dials the customer', async () => {
 });
 
 test("Navigate prefers the visit address to the customer's", async () => {
-  const { adapters } = await openOrder({
-    siteAddress: 'Polna 1',
-    customer: addCustomer({ address: 'Zielona 5' }),
-  });
+  const adapters = await openOrder(
+    addOrder({
+      siteAddress: 'Polna 1',
+      customer: addCustomer({ address: 'Zielona 5' }),
+    }),
+  );
 
   await pressControl('Navigate');
 
@@ -54,7 +46,7 @@ test("Navigate prefers the visit address to the customer's", async () => {
 });
 
 test('an order without lines cannot be marked as done', async () => {
-  await openOrder();
+  await openOrder(addOrder());
 
   await pressControl('Mark as done');
 
@@ -62,7 +54,8 @@ test('an order without lines cannot be marked as done', async () => {
 });
 
 test('an on-site order is finished and handed over in one tap', async () => {
-  const { order } = await openOrder({ location: 'mobile', lines: [buildOrderLine()] });
+  const order = addOrder({ location: 'mobile', lines: [buildOrderLine()] });
+  await openOrder(order);
 
   await pressControl('Finish visit');
 
@@ -70,7 +63,7 @@ test('an on-site order is finished and handed over in one tap', async () => {
 });
 
 test('an invalid quantity is a field error and the input stays', async () => {
-  await openOrder({ lines: [buildOrderLine()] }, 'Work');
+  await openOrder(addOrder({ lines: [buildOrderLine()] }), { tabName: 'Work' });
   await pressControl(/^Service hour/);
 
   await fillField('Quantity', '1,2,3');
@@ -85,7 +78,8 @@ test('a camera photo is downscaled before it is uploaded', async () => {
   launchCameraAsync.mockResolvedValue({
     assets: [{ uri: 'file:///cache/large.jpg', width: 3000, height: 4000 }],
   });
-  const { order } = await openOrder({}, 'Photos');
+  const order = addOrder();
+  await openOrder(order, { tabName: 'Photos' });
 
   await pressControl('Take photo');
 
@@ -95,7 +89,7 @@ test('a camera photo is downscaled before it is uploaded', async () => {
 
 test('a denied camera offers the settings', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-  const { adapters } = await openOrder({}, 'Photos');
+  const adapters = await openOrder(addOrder(), { tabName: 'Photos' });
 
   await pressControl('Take photo');
   await pressControl('Open settings');
@@ -104,22 +98,18 @@ test('a denied camera offers the settings', async () => {
 });
 
 test('a drawn signature is sent as a path', async () => {
-  const { order } = await openOrder({}, 'Signature');
+  const order = addOrder();
+  await openOrder(order, { tabName: 'Signature' });
   await fillField("Signer's name", 'Jan Lis');
 
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId('signaturePad'), [
-      { x: 10, y: 20 },
-      { x: 30, y: 40 },
-    ]),
-  );
+  await drawSignature();
   await pressControl('Save signature');
 
-  await waitFor(() => expect(order.signature?.path).toBe('M10 20L10 20L30 40'));
+  await waitFor(() => expect(order.signature?.path).toBe(SIGNATURE_PATH));
 });
 
 test('an empty signature pad is a field error', async () => {
-  await openOrder({}, 'Signature');
+  await openOrder(addOrder(), { tabName: 'Signature' });
   await fillField("Signer's name", 'Jan Lis');
 
   await pressControl('Save signature');

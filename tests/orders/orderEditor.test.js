@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp, selectOption, server } from '../support/app';
 import { addCustomer, addOrder } from '../support/records';
+import { waitForRequestBodies } from '../support/requests';
 
 test('creates a customer inline, then their order', async () => {
   await renderApp({ route: 'OrderEditor' });
@@ -27,10 +28,11 @@ test('an edit sends only the changed field', async () => {
   await selectOption('Technician', server.users.office.name);
   await pressControl('Save');
 
-  await waitFor(() => expect(server.listCalls('update_order')).toHaveLength(1));
-  expect(server.listCalls('update_order')[0].body).toEqual({
-    technicianId: server.users.office.id,
-  });
+  expect(await waitForRequestBodies('update_order')).toEqual([
+    {
+      technicianId: server.users.office.id,
+    },
+  ]);
 });
 
 test('leaving with edits asks first', async () => {

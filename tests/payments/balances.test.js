@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp, server } from '../support/app';
+import { listRequestBodies } from '../support/requests';
 
 const CUSTOMER = { customerId: randomUUID(), customerName: 'Piekarnia Kłos' };
 const SKIPPED_CUSTOMER = {
@@ -90,7 +91,7 @@ test('reminders are sent only to the previewed recipients', async () => {
   await pressControl('Send 1 reminder');
 
   await screen.findByText('1 reminder queued');
-  expect(server.listCalls('send_reminders').map(({ body }) => body)).toEqual([
+  expect(listRequestBodies('send_reminders')).toEqual([
     { channel: 'email', customerIds: [CUSTOMER.customerId] },
   ]);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressControl, renderApp, selectOption, server } from '../support/app';
+import { listRequestBodies } from '../support/requests';
 
 function addPayable(fields) {
   return server.addRecord('/payables', {
@@ -17,10 +18,6 @@ function addPayable(fields) {
 
 function openPayable(payable, route = 'PayableDetail') {
   return renderApp({ role: 'office', route, params: { payableId: payable.id } });
-}
-
-function listRequestBodies(operationId) {
-  return server.listCalls(operationId).map(({ body }) => body);
 }
 
 async function openPaymentSheet() {

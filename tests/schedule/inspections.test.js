@@ -4,6 +4,7 @@ import { addDaysToDate, getToday } from '../../src/utils/dates';
 import { navigate, pressControl, renderApp, selectOption, server } from '../support/app';
 import { renderAppOffline } from '../support/offline';
 import { addCustomer, addOrder } from '../support/records';
+import { waitForRequestBodies } from '../support/requests';
 
 function addDueDevice(fields) {
   const customer = addCustomer({ phone: '+48600100200' });
@@ -16,12 +17,6 @@ function addDueDevice(fields) {
     ...fields,
   });
   return server.addRecord('/due-devices', { ...device, customerPhone: customer.phone });
-}
-
-function waitForBodies(operationId, expectedBodies) {
-  return waitFor(() =>
-    expect(server.listCalls(operationId).map(({ body }) => body)).toEqual(expectedBodies),
-  );
 }
 
 test('the dashboard leads to the devices that are due', async () => {
@@ -44,7 +39,7 @@ test('a double tap creates one inspection, which replaces the button', async () 
 
   await screen.findByText(/^ZS\/1\//);
   expect(screen.queryByText('Create order')).toBeNull();
-  await waitForBodies('create_order', [
+  expect(await waitForRequestBodies('create_order')).toEqual([
     expect.objectContaining({ deviceId: device.id, isInspection: true, dueDate: getToday() }),
   ]);
 });
@@ -85,7 +80,7 @@ test('the device card shows a service date once an interval is chosen', async ()
   await pressControl('Save device');
 
   await screen.findByRole('heading', { name: 'Next service' });
-  await waitForBodies('update_device', [{ serviceIntervalMonths: 12 }]);
+  expect(await waitForRequestBodies('update_device')).toEqual([{ serviceIntervalMonths: 12 }]);
 });
 
 test('an order with a device can be marked as an inspection', async () => {
@@ -101,5 +96,5 @@ test('an order with a device can be marked as an inspection', async () => {
   await pressControl('Periodic inspection', 'checkbox');
   await pressControl('Save');
 
-  await waitForBodies('update_order', [{ isInspection: true }]);
+  expect(await waitForRequestBodies('update_order')).toEqual([{ isInspection: true }]);
 });

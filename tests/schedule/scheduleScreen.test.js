@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBusinessInstant } from '../../src/utils/dates';
 import { navigate, pressControl, renderApp, selectOption, server } from '../support/app';
 import { renderAppOffline } from '../support/offline';
 import { addCustomer, addOrder } from '../support/records';
+import { waitForRequestBodies } from '../support/requests';
 
 const DATE = '2031-03-12';
 
@@ -28,12 +29,6 @@ function openSchedule(role = 'office') {
 
 function findButton(name) {
   return screen.findByRole('button', { name });
-}
-
-function waitForOrderUpdate(expectedBody) {
-  return waitFor(() =>
-    expect(server.listCalls('update_order').map(({ body }) => body)).toEqual([expectedBody]),
-  );
 }
 
 test('a technician starts on their own visits', async () => {
@@ -104,7 +99,9 @@ test('a visit rescheduled offline moves at once and syncs only its time', async 
 
   await findButton(/14:30–15:30 · Hotel/);
   server.setReachable(true);
-  await waitForOrderUpdate({ scheduledAt: '2031-03-12T13:30:00.000Z' });
+  expect(await waitForRequestBodies('update_order')).toEqual([
+    { scheduledAt: '2031-03-12T13:30:00.000Z' },
+  ]);
 });
 
 test('a free hour gives an unscheduled order its time and technician', async () => {
@@ -116,9 +113,11 @@ test('a free hour gives an unscheduled order its time and technician', async () 
   await pressControl(/Hotel/);
   await pressControl('Save');
 
-  await waitForOrderUpdate({
-    scheduledAt: '2031-03-12T10:00:00.000Z',
-    technicianId: server.users.technician.id,
-  });
+  expect(await waitForRequestBodies('update_order')).toEqual([
+    {
+      scheduledAt: '2031-03-12T10:00:00.000Z',
+      technicianId: server.users.technician.id,
+    },
+  ]);
   expect(await findButton(/11:00–12:00 · Hotel/)).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, navigate, pressControl, renderApp, server } from '../support/app';
 import { addOrder, buildOrderLine } from '../support/records';
+import { listRequestBodies } from '../support/requests';
 import { addProduct, addWarehouse, waitForCatalog } from '../support/stock';
 
 function buildLine(fields) {
@@ -235,7 +236,7 @@ describe('catalogue and warehouses', () => {
     await pressControl('Save product');
 
     await screen.findByText('Product saved');
-    expect(server.listCalls('update_product')[0].body).toEqual({ priceNet: '52.5' });
+    expect(listRequestBodies('update_product')).toEqual([{ priceNet: '52.5' }]);
   });
 
   test('a supplier corrected after a lost response is saved once, with the correction', async () => {

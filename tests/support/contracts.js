@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { waitFor } from '@testing-library/react-native';
-
 import { addDaysToDate, getToday } from '../../src/utils/dates';
 import { server } from './app';
 import { addCustomer } from './records';
@@ -48,10 +46,4 @@ export function buildCounterPrice(device) {
     includedUnits: 1000,
     unitNet: '0.035',
   };
-}
-
-/** Resolves to the request bodies of `operationId` once there are `count` of them. */
-export async function waitForRequests(operationId, count = 1) {
-  await waitFor(() => expect(server.listCalls(operationId)).toHaveLength(count));
-  return server.listCalls(operationId).map(({ body }) => body);
 }

@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
+import { drawSignature, SIGNATURE_PATH } from '../support/orders';
 import { addOrder, buildOrderLine } from '../support/records';
 import { addProduct, addWarehouse } from '../support/stock';
 
@@ -91,32 +91,27 @@ test('work performed is restored after termination and sent without a further ed
 });
 
 describe('a drawn signature', () => {
-  async function drawSignature() {
+  async function startSignature() {
     const order = addOrder({ lines: [buildOrderLine()], totalGross: '246.00' });
     const app = await openOrderTab(order, 'Signature');
     await fillField("Signer's name", 'Jan Lis');
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('signaturePad'), [
-        { x: 10, y: 20 },
-        { x: 30, y: 40 },
-      ]),
-    );
+    await drawSignature();
     return { ...app, order };
   }
 
   test('is restored after termination', async () => {
-    const { order, restartOnRoute } = await drawSignature();
+    const { order, restartOnRoute } = await startSignature();
 
     await restartOnRoute();
     await pressControl('Save signature');
 
     await waitFor(() =>
-      expect(order.signature).toMatchObject({ signerName: 'Jan Lis', path: 'M10 20L10 20L30 40' }),
+      expect(order.signature).toMatchObject({ signerName: 'Jan Lis', path: SIGNATURE_PATH }),
     );
   });
 
   test('keeps the total that the signer saw when the lines change before Save', async () => {
-    const { order } = await drawSignature();
+    const { order } = await startSignature();
     order.totalGross = '369.00';
     server.publishChanges({ entity: 'order', id: order.id });
     await screen.findByText(/369,00/);

@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
+import { openOrder } from '../support/orders';
 import { addCustomer, addOrder, buildOrderLine } from '../support/records';
-import { addNote, openOrder, waitForCachedText, waitForEmptyQueue } from './steps';
+import { waitForCachedText } from '../support/storage';
+import { addNote, waitForEmptyQueue } from './steps';
 
 async function increaseQuantity() {
   await pressControl('Work', 'tab');

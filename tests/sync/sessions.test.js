@@ -3,8 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import logins from '../../dev/logins.json';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { fillField, pressControl, server } from '../support/app';
+import { openOrder } from '../support/orders';
 import { addOrder } from '../support/records';
-import { addNote, openOrder, readStoredText, waitForCachedText, waitForEmptyQueue } from './steps';
+import { readStoredText, waitForCachedText } from '../support/storage';
+import { addNote, waitForEmptyQueue } from './steps';
 
 async function signIn(role) {
   await fillField('Workspace code', logins.workspaceCode);
@@ -85,7 +87,7 @@ test("another user on the same phone neither sees nor sends the first user's que
 test('the end of a session removes the cache from the phone', async () => {
   const adapters = await addNoteWithRevokedSession();
 
-  expect(await readStoredText(adapters, 'cache:')).toBe('');
+  expect(await readStoredText(adapters.keyValueStorage, 'cache:')).toBe('');
 });
 
 test('signing out warns about unsynced changes', async () => {
