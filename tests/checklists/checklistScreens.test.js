@@ -1,7 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
+import {
+  fillField,
+  navigate,
+  pressControl,
+  renderApp,
+  restartApp,
+  selectOption,
+  server,
+} from '../support/app';
 import { renderAppOffline } from '../support/offline';
 import { addOrder, buildOrderLine } from '../support/records';
 import { listRequestBodies } from '../support/requests';
@@ -110,6 +118,16 @@ describe('answers', () => {
       await screen.findByRole('button', { name: 'Hand over', disabled: false }),
     ).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Burner cleaned' })).toBeEnabled();
+  });
+
+  test('Change status also asks before it closes an inspection with skipped checks', async () => {
+    await openWorkTabOffline(addInspection({ status: 'done', lines: [buildOrderLine()] }));
+    await pressControl('More actions');
+    await pressControl('Change status');
+    await selectOption('New status', 'Handed over');
+    await pressControl('Save');
+
+    expect(await screen.findByText(/^2 items are not filled in/)).toBeOnTheScreen();
   });
 
   test("a colleague's checklist is read-only", async () => {

@@ -44,3 +44,15 @@ test('leaving with edits asks first', async () => {
 
   expect(screen.getByDisplayValue('Does not charge')).toBeOnTheScreen();
 });
+
+test('choosing the same customer again keeps the device', async () => {
+  const customer = addCustomer();
+  const device = server.addRecord('/devices', { customerId: customer.id, name: 'Copier' });
+  await renderApp({ route: 'OrderEditor', params: { customer, device } });
+  await pressControl(`Customer: ${customer.name}`);
+  await pressControl(customer.name);
+  await fillField('Fault description', 'Does not charge');
+  await pressControl('Create order');
+
+  expect(await waitForRequestBodies('create_order')).toMatchObject([{ deviceId: device.id }]);
+});

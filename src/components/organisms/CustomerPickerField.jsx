@@ -43,7 +43,7 @@ export default function CustomerPickerField({ label, isOptional, disabled, onCha
   async function selectCustomer(customer) {
     picker.close();
     await setValue(customer);
-    onChange?.(customer);
+    if (customer?.id !== value?.id) onChange?.();
   }
 
   return (

@@ -5,12 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { navigationRef } from '../../navigation/navigationRef';
 import { ApiError } from '../../services/api/errors';
 import { showSnackbar } from '../../stores/feedbackStore';
+import { useConfirmSkippedItems } from '../checklists/useConfirmSkippedItems';
 import { useOrderWrites } from './useOrderWrites';
 
-/** Returns a function that moves `order` through `statuses` and confirms it to the user. */
+/**
+ * Returns a function that moves `order` through `statuses` and confirms it to the user. It resolves
+ * to false if the user chose to complete the checklist before the handover.
+ */
 export function useChangeOrderStatus(order) {
   const { t } = useTranslation('orders');
   const { changeStatus } = useOrderWrites(order);
+  const confirmSkippedItems = useConfirmSkippedItems(order);
   // The snackbar can outlive the order's screen, so its action navigates from the root.
   const notifyAction = {
     label: t('messages:notifyCustomer'),
@@ -28,6 +33,7 @@ export function useChangeOrderStatus(order) {
     if (statuses.includes('done') && order.lines.length === 0) {
       throw new ApiError(409, { code: 'order_has_no_lines' });
     }
+    if (statuses.includes('handed_over') && !(await confirmSkippedItems())) return false;
     await changeStatus(statuses, reason);
     notificationAsync(NotificationFeedbackType.Success);
     const newStatus = statuses.at(-1);
@@ -36,5 +42,6 @@ export function useChangeOrderStatus(order) {
       t(`statusConfirmations.${newStatus}`),
       isReadyForPickup ? notifyAction : undefined,
     );
+    return true;
   };
 }

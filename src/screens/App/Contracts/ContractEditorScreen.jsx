@@ -39,8 +39,7 @@ function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
   });
   const customerId = form.values.customer?.id;
 
-  function clearDevicesOfOtherCustomer(customer) {
-    if (customer.id === customerId) return;
+  function clearCustomerFields() {
     form.setFieldValue('devices', [], false);
     form.setFieldValue('counterPrices', [], false);
   }
@@ -54,7 +53,7 @@ function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
       successMessage={t('saved')}
       footer={contract && <PricesFromField contract={contract} />}
     >
-      <CustomerPickerField disabled={Boolean(contract)} onChange={clearDevicesOfOtherCustomer} />
+      <CustomerPickerField disabled={Boolean(contract)} onChange={clearCustomerFields} />
       <TextField name="title" label={t('fields.title')} placeholder={t('titlePlaceholder')} />
       <Row gap="md" align="flex-start">
         <DateField fill name="start" label={t('fields.start')} />

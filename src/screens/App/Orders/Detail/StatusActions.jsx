@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '../../../../components';
-import { useConfirmSkippedItems } from '../../../../hooks/checklists/useConfirmSkippedItems';
 import { useChangeOrderStatus } from '../../../../hooks/orders/useChangeOrderStatus';
 import { useReturnUnrepairedAction } from '../../../../hooks/orders/useReturnUnrepairedAction';
 import { showError } from '../../../../stores/feedbackStore';
@@ -35,7 +34,6 @@ export default function StatusActions({ order, showsSecondary }) {
   const navigation = useNavigation();
   const changeOrderStatus = useChangeOrderStatus(order);
   const returnAction = useReturnUnrepairedAction(order);
-  const confirmSkippedItems = useConfirmSkippedItems(order);
   const [isChanging, setIsChanging] = useState(false);
   const [primaryName, secondaryName] = getActionNames(order);
 
@@ -48,10 +46,8 @@ export default function StatusActions({ order, showsSecondary }) {
   async function runAction(name) {
     setIsChanging(true);
     try {
-      const { statuses } = ACTIONS[name];
-      const isConfirmed = !statuses.includes('handed_over') || (await confirmSkippedItems());
-      if (isConfirmed) await changeOrderStatus(statuses);
-      else navigation.navigate('Work');
+      const isChanged = await changeOrderStatus(ACTIONS[name].statuses);
+      if (!isChanged) navigation.navigate('Work');
     } catch (error) {
       showError(error);
       if (error.code === 'order_has_no_lines') navigation.navigate('Work');
