@@ -1,10 +1,11 @@
-import { expect, test } from '../support';
-import { clickButton, clickTab, createFirstOrder } from '../support/orders';
+import { clickButton, clickTab, expect, test } from '../support';
+import { getCurrentYear } from '../support/dates';
+import { createFirstOrder } from '../support/orders';
 
 test('the first order of an empty workspace is listed as new, with number 1', async ({
   openApp,
 }) => {
-  const year = new Date().toLocaleDateString('en', { timeZone: 'Europe/Warsaw', year: 'numeric' });
+  const year = getCurrentYear();
   const page = await openApp(null);
   await clickButton(page, 'Try demo');
 

@@ -1,11 +1,6 @@
-import { test } from '../support';
-import {
-  clickSheetAction,
-  createDoneOrder,
-  expectIssuedDocument,
-  expectTotals,
-} from '../support/invoices';
-import { clickButton, openListedOrder } from '../support/orders';
+import { clickButton, clickSheetAction, test } from '../support';
+import { createDoneOrder, expectIssuedDocument, expectTotals } from '../support/invoices';
+import { openListedOrder } from '../support/orders';
 
 test('labour of 2 × 100.00 at 23% is invoiced as 246.00, in three taps', async ({
   workspace,

@@ -1,12 +1,10 @@
-import { expect, test } from '../support';
+import { clickButton, clickMenuAction, clickTab, expect, test } from '../support';
 import {
-  clickMenuAction,
   createIssuedInvoice,
   expectIssuedDocument,
   expectTotals,
   LABOUR_LINE,
 } from '../support/invoices';
-import { clickButton, clickTab } from '../support/orders';
 
 test('correcting qty 2 to 1 lowers the receivable by 123.00', async ({ workspace, openApp }) => {
   const invoice = await createIssuedInvoice(workspace.office);

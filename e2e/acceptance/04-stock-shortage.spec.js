@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { clickButton, clickTab, expect, test } from '../support';
 import { createPart, receiveStock } from '../support/stock';
 
 test('a WZ for more than the stock is refused and lists the short product', async ({
@@ -9,7 +9,7 @@ test('a WZ for more than the stock is refused and lists the short product', asyn
   await receiveStock(workspace.office, { product, qty: '1' });
   const page = await openApp('office');
 
-  await page.getByRole('tab', { name: 'More' }).click();
+  await clickTab(page, 'More');
   await page.getByRole('button', { name: 'Stock documents' }).click();
   await page.getByRole('button', { name: 'New document' }).click();
   await page.getByRole('button', { name: 'Goods issued (WZ)' }).click();
@@ -17,7 +17,7 @@ test('a WZ for more than the stock is refused and lists the short product', asyn
   await page.getByRole('button', { name: product.name }).click();
   await page.getByLabel('Quantity').fill('2');
   await page.getByRole('button', { name: 'Add to document' }).click();
-  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await clickButton(page, 'Post');
 
   const sheet = page.getByRole('dialog', { name: 'Not enough stock' });
   await expect(sheet).toContainText(product.name);

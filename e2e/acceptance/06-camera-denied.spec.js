@@ -1,12 +1,12 @@
-import { expect, test } from '../support';
+import { clickButton, clickTab, expect, test } from '../support';
 
 test('without camera permission the scanner shows manual entry and a settings link', async ({
   openApp,
 }) => {
   const page = await openApp('technician', { permissions: [] });
 
-  await page.getByRole('tab', { name: 'Stock' }).click();
-  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+  await clickTab(page, 'Stock');
+  await clickButton(page, 'Scan');
 
   await expect(page.getByRole('heading', { name: 'Camera is turned off' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();

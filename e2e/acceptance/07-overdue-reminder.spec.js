@@ -1,5 +1,4 @@
-import { expect, navigate, test } from '../support';
-import { clickButton } from '../support/orders';
+import { clickButton, expect, navigate, test } from '../support';
 import { createOverdueInvoice } from '../support/payments';
 
 test('an overdue customer gets one reminder, and a second one is blocked', async ({

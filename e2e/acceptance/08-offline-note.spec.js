@@ -1,5 +1,5 @@
-import { disconnectApi, expect, reconnectApi, test } from '../support';
-import { addNote, clickTab, createAssignedOrder, openListedOrder } from '../support/orders';
+import { clickTab, disconnectApi, expect, reconnectApi, test } from '../support';
+import { addNote, createAssignedOrder, openListedOrder } from '../support/orders';
 
 test('a note added offline appears on another device after reconnecting', async ({
   workspace,

@@ -1,7 +1,6 @@
-import { expect, test } from '../support';
+import { clickButton, clickTab, expect, getHeadline, test } from '../support';
 import { LABOUR_LINE } from '../support/invoices';
-import { clickButton, clickTab, createAssignedOrder } from '../support/orders';
-import { getHeadline } from '../support/payments';
+import { createAssignedOrder } from '../support/orders';
 
 test('10% of 500.00 of labour closed this month is settled as 50.00', async ({
   workspace,

@@ -1,11 +1,11 @@
-import { expect, test } from '../support';
-import { clickButton, clickTab } from '../support/orders';
+import { clickButton, clickTab, expect, test } from '../support';
+import { getCurrentYear } from '../support/dates';
 
 test('a draft invoice in March blocks JPK_FA for March and is named', async ({
   workspace,
   openApp,
 }) => {
-  const year = new Date().getFullYear() - 1;
+  const year = getCurrentYear() - 1;
   const customer = await workspace.office.post('/customers', { name: 'Piekarnia Kłos' });
   await workspace.office.post('/invoices', {
     type: 'invoice',

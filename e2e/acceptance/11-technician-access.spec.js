@@ -1,5 +1,5 @@
-import { expect, test } from '../support';
-import { clickButton, clickTab, createAssignedOrder, openListedOrder } from '../support/orders';
+import { clickButton, clickTab, expect, test } from '../support';
+import { createAssignedOrder, openListedOrder } from '../support/orders';
 
 const EDITING_CONTROLS =
   /Edit order|Start work|Add labour|Add part|Scan parts|Take photo|Add note|Save signature/;

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { expect, test, waitForStableScreen } from '../support';
-import { clickTab, createAssignedOrder } from '../support/orders';
+import { clickTab, expect, test, waitForStableScreen } from '../support';
+import { createAssignedOrder } from '../support/orders';
 
 const DARK_TEXT_COLOR = 'rgb(249, 250, 251)';
 const STATUS_PATHS = [

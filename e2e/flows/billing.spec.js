@@ -1,6 +1,15 @@
-import { disconnectApi, expect, navigate, reconnectApi, test } from '../support';
-import { createCopier, createCopierContract, getPreviousMonth } from '../support/billing';
-import { clickButton, clickTab, openListedOrder, waitForWorkingSet } from '../support/orders';
+import {
+  clickButton,
+  clickTab,
+  disconnectApi,
+  expect,
+  navigate,
+  reconnectApi,
+  test,
+} from '../support';
+import { createCopier, createCopierContract } from '../support/billing';
+import { getPreviousMonth } from '../support/dates';
+import { openListedOrder, waitForWorkingSet } from '../support/orders';
 
 test('readings lead to an issued contract invoice', async ({ workspace, openApp }) => {
   const contract = await createCopierContract(

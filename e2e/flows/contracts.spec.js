@@ -1,5 +1,4 @@
-import { expect, navigate, test } from '../support';
-import { clickButton, clickTab } from '../support/orders';
+import { clickButton, clickTab, expect, navigate, test } from '../support';
 
 test("the office's new contract reaches a technician's history without its fee", async ({
   workspace,

@@ -1,6 +1,5 @@
-import { expect, navigate, test } from '../support';
+import { clickButton, expect, navigate, test } from '../support';
 import { readSharedFile } from '../support/files';
-import { clickButton } from '../support/orders';
 
 test('customers are imported from a CSV file after a preview', async ({ workspace, openApp }) => {
   const page = await openApp('owner');

@@ -1,7 +1,7 @@
-import { expect, test } from '../support';
+import { clickButton, clickSheetAction, clickTab, expect, test } from '../support';
 import { readSharedFile } from '../support/files';
-import { clickSheetAction, expectIssuedDocument, expectTotals } from '../support/invoices';
-import { addLabour, clickButton, clickTab, createFirstOrder } from '../support/orders';
+import { expectIssuedDocument, expectTotals } from '../support/invoices';
+import { addLabour, createFirstOrder } from '../support/orders';
 
 async function issueFirstInvoice(page) {
   await clickButton(page, 'Try demo');

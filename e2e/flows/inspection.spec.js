@@ -1,5 +1,15 @@
-import { disconnectApi, expect, navigate, reconnectApi, test } from '../support';
-import { addLabour, clickButton, clickTab, waitForWorkingSet } from '../support/orders';
+import {
+  clickButton,
+  clickTab,
+  disconnectApi,
+  expect,
+  navigate,
+  reconnectApi,
+  test,
+  waitForStoredText,
+} from '../support';
+import { getCurrentYear } from '../support/dates';
+import { addLabour, waitForWorkingSet } from '../support/orders';
 
 const CHECKLIST_ITEMS = [
   { label: 'Burner cleaned', type: 'tick' },
@@ -47,9 +57,7 @@ test('a scheduled inspection with a checklist, done offline, to its service repo
 
   await test.step('the technician does the inspection without a connection', async () => {
     await waitForWorkingSet(page);
-    await page.waitForFunction(() =>
-      Object.values(localStorage).some((text) => text.includes('Flue draught')),
-    );
+    await waitForStoredText(page, 'Flue draught');
     await disconnectApi(page);
     await page.reload();
     await clickTab(page, 'Orders');
@@ -79,11 +87,8 @@ test('a scheduled inspection with a checklist, done offline, to its service repo
 
   await test.step('the device is due again next year', async () => {
     const { nextServiceDate } = await workspace.office.get(`/devices/${device.id}`);
-    const year = new Date().toLocaleDateString('en', {
-      timeZone: 'Europe/Warsaw',
-      year: 'numeric',
-    });
-    expect(nextServiceDate).toContain(`${Number(year) + 1}-`);
+    const year = getCurrentYear();
+    expect(nextServiceDate).toContain(`${year + 1}-`);
     await clickButton(officePage, 'Back');
     await expect(officePage.getByText('Nothing is due')).toBeVisible();
   });

@@ -1,5 +1,13 @@
-import { disconnectApi, expect, navigate, reconnectApi, test } from '../support';
-import { addLabour, clickButton, clickTab, createAssignedOrder } from '../support/orders';
+import {
+  clickButton,
+  clickTab,
+  disconnectApi,
+  expect,
+  navigate,
+  reconnectApi,
+  test,
+} from '../support';
+import { addLabour, createAssignedOrder } from '../support/orders';
 
 test('intake to accepted estimate to handover', async ({
   browser,

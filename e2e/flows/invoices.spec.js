@@ -1,19 +1,25 @@
-import { expect, navigate, test } from '../support';
-import { readSharedFile } from '../support/files';
 import {
+  clickButton,
   clickMenuAction,
   clickSheetAction,
+  clickTab,
+  expect,
+  fillField,
+  navigate,
+  test,
+} from '../support';
+import { readSharedFile } from '../support/files';
+import {
   createBuyer,
   createDoneOrder,
   createDraftInvoice,
   createIssuedInvoice,
   expectIssuedDocument,
   expectTotals,
-  fillField,
   LABOUR_LINE,
   openInvoice,
 } from '../support/invoices';
-import { clickButton, clickTab, openListedOrder } from '../support/orders';
+import { openListedOrder } from '../support/orders';
 
 async function addCustomLine(page, { qty, unitNet }) {
   await clickButton(page, 'Add line');

@@ -1,5 +1,5 @@
-import { expect, navigate, test } from '../support';
-import { addLabour, clickButton, clickTab, createAssignedOrder } from '../support/orders';
+import { clickButton, clickTab, expect, navigate, test } from '../support';
+import { addLabour, createAssignedOrder } from '../support/orders';
 
 test('the ready message reaches a number that is added in the composer', async ({
   workspace,

@@ -1,11 +1,17 @@
 import path from 'node:path';
 
-import { disconnectApi, expect, navigate, reconnectApi, test } from '../support';
+import {
+  clickButton,
+  clickTab,
+  disconnectApi,
+  expect,
+  navigate,
+  reconnectApi,
+  test,
+} from '../support';
 import {
   addLabour,
   addNote,
-  clickButton,
-  clickTab,
   createAssignedOrder,
   openListedOrder,
   waitForWorkingSet,
@@ -19,6 +25,13 @@ async function openAppOffline(openApp) {
   await disconnectApi(page);
   await page.reload();
   return page;
+}
+
+async function addDevice(page, kind) {
+  await clickTab(page, 'Devices');
+  await clickButton(page, 'New device');
+  await page.getByLabel('Type', { exact: true }).fill(kind);
+  await clickButton(page, 'Save device');
 }
 
 async function addPhoto(page) {
@@ -93,10 +106,7 @@ test('a customer, device and order created offline are linked and numbered on sy
   await clickButton(page, 'New customer');
   await page.getByLabel('Name or company').fill('Jan Lis');
   await clickButton(page, 'Save customer');
-  await clickTab(page, 'Devices');
-  await clickButton(page, 'New device');
-  await page.getByLabel('Type', { exact: true }).fill('Kocioł');
-  await clickButton(page, 'Save device');
+  await addDevice(page, 'Kocioł');
   await clickButton(page, 'New order');
   await page.getByLabel('Fault description').fill('No hot water');
   await clickButton(page, 'Create order');
@@ -160,10 +170,7 @@ test('a new customer whose e-mail address is refused can be sent without it', as
   await page.getByLabel('Name or company').fill('Jan Lis');
   await page.getByLabel('E-mail').fill('jan@firma.local');
   await clickButton(page, 'Save customer');
-  await clickTab(page, 'Devices');
-  await clickButton(page, 'New device');
-  await page.getByLabel('Type', { exact: true }).fill('Kocioł');
-  await clickButton(page, 'Save device');
+  await addDevice(page, 'Kocioł');
   await page.getByText('Offline. 2 changes will sync later.').last().waitFor();
   await page.reload();
   await navigate(page, 'UnsyncedChanges');

@@ -1,6 +1,6 @@
 import logins from '../../dev/logins.json';
-import { expect, test } from '../support';
-import { addLabour, clickButton } from '../support/orders';
+import { clickButton, expect, test } from '../support';
+import { addLabour } from '../support/orders';
 
 test('a new user registers and takes an order from new to handed over', async ({ openApp }) => {
   const page = await openApp(null);

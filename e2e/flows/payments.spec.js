@@ -1,7 +1,5 @@
-import { expect, navigate, test } from '../support';
-import { fillField } from '../support/invoices';
-import { clickButton } from '../support/orders';
-import { createOverdueInvoice, getHeadline } from '../support/payments';
+import { clickButton, expect, fillField, getHeadline, navigate, test } from '../support';
+import { createOverdueInvoice } from '../support/payments';
 import { createPart, receiveStock } from '../support/stock';
 
 test('a payment lowers the balance, and its reversal restores it', async ({

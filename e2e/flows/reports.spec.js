@@ -1,9 +1,7 @@
 import fs from 'node:fs';
 
-import { expect, navigate, test } from '../support';
-import { clickSheetAction, createIssuedInvoice } from '../support/invoices';
-import { clickButton } from '../support/orders';
-import { getHeadline } from '../support/payments';
+import { clickButton, clickSheetAction, expect, getHeadline, navigate, test } from '../support';
+import { createIssuedInvoice } from '../support/invoices';
 
 test('the sales report and both of its files show the same amounts', async ({
   workspace,

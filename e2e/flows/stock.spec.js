@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  clickButton,
+  clickTab,
   disconnectApi,
   expect,
   navigate,
   reconnectApi,
   test,
   waitForStableScreen,
+  waitForStoredText,
 } from '../support';
+import { createAssignedOrder } from '../support/orders';
 import { createPart, createStockDraft, receiveStock } from '../support/stock';
 
 function createVan({ owner, technician }) {
@@ -23,30 +27,20 @@ test('a technician adds parts with a reader offline, then issues them from the v
   openApp,
   workspace,
 }) => {
-  const { owner, technician } = workspace;
+  const { owner } = workspace;
   const van = await createVan(workspace);
   const product = await createPart(owner, { barcode: '5901234123457' });
   await receiveStock(owner, { product, qty: '5', warehouseId: van.id });
-  const customer = await owner.post('/customers', { id: randomUUID(), name: 'Jan Lis' });
-  const order = await owner.post('/orders', {
-    id: randomUUID(),
-    customerId: customer.id,
-    technicianId: technician.user.id,
-    location: 'mobile',
-    fault: 'Streaks on prints',
-  });
+  const order = await createAssignedOrder(workspace);
   const page = await openApp('technician');
   await waitForStableScreen(page);
-  await page.waitForFunction(() =>
-    ['"quantities"', '5901234123457'].every((text) =>
-      Object.values(localStorage).some((value) => value.includes(text)),
-    ),
-  );
+  await waitForStoredText(page, '"quantities"');
+  await waitForStoredText(page, product.barcode);
   await disconnectApi(page);
   await page.reload();
 
   await navigate(page, 'OrderDetail', { orderId: order.id });
-  await page.getByRole('tab', { name: 'Work' }).click();
+  await clickTab(page, 'Work');
   await page.getByRole('button', { name: 'Scan parts' }).click();
   await expect(page.getByLabel('Barcode or serial number')).toBeFocused();
   await page.keyboard.type('5901234123457\n'.repeat(3));
@@ -106,7 +100,7 @@ test('a stocktake names a product that moved after it was counted', async ({
   });
   await owner.post(`/stock-docs/${issue.id}/post`);
 
-  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await clickButton(page, 'Post');
   const sheet = page.getByRole('dialog', { name: 'Stock moved since the count' });
   await expect(sheet).toContainText(product.name);
   await expect(sheet).toContainText('Counted 9 · stock was 10, now 8');

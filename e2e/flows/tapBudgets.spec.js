@@ -1,8 +1,8 @@
 /** The tap budgets of LOOK.md. Typing, and focusing a field to type in it, are not counted. */
-import { expect, navigate, test } from '../support';
+import { clickButton, clickSheetAction, clickTab, expect, navigate, test } from '../support';
 import { createCameraOptions } from '../support/camera';
-import { clickSheetAction, createDoneOrder, expectIssuedDocument } from '../support/invoices';
-import { clickButton, clickTab, createAssignedOrder } from '../support/orders';
+import { createDoneOrder, expectIssuedDocument } from '../support/invoices';
+import { createAssignedOrder } from '../support/orders';
 import { createOverdueInvoice } from '../support/payments';
 import { createPart } from '../support/stock';
 

@@ -1,6 +1,4 @@
-import { defineScenes, disconnectApi } from '../support';
-import { fillField } from '../support/invoices';
-import { clickButton } from '../support/orders';
+import { clickButton, defineScenes, disconnectApi, fillField } from '../support';
 
 async function fillAccount({ page, workspace, t }) {
   const { workspaceCode, email } = workspace.getCredentials('office');

@@ -1,6 +1,6 @@
-import { defineScenes } from '../support';
-import { createCopier, createCopierContract, getPreviousMonth } from '../support/billing';
-import { clickButton } from '../support/orders';
+import { clickButton, defineScenes } from '../support';
+import { createCopier, createCopierContract } from '../support/billing';
+import { getPreviousMonth } from '../support/dates';
 
 function openBilling({ navigate }) {
   return navigate('Billing');

@@ -1,5 +1,4 @@
-import { defineScenes } from '../support';
-import { clickButton, clickTab } from '../support/orders';
+import { clickButton, clickTab, defineScenes } from '../support';
 
 function openContractList({ navigate }) {
   return navigate('Contracts');

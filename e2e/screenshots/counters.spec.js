@@ -1,5 +1,4 @@
-import { defineScenes } from '../support';
-import { clickButton } from '../support/orders';
+import { clickButton, defineScenes } from '../support';
 
 async function openCopierScreen({ api, navigate }, routeName, params) {
   const { items } = await api.get('/devices', { q: 'A7R0021004512' });

@@ -1,6 +1,11 @@
-import { defineScenes, disconnectApi, waitForStableScreen } from '../support';
+import {
+  clickButton,
+  clickTab,
+  defineScenes,
+  disconnectApi,
+  waitForStableScreen,
+} from '../support';
 import { findCustomer } from '../support/customers';
-import { clickButton, clickTab } from '../support/orders';
 
 function openCustomerList({ page, t }) {
   return clickTab(page, t('customers:title'));

@@ -1,5 +1,4 @@
-import { defineScenes, disconnectApi, waitForStableScreen } from '../support';
-import { clickButton } from '../support/orders';
+import { clickButton, defineScenes, disconnectApi, waitForStableScreen } from '../support';
 
 defineScenes('dashboard', [
   { name: 'owner' },

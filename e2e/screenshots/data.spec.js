@@ -1,6 +1,7 @@
 import { defineScenes } from '../support';
+import { getCurrentYear } from '../support/dates';
 
-const LAST_YEAR = new Date().getFullYear() - 1;
+const LAST_YEAR = getCurrentYear() - 1;
 const CSV_TEXT =
   'Nazwa;NIP;Telefon;Uwagi\nŻaneta Łoś;;600 100 200;\nZakład Stolarski Dąb;1234563219;;\nJan Lis;;12;\n';
 

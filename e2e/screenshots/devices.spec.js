@@ -1,5 +1,4 @@
-import { defineScenes } from '../support';
-import { clickButton } from '../support/orders';
+import { clickButton, defineScenes } from '../support';
 
 function openDeviceList({ navigate }) {
   return navigate('Devices');

@@ -1,5 +1,4 @@
-import { defineScenes, disconnectApi } from '../support';
-import { clickButton, clickTab } from '../support/orders';
+import { clickButton, clickTab, defineScenes, disconnectApi } from '../support';
 
 const LINES = [
   ['labour', 'Czyszczenie płyty głównej po zalaniu i wymiana układu ładowania', 'h', '2.5', '160'],

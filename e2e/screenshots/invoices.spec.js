@@ -1,14 +1,12 @@
-import { defineScenes, disconnectApi } from '../support';
+import { clickButton, clickTab, defineScenes, disconnectApi, fillField } from '../support';
 import {
   createBuyer,
   createDoneOrder,
   createDraftInvoice,
   createIssuedInvoice,
-  fillField,
   LABOUR_LINE,
   openInvoice,
 } from '../support/invoices';
-import { clickButton, clickTab } from '../support/orders';
 
 const LINES = [
   LABOUR_LINE,

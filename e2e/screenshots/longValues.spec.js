@@ -1,8 +1,8 @@
 /** The main screens with long names and amounts in millions. */
-import { defineScenes } from '../support';
+import { clickTab, defineScenes } from '../support';
+import { getPastDate } from '../support/dates';
 import { createBuyer, createIssuedInvoice } from '../support/invoices';
-import { clickTab } from '../support/orders';
-import { createPayment, getPastDate } from '../support/payments';
+import { createPayment } from '../support/payments';
 import { createPart, receiveStock } from '../support/stock';
 
 const CUSTOMER = {

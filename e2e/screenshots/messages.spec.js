@@ -1,6 +1,5 @@
-import { defineScenes, disconnectApi, waitForStableScreen } from '../support';
+import { clickButton, defineScenes, disconnectApi, waitForStableScreen } from '../support';
 import { findCustomer } from '../support/customers';
-import { clickButton } from '../support/orders';
 
 function openMessageList({ navigate }) {
   return navigate('Messages');

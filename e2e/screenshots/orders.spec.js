@@ -1,17 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
-import { defineScenes, disconnectApi, waitForStableScreen } from '../support';
-import { fillField } from '../support/invoices';
-import { clickButton, clickTab, createAssignedOrder } from '../support/orders';
+import {
+  clickButton,
+  clickTab,
+  defineScenes,
+  disconnectApi,
+  fillField,
+  waitForStableScreen,
+} from '../support';
+import { createAssignedOrder } from '../support/orders';
 
 async function openOrder({ page, api, navigate, t }, tabName = 'overview') {
   const { items } = await api.get('/orders', { status: 'in_progress', q: 'Piekarnia Kłos' });
   await navigate('OrderDetail', { orderId: items[0].id });
-  await page.getByRole('tab', { name: t(`orders:tabs.${tabName}`) }).click();
+  await clickTab(page, t(`orders:tabs.${tabName}`));
 }
 
 function openOrderList({ page, t }) {
-  return page.getByRole('tab', { name: t('orders:title') }).click();
+  return clickTab(page, t('orders:title'));
 }
 
 async function openNewOrder({ workspace, navigate }, fields) {
@@ -50,14 +56,14 @@ defineScenes('orders', [
     name: 'list-filter',
     async steps({ page, t }) {
       await openOrderList({ page, t });
-      await page.getByRole('button', { name: t('orders:fields.status'), exact: true }).click();
+      await clickButton(page, t('orders:fields.status'));
     },
   },
   {
     name: 'editor',
     async steps({ page, navigate, t }) {
       await navigate('OrderEditor');
-      await page.getByRole('button', { name: t('customers:customer'), exact: true }).click();
+      await clickButton(page, t('customers:customer'));
       await page.getByRole('button', { name: /Biuro Rachunkowe/ }).click();
       await page.getByRole('radio', { name: /ThinkPad/ }).click();
       await page.getByLabel(t('orders:fields.faultDescription')).fill('Nie ładuje baterii.');

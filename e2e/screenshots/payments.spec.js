@@ -1,6 +1,5 @@
-import { defineScenes } from '../support';
-import { fillField } from '../support/invoices';
-import { clickButton, clickTab } from '../support/orders';
+import { clickButton, clickTab, defineScenes, fillField } from '../support';
+import { getToday } from '../support/dates';
 import { createOverdueInvoice, createPayment } from '../support/payments';
 import { createPart, receiveStock } from '../support/stock';
 
@@ -24,7 +23,7 @@ async function openReminderPreview({ api, navigate }) {
 
 async function openPayable({ api, navigate }) {
   const supplier = await api.post('/suppliers', { name: LONG_NAME, nip: '1234563218' });
-  const date = new Date().toISOString().slice(0, 10);
+  const date = getToday();
   const { id: payableId } = await api.post('/payables', {
     supplierId: supplier.id,
     docNumber: 'FS/1042/MAG',

@@ -1,6 +1,14 @@
-import { defineScenes, disconnectApi, reconnectApi, waitForStableScreen } from '../support';
-import { fillField, LABOUR_LINE } from '../support/invoices';
-import { clickButton, clickTab, createAssignedOrder } from '../support/orders';
+import {
+  clickButton,
+  clickTab,
+  defineScenes,
+  disconnectApi,
+  fillField,
+  reconnectApi,
+  waitForStableScreen,
+} from '../support';
+import { LABOUR_LINE } from '../support/invoices';
+import { createAssignedOrder } from '../support/orders';
 
 /** Queues a status change, a line change and a note on a new order, and returns the order. */
 async function queueChanges({ page, workspace, navigate, t }) {

@@ -1,5 +1,5 @@
-import { defineScenes } from '../support';
-import { clickButton, clickTab } from '../support/orders';
+import { clickButton, clickTab, defineScenes } from '../support';
+import { getToday } from '../support/dates';
 
 const REPORT_NAMES = [
   'sales',
@@ -58,7 +58,7 @@ defineScenes('reports', [
         supplierId: supplier.id,
         docNumber: 'FZ/7',
         category: 'Czynsz',
-        dueDate: new Date().toISOString().slice(0, 10),
+        dueDate: getToday(),
         gross: '1254300.00',
       });
       await openReport(context, 'service-result');

@@ -1,5 +1,5 @@
-import { defineScenes, disconnectApi } from '../support';
-import { clickButton, clickTab, waitForWorkingSet } from '../support/orders';
+import { clickButton, clickTab, defineScenes, disconnectApi } from '../support';
+import { waitForWorkingSet } from '../support/orders';
 
 // A fixed id makes the scenes of all variants share one order.
 const OVERLAPPING_ORDER_ID = '7c1f3f0e-52d4-4a57-9f5b-0d6f1c2b8a11';

@@ -1,6 +1,6 @@
-import { defineScenes } from '../support';
+import { clickTab, defineScenes } from '../support';
 
-function clickButton({ page, t }, key) {
+function clickFirstButton({ page, t }, key) {
   return page
     .getByRole('button', { name: t(key) })
     .first()
@@ -8,14 +8,14 @@ function clickButton({ page, t }, key) {
 }
 
 function openMore({ page, t }) {
-  return page.getByRole('tab', { name: t('settings:more') }).click();
+  return clickTab(page, t('settings:more'));
 }
 
 /** Returns steps that open `routeName`, and then press the button labelled `buttonKey`, if given. */
 function openRoute(routeName, buttonKey) {
   return async (context) => {
     await context.navigate(routeName);
-    if (buttonKey) await clickButton(context, buttonKey);
+    if (buttonKey) await clickFirstButton(context, buttonKey);
   };
 }
 
@@ -30,7 +30,7 @@ defineScenes('settings', [
     name: 'sign-out',
     async steps(context) {
       await openMore(context);
-      await clickButton(context, 'settings:signOut.action');
+      await clickFirstButton(context, 'settings:signOut.action');
     },
   },
   { name: 'preferences', steps: openRoute('Preferences') },

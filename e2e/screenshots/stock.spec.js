@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { defineScenes, disconnectApi, test, waitForStableScreen } from '../support';
+import {
+  clickButton,
+  clickTab,
+  defineScenes,
+  disconnectApi,
+  test,
+  waitForStableScreen,
+} from '../support';
 import { createCameraOptions } from '../support/camera';
 import { createPart, createStockDraft, receiveStock } from '../support/stock';
 
@@ -9,7 +16,7 @@ const CAMERA_BARCODE = '5909876543213';
 test.use(createCameraOptions(CAMERA_BARCODE));
 
 function pressButton({ page, t }, key, values) {
-  return page.getByRole('button', { name: t(key, values), exact: true }).click();
+  return clickButton(page, t(key, values));
 }
 
 function createRouteScene(name, routeName, params) {
@@ -75,7 +82,7 @@ async function createOrder({ api, workspace }, product, qty) {
 
 async function openWorkTab({ page, navigate, t }, order) {
   await navigate('OrderDetail', { orderId: order.id });
-  await page.getByRole('tab', { name: t('orders:tabs.work') }).click();
+  await clickTab(page, t('orders:tabs.work'));
 }
 
 async function typeCode({ page, navigate, t }, code) {
@@ -94,7 +101,7 @@ defineScenes('stock', [
     async steps({ page, t }) {
       await waitForStableScreen(page);
       await disconnectApi(page);
-      await page.getByRole('tab', { name: t('stock:title') }).click();
+      await clickTab(page, t('stock:title'));
     },
   },
   createRouteScene('products', 'Products'),

@@ -109,3 +109,11 @@ export async function waitForStableScreen(page, { isLoading = false } = {}) {
     })
     .toEqual({ isUnchanged: true, pendingUrls: [] });
 }
+
+/** Waits until the device's persistent storage holds `text`. */
+export async function waitForStoredText(page, text) {
+  await page.waitForFunction(
+    (expectedText) => Object.values(localStorage).some((value) => value.includes(expectedText)),
+    text,
+  );
+}

@@ -1,15 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { parseISO } from 'date-fns/parseISO';
-
-/** The month that a billing run opens on, by the calendar in Warsaw. */
-export function getPreviousMonth() {
-  const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/Warsaw' });
-  const lastDay = lastDayOfMonth(addMonths(parseISO(today), -1));
-  const month = format(lastDay, 'yyyy-MM');
-  return { month, dateFrom: `${month}-01`, dateTo: format(lastDay, 'yyyy-MM-dd') };
-}
+import { getPreviousMonth } from './dates';
 
 /** A copier whose counter "Mono" showed 10,000 on the first day of the previous month. */
 export async function createCopier(api, customerFields) {

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 
-import { clickButton } from './orders';
+import { clickButton } from './controls';
 
 /** Clicks the button `buttonName`, and resolves to the text of the file that the app shares. */
 export async function readSharedFile(page, buttonName) {

@@ -1,7 +1,15 @@
 export { expect } from '@playwright/test';
 
 export { findAccessibilityViolations } from './accessibility';
-export { navigate, waitForStableScreen } from './app';
+export { navigate, waitForStableScreen, waitForStoredText } from './app';
 export { disconnectApi, reconnectApi } from './connection';
+export {
+  clickButton,
+  clickMenuAction,
+  clickSheetAction,
+  clickTab,
+  fillField,
+  getHeadline,
+} from './controls';
 export { test } from './fixtures';
 export { defineScenes } from './scenes';

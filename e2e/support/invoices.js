@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 
 import { navigate } from './app';
-import { clickButton } from './orders';
 
 /** 246.00 gross. */
 export const LABOUR_LINE = {
@@ -50,20 +49,6 @@ export async function createIssuedInvoice(api, fields) {
 
 export async function openInvoice(page, invoice) {
   await navigate(page, 'InvoiceDetail', { invoiceId: invoice.id });
-}
-
-export function fillField(page, label, text) {
-  return page.getByRole('textbox', { name: label, exact: true }).last().fill(text);
-}
-
-/** Clicks the row of the open sheet that has the title `text`. */
-export function clickSheetAction(page, text) {
-  return page.getByRole('dialog').getByText(text, { exact: true }).click();
-}
-
-export async function clickMenuAction(page, label) {
-  await clickButton(page, 'More actions');
-  await clickSheetAction(page, label);
 }
 
 /** Waits for the screen of the issued document whose number starts with `numberPrefix`. */

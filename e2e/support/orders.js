@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { waitForStoredText } from './app';
+import { clickButton, clickTab } from './controls';
+
 /** Creates an order for a new customer "Piekarnia Kłos", assigned to the technician. */
 export async function createAssignedOrder(workspace, fields) {
   const customer = await workspace.office.post('/customers', { name: 'Piekarnia Kłos' });
@@ -10,14 +13,6 @@ export async function createAssignedOrder(workspace, fields) {
     fault: 'Paper jams in tray 2',
     ...fields,
   });
-}
-
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-export function clickTab(page, name) {
-  return page.getByRole('tab', { name, exact: true }).click();
 }
 
 export async function openListedOrder(page, order) {
@@ -55,9 +50,6 @@ export async function addNote(page, text) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-/** Waits until the working set is in the device's persistent storage. */
-export async function waitForWorkingSet(page) {
-  await page.waitForFunction(() =>
-    Object.values(localStorage).some((text) => text.includes('workingSet')),
-  );
+export function waitForWorkingSet(page) {
+  return waitForStoredText(page, 'workingSet');
 }

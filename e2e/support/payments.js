@@ -1,14 +1,5 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-import { subDays } from 'date-fns/subDays';
-
+import { getPastDate } from './dates';
 import { createBuyer, createIssuedInvoice } from './invoices';
-
-/** Returns the business date `dayCount` days before today, as "YYYY-MM-DD". */
-export function getPastDate(dayCount) {
-  const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/Warsaw' });
-  return formatISO(subDays(parseISO(today), dayCount), { representation: 'date' });
-}
 
 /** Issues an invoice of 246.00 that was due yesterday, to a new buyer with `buyerFields`. */
 export async function createOverdueInvoice(api, buyerFields) {
@@ -24,8 +15,4 @@ export async function createOverdueInvoice(api, buyerFields) {
 
 export function createPayment(api, fields) {
   return api.post('/payments', { method: 'transfer', ...fields });
-}
-
-export function getHeadline(page, label) {
-  return page.getByRole('group', { name: label });
 }
