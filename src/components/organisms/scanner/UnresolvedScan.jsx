@@ -10,9 +10,9 @@ import ErrorNotice from '../../molecules/ErrorNotice';
 import ListRow from '../../molecules/ListRow';
 import Notice from '../../molecules/Notice';
 import Section from '../../molecules/Section';
-import DeviceRow from '../DeviceRow';
-import ProductRow from '../ProductRow';
-import ScanResult from '../ScanResult';
+import DeviceRow from '../devices/DeviceRow';
+import ProductRow from '../stock/ProductRow';
+import ScanResult from './ScanResult';
 
 function MatchRow({ match: { kind, record }, onPress }) {
   if (kind === 'device') return <DeviceRow showsOwner device={record} onPress={onPress} />;

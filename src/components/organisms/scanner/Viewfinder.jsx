@@ -7,7 +7,7 @@ import { useBarcodeHandler } from '../../../hooks/scanner/useCamera';
 import { radius, spacing } from '../../../themes';
 import { useStyles } from '../../../themes/useStyles';
 import Text from '../../atoms/Text';
-import ScreenHeader from '../ScreenHeader';
+import ScreenHeader from '../layout/ScreenHeader';
 
 const SCANNER_SETTINGS = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'qr'],

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { useForm } from '../../../hooks/common/useForm';
+import { useUpdateNote } from '../../../hooks/notes/useNotes';
+import { noteSchema } from '../../../validation/orders';
+import TextField from '../../molecules/fields/TextField';
+import FormSheet from '../forms/FormSheet';
+
+export default function NoteEditSheet({ noteId, text, onClose }) {
+  const { t } = useTranslation('orders');
+  const form = useForm({
+    initialValues: { text },
+    validationSchema: noteSchema,
+    onSubmit: useUpdateNote(noteId),
+  });
+  return (
+    <FormSheet
+      needsConnection
+      form={form}
+      title={t('notes.edit')}
+      subtitle={t('notes.visibility')}
+      submitLabel={t('notes.save')}
+      onClose={onClose}
+    >
+      <TextField name="text" multiline autoFocus label={t('notes.text')} />
+    </FormSheet>
+  );
+}

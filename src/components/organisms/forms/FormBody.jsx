@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../../themes';
+import { useStyles } from '../../../themes/useStyles';
+import ActionBar from '../../molecules/ActionBar';
+import Form from './Form';
+import FormActions from './FormActions';
+
+/** Scrolling fields above a submit button that stays over the keyboard. */
+export default function FormBody({ form, children, ...actionProps }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+  return (
+    <Form form={form}>
+      <KeyboardAwareScrollView
+        bottomOffset={actionBarHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <ActionBar onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height)}>
+          <FormActions form={form} {...actionProps} />
+        </ActionBar>
+      </KeyboardStickyView>
+    </Form>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    scrollView: { flex: 1, backgroundColor: colors.surface },
+    content: { gap: spacing.md, padding: spacing.lg },
+  });
