@@ -29,6 +29,13 @@ def find_export_errors(client):
     return [error for content in files for error in find_schema_errors(content)]
 
 
+@pytest.fixture
+def restore_taxpayer(reference_client):
+    yield
+    complete_company_details(reference_client, vatFiling="monthly", legalForm="company")
+
+
+@pytest.mark.usefixtures("restore_taxpayer")
 @pytest.mark.parametrize("vat_filing", ["monthly", "quarterly"])
 @pytest.mark.parametrize("taxpayer", [{"legalForm": "company"}, SOLE_TRADER_FIELDS])
 def test_reference_month_is_valid(reference_client, taxpayer, vat_filing):

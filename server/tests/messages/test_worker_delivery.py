@@ -30,7 +30,8 @@ def environment(smtp_server):
         }
 
 
-def wait_until_sent(client, message):
+def wait_until_sent(client, message, smtp_server):
+    wait_until(lambda: smtp_server.emails)
     wait_until(lambda: get_message(client, message)["status"] == "sent")
 
 
@@ -45,7 +46,7 @@ def test_worker_sends_overdue_reminder_once(environment, smtp_server):
         invoice = create_overdue_invoice(client, customer)
 
         [message] = send_reminders(client, customer)["messages"]
-        wait_until_sent(client, message)
+        wait_until_sent(client, message, smtp_server)
         second_result = send_reminders(client, customer)
 
     [email] = smtp_server.emails
@@ -70,6 +71,6 @@ def test_scheduler_recovers_message_queued_without_redis_or_worker(
             run_worker(environment=environment),
             run_module(beat_arguments, environment=environment),
         ):
-            wait_until_sent(client, message)
+            wait_until_sent(client, message, smtp_server)
 
     assert len(smtp_server.emails) == 1
