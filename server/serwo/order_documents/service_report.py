@@ -21,7 +21,7 @@ from serwo.order_documents.blocks import (
 from serwo.orders.checklist_schemas import ChecklistAnswerResponse
 from serwo.orders.estimates import RETURNED_UNREPAIRED_REASON
 from serwo.orders.models import OrderCoverage, OrderPhoto, PhotoStage
-from serwo.orders.photos import PhotoSize, get_photo_path
+from serwo.orders.photos import PhotoSize, get_photo_path, has_photo_file
 from serwo.orders.schemas import OrderResponse, OrderSignatureResponse
 from serwo.orders.transitions import OrderStatus
 from serwo.printing import schemas
@@ -107,6 +107,7 @@ def build_photos_block(session: Session, order: OrderResponse) -> schemas.Photos
             get_photo_path(photo, PhotoSize.FULL), caption=PHOTO_CAPTIONS[photo.stage]
         )
         for photo in session.scalars(statement)
+        if has_photo_file(photo)
     ]
     return schemas.PhotosBlock(title="Zdjęcia", photos=photos) if photos else None
 

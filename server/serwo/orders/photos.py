@@ -40,13 +40,18 @@ def get_photo_path(photo: OrderPhoto, size: PhotoSize) -> Path:
     return get_company_directory(photo.company_id) / "photos" / f"{photo.id}-{size}.jpg"
 
 
+def has_photo_file(photo: OrderPhoto) -> bool:
+    """A photo that was deleted during a backup is restored as a row without a file."""
+    return get_photo_path(photo, PhotoSize.FULL).exists()
+
+
 def find_order_photo(session: Session, *, order_id: UUID, photo_id: UUID) -> OrderPhoto | None:
     return session.scalar(select(OrderPhoto).filter_by(id=photo_id, order_id=order_id))
 
 
 def get_order_photo(session: Session, *, order_id: UUID, photo_id: UUID) -> OrderPhoto:
     photo = find_order_photo(session, order_id=order_id, photo_id=photo_id)
-    if photo is None:
+    if photo is None or not has_photo_file(photo):
         raise NotFoundError("OrderPhoto", photo_id)
     return photo
 

@@ -1,8 +1,8 @@
-from io import BytesIO
+import shutil
 
 import pytest
-from PIL import Image
 
+from serwo.core.files import get_company_directory
 from serwo.printing.graphics import create_qr_code_block
 from tests.factories.customers import create_device
 from tests.factories.estimates import get_status_url
@@ -11,6 +11,7 @@ from tests.factories.orders import build_order_line, change_order_status, create
 from tests.factories.printing import read_pdf_text
 from tests.factories.sync import build_mutation, read_outcomes, sync_mutations
 from tests.support.api import read_json
+from tests.support.sample_records import encode_photo
 
 
 @pytest.fixture
@@ -102,15 +103,24 @@ def test_offline_inspection_reaches_service_report(technician_client, order):
     assert [expected for expected in expected_texts if expected not in text] == []
 
 
+def upload_photo(client, order, stage):
+    path = f"/orders/{order['id']}/photos"
+    read_json(client.post(path, files={"file": encode_photo()}, data={"stage": stage}))
+
+
+def test_report_leaves_out_photo_without_file(owner_client, order):
+    upload_photo(owner_client, order, "before")
+    shutil.rmtree(get_company_directory(owner_client.company["id"]))
+    upload_photo(owner_client, order, "after")
+
+    block = get_block(owner_client, order, "service-report", "photos")
+
+    assert [photo["caption"] for photo in block["photos"]] == ["Po"]
+
+
 def test_report_shows_before_photos_first(owner_client, order):
-    image_file = BytesIO()
-    Image.new("RGB", (60, 40)).save(image_file, "JPEG")
-    for stage in ("after", "before"):
-        owner_client.post(
-            f"/orders/{order['id']}/photos",
-            files={"file": image_file.getvalue()},
-            data={"stage": stage},
-        )
+    upload_photo(owner_client, order, "after")
+    upload_photo(owner_client, order, "before")
 
     block = get_block(owner_client, order, "service-report", "photos")
 
