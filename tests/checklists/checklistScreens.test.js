@@ -170,19 +170,25 @@ describe('templates', () => {
     expect(await screen.findByText('1 item')).toBeOnTheScreen();
   });
 
-  test('items can be reordered and removed', async () => {
+  test('an item can be moved up', async () => {
     await openEditor();
 
     await pressControl('Move up: Draught');
+    await saveChecklist();
+
+    expect(listRequestBodies('update_checklist_template')).toEqual([
+      { items: [DRAUGHT, BURNER, ADVICE] },
+    ]);
+  });
+
+  test('an item can be removed', async () => {
+    await openEditor();
+
     await pressControl(/^Advice/);
     await pressControl('Remove item');
     await saveChecklist();
 
-    expect(listRequestBodies('update_checklist_template')).toEqual([
-      {
-        items: [DRAUGHT, BURNER],
-      },
-    ]);
+    expect(listRequestBodies('update_checklist_template')).toEqual([{ items: [BURNER, DRAUGHT] }]);
   });
 
   test('a repeated label is refused', async () => {

@@ -67,15 +67,21 @@ describe('editor', () => {
     expect(server.listCalls('create_invoice')).toEqual([]);
   });
 
-  test('saving a draft sends only the changed fields, and records no payment', async () => {
-    await openDraftEditor();
+  describe('saving a draft as paid in cash', () => {
+    beforeEach(async () => {
+      await openDraftEditor();
+      await pressControl('Cash', 'radio');
+      await pressControl('Save draft');
+      await screen.findByText('Draft saved');
+    });
 
-    await pressControl('Cash', 'radio');
-    await pressControl('Save draft');
+    test('sends only the changed field', () => {
+      expect(listRequestBodies('update_invoice')).toEqual([{ paymentMethod: 'cash' }]);
+    });
 
-    await screen.findByText('Draft saved');
-    expect(listRequestBodies('update_invoice')).toEqual([{ paymentMethod: 'cash' }]);
-    expect(server.listCalls('create_payment')).toEqual([]);
+    test('records no payment', () => {
+      expect(server.listCalls('create_payment')).toEqual([]);
+    });
   });
 
   test('a retry after a lost issue response records the card payment once', async () => {

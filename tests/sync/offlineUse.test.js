@@ -123,10 +123,16 @@ describe('writing', () => {
     expect(cacheText).toContain('Gate code 1234');
   });
 
-  test('a backlog has a banner, and is listed 50 rows at a time', async () => {
+  test('a backlog has a banner', async () => {
+    server.delayOperation('sync_mutations');
+    await startWithQueuedNotes(2);
+
+    expect(await screen.findByText('Sending 2 changes. Keep the app open.')).toBeOnTheScreen();
+  });
+
+  test('a backlog is listed 50 rows at a time', async () => {
     server.delayOperation('sync_mutations');
     await startWithQueuedNotes(51);
-    await screen.findByText('Sending 51 changes. Keep the app open.');
     await pressControl('View');
     expect(await screen.findAllByText('Add note')).toHaveLength(50);
 
