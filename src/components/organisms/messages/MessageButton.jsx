@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../atoms/Button';
 
-/** A child of `ContactButtons` that opens the composer. */
-export default function MessageButton({ customerId, orderId, templateKey }) {
+/** Opens the composer with `params`, from a row of buttons. */
+export default function MessageButton({ label, ...params }) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   return (
@@ -13,8 +13,8 @@ export default function MessageButton({ customerId, orderId, templateKey }) {
       isCompact
       variant="tonal"
       icon="message-text-outline"
-      label={t('write')}
-      onPress={() => navigation.navigate('MessageComposer', { customerId, orderId, templateKey })}
+      label={label ?? t('write')}
+      onPress={() => navigation.navigate('MessageComposer', params)}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, ListRow, Section } from '../../../components';
+import { showError } from '../../../stores/feedbackStore';
 import { updatePreferences, usePreferencesStore } from '../../../stores/preferencesStore';
 import { useCompany } from '../../../stores/sessionStore';
 
@@ -33,7 +34,7 @@ export default function FirstStepsSection({ firstSteps }) {
       title={t('title', { completedCount, stepCount: STEPS.length })}
       action={{
         label: t('hide'),
-        onPress: () => updatePreferences({ hiddenFirstStepsCompanyId: companyId }),
+        onPress: () => updatePreferences({ hiddenFirstStepsCompanyId: companyId }).catch(showError),
       }}
     >
       <Card isList>{STEPS.map(renderStep)}</Card>

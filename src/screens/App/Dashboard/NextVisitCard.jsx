@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  Button,
   Card,
   ContactButtons,
+  MessageButton,
   OrderStatusBadge,
   Row,
   Text,
@@ -54,19 +54,11 @@ export default function NextVisitCard({ visit }) {
       </Touchable>
       <ContactButtons phone={customer?.phone} address={address} style={styles.buttons}>
         {Boolean(customer?.phone || customer?.email) && (
-          <Button
-            fill
-            isCompact
-            variant="tonal"
-            icon="message-text-outline"
+          <MessageButton
             label={t('onMyWay')}
-            onPress={() =>
-              navigation.navigate('MessageComposer', {
-                customerId,
-                orderId,
-                templateKey: 'on_my_way',
-              })
-            }
+            customerId={customerId}
+            orderId={orderId}
+            templateKey="on_my_way"
           />
         )}
       </ContactButtons>

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, ListRow, OrderStatusBadge, Row } from '../../../components';
+import { Button, ListRow, MessageButton, OrderStatusBadge, Row } from '../../../components';
 import { useCreateInspection } from '../../../hooks/inspections/useInspections';
 import { showError, showSnackbar } from '../../../stores/feedbackStore';
 import { spacing } from '../../../themes';
@@ -31,7 +31,6 @@ function OpenOrderRow({ order }) {
 /** A card's row with the device's `openOrder`, or else with the buttons that arrange one. */
 export default function InspectionActions({ device, openOrder, canRemind }) {
   const { t } = useTranslation('schedule');
-  const navigation = useNavigation();
   const createInspection = useCreateInspection();
   const isCreatingRef = useRef(false);
 
@@ -43,22 +42,15 @@ export default function InspectionActions({ device, openOrder, canRemind }) {
     isCreatingRef.current = false;
   }
 
-  function openReminder() {
-    const { customerId, id: deviceId } = device;
-    navigation.navigate('MessageComposer', { customerId, deviceId, templateKey: 'service_due' });
-  }
-
   if (openOrder) return <OpenOrderRow order={openOrder} />;
   return (
     <Row align="stretch" style={styles.buttons}>
       {canRemind && (
-        <Button
-          fill
-          isCompact
-          variant="tonal"
-          icon="message-text-outline"
+        <MessageButton
           label={t('due.remind')}
-          onPress={openReminder}
+          customerId={device.customerId}
+          deviceId={device.id}
+          templateKey="service_due"
         />
       )}
       <Button

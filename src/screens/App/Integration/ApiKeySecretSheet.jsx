@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, Card, Divider, LabeledText } from '../../../components';
 import { getAdapters } from '../../../services/adapters';
+import { showError } from '../../../stores/feedbackStore';
 import { useSessionStore } from '../../../stores/sessionStore';
 
 export default function ApiKeySecretSheet({ secret, onClose }) {
@@ -12,7 +13,7 @@ export default function ApiKeySecretSheet({ secret, onClose }) {
       <Button
         icon="share-variant-outline"
         label={t('keys.share')}
-        onPress={() => getAdapters().sharing.shareText(secret)}
+        onPress={() => getAdapters().sharing.shareText(secret).catch(showError)}
       />
       <Button variant="outlined" label={t('actions.done')} onPress={onClose} />
     </>

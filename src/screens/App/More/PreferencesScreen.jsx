@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Screen, ScrollContent, SegmentedControl, Text } from '../../../components';
 import { LANGUAGES } from '../../../i18n';
+import { showError } from '../../../stores/feedbackStore';
 import { updatePreferences, usePreferencesStore } from '../../../stores/preferencesStore';
 
 function PreferenceCard({ name, values }) {
@@ -16,7 +17,7 @@ function PreferenceCard({ name, values }) {
         label={t('label')}
         options={values.map((value) => ({ value, label: t(value) }))}
         value={selectedValue}
-        onChange={(value) => updatePreferences({ [name]: value })}
+        onChange={(value) => updatePreferences({ [name]: value }).catch(showError)}
       />
       <Text variant="caption" color="textSecondary">
         {t('hint')}
