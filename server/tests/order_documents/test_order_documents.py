@@ -7,11 +7,10 @@ from serwo.printing.graphics import create_qr_code_block
 from tests.factories.customers import create_device
 from tests.factories.estimates import get_status_url
 from tests.factories.messages import create_customer_with_contacts, run_delivery_task
-from tests.factories.orders import build_order_line, change_order_status, create_order
+from tests.factories.orders import build_order_line, change_order_status, create_order, encode_photo
 from tests.factories.printing import read_pdf_text
 from tests.factories.sync import build_mutation, read_outcomes, sync_mutations
 from tests.support.api import read_json
-from tests.support.sample_records import encode_photo
 
 
 @pytest.fixture
