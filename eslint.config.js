@@ -86,6 +86,8 @@ const IMPORT_ZONES = [
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'server', 'src/services/api/schema.d.ts']),
   expoConfig,
+  // No type checker verifies that an imported name exists.
+  { rules: { 'import/default': 'error', 'import/named': 'error' } },
   // big.js documents `import Big from 'big.js'`, and also exports `Big` by name.
   { rules: { 'import/no-named-as-default': 'off' } },
   {
