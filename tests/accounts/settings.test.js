@@ -54,7 +54,7 @@ describe('company', () => {
 
     await renderApp({ route: 'CompanySettings' });
 
-    expect(await screen.findByRole('button', { name: 'Needs connection' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: /Needs connection/ })).toBeDisabled();
   });
 });
 

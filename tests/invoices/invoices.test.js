@@ -143,7 +143,7 @@ describe('editor', () => {
 
     server.setReachable(false);
 
-    expect(await screen.findByRole('button', { name: 'Needs connection' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: /Needs connection/ })).toBeDisabled();
   });
 
   test('editing one line renders no other line', async () => {

@@ -144,7 +144,7 @@ describe('composer', () => {
 
     await pressControl('Ready for pickup', 'radio');
 
-    expect(await screen.findByRole('button', { name: 'Needs connection' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: /Needs connection/ })).toBeDisabled();
   });
 
   test('the text stays if the phone has no SMS app', async () => {

@@ -120,7 +120,7 @@ describe('document detail', () => {
 
     fireEvent.press(screen.getByRole('button', { name: 'Post' }));
 
-    expect(await screen.findByRole('button', { name: 'Needs connection' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: /Needs connection/ })).toBeDisabled();
   });
 
   test('a technician cannot post a draft', async () => {

@@ -1,4 +1,4 @@
-"""The app retries a 5xx forever, so no payload may cause one."""
+"""A 5xx holds up the phone's queue and names no cause, so no payload may cause one."""
 
 import json
 

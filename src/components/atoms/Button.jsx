@@ -44,8 +44,7 @@ export default function Button({
     <TouchableRipple
       borderless
       role="button"
-      aria-label={isBlocked ? t('states.needsConnection') : label}
-      accessibilityHint={isBlocked ? label : undefined}
+      aria-label={isBlocked ? `${label}, ${t('states.needsConnection')}` : label}
       aria-busy={isLoading}
       disabled={disabled || isBlocked || isLoading}
       onPress={() => onPress()}
