@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from serwo.billing.models import BilledMonth
@@ -19,5 +19,5 @@ def list_contract_invoices(
 ) -> Page[InvoiceSummary]:
     get_record(session, Contract, contract_id)
     invoice_ids = select(BilledMonth.invoice_id).filter_by(contract_id=contract_id)
-    original_id = func.coalesce(Invoice.corrects_id, Invoice.id)
-    return list_invoices(session, original_id.in_(invoice_ids), query=query)
+    correction_ids = select(Invoice.id).where(Invoice.corrects_id.in_(invoice_ids))
+    return list_invoices(session, Invoice.id.in_(invoice_ids.union(correction_ids)), query=query)

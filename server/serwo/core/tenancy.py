@@ -5,6 +5,8 @@ A session with no company sees no tenant rows. A statement opts out with
 statements or a bulk update by primary key: these need their own `company_id` condition.
 """
 
+from collections.abc import Mapping
+from typing import Any, cast
 from uuid import UUID
 from weakref import WeakKeyDictionary
 
@@ -56,9 +58,8 @@ def get_filtered_select(statement: Executable) -> Executable:
 def apply_company_filter(state: ORMExecuteState) -> None:
     company_id = get_company_id(state.session)
     if state.is_select:
-        state.parameters = dict(
-            state.parameters or {}, tenant_id=company_id, prepared_tenant_id=company_id
-        )
+        parameters = cast("Mapping[str, Any]", state.parameters or {})
+        state.parameters = {**parameters, "tenant_id": company_id, "prepared_tenant_id": company_id}
     if state.is_column_load or state.execution_options.get("all_companies"):
         return
     if state.is_select:

@@ -1,5 +1,7 @@
 """A request that succeeds for each operation, built from a `SampleRecords`."""
 
+from uuid import uuid4
+
 from pydantic.alias_generators import to_snake
 
 from tests.factories.accounts import build_user, generate_password, get_account
@@ -87,7 +89,7 @@ def build_reminder(records):
 
 
 def build_upsert(item):
-    return {"items": [{"externalId": "1", **item}]}
+    return {"items": [{"externalId": uuid4().hex, **item}]}
 
 
 def select_draft_invoice(records):
