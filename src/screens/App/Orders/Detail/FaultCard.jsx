@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, DetailRow, Divider, Row, Text } from '../../../../components';
+import { Badge, Card, DetailRow, Divider, LabeledText, Row, Text } from '../../../../components';
 import { PRIORITY_TONES } from '../../../../constants/orders';
 import { formatMoney } from '../../../../utils/formatNumbers';
 
@@ -22,8 +22,12 @@ export default function FaultCard({ order }) {
       </Row>
       <Text selectable>{order.fault}</Text>
       {Boolean(accessories || deviceCondition || costLimitGross) && <Divider />}
-      <DetailRow label={t('intake:fields.accessories')} value={accessories} />
-      <DetailRow label={t('intake:fields.deviceCondition')} value={deviceCondition} />
+      {Boolean(accessories) && (
+        <LabeledText label={t('intake:fields.accessories')} value={accessories} />
+      )}
+      {Boolean(deviceCondition) && (
+        <LabeledText label={t('intake:fields.deviceCondition')} value={deviceCondition} />
+      )}
       <DetailRow
         label={t('intake:fields.costLimitGross')}
         value={costLimitGross && formatMoney(costLimitGross)}
