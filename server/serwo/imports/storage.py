@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from contextlib import contextmanager
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import exc, func, insert, literal, select, update
+from sqlalchemy import exc, func, insert, literal, select, text, update
 from sqlalchemy.orm import Session
 
 from serwo.core.bulk_inserts import build_record_set
@@ -15,6 +15,8 @@ from serwo.core.records import acquire_transaction_lock
 from serwo.core.tenancy import get_company_id
 from serwo.imports.rows import Row, Values
 from serwo.imports.schemas import ImportOutcome
+
+MIN_ANALYZED_ROW_COUNT = 500
 
 
 @contextmanager
@@ -42,6 +44,9 @@ def insert_records(session: Session, model: type[TenantModel], records: Sequence
     record_set = build_record_set(model, records)
     source = select(literal(get_company_id(session)), record_set)
     session.execute(insert(model).from_select(["company_id", *record_set.c.keys()], source))
+    if len(records) >= MIN_ANALYZED_ROW_COUNT:
+        # The planner otherwise expects one row for a new company, and joins in quadratic time.
+        session.execute(text(f"ANALYZE (SKIP_LOCKED) {model.__tablename__} (company_id)"))
 
 
 def update_records(session: Session, model: type[TenantModel], changes: Sequence[Values]) -> None:
