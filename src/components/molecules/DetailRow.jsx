@@ -11,7 +11,7 @@ export default function DetailRow({ label, value }) {
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text selectable align="right" style={styles.value}>
+      <Text selectable style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -19,4 +19,4 @@ export default function DetailRow({ label, value }) {
 }
 
 // A value that does not fit beside its label moves to its own line.
-const styles = StyleSheet.create({ value: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({ value: { marginLeft: 'auto', maxWidth: '100%' } });
