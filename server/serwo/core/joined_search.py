@@ -11,17 +11,13 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Select,
     SQLColumnExpression,
     Text,
-    Uuid,
-    any_,
     bindparam,
     false,
     func,
-    literal,
     literal_column,
     or_,
     select,
@@ -29,11 +25,11 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Session
 
+from serwo.core.records import match_ids
 from serwo.core.search import build_pattern_groups, match_pattern_groups, match_search_text
 
 MAX_MATCH_COUNT = 500
 TRIGRAM_PATTERN = re.compile(r"[^\W_]{3}")
-ID_ARRAY = ARRAY(Uuid())
 
 
 class SearchSource(NamedTuple):
@@ -66,9 +62,7 @@ class JoinedSearch:
             return or_(
                 *(match_search_text(source.text_column, search_text) for source in self.sources)
             )
-        conditions = [
-            self.sources[index].key_column == any_(literal(ids, ID_ARRAY)) for index, ids in matches
-        ]
+        conditions = [match_ids(self.sources[index].key_column, ids) for index, ids in matches]
         return or_(false(), *conditions)
 
 

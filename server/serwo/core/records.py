@@ -1,10 +1,10 @@
-"""Loading, locking and updating one row."""
+"""Loading, locking and updating rows by id."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal, text
 from sqlalchemy.orm import Session
 
 from serwo.core.errors import NotFoundError
@@ -13,6 +13,11 @@ from serwo.core.schemas import CreateRequest
 from serwo.core.tenancy import get_company_id
 
 Record = TypeVar("Record", bound=TenantModel)
+
+
+def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Bind `ids` as one array. `in_` binds each value, which is slow for thousands."""
+    return column == any_(literal(list(ids), ARRAY(Uuid())))
 
 
 def get_record(session: Session, model: type[Record], record_id: UUID) -> Record:

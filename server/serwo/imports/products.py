@@ -10,6 +10,7 @@ from serwo.catalog.schemas import ProductCreate, ProductUpdate
 from serwo.companies.service import get_company
 from serwo.core.fields import QuantityInput
 from serwo.core.priced_lines import DEFAULT_UNIT
+from serwo.core.records import match_ids
 from serwo.core.schemas import OMITTED
 from serwo.imports.cells import parse_barcode, parse_identifier, parse_product_kind
 from serwo.imports.matching import Confidence, MatchRule, match_rows
@@ -61,7 +62,7 @@ def fetch_stock_totals(session: Session, product_ids: Sequence[UUID]) -> dict[UU
     """Return the quantity in all warehouses of those `product_ids` whose stock has ever moved."""
     statement = (
         select(StockLevel.product_id, func.sum(StockLevel.qty))
-        .where(StockLevel.product_id.in_(product_ids))
+        .where(match_ids(StockLevel.product_id, product_ids))
         .group_by(StockLevel.product_id)
     )
     return dict(session.execute(statement).all())
@@ -99,7 +100,7 @@ def import_products(session: Session, rows: Sequence[Row], *, dry_run: bool) -> 
     match_rows(rows, fetch_stored_records(session, Product, PRODUCT_COLUMNS), PRODUCT_MATCH_RULES)
     matched_ids = [row.record_id for row in rows if row.stored_record]
     if not dry_run:
-        lock_product_costs(session, matched_ids)
+        lock_product_costs(session, match_ids(Product.id, matched_ids))
     stock_totals = fetch_stock_totals(session, matched_ids)
 
     defaults = {"unit": DEFAULT_UNIT, "vat_rate": get_company(session).default_vat_rate}

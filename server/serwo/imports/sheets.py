@@ -10,7 +10,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import date, time, timedelta
 from decimal import Decimal
-from functools import partial
+from functools import lru_cache, partial
 from io import BytesIO, StringIO
 from math import inf
 from typing import Any, BinaryIO
@@ -109,13 +109,19 @@ def decompress_workbook(content: bytes) -> BytesIO:
     return output_file
 
 
+@lru_cache
+def find_digit_mask(number_format: str) -> str | None:
+    mask = re.sub(r'[\\"]', "", number_format)
+    return mask if DIGIT_MASK_PATTERN.fullmatch(mask) else None
+
+
 def convert_number(value: float, number_format: str) -> Cell:
     """Return `value` with Excel's 15 digits, or as displayed if `number_format` pads it."""
     number = Decimal(f"{value:.15g}")
-    mask = re.sub(r'[\\"]', "", number_format)
-    digits = str(number).zfill(mask.count("0"))
-    if DIGIT_MASK_PATTERN.fullmatch(mask) and digits.isdigit() and len(digits) == mask.count("0"):
-        return mask.replace("0", "{}").format(*digits)
+    if mask := find_digit_mask(number_format):
+        digits = str(number).zfill(mask.count("0"))
+        if digits.isdigit() and len(digits) == mask.count("0"):
+            return mask.replace("0", "{}").format(*digits)
     return number
 
 

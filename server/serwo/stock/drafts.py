@@ -13,7 +13,7 @@ from serwo.core.bulk_inserts import build_bulk_insert
 from serwo.core.clock import get_today
 from serwo.core.errors import InvalidFieldsError, NotFoundError
 from serwo.core.events import record_change
-from serwo.core.records import add_record
+from serwo.core.records import add_record, match_ids
 from serwo.stock.models import StockDocument, StockDocumentLine
 
 
@@ -29,7 +29,7 @@ def insert_lines(session: Session, document: StockDocument, lines: Sequence[Draf
     if not lines:
         return
     statement = select(Product.id, Product.kind, Product.sku, Product.name, Product.unit).where(
-        Product.id.in_({line.product_id for line in lines})
+        match_ids(Product.id, {line.product_id for line in lines})
     )
     products = {product.id: product for product in session.execute(statement)}
 

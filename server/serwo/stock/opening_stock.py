@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from serwo.catalog.models import Product, ProductKind
 from serwo.core.priced_lines import MAX_LINE_COUNT
+from serwo.core.records import match_ids
 from serwo.stock.drafts import DraftLine, add_draft
 from serwo.stock.models import StockDocument, StockDocumentType, StockLevel
 from serwo.stock.posting import lock_product_costs, post_stock_document
@@ -22,10 +23,9 @@ def post_opening_stock(session: Session, *, quantities: Mapping[UUID, Decimal]) 
 
     Labour and products whose stock has ever moved are skipped, so a repeated call adds nothing.
     """
+    product_ids = [product_id for product_id, qty in quantities.items() if qty > 0]
     # All product locks precede the number counter's, which the first PZ takes.
-    costs = lock_product_costs(
-        session, [product_id for product_id, qty in quantities.items() if qty > 0]
-    )
+    costs = lock_product_costs(session, match_ids(Product.id, product_ids))
     labour_ids = select(Product.id).where(Product.kind == ProductKind.LABOUR)
     skipped_ids = {*session.scalars(labour_ids), *session.scalars(select(StockLevel.product_id))}
     lines = [

@@ -10,7 +10,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select, tuple_, update
+from sqlalchemy import ColumnElement, select, tuple_, update
 from sqlalchemy.orm import Session
 
 from serwo.catalog.costs import calculate_unit_cost
@@ -20,7 +20,7 @@ from serwo.core.clock import get_business_date, get_now
 from serwo.core.errors import ConflictError
 from serwo.core.events import record_change
 from serwo.core.money import ZERO, round_money
-from serwo.core.records import lock_record
+from serwo.core.records import lock_record, match_ids
 from serwo.numbering.models import DocumentType
 from serwo.numbering.service import allocate_number
 from serwo.stock.document_queries import LINE_UNIT_COST
@@ -49,16 +49,14 @@ class LevelChange:
     unit_cost: Decimal
 
 
-def lock_product_costs(
-    session: Session, product_ids: Collection[UUID] | Select[UUID]
-) -> dict[UUID, Decimal]:
-    """Lock products and return their average costs.
+def lock_product_costs(session: Session, condition: ColumnElement[bool]) -> dict[UUID, Decimal]:
+    """Lock the products that match `condition`, and return their average costs.
 
     A product's lock covers its levels in every warehouse, also those that have no row yet.
     """
     products = session.execute(
         select(Product.id, Product.cost_net)
-        .where(Product.id.in_(product_ids))
+        .where(condition)
         .order_by(Product.id)
         .with_for_update(key_share=True)
     )
@@ -84,7 +82,7 @@ def lock_active_warehouses(session: Session, document: StockDocument) -> None:
 def fetch_levels(session: Session, product_ids: Collection[UUID]) -> Levels:
     levels: Levels = defaultdict(lambda: defaultdict(Decimal))
     statement = select(StockLevel.product_id, StockLevel.warehouse_id, StockLevel.qty)
-    for row in session.execute(statement.where(StockLevel.product_id.in_(product_ids))):
+    for row in session.execute(statement.where(match_ids(StockLevel.product_id, product_ids))):
         levels[row.product_id][row.warehouse_id] = row.qty
     return levels
 
@@ -198,7 +196,7 @@ def post_stock_document(
         return document
 
     product_ids = select(StockDocumentLine.product_id).filter_by(document_id=document_id)
-    costs = lock_product_costs(session, product_ids)
+    costs = lock_product_costs(session, Product.id.in_(product_ids))
     if not costs:
         raise ConflictError("document_has_no_lines", f"Document {document_id} has no lines.")
     if document.type is StockDocumentType.INW:
