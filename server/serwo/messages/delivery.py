@@ -66,7 +66,7 @@ def attempt_delivery(session: Session, *, message_id: UUID) -> None:
         else:
             submit_sms(message)
     except DeliveryError as error:
-        logger.warning("Delivery of message %s failed with %s", message.id, error)
+        logger.warning("Delivery of message %s failed with %s", message.id, error, exc_info=error)
         record_failure(message, error.failure_code)
     except Exception:
         logger.exception("Delivery of message %s raised an unexpected error.", message.id)

@@ -50,9 +50,13 @@ class KannelGateway:
             response = httpx2.get(url, timeout=GATEWAY_TIMEOUT_SECONDS, trust_env=False)
         except httpx2.ReadTimeout as error:
             # The gateway has the request and cannot deduplicate, so a retry could send it twice.
-            raise DeliveryError(MessageFailureCode.DELIVERY_UNCONFIRMED, repr(error)) from error
+            raise DeliveryError(
+                MessageFailureCode.DELIVERY_UNCONFIRMED, type(error).__name__
+            ) from error
         except httpx2.TransportError as error:
-            raise DeliveryError(MessageFailureCode.PROVIDER_UNAVAILABLE, repr(error)) from error
+            raise DeliveryError(
+                MessageFailureCode.PROVIDER_UNAVAILABLE, type(error).__name__
+            ) from error
         if response.status_code != HTTPStatus.ACCEPTED:
             raise DeliveryError(classify_response(response), f"HTTP {response.status_code}")
 

@@ -61,7 +61,7 @@ def submit_email(message: Message, company: Company) -> str:
     try:
         send_email(email)
     except OSError as error:
-        raise DeliveryError(classify_smtp_error(error), repr(error)) from error
+        raise DeliveryError(classify_smtp_error(error), type(error).__name__) from error
     return str(email["Message-ID"])
 
 

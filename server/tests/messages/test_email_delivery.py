@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from serwo.core.clock import get_now
+from serwo.core.logs import JsonFormatter
 from tests.factories.messages import (
     create_customer_with_contacts,
     create_message,
@@ -154,3 +155,14 @@ def test_international_domain_is_sent_as_punycode(owner_client, smtp_server):
     [email] = smtp_server.emails
     assert email["To"] == "biuro@xn--kos-hwa.example.com"
     assert email["Reply-To"] == "serwis@xn--kda4b0koi.example.com"
+
+
+def test_rejection_is_logged_without_recipient(owner_client, smtp_server, caplog):
+    customer = create_customer_with_contacts(owner_client)
+    smtp_server.recipient_reply = f"550 No such user: {customer['email']}"
+
+    send_message(owner_client, customer)
+
+    log_text = "\n".join(map(JsonFormatter().format, caplog.records))
+    assert "recipient_rejected" in log_text
+    assert customer["email"] not in log_text
