@@ -147,7 +147,7 @@ def read_all_responses(records):
     """Leaves out what depends on the time of the request: PDFs, feed cursors and sync times."""
     contents = {}
     # Downloading a KSeF file changes the invoice's ksefSharedAt.
-    for operation_id in set(READ_OPERATION_IDS) - {"get_ksef_file"}:
+    for operation_id in sorted(set(READ_OPERATION_IDS) - {"get_ksef_file"}):
         response = send_sample_request(OPERATIONS[operation_id], records)
         if operation_id in {"list_changes", "list_api_keys"}:
             contents[operation_id] = read_items(response, "id")
@@ -158,6 +158,8 @@ def read_all_responses(records):
 
 def test_records_of_other_company_change_no_response(create_records):
     records = create_records().create_all()
+    # The client's first use creates an API key.
+    records.clients.main_edition.pull_changes()
     expected_responses = read_all_responses(records)
 
     create_records().create_all()
