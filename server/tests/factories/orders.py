@@ -46,5 +46,6 @@ def encode_photo():
     return output_file.getvalue()
 
 
-def create_photo(client, order):
-    return read_json(client.post(f"/orders/{order['id']}/photos", files={"file": encode_photo()}))
+def create_photo(client, order, **fields):
+    path = f"/orders/{order['id']}/photos"
+    return read_json(client.post(path, files={"file": encode_photo()}, data=fields))

@@ -7,7 +7,7 @@ from serwo.printing.graphics import create_qr_code_block
 from tests.factories.customers import create_device
 from tests.factories.estimates import get_status_url
 from tests.factories.messages import create_customer_with_contacts, run_delivery_task
-from tests.factories.orders import build_order_line, change_order_status, create_order, encode_photo
+from tests.factories.orders import build_order_line, change_order_status, create_order, create_photo
 from tests.factories.printing import read_pdf_text
 from tests.factories.sync import build_mutation, read_outcomes, sync_mutations
 from tests.support.api import read_json
@@ -102,15 +102,10 @@ def test_offline_inspection_reaches_service_report(technician_client, order):
     assert [expected for expected in expected_texts if expected not in text] == []
 
 
-def upload_photo(client, order, stage):
-    path = f"/orders/{order['id']}/photos"
-    read_json(client.post(path, files={"file": encode_photo()}, data={"stage": stage}))
-
-
 def test_report_leaves_out_photo_without_file(owner_client, order):
-    upload_photo(owner_client, order, "before")
+    create_photo(owner_client, order, stage="before")
     shutil.rmtree(get_company_directory(owner_client.company["id"]))
-    upload_photo(owner_client, order, "after")
+    create_photo(owner_client, order, stage="after")
 
     block = get_block(owner_client, order, "service-report", "photos")
 
@@ -118,8 +113,8 @@ def test_report_leaves_out_photo_without_file(owner_client, order):
 
 
 def test_report_shows_before_photos_first(owner_client, order):
-    upload_photo(owner_client, order, "after")
-    upload_photo(owner_client, order, "before")
+    create_photo(owner_client, order, stage="after")
+    create_photo(owner_client, order, stage="before")
 
     block = get_block(owner_client, order, "service-report", "photos")
 
