@@ -91,8 +91,16 @@ def count_filled_rows(sheet_xml: bytes) -> int:
     return sum(b"</v>" in row or b"</is>" in row for row in sheet_xml.split(b"</row>"))
 
 
+def has_document_type(xml: bytes) -> bool:
+    """Only a DTD can declare entities, which expand without bound. The NULs are UTF-16's."""
+    return b"<!DOCTYPE" in xml.replace(b"\0", b"")
+
+
 def decompress_workbook(content: bytes) -> BytesIO:
-    """Return an uncompressed copy. No member is read past the size that it declares."""
+    """Return an uncompressed copy. No member is read past the size that it declares.
+
+    A member with a DTD is copied empty: XLSX forbids one in its XML, and pictures are never read.
+    """
     output_file = BytesIO()
     with ZipFile(BytesIO(content)) as source, ZipFile(output_file, "w") as target:
         if sum(member.file_size for member in source.infolist()) > MAX_UNCOMPRESSED_BYTES:
@@ -105,7 +113,9 @@ def decompress_workbook(content: bytes) -> BytesIO:
             with source.open(member) as member_file:
                 member_content = member_file.read(member.file_size)
             check_row_count(count_filled_rows(member_content) - MAX_HEADER_ROW_NUMBER)
-            target.writestr(member.filename, member_content)
+            target.writestr(
+                member.filename, b"" if has_document_type(member_content) else member_content
+            )
     return output_file
 
 

@@ -40,6 +40,15 @@ def compress_worksheet(sheet_xml):
     return output_file.getvalue()
 
 
+def replace_member(workbook_content, member_name, member_content):
+    output_file = BytesIO()
+    with ZipFile(BytesIO(workbook_content)) as source, ZipFile(output_file, "w") as target:
+        members = {name: source.read(name) for name in source.namelist()}
+        for name, content in (members | {member_name: member_content}).items():
+            target.writestr(name, content)
+    return output_file.getvalue()
+
+
 @pytest.mark.parametrize("file_format", PRODUCT_FILES)
 def test_import_reads_file_format(owner_client, file_format):
     result = read_json(post_import(owner_client, "products", PRODUCT_FILES[file_format]))
@@ -115,6 +124,24 @@ def test_import_refuses_row_that_is_not_a_record(owner_client, line, expected_co
 )
 def test_import_refuses_file(owner_client, content, expected_code):
     assert read_refusal(post_import(owner_client, "customers", content)) == (422, expected_code)
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-16"])
+def test_import_refuses_worksheet_with_xml_entity(owner_client, encoding):
+    sheet_xml = (
+        '<!DOCTYPE worksheet [<!ENTITY header "Nazwa">]>'
+        '<worksheet xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"><sheetData>'
+        '<row><c t="inlineStr"><is><t>&header;</t></is></c></row></sheetData></worksheet>'
+    ).encode(encoding)
+    content = replace_member(PRODUCT_FILES["xlsx"], "xl/worksheets/sheet1.xml", sheet_xml)
+
+    assert read_refusal(post_import(owner_client, "products", content)) == (422, "unreadable_file")
+
+
+def test_import_reads_workbook_whose_picture_has_document_type(owner_client):
+    content = replace_member(PRODUCT_FILES["xlsx"], "xl/media/logo.svg", b"<!DOCTYPE svg><svg/>")
+
+    assert read_json(post_import(owner_client, "products", content))["createdCount"] == 1
 
 
 @pytest.mark.parametrize(
