@@ -6,9 +6,9 @@ from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.barcodes import service
 from serwo.barcodes.schemas import BarcodeMatches, BarcodeQuery
 from serwo.core.database import SessionDependency
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 
-router = create_router(tags=["barcodes"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["barcodes"], dependencies=ANY_ROLE)
 
 
 @router.get("/barcodes")

@@ -13,10 +13,10 @@ from serwo.billing.schemas import (
 from serwo.contracts.router import ContractId
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.invoices.schemas import InvoiceQuery, InvoiceSummary
 
-router = create_router(tags=["billing"], dependencies=OFFICE_ROLES)
+router = CommittingRouter(tags=["billing"], dependencies=OFFICE_ROLES)
 
 
 @router.post("/billing-runs")

@@ -17,9 +17,9 @@ from serwo.catalog.schemas import (
 )
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 
-router = create_router(tags=["catalog"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["catalog"], dependencies=ANY_ROLE)
 
 ProductId = Annotated[UUID, Path(alias="productId")]
 

@@ -11,9 +11,9 @@ from serwo.checklists.schemas import (
     ChecklistTemplateUpdate,
 )
 from serwo.core.database import SessionDependency
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 
-router = create_router(tags=["checklists"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["checklists"], dependencies=ANY_ROLE)
 
 TemplateId = Annotated[UUID, Path(alias="checklistTemplateId")]
 

@@ -2,9 +2,9 @@ from serwo.auth.actor import ANY_ROLE, OWNER_ROLE, CurrentActor
 from serwo.companies import service
 from serwo.companies.schemas import CompanyResponse, CompanyUpdate
 from serwo.core.database import SessionDependency
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 
-router = create_router(tags=["company"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["company"], dependencies=ANY_ROLE)
 
 
 @router.get("/company")

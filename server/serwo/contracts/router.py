@@ -8,9 +8,9 @@ from serwo.contracts import queries, service
 from serwo.contracts.schemas import ContractCreate, ContractQuery, ContractResponse, ContractUpdate
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 
-router = create_router(tags=["contracts"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["contracts"], dependencies=ANY_ROLE)
 
 ContractId = Annotated[UUID, Path(alias="contractId")]
 

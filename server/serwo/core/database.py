@@ -95,7 +95,7 @@ def open_session(company_id: UUID = NO_COMPANY_ID) -> Iterator[Session]:
 
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
-    """Yield the request's session, and commit it before the response is sent.
+    """Yield the request's session, and roll back what `CommittingRouter` has not committed.
 
     The semaphore admits POOL_SIZE requests. Without it, requests that wait for a connection
     occupy every thread, and those that hold a connection cannot finish.
@@ -104,12 +104,10 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[Session]:
         session = create_session()
         try:
             yield session
+        finally:
             if session.in_transaction():
-                await run_in_threadpool(commit_session, session)
-        except BaseException:
-            with anyio.CancelScope(shield=True):
-                await run_in_threadpool(session.close)
-            raise
+                with anyio.CancelScope(shield=True):
+                    await run_in_threadpool(session.close)
 
 
 SessionDependency = Annotated[Session, Depends(get_session, scope="function")]

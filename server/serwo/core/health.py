@@ -5,10 +5,10 @@ from sqlalchemy import text
 
 from serwo.core.database import SessionDependency
 from serwo.core.redis_client import get_redis
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.core.schemas import ApiModel
 
-router = create_router(tags=["health"])
+router = CommittingRouter(tags=["health"])
 
 
 class HealthResponse(ApiModel):

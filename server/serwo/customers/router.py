@@ -7,12 +7,12 @@ from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.records import get_record
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.customers import service
 from serwo.customers.models import Customer
 from serwo.customers.schemas import CustomerCreate, CustomerQuery, CustomerResponse, CustomerUpdate
 
-router = create_router(tags=["customers"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["customers"], dependencies=ANY_ROLE)
 
 CustomerId = Annotated[UUID, Path(alias="customerId")]
 

@@ -1,10 +1,10 @@
 from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.dashboard import service
 from serwo.dashboard.schemas import DashboardResponse
 
-router = create_router(tags=["dashboard"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["dashboard"], dependencies=ANY_ROLE)
 
 
 @router.get("/dashboard")

@@ -7,7 +7,7 @@ from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, CurrentActor
 from serwo.core.clock import OccurredAt
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.devices import counters, readings, service
 from serwo.devices.schemas import (
     CounterReadingCreate,
@@ -22,7 +22,7 @@ from serwo.devices.schemas import (
     DeviceUpdate,
 )
 
-router = create_router(tags=["devices"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["devices"], dependencies=ANY_ROLE)
 
 DeviceId = Annotated[UUID, Path(alias="deviceId")]
 CounterId = Annotated[UUID, Path(alias="counterId")]

@@ -8,13 +8,13 @@ from serwo.auth.actor import OWNER_ROLE
 from serwo.core.database import SessionDependency
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.exports import service
 from serwo.exports.exporters import EXPORTERS, MEDIA_TYPES
 from serwo.exports.generation import get_export_path
 from serwo.exports.schemas import ExportCreate, ExportQuery, ExportResponse
 
-router = create_router(tags=["exports"], dependencies=OWNER_ROLE)
+router = CommittingRouter(tags=["exports"], dependencies=OWNER_ROLE)
 
 ExportId = Annotated[UUID, Path(alias="exportId")]
 

@@ -4,11 +4,11 @@ from fastapi import Form
 
 from serwo.auth.actor import OWNER_ROLE
 from serwo.core.database import SessionDependency
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.imports import service
 from serwo.imports.schemas import ImportRequest, ImportResult
 
-router = create_router(tags=["imports"], dependencies=OWNER_ROLE)
+router = CommittingRouter(tags=["imports"], dependencies=OWNER_ROLE)
 
 
 @router.post("/imports")

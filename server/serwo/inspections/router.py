@@ -5,11 +5,11 @@ from fastapi import Query
 from serwo.auth.actor import ANY_ROLE
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.inspections import service
 from serwo.inspections.schemas import DueDevice, DueDeviceQuery
 
-router = create_router(tags=["devices"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["devices"], dependencies=ANY_ROLE)
 
 
 @router.get("/due-devices")

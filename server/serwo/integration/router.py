@@ -9,7 +9,7 @@ from serwo.core.database import SessionDependency
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page, PageQuery
 from serwo.core.records import get_record
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.integration import api_keys, archives, feed, upserts
 from serwo.integration.models import WorkspaceArchive
 from serwo.integration.schemas import (
@@ -31,8 +31,8 @@ from serwo.integration.upsert_schemas import (
 
 ZIP_MEDIA_TYPE = "application/zip"
 
-owner_router = create_router(dependencies=OWNER_ROLE)
-main_edition_router = create_router(
+owner_router = CommittingRouter(dependencies=OWNER_ROLE)
+main_edition_router = CommittingRouter(
     prefix="/integration", dependencies=[Depends(api_keys.authenticate_api_key)]
 )
 
@@ -121,6 +121,6 @@ def upsert_products(
     return upserts.upsert_products(session, items=request.items)
 
 
-router = create_router(tags=["integration"])
+router = CommittingRouter(tags=["integration"])
 router.include_router(owner_router)
 router.include_router(main_edition_router)

@@ -7,7 +7,7 @@ from serwo.auth.actor import OFFICE_ROLES, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.records import get_record
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.invoices import (
     conversions,
     corrections,
@@ -40,7 +40,7 @@ from serwo.printing.schemas import PrintDocument
 from serwo.stock.document_queries import get_stock_document
 from serwo.stock.document_schemas import StockDocumentResponse
 
-router = create_router(tags=["invoices"], dependencies=OFFICE_ROLES)
+router = CommittingRouter(tags=["invoices"], dependencies=OFFICE_ROLES)
 
 InvoiceId = Annotated[UUID, Path(alias="invoiceId")]
 

@@ -6,7 +6,7 @@ from fastapi import Path, Query
 from serwo.auth.actor import ANY_ROLE, OWNER_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.messages import service, templates
 from serwo.messages.models import MessageTemplateKey
 from serwo.messages.schemas import (
@@ -17,7 +17,7 @@ from serwo.messages.schemas import (
     MessageTemplateUpdate,
 )
 
-router = create_router(tags=["messages"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["messages"], dependencies=ANY_ROLE)
 
 MessageId = Annotated[UUID, Path(alias="messageId")]
 TemplateKey = Annotated[MessageTemplateKey, Path(alias="templateKey")]

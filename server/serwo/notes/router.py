@@ -8,12 +8,12 @@ from serwo.core.clock import OccurredAt
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.records import get_record
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.notes import service
 from serwo.notes.models import Note
 from serwo.notes.schemas import NoteCreate, NoteQuery, NoteResponse, NoteUpdate
 
-router = create_router(tags=["notes"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["notes"], dependencies=ANY_ROLE)
 
 NoteId = Annotated[UUID, Path(alias="noteId")]
 

@@ -4,12 +4,12 @@ from fastapi import Path
 
 from serwo.auth.actor import OWNER_ROLE
 from serwo.core.database import SessionDependency
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.numbering import settings
 from serwo.numbering.models import DocumentType
 from serwo.numbering.schemas import NumberSeriesList, NumberSeriesResponse, NumberSeriesUpdate
 
-router = create_router(tags=["numbering"], dependencies=OWNER_ROLE)
+router = CommittingRouter(tags=["numbering"], dependencies=OWNER_ROLE)
 
 
 @router.get("/number-series")

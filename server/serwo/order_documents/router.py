@@ -5,7 +5,7 @@ from fastapi import Path, Response
 
 from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.messages.schemas import MessageResponse
 from serwo.messages.service import get_message
 from serwo.order_documents import emails
@@ -17,7 +17,7 @@ from serwo.orders.router import OrderId
 from serwo.printing.responses import PDF_RESPONSES, create_pdf_response
 from serwo.printing.schemas import PrintDocument
 
-router = create_router(tags=["orders"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["orders"], dependencies=ANY_ROLE)
 
 
 class OrderDocumentKind(StrEnum):

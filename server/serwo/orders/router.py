@@ -10,7 +10,7 @@ from serwo.core.database import SessionDependency
 from serwo.core.errors import ConflictError
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.orders import (
     checklists,
     details,
@@ -46,7 +46,7 @@ from serwo.orders.schemas import (
 from serwo.stock.document_queries import get_stock_document
 from serwo.stock.document_schemas import StockDocumentResponse
 
-router = create_router(tags=["orders"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["orders"], dependencies=ANY_ROLE)
 
 OrderId = Annotated[UUID, Path(alias="orderId")]
 LineId = Annotated[UUID, Path(alias="lineId")]

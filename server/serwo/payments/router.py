@@ -7,11 +7,11 @@ from serwo.auth.actor import OFFICE_ROLES, CurrentActor
 from serwo.auth.snapshot_session import SnapshotSession
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.payments import balances, open_documents, payable_queries, payables, schemas, service
 from serwo.payments.schemas import PayableResponse, PaymentNote, PaymentResponse
 
-router = create_router(tags=["payments"], dependencies=OFFICE_ROLES)
+router = CommittingRouter(tags=["payments"], dependencies=OFFICE_ROLES)
 
 PaymentId = Annotated[UUID, Path(alias="paymentId")]
 PayableId = Annotated[UUID, Path(alias="payableId")]

@@ -9,7 +9,7 @@ from serwo.core.database import SessionDependency
 from serwo.core.errors import ConflictError, RateLimitError
 from serwo.core.rate_limits import enforce_rate_limit
 from serwo.core.records import lock_record
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.orders.estimate_schemas import EstimateAnswer
 from serwo.orders.estimates import answer_estimate
 from serwo.orders.models import Order
@@ -19,7 +19,7 @@ from serwo.workspaces.router import ClientAddress
 
 ADDRESS_RATE_LIMIT = "120/minute"
 
-router = create_router(prefix=STATUS_PAGE_PREFIX, include_in_schema=False)
+router = CommittingRouter(prefix=STATUS_PAGE_PREFIX, include_in_schema=False)
 
 
 class EstimateAnswerForm(EstimateAnswer):

@@ -5,7 +5,7 @@ from fastapi import Query
 
 from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES, CurrentActor
 from serwo.core.database import SessionDependency
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.messages import service as messages
 from serwo.messages.router import MessageId, TemplateKey
 from serwo.messages.schemas import MessageCreate, MessageResponse
@@ -21,7 +21,7 @@ from serwo.reminders.schemas import (
     TemplateRenderQuery,
 )
 
-router = create_router(tags=["messages"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["messages"], dependencies=ANY_ROLE)
 
 
 @router.post("/reminders", dependencies=OFFICE_ROLES)

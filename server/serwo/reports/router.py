@@ -8,14 +8,14 @@ from serwo.companies.service import get_company
 from serwo.core.csv_files import CSV_MEDIA_TYPE
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.customers.router import CustomerId
 from serwo.printing.responses import PDF_RESPONSES, create_file_response, create_pdf_response
 from serwo.printing.schemas import PrintDocument
 from serwo.reports import costs, files, sales, schemas, service_result, service_work, settlement
 from serwo.reports.access import get_settlement_scope, require_settlement_access
 
-router = create_router(tags=["reports"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["reports"], dependencies=ANY_ROLE)
 
 ReportName = Annotated[schemas.ReportName, Path(alias="reportName")]
 ReportQuery = Annotated[schemas.ReportQuery, Query()]

@@ -6,7 +6,7 @@ from fastapi import Path, Query
 from serwo.auth.actor import ANY_ROLE, OWNER_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page, PageQuery
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.staff import passwords, queries, service
 from serwo.staff.schemas import (
     PasswordChange,
@@ -17,7 +17,7 @@ from serwo.staff.schemas import (
     UserUpdate,
 )
 
-router = create_router(tags=["users"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["users"], dependencies=ANY_ROLE)
 
 UserId = Annotated[UUID, Path(alias="userId")]
 

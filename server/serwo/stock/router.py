@@ -9,7 +9,7 @@ from serwo.catalog.schemas import ProductResponse, ProductUpdate
 from serwo.catalog.service import get_product
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page, PageQuery
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.stock import document_queries, documents, levels, posting, products, warehouses
 from serwo.stock.document_schemas import (
     StockDocumentCreate,
@@ -31,7 +31,7 @@ from serwo.stock.schemas import (
     WarehouseUpdate,
 )
 
-router = create_router(tags=["stock"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["stock"], dependencies=ANY_ROLE)
 
 WarehouseId = Annotated[UUID, Path(alias="warehouseId")]
 DocumentId = Annotated[UUID, Path(alias="stockDocumentId")]

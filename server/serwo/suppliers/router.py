@@ -7,12 +7,12 @@ from serwo.auth.actor import ANY_ROLE, OFFICE_ROLES
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
 from serwo.core.records import get_record
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.suppliers import service
 from serwo.suppliers.models import Supplier
 from serwo.suppliers.schemas import SupplierCreate, SupplierQuery, SupplierResponse, SupplierUpdate
 
-router = create_router(tags=["suppliers"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["suppliers"], dependencies=ANY_ROLE)
 
 SupplierId = Annotated[UUID, Path(alias="supplierId")]
 

@@ -1,11 +1,11 @@
 from serwo.auth.actor import CurrentActor
 from serwo.core.database import SessionDependency
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.sync import record_sets, service
 from serwo.sync.live_updates import serve_live_updates
 from serwo.sync.schemas import SyncRequest, SyncResponse, WorkingSet
 
-router = create_router(tags=["sync"])
+router = CommittingRouter(tags=["sync"])
 router.add_api_websocket_route("/events", serve_live_updates)
 
 

@@ -5,12 +5,12 @@ from fastapi import Query
 from serwo.auth.actor import ANY_ROLE, CurrentActor
 from serwo.core.database import SessionDependency
 from serwo.core.pagination import Page
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.customers.router import CustomerId
 from serwo.timeline import service
 from serwo.timeline.schemas import TimelineEntry, TimelineQuery
 
-router = create_router(tags=["timeline"], dependencies=ANY_ROLE)
+router = CommittingRouter(tags=["timeline"], dependencies=ANY_ROLE)
 
 
 @router.get("/customers/{customerId}/timeline")

@@ -7,7 +7,7 @@ from serwo.core.database import SessionDependency
 from serwo.core.errors import ForbiddenError
 from serwo.core.mail import is_mail_configured
 from serwo.core.rate_limits import enforce_rate_limit, reset_rate_limit
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.staff.codes import issue_code
 from serwo.staff.models import CodePurpose
 from serwo.workspaces import creation, sign_in
@@ -21,7 +21,7 @@ from serwo.workspaces.schemas import (
     SignInResponse,
 )
 
-router = create_router(tags=["auth"])
+router = CommittingRouter(tags=["auth"])
 
 
 async def get_client_address(request: Request) -> str:

@@ -5,7 +5,7 @@ from serwo.companies.service import get_company
 from serwo.core.database import SessionDependency
 from serwo.core.files import describe_file_response
 from serwo.core.records import lock_record
-from serwo.core.routing import create_router
+from serwo.core.routing import CommittingRouter
 from serwo.invoices.details import build_invoice_response
 from serwo.invoices.ksef import files, recording
 from serwo.invoices.ksef.recording import KsefNumberUpdate
@@ -15,7 +15,7 @@ from serwo.invoices.router import InvoiceId
 from serwo.invoices.schemas import InvoiceResponse
 from serwo.printing.responses import create_file_response
 
-router = create_router(tags=["invoices"], dependencies=OFFICE_ROLES)
+router = CommittingRouter(tags=["invoices"], dependencies=OFFICE_ROLES)
 
 
 @router.get(
