@@ -15,4 +15,4 @@ ENV PATH=/opt/serwo/bin:$PATH FILE_STORAGE_DIRECTORY=/var/lib/serwo/files
 ENV MALLOC_ARENA_MAX=1
 USER serwo
 EXPOSE 8000
-CMD ["uvicorn", "--factory", "serwo.main:create_app", "--host", "0.0.0.0", "--ws-max-size", "4096"]
+CMD ["gunicorn", "--config", "python:serwo.gunicorn_config", "--bind", "0.0.0.0:8000"]

@@ -74,7 +74,11 @@ def configure_logging() -> None:
                 "serwo": {"level": log_level},
                 "celery.apps.worker": {"level": log_level},
                 "uvicorn": {"handlers": [], "propagate": True},
-                "uvicorn.error": {"filters": [exclude_websocket_handshake]},
+                "uvicorn.error": {
+                    "handlers": [],
+                    "propagate": True,
+                    "filters": [exclude_websocket_handshake],
+                },
                 # These log URLs and exception messages. `middleware` and `job_logs` replace them.
                 "uvicorn.access": disabled_logger,
                 "celery.app.trace": disabled_logger,

@@ -15,14 +15,14 @@ from tests.support.environment import create_temporary_database
 from tests.support.processes import (
     CELERY_ARGUMENTS,
     LOOPBACK_HOST,
-    UVICORN_ARGUMENTS,
     is_listening,
     wait_until,
 )
 from tests.support.smtp import find_free_port
 
 RECOVERY_TIMEOUT_SECONDS = 300
-UVICORN_COMMAND = [sys.executable, "-m", *UVICORN_ARGUMENTS]
+# Uvicorn alone is one process, so SIGKILL ends the one that serves requests.
+UVICORN_COMMAND = [sys.executable, "-m", "uvicorn", "--factory", "serwo.main:create_app"]
 CELERY_COMMAND = [sys.executable, "-m", *CELERY_ARGUMENTS]
 # A thread pool has no child processes that would outlive SIGKILL.
 WORKER_COMMAND = [*CELERY_COMMAND, "worker", "--pool", "threads", "--concurrency", "2"]

@@ -17,7 +17,7 @@ from tests.support.smtp import find_free_port
 LOOPBACK_HOST = "127.0.0.1"
 TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.05
-UVICORN_ARGUMENTS = ["uvicorn", "--factory", "serwo.main:create_app"]
+GUNICORN_ARGUMENTS = ["gunicorn", "--config", "python:serwo.gunicorn_config"]
 CELERY_ARGUMENTS = ["celery", "--quiet", "--app", "serwo.worker"]
 
 
@@ -63,9 +63,9 @@ def run_module(arguments, *, environment=None, log_path=None):
 
 @contextmanager
 def run_live_server(*, environment=None, log_path=None):
-    """Start uvicorn and yield an anonymous HTTP client of it."""
+    """Start the API as in production, and yield an anonymous HTTP client of it."""
     port = find_free_port()
-    arguments = [*UVICORN_ARGUMENTS, "--port", str(port)]
+    arguments = [*GUNICORN_ARGUMENTS, "--bind", f"{LOOPBACK_HOST}:{port}"]
     with (
         run_module(arguments, environment=environment, log_path=log_path) as process,
         httpx2.Client(
