@@ -43,7 +43,7 @@ def create_app() -> FastAPI:
     settings = get_settings()
     configure_logging()
     app = create_api()
-    app.state.session_semaphore = anyio.Semaphore(POOL_SIZE)
+    app.state.session_semaphore = anyio.Semaphore(POOL_SIZE, fast_acquire=True)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     if settings.cors_origins:

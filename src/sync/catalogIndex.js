@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 
 import { normalizeBarcode } from '../utils/products';
-import { foldText } from '../utils/text';
+import { createSearchMatcher, foldText } from '../utils/text';
 
 function groupProducts(products, getKey) {
   const groups = new Map();
@@ -37,14 +37,11 @@ export function findProductsByCode(catalog, code) {
   return sortBy(products, 'name');
 }
 
-/** Returns the products that contain every word of `q` and satisfy `predicate`, by name. */
+/** Returns the products that match the search text `q` and satisfy `predicate`, by name. */
 export function searchProducts(catalog, { q = '', predicate }) {
-  const terms = foldText(q).split(/\s+/);
+  const matchesText = createSearchMatcher(q);
   const matchingEntries = catalog.flatMap(({ entries }) =>
-    entries.filter(
-      ({ product, searchText }) =>
-        predicate(product) && terms.every((term) => searchText.includes(term)),
-    ),
+    entries.filter(({ product, searchText }) => predicate(product) && matchesText(searchText)),
   );
   return matchingEntries
     .sort((first, second) => (first.searchText < second.searchText ? -1 : 1))

@@ -1,6 +1,8 @@
 import deburr from 'lodash/deburr';
 
 const SEPARATED_NUMBER_PATTERN = /^(PL)?[\s+().-]*\d[\d\s().-]*$/i;
+const INITIAL_LETTERS_PATTERN = /^[a-ząćęłńóśźż]{1,2}$/i;
+const WORD_SEPARATORS = ' ",„“-';
 
 export const compareNames = new Intl.Collator('pl').compare;
 
@@ -8,16 +10,24 @@ export function foldText(text) {
   return deburr(text).toLowerCase();
 }
 
-/** The server's search rule: it ignores case, diacritics and separators in numbers. */
+/**
+ * Returns a predicate of folded text that follows the server's search rule: it ignores separators
+ * in numbers, and one or two letters match only the start of a word.
+ */
+export function createSearchMatcher(searchText) {
+  const terms = foldText(searchText).split(/\s+/);
+  if (INITIAL_LETTERS_PATTERN.test(searchText)) {
+    const wordStartPattern = new RegExp(`(^|[${WORD_SEPARATORS}])${terms[0]}`);
+    return (text) => wordStartPattern.test(text);
+  }
+  const digits = SEPARATED_NUMBER_PATTERN.test(searchText) ? searchText.replace(/\D/g, '') : null;
+  return (text) =>
+    terms.every((term) => text.includes(term)) || (digits !== null && text.includes(digits));
+}
+
 export function matchesSearch(fieldValues, searchText) {
   if (!searchText) return true;
-  const recordText = foldText(fieldValues.filter(Boolean).join(' '));
-  const terms = foldText(searchText).split(/\s+/);
-  return (
-    terms.every((term) => recordText.includes(term)) ||
-    (SEPARATED_NUMBER_PATTERN.test(searchText) &&
-      recordText.includes(searchText.replace(/\D/g, '')))
-  );
+  return createSearchMatcher(searchText)(foldText(fieldValues.filter(Boolean).join(' ')));
 }
 
 /** Joins the non-empty `parts` of a row's subtitle. */

@@ -1,6 +1,7 @@
 import { NEXT_STATUSES } from '../../src/constants/orders';
 import { parseNip } from '../../src/utils/contactDetails';
 import { calculateLineAmounts, parseDecimal } from '../../src/utils/money';
+import { matchesSearch } from '../../src/utils/text';
 import vectors from '../../test-vectors/rules.json';
 
 test.each(vectors.lineAmounts)(
@@ -18,6 +19,10 @@ test.each(vectors.decimals)('the decimal "$text" is $expected', ({ text, expecte
 
 test.each(vectors.nips)('the NIP "$text" is $expected', ({ text, expected }) => {
   expect(parseNip(text)).toBe(expected);
+});
+
+test.each(vectors.searches)('"$q" matching "$text" is $expected', ({ text, q, expected }) => {
+  expect(matchesSearch([text], q)).toBe(expected);
 });
 
 test("the status flow equals the server's", () => {

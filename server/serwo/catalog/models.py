@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy import Computed, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from serwo.core.models import QuantityColumn, SortedTextColumn, TenantModel, UnitPriceColumn
@@ -20,11 +20,11 @@ class Product(TenantModel):
         Index(None, "company_id", "name", "id"),
         Index(None, "company_id", "barcode"),
         Index(
-            "ix_products_minimum",
+            "ix_products_low_stock",
             "company_id",
+            "name",
             "id",
-            postgresql_include=["min_stock", "kind"],
-            postgresql_where=text("min_stock > 0 AND NOT is_archived"),
+            postgresql_where=text("is_low_stock"),
         ),
         create_search_index("products"),
     )
@@ -39,6 +39,11 @@ class Product(TenantModel):
     cost_net: Mapped[UnitPriceColumn] = mapped_column(default=ZERO)
     vat_rate: Mapped[VatRate]
     min_stock: Mapped[QuantityColumn] = mapped_column(default=ZERO)
+    # The sum of the stock levels in all warehouses. Posting a stock document updates it.
+    total_qty: Mapped[QuantityColumn] = mapped_column(server_default="0")
+    is_low_stock: Mapped[bool] = mapped_column(
+        Computed("kind = 'part' AND NOT is_archived AND total_qty < min_stock", persisted=True)
+    )
     # The JPK_V7 goods and services group, "01" to "13".
     gtu_code: Mapped[str | None]
     # Listed in Annex 15 of the VAT Act, so a large invoice needs the split payment note.

@@ -5,7 +5,17 @@ from typing import Annotated, Any
 from zoneinfo import ZoneInfo
 
 from fastapi import Depends
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, and_, bindparam, cast, func, true
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    DateTime,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    cast,
+    func,
+    true,
+)
 
 BUSINESS_TIME_ZONE = ZoneInfo("Europe/Warsaw")
 
@@ -33,6 +43,21 @@ def build_business_date(instant: SQLColumnExpression[Any]) -> ColumnElement[date
 
 def get_day_start(day: date) -> datetime:
     return datetime.combine(day, time.min, BUSINESS_TIME_ZONE).astimezone(UTC)
+
+
+TODAY_START = bindparam(
+    "today_start", callable_=lambda: get_day_start(get_today()), type_=DateTime(timezone=True)
+)
+TOMORROW_START = bindparam(
+    "tomorrow_start",
+    callable_=lambda: get_day_start(get_today() + timedelta(days=1)),
+    type_=DateTime(timezone=True),
+)
+
+
+def match_today_instant(column: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Like `TODAY`, the bounds are evaluated on each execution."""
+    return and_(column >= TODAY_START, column < TOMORROW_START)
 
 
 def match_instant_period(

@@ -17,11 +17,21 @@ from sqlalchemy import Engine, ExecutionContext, create_engine, event
 from sqlalchemy.orm import Session
 
 from serwo.core.config import get_settings
+from serwo.core.connection_checks import register_connection_checks
 from serwo.core.tenancy import NO_COMPANY_ID, set_company_id
 
 logger = logging.getLogger(__name__)
 
 POOL_SIZE = 10
+CONNECTION_SETTINGS = (
+    "timezone=UTC",
+    # JIT compilation takes longer than any of these queries.
+    "jit=off",
+    # A Memoize node allocates its cache for the whole table, even under LIMIT.
+    "enable_memoize=off",
+    # The default describes a rotating disk.
+    "random_page_cost=1.1",
+)
 
 
 def execute_prepared(
@@ -33,7 +43,7 @@ def execute_prepared(
     """
     if not context.execution_options.get("prepare"):
         return False
-    cursor.execute(statement, parameters, prepare=True)
+    cursor.execute(statement, parameters, prepare=True, binary=True)
     return True
 
 
@@ -44,19 +54,17 @@ def get_engine() -> Engine:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=5,
-        pool_pre_ping=True,
         pool_use_lifo=True,
         hide_parameters=True,
         connect_args={
             # Never prepares automatically. `None` would also disable `execute_prepared`.
             "prepare_threshold": sys.maxsize,
-            # JIT compilation takes longer than any of these queries, and the default
-            # `random_page_cost` describes a rotating disk.
-            "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
+            "options": " ".join(f"-c {setting}" for setting in CONNECTION_SETTINGS),
             "connect_timeout": 5,
         },
     )
     event.listen(engine, "do_execute", execute_prepared)
+    register_connection_checks(engine)
     return engine
 
 

@@ -1,14 +1,23 @@
 """Keyset pagination. A cursor is the sort key of the previous page's last row."""
 
 import base64
-from collections.abc import Sequence
-from functools import cache
+from collections.abc import Mapping, Sequence
+from functools import cache, lru_cache
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exc, literal, tuple_
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    exc,
+    literal,
+    tuple_,
+)
 from sqlalchemy.orm import Session
 
 from serwo.core.errors import InvalidFieldsError, NotFoundError
@@ -17,6 +26,7 @@ from serwo.core.models import Base
 from serwo.core.schemas import ApiModel
 
 Item = TypeVar("Item", bound=ApiModel)
+SortKey = tuple[SQLColumnExpression[Any], ...]
 
 
 class PageQuery(ApiModel):
@@ -40,22 +50,33 @@ def get_type_adapter(python_type: type) -> TypeAdapter[Any]:
     return TypeAdapter(python_type)
 
 
-def bind_cursor_value(column: ColumnElement[Any], value: object) -> ColumnElement[Any]:
-    python_type: type = column.type.python_type
-    return literal(get_type_adapter(python_type).validate_python(value), column.type)
+def parse_cursor_value(parameter: BindParameter[Any], value: object) -> Any:
+    python_type: type = parameter.type.python_type
+    return get_type_adapter(python_type).validate_python(value)
+
+
+@lru_cache(maxsize=64)
+def bind_cursor(sort_key: SortKey) -> list[BindParameter[Any]]:
+    return [
+        bindparam(f"cursor_{index}", type_=column.label(None).type)
+        for index, column in enumerate(sort_key)
+    ]
 
 
 def encode_cursor(values: Sequence[Any]) -> str:
     return base64.urlsafe_b64encode(to_json(list(values))).decode()
 
 
-def decode_cursor(cursor: str, columns: Sequence[ColumnElement[Any]]) -> list[ColumnElement[Any]]:
-    """Return the values in `cursor` as bound parameters with the types of `columns`."""
+def decode_cursor(cursor: str | None, sort_key: SortKey) -> dict[str, Any]:
+    """Return the values of the parameters in `bind_cursor`, or none without a `cursor`."""
+    if not cursor:
+        return {}
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
-        return [
-            bind_cursor_value(column, value) for column, value in zip(columns, values, strict=True)
-        ]
+        return {
+            parameter.key: parse_cursor_value(parameter, value)
+            for parameter, value in zip(bind_cursor(sort_key), values, strict=True)
+        }
     except (ValueError, TypeError):
         raise InvalidCursorError from None
 
@@ -82,33 +103,54 @@ def fetch_item(
     return items[0]
 
 
-def fetch_page(
-    session: Session,
+@lru_cache(maxsize=64)
+def select_page(
     statement: Select[*tuple[Any, ...]],
-    *,
-    item_model: type[Item],
-    query: PageQuery,
-    sort_key: Sequence[SQLColumnExpression[Any]],
-    descending: bool = False,
-) -> Page[Item]:
-    """Return one page of a `statement` whose column names are the fields of `item_model`.
-
-    `sort_key` must be unique and not null, so it ends with the primary key.
-    """
+    *conditions: ColumnElement[bool],
+    sort_key: SortKey,
+    descending: bool,
+    has_cursor: bool,
+    row_count: int,
+) -> Select[*tuple[Any, ...]]:
+    """Cached by the identity of the SQL arguments, so module-level ones are combined only once."""
     key_columns: list[ColumnElement[Any]] = [
         column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
     ]
-    if query.cursor:
-        row_key = tuple_(*sort_key)
-        cursor_key = tuple_(*decode_cursor(query.cursor, key_columns))
-        statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
+    if has_cursor:
+        row_key, cursor_key = tuple_(*sort_key), tuple_(*bind_cursor(sort_key))
+        conditions += (row_key < cursor_key if descending else row_key > cursor_key,)
     ordering = [column.desc() if descending else column.asc() for column in sort_key]
     # The plan of a prepared statement depends on its limit, so the limit is part of the text.
-    limit = literal(query.limit + 1, literal_execute=True)
-    statement = statement.add_columns(*key_columns).order_by(*ordering).limit(limit)
+    limit = literal(row_count, literal_execute=True)
+    return statement.where(*conditions).add_columns(*key_columns).order_by(*ordering).limit(limit)
 
+
+def fetch_page(
+    session: Session,
+    statement: Select[*tuple[Any, ...]],
+    *conditions: ColumnElement[bool],
+    item_model: type[Item],
+    query: PageQuery,
+    sort_key: SortKey,
+    descending: bool = False,
+    parameters: Mapping[str, Any] | None = None,
+) -> Page[Item]:
+    """Return one page of a `statement` whose column names are the fields of `item_model`.
+
+    `sort_key` must be unique and not null, so it ends with the primary key. `parameters` holds
+    the values of the named parameters in `conditions`.
+    """
+    page_statement = select_page(
+        statement,
+        *conditions,
+        sort_key=sort_key,
+        descending=descending,
+        has_cursor=bool(query.cursor),
+        row_count=query.limit + 1,
+    )
+    cursor_values = decode_cursor(query.cursor, sort_key)
     try:
-        result = session.execute(statement)
+        result = session.execute(page_statement, {**(parameters or {}), **cursor_values})
     except exc.DataError:
         if query.cursor:
             raise InvalidCursorError from None

@@ -4,8 +4,9 @@ from collections.abc import Iterable, Mapping
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal, text
+from sqlalchemy import ColumnElement, SQLColumnExpression, any_, literal, text
 from sqlalchemy.orm import Session
+from sqlalchemy.types import UserDefinedType
 
 from serwo.core.errors import NotFoundError
 from serwo.core.models import Base, TenantModel
@@ -15,9 +16,20 @@ from serwo.core.tenancy import get_company_id
 Record = TypeVar("Record", bound=TenantModel)
 
 
+class IdArrayText(UserDefinedType[str]):
+    """A UUID array in its text form, "{id,id}". The driver converts a list far more slowly."""
+
+    cache_ok = True
+    render_bind_cast = True
+
+    def get_col_spec(self, **_options: Any) -> str:
+        return "UUID[]"
+
+
 def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Bind `ids` as one array. `in_` binds each value, which is slow for thousands."""
-    return column == any_(literal(list(ids), ARRAY(Uuid())))
+    array_text = "{" + ",".join([record_id.hex for record_id in ids]) + "}"
+    return column == any_(literal(array_text, IdArrayText()))
 
 
 def get_record(session: Session, model: type[Record], record_id: UUID) -> Record:

@@ -17,6 +17,9 @@ from sqlalchemy import (
 from sqlalchemy.orm import MappedColumn, mapped_column
 
 SEPARATED_NUMBER_PATTERN = re.compile(r"(PL)?[\s+().-]*[0-9][0-9\s().-]*", re.IGNORECASE)
+INITIAL_LETTERS_PATTERN = re.compile(r"[a-ząćęłńóśźż]{1,2}", re.IGNORECASE)
+# Folding turns the Polish opening quotation mark into commas.
+WORD_SEPARATORS = ' ",-'
 
 
 def create_search_column(*column_names: str) -> MappedColumn[str]:
@@ -44,6 +47,9 @@ def build_like_pattern(term: str) -> str:
 
 def build_pattern_groups(search_text: str) -> list[list[str]]:
     """Return alternative groups of LIKE patterns. A row must match all patterns of one group."""
+    if INITIAL_LETTERS_PATTERN.fullmatch(search_text):
+        # Within a word, so few letters match most rows, and no trigram index finds them.
+        return [[f"{search_text}%"], *([f"%{item}{search_text}%"] for item in WORD_SEPARATORS)]
     groups = [[build_like_pattern(term) for term in search_text.split() or [""]]]
     if SEPARATED_NUMBER_PATTERN.fullmatch(search_text):
         groups.append([build_like_pattern(re.sub(r"[^0-9]", "", search_text))])

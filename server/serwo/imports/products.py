@@ -9,6 +9,7 @@ from serwo.catalog.models import Product, ProductKind
 from serwo.catalog.schemas import ProductCreate, ProductUpdate
 from serwo.companies.service import get_company
 from serwo.core.fields import QuantityInput
+from serwo.core.money import ZERO
 from serwo.core.priced_lines import DEFAULT_UNIT
 from serwo.core.records import match_ids
 from serwo.core.schemas import OMITTED
@@ -19,7 +20,7 @@ from serwo.imports.rows import Column, Problem, Row, complete_new_rows, list_acc
 from serwo.imports.storage import fetch_stored_records, store_rows
 from serwo.stock.models import StockLevel
 from serwo.stock.opening_stock import post_opening_stock
-from serwo.stock.posting import lock_product_costs
+from serwo.stock.posting import lock_products
 
 
 def create_number_column(names: str) -> Column:
@@ -100,14 +101,16 @@ def import_products(session: Session, rows: Sequence[Row], *, dry_run: bool) -> 
     match_rows(rows, fetch_stored_records(session, Product, PRODUCT_COLUMNS), PRODUCT_MATCH_RULES)
     matched_ids = [row.record_id for row in rows if row.stored_record]
     if not dry_run:
-        lock_product_costs(session, match_ids(Product.id, matched_ids))
+        lock_products(session, match_ids(Product.id, matched_ids))
     stock_totals = fetch_stock_totals(session, matched_ids)
 
     defaults = {"unit": DEFAULT_UNIT, "vat_rate": get_company(session).default_vat_rate}
     for row in list_accepted_rows(rows):
         apply_stock_rules(row, stock_total=stock_totals.get(row.record_id))
         if row.stored_record is None:
-            row.values = defaults | row.values
+            # Stored at once, so that posting the opening stock need not rewrite each product.
+            total_qty = row.values.get("opening_stock", ZERO)
+            row.values = {**defaults, **row.values, "total_qty": total_qty}
     complete_new_rows(rows, ProductCreate)
 
     if not dry_run:

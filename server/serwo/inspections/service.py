@@ -1,6 +1,6 @@
 from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, Date, Select, and_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from serwo.core.clock import get_today
@@ -14,25 +14,27 @@ from serwo.orders.models import Order
 from serwo.orders.transitions import OPEN_STATUSES
 
 DEFAULT_LEAD_TIME = timedelta(days=30)
+DEFAULT_DATE_TO = bindparam(
+    "default_date_to", callable_=lambda: get_today() + DEFAULT_LEAD_TIME, type_=Date()
+)
 
 
 def match_due_device(date_to: date | None = None) -> ColumnElement[bool]:
     """The statement must join `Customer`."""
-    date_to = date_to or get_today() + DEFAULT_LEAD_TIME
-    return and_(Device.next_service_date <= date_to, ~Device.is_archived, ~Customer.is_archived)
+    is_due = Device.next_service_date <= (date_to or DEFAULT_DATE_TO)
+    return and_(is_due, ~Device.is_archived, ~Customer.is_archived)
 
 
-def count_devices_awaiting_order(session: Session) -> int:
+def select_due_device_count() -> Select[int]:
     """Count the due devices that have no open inspection order."""
     open_inspections = select(Order.id).where(
         Order.device_id == Device.id, Order.is_inspection, Order.status.in_(OPEN_STATUSES)
     )
-    statement = (
+    return (
         select(func.count(Device.id))
         .join(Customer, Customer.id == Device.customer_id)
         .where(match_due_device(), ~open_inspections.exists())
     )
-    return session.scalars(statement).one()
 
 
 def list_due_devices(session: Session, *, query: DueDeviceQuery) -> Page[DueDevice]:

@@ -17,8 +17,8 @@ def import_models() -> None:
         import_module(".".join([*package_names, "models"]))
 
 
-def upgrade_database(engine: Engine) -> None:
+def upgrade_database(engine: Engine, revision: str = "head") -> None:
     config = Config()
     config.set_main_option("script_location", "serwo:migrations")
     config.attributes["engine"] = engine
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)

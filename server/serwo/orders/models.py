@@ -90,18 +90,12 @@ class Order(TenantModel):
             "id",
             postgresql_where=text("has_uninvoiced_lines"),
         ),
-        # Covers the dashboard's counts.
+        # Covers the dashboard's counts of overdue orders.
         Index(
             "ix_orders_unfinished",
             "company_id",
             "status",
-            postgresql_include=[
-                "created_at",
-                "scheduled_at",
-                "finished_at",
-                "closed_at",
-                "due_date",
-            ],
+            "due_date",
             postgresql_where=text("finished_at IS NULL"),
         ),
         Index(

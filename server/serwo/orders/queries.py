@@ -1,6 +1,6 @@
 """Order lists: filters, search and sorting."""
 
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from typing import Any
 
 from sqlalchemy import (
@@ -19,7 +19,13 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from serwo.auth.models import User
-from serwo.core.clock import get_today, match_date_period, match_instant_period
+from serwo.core.clock import (
+    TODAY,
+    get_day_start,
+    match_date_period,
+    match_instant_period,
+    match_today_instant,
+)
 from serwo.core.joined_search import JoinedSearch, SearchSource
 from serwo.core.pagination import Page, fetch_page, get_item_columns
 from serwo.core.schemas import ApiModel
@@ -34,15 +40,6 @@ ORDER_SEARCH = JoinedSearch(
     SearchSource(Order.device_id, select(Device.id), Device.search_text),
     SearchSource(Order.id, select(Order.id), Order.search_text),
 )
-EQUALITY_FILTERS = {
-    "technician_id",
-    "customer_id",
-    "device_id",
-    "contract_id",
-    "location",
-    "is_inspection",
-}
-PERIOD_FILTERS = ("date_from", "date_to", "scheduled_from", "scheduled_to", "is_today")
 # A null date sorts last.
 SORT_COLUMNS: dict[OrderSort, SQLColumnExpression[Any]] = {
     OrderSort.NEWEST: Order.created_at,
@@ -79,31 +76,36 @@ def select_orders(item_model: type[ApiModel]) -> Select[*tuple[Any, ...]]:
 
 
 SELECT_ORDER_SUMMARIES = select_orders(OrderSummary)
+PREPARED_ORDER_SUMMARIES = SELECT_ORDER_SUMMARIES.execution_options(prepare=True)
 
+IS_DATED_TODAY = or_(
+    match_today_instant(Order.created_at),
+    match_today_instant(Order.scheduled_at),
+    match_today_instant(Order.finished_at),
+    match_today_instant(Order.closed_at),
+    Order.due_date == TODAY,
+)
+IS_OVERDUE = and_(Order.due_date < TODAY, Order.status.in_(UNFINISHED_STATUSES))
 
-def match_dated_today() -> ColumnElement[bool]:
-    """Match orders created, scheduled, due or finished today."""
-    today = get_today()
-    return or_(
-        match_instant_period(Order.created_at, today, today),
-        match_instant_period(Order.scheduled_at, today, today),
-        match_instant_period(Order.finished_at, today, today),
-        match_instant_period(Order.closed_at, today, today),
-        Order.due_date == today,
-    )
-
-
-def match_today() -> ColumnElement[bool]:
-    is_overdue = and_(Order.due_date < get_today(), Order.status.in_(UNFINISHED_STATUSES))
-    return or_(is_overdue, match_dated_today())
-
-
-def match_uninvoiced() -> ColumnElement[bool]:
-    return and_(
+# Each condition applies if the `OrderQuery` field of its name differs from its default.
+CONDITIONS_BY_FIELD: dict[str, ColumnElement[bool]] = {
+    "status": Order.status.in_(bindparam("status", literal_execute=True)),
+    "technician_id": Order.technician_id == bindparam("technician_id"),
+    "customer_id": Order.customer_id == bindparam("customer_id"),
+    "device_id": Order.device_id == bindparam("device_id"),
+    "contract_id": Order.contract_id == bindparam("contract_id"),
+    "location": Order.location == bindparam("location"),
+    "is_inspection": Order.is_inspection == bindparam("is_inspection", literal_execute=True),
+    "is_scheduled": (
+        Order.scheduled_at.is_not(None) == bindparam("is_scheduled", literal_execute=True)
+    ),
+    "is_today": or_(IS_OVERDUE, IS_DATED_TODAY),
+    "is_uninvoiced": and_(
         Order.status.in_([OrderStatus.DONE, OrderStatus.HANDED_OVER]),
         Order.coverage == OrderCoverage.PAID,
         Order.has_uninvoiced_lines,
-    )
+    ),
+}
 
 
 def match_order_period(date_from: date | None, date_to: date | None) -> ColumnElement[bool]:
@@ -118,35 +120,41 @@ def match_order_period(date_from: date | None, date_to: date | None) -> ColumnEl
     )
 
 
-def build_order_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
-    values = query.model_dump(include=EQUALITY_FILTERS, exclude_none=True, by_alias=False)
-    conditions = [getattr(Order, name) == value for name, value in values.items()]
-    if query.status:
-        conditions.append(Order.status.in_(bindparam(None, query.status, literal_execute=True)))
+def match_created_until_last(condition: ColumnElement[bool], date_to: date) -> ColumnElement[bool]:
+    """Implied by `condition`. It spares a list of a past period from reading every newer order."""
+    period_end = get_day_start(date_to + timedelta(days=1))
+    later_matches = select(Order.created_at).where(condition, Order.created_at > period_end)
+    # OFFSET 0 keeps PostgreSQL from finding the maximum by that same scan.
+    last_created_at = select(func.max(later_matches.offset(0).subquery().c.created_at))
+    return Order.created_at <= func.coalesce(last_created_at.scalar_subquery(), period_end)
+
+
+def build_period_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
+    conditions = []
     if query.date_from or query.date_to:
-        conditions.append(match_order_period(query.date_from, query.date_to))
+        is_in_period = match_order_period(query.date_from, query.date_to)
+        conditions.append(is_in_period)
+        if query.date_to:
+            conditions.append(match_created_until_last(is_in_period, query.date_to))
     if query.scheduled_from or query.scheduled_to:
         conditions.append(
             match_instant_period(Order.scheduled_at, query.scheduled_from, query.scheduled_to)
         )
-    if query.is_scheduled is not None:
-        is_scheduled = Order.scheduled_at.is_not(None)
-        conditions.append(is_scheduled if query.is_scheduled else ~is_scheduled)
-    if query.is_today:
-        conditions.append(match_today())
-    if query.is_uninvoiced:
-        conditions.append(match_uninvoiced())
     return conditions
 
 
 def list_orders(session: Session, *, query: OrderQuery) -> Page[OrderSummary]:
-    conditions = build_order_conditions(query)
-    if query.q:
-        conditions.append(ORDER_SEARCH.match_text(session, query.q))
-    has_period = any(getattr(query, name) for name in PERIOD_FILTERS)
+    values = query.model_dump(include={*CONDITIONS_BY_FIELD}, exclude_defaults=True, by_alias=False)
+    search = ORDER_SEARCH.build_filter(session, query.q)
+    period_conditions = build_period_conditions(query)
+    needs_own_plan = period_conditions or query.is_today or search.is_broad
     return fetch_page(
         session,
-        SELECT_ORDER_SUMMARIES.where(*conditions).execution_options(prepare=not has_period),
+        SELECT_ORDER_SUMMARIES if needs_own_plan else PREPARED_ORDER_SUMMARIES,
+        *(CONDITIONS_BY_FIELD[name] for name in values),
+        *period_conditions,
+        search.condition,
+        parameters=values | search.parameters,
         item_model=OrderSummary,
         query=query,
         sort_key=(SORT_COLUMNS[query.sort], Order.id),

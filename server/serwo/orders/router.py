@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Form, Path, Query
+from fastapi import Depends, Form, Path
 from fastapi.responses import FileResponse
 
 from serwo.auth.actor import ANY_ROLE, CurrentActor
@@ -10,6 +10,7 @@ from serwo.core.database import SessionDependency
 from serwo.core.errors import ConflictError
 from serwo.core.files import describe_file_response
 from serwo.core.pagination import Page
+from serwo.core.query_parser import QueryParser
 from serwo.core.routing import CommittingRouter
 from serwo.orders import (
     checklists,
@@ -52,11 +53,12 @@ OrderId = Annotated[UUID, Path(alias="orderId")]
 LineId = Annotated[UUID, Path(alias="lineId")]
 PhotoId = Annotated[UUID, Path(alias="photoId")]
 EstimateId = Annotated[UUID, Path(alias="estimateId")]
+ORDER_QUERY_PARSER = QueryParser(OrderQuery)
 
 
-@router.get("/orders")
+@router.get("/orders", openapi_extra=ORDER_QUERY_PARSER.openapi_extra)
 def list_orders(
-    session: SessionDependency, query: Annotated[OrderQuery, Query()]
+    session: SessionDependency, query: Annotated[OrderQuery, Depends(ORDER_QUERY_PARSER)]
 ) -> Page[OrderSummary]:
     return queries.list_orders(session, query=query)
 

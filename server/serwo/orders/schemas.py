@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, WithJsonSchema
 
 from serwo.catalog.models import ProductKind
 from serwo.contracts.models import VisitPeriod
@@ -134,7 +134,10 @@ class OrderQuery(PageQuery):
     is_inspection: bool | None = None
     is_today: bool = Field(default=False, description="Only the dashboard's orders of today.")
     is_uninvoiced: bool = Field(default=False, description="Only finished, unbilled work.")
-    sort: OrderSort = OrderSort.NEWEST
+    # Written inline, because `QueryParser` adds no component to the OpenAPI file.
+    sort: Annotated[OrderSort, WithJsonSchema({"type": "string", "enum": [*OrderSort]})] = (
+        OrderSort.NEWEST
+    )
 
 
 class OrderSummary(ApiModel):

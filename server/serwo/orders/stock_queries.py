@@ -39,6 +39,11 @@ SELECT_PENDING_ISSUES = (
         StockDocument.order_id.is_not(None),
     )
 )
+SELECT_OLDEST_PENDING_ISSUES = (
+    SELECT_PENDING_ISSUES.order_by(StockDocument.created_at)
+    .limit(MAX_PENDING_ISSUE_COUNT)
+    .execution_options(prepare=True)
+)
 
 
 def build_issued_qty_column() -> Label[Decimal]:
@@ -81,5 +86,4 @@ def fetch_pending_issues_by_order_id(
 
 def list_pending_stock_issues(session: Session) -> list[PendingStockIssue]:
     """Return the oldest orders whose WZ could not be posted, for the dashboard."""
-    statement = SELECT_PENDING_ISSUES.order_by(StockDocument.created_at)
-    return fetch_pending_issues(session, statement.limit(MAX_PENDING_ISSUE_COUNT))
+    return fetch_pending_issues(session, SELECT_OLDEST_PENDING_ISSUES)

@@ -6,7 +6,7 @@ from enum import StrEnum
 from sqlalchemy import ColumnElement, Integer, case, literal, type_coerce
 from sqlalchemy.orm import InstrumentedAttribute
 
-from serwo.core.clock import get_today
+from serwo.core.clock import TODAY, get_today
 from serwo.invoices.models import Invoice
 from serwo.payments.models import Payable
 
@@ -36,7 +36,7 @@ def get_due_date_column(model: DocumentModel) -> InstrumentedAttribute[date]:
 
 
 def match_overdue_document(model: DocumentModel) -> ColumnElement[bool]:
-    return (model.balance > 0) & (get_due_date_column(model) < get_today())
+    return (model.balance > 0) & (get_due_date_column(model) < TODAY)
 
 
 def build_days_overdue(model: DocumentModel) -> ColumnElement[int]:

@@ -1,9 +1,8 @@
 """Payments, refunds and reversals. An entry's amount never changes and no entry is deleted."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
@@ -27,17 +26,16 @@ PAYMENT_SEARCH = JoinedSearch(
 )
 
 
-def select_payments() -> Select[*tuple[Any, ...]]:
-    return (
-        select(
-            *get_item_columns(Payment, PaymentResponse),
-            func.coalesce(Invoice.number, Payable.doc_number).label("document_number"),
-            func.coalesce(Invoice.buyer_name, Supplier.name).label("party_name"),
-        )
-        .outerjoin_from(Payment, Invoice, Invoice.id == Payment.invoice_id)
-        .outerjoin(Payable, Payable.id == Payment.payable_id)
-        .outerjoin(Supplier, Supplier.id == Payable.supplier_id)
+SELECT_PAYMENTS = (
+    select(
+        *get_item_columns(Payment, PaymentResponse),
+        func.coalesce(Invoice.number, Payable.doc_number).label("document_number"),
+        func.coalesce(Invoice.buyer_name, Supplier.name).label("party_name"),
     )
+    .outerjoin_from(Payment, Invoice, Invoice.id == Payment.invoice_id)
+    .outerjoin(Payable, Payable.id == Payment.payable_id)
+    .outerjoin(Supplier, Supplier.id == Payable.supplier_id)
+)
 
 
 def list_payments(session: Session, *, query: PaymentQuery) -> Page[PaymentResponse]:
@@ -46,11 +44,13 @@ def list_payments(session: Session, *, query: PaymentQuery) -> Page[PaymentRespo
         conditions.append(Payment.invoice_id == query.invoice_id)
     if query.payable_id:
         conditions.append(Payment.payable_id == query.payable_id)
-    if query.q:
-        conditions.append(PAYMENT_SEARCH.match_text(session, query.q))
+    search = PAYMENT_SEARCH.build_filter(session, query.q)
     return fetch_page(
         session,
-        select_payments().where(*conditions),
+        SELECT_PAYMENTS,
+        *conditions,
+        search.condition,
+        parameters=search.parameters,
         item_model=PaymentResponse,
         query=query,
         sort_key=(Payment.date, Payment.created_at, Payment.id),
@@ -59,8 +59,9 @@ def list_payments(session: Session, *, query: PaymentQuery) -> Page[PaymentRespo
 
 
 def get_payment(session: Session, *, payment_id: UUID) -> PaymentResponse:
-    statement = select_payments()
-    return fetch_item(session, statement, PaymentResponse, model=Payment, record_id=payment_id)
+    return fetch_item(
+        session, SELECT_PAYMENTS, PaymentResponse, model=Payment, record_id=payment_id
+    )
 
 
 def post_payment(session: Session, payment: Payment, *, actor: Actor) -> Payment:

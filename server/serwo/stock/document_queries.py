@@ -127,11 +127,11 @@ def list_stock_documents(
     session: Session, *, actor: Actor, query: StockDocumentQuery
 ) -> Page[StockDocumentSummary]:
     conditions = build_document_conditions(query)
-    if query.q:
-        conditions.append(DOCUMENT_SEARCH.match_text(session, query.q))
+    search = DOCUMENT_SEARCH.build_filter(session, query.q)
     return fetch_page(
         session,
-        select_documents(actor).where(*conditions),
+        select_documents(actor).where(*conditions, search.condition),
+        parameters=search.parameters,
         item_model=StockDocumentSummary,
         query=query,
         sort_key=(StockDocument.created_at, StockDocument.id),

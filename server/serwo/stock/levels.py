@@ -3,14 +3,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, and_, func, or_, select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import Select, SQLColumnExpression, func, or_, select
+from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
 from serwo.auth.models import User
 from serwo.catalog.costs import filter_cost_columns
-from serwo.catalog.models import Product, ProductKind
-from serwo.core.pagination import Page, PageQuery, fetch_page
+from serwo.catalog.models import Product
+from serwo.core.pagination import Page, PageQuery, SortKey, fetch_items, fetch_page
 from serwo.core.records import get_record
 from serwo.core.search import match_search_text
 from serwo.stock.models import StockDocument, StockLevel, StockMovement, Warehouse
@@ -20,28 +20,25 @@ from serwo.stock.schemas import (
     StockMovementResponse,
     StockQuantities,
     StockQuantitiesQuery,
+    WarehouseBalance,
+    WarehouseBalances,
 )
 from serwo.stock.warehouses import get_issuing_warehouse
 
-SummedLevel = aliased(StockLevel)
 
-# The quantity in all warehouses of the enclosing statement's product.
-TOTAL_QTY = (
-    select(func.coalesce(func.sum(SummedLevel.qty), 0))
-    .where(SummedLevel.product_id == Product.id)
-    .correlate(Product)
-    .scalar_subquery()
-)
-IS_LOW = and_(
-    Product.kind == ProductKind.PART,
-    ~Product.is_archived,
-    Product.min_stock > 0,  # Skips the subquery for products that have no minimum.
-    Product.min_stock > TOTAL_QTY,
-)
-
-
-def count_low_stock_products(session: Session) -> int:
-    return session.scalars(select(func.count(Product.id)).where(IS_LOW)).one()
+def get_warehouse_balances(session: Session, *, actor: Actor) -> WarehouseBalances:
+    stock_value = func.sum(func.round(StockLevel.qty * Product.cost_net, 2))
+    statement = (
+        select(
+            StockLevel.warehouse_id,
+            func.count().label("product_count"),
+            *filter_cost_columns(actor, stock_value.label("stock_value")),
+        )
+        .join_from(StockLevel, Product, Product.id == StockLevel.product_id)
+        .where(StockLevel.qty > 0)
+        .group_by(StockLevel.warehouse_id)
+    )
+    return WarehouseBalances(items=fetch_items(session, statement, WarehouseBalance))
 
 
 def select_product_stock(actor: Actor, qty: SQLColumnExpression[Any]) -> Select[*tuple[Any, ...]]:
@@ -52,8 +49,8 @@ def select_product_stock(actor: Actor, qty: SQLColumnExpression[Any]) -> Select[
         Product.unit,
         Product.min_stock,
         qty.label("qty"),
-        TOTAL_QTY.label("total_qty"),
-        IS_LOW.label("is_low"),
+        Product.total_qty,
+        Product.is_low_stock.label("is_low"),
         *filter_cost_columns(actor, (Product.cost_net * qty).label("stock_value")),
     ).select_from(Product)
 
@@ -81,14 +78,14 @@ def select_stock_levels(actor: Actor, query: StockLevelQuery) -> Select[*tuple[A
 def list_stock_levels(
     session: Session, *, actor: Actor, query: StockLevelQuery
 ) -> Page[StockLevelResponse]:
-    sort_key: list[SQLColumnExpression[Any]] = [Product.name, Product.id]
+    sort_key: SortKey = (Product.name, Product.id)
     if query.is_low and not query.warehouse_id:
-        statement = select_product_stock(actor, TOTAL_QTY)
+        statement = select_product_stock(actor, Product.total_qty)
     else:
         statement = select_stock_levels(actor, query)
-        sort_key += [Warehouse.name, Warehouse.id]
+        sort_key += (Warehouse.name, Warehouse.id)
     if query.is_low:
-        statement = statement.where(IS_LOW)
+        statement = statement.where(Product.is_low_stock)
     if query.product_id:
         statement = statement.where(Product.id == query.product_id)
     if query.q:

@@ -12,7 +12,7 @@ from serwo.core.priced_lines import MAX_LINE_COUNT
 from serwo.core.records import match_ids
 from serwo.stock.drafts import DraftLine, add_draft
 from serwo.stock.models import StockDocument, StockDocumentType, StockLevel
-from serwo.stock.posting import lock_product_costs, post_stock_document
+from serwo.stock.posting import post_stock_document, select_locked_costs
 from serwo.stock.warehouses import get_main_warehouse
 
 OPENING_STOCK_NOTE = "Bilans otwarcia"
@@ -25,7 +25,7 @@ def post_opening_stock(session: Session, *, quantities: Mapping[UUID, Decimal]) 
     """
     product_ids = [product_id for product_id, qty in quantities.items() if qty > 0]
     # All product locks precede the number counter's, which the first PZ takes.
-    costs = lock_product_costs(session, match_ids(Product.id, product_ids))
+    costs = dict(session.execute(select_locked_costs(match_ids(Product.id, product_ids))).all())
     labour_ids = select(Product.id).where(Product.kind == ProductKind.LABOUR)
     skipped_ids = {*session.scalars(labour_ids), *session.scalars(select(StockLevel.product_id))}
     lines = [

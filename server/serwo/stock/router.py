@@ -25,6 +25,7 @@ from serwo.stock.schemas import (
     StockMovementResponse,
     StockQuantities,
     StockQuantitiesQuery,
+    WarehouseBalances,
     WarehouseCreate,
     WarehouseQuery,
     WarehouseResponse,
@@ -39,35 +40,33 @@ DocumentId = Annotated[UUID, Path(alias="stockDocumentId")]
 
 @router.get("/warehouses")
 def list_warehouses(
-    session: SessionDependency, actor: CurrentActor, query: Annotated[WarehouseQuery, Query()]
+    session: SessionDependency, query: Annotated[WarehouseQuery, Query()]
 ) -> Page[WarehouseResponse]:
-    return warehouses.list_warehouses(session, actor=actor, query=query)
+    return warehouses.list_warehouses(session, query=query)
 
 
 @router.post("/warehouses", status_code=201, dependencies=OWNER_ROLE)
-def create_warehouse(
-    session: SessionDependency, actor: CurrentActor, request: WarehouseCreate
-) -> WarehouseResponse:
+def create_warehouse(session: SessionDependency, request: WarehouseCreate) -> WarehouseResponse:
     warehouse = warehouses.create_warehouse(session, request=request)
-    return warehouses.get_warehouse(session, actor=actor, warehouse_id=warehouse.id)
+    return warehouses.get_warehouse(session, warehouse_id=warehouse.id)
 
 
 @router.get("/warehouses/{warehouseId}")
-def get_warehouse(
-    session: SessionDependency, actor: CurrentActor, warehouse_id: WarehouseId
-) -> WarehouseResponse:
-    return warehouses.get_warehouse(session, actor=actor, warehouse_id=warehouse_id)
+def get_warehouse(session: SessionDependency, warehouse_id: WarehouseId) -> WarehouseResponse:
+    return warehouses.get_warehouse(session, warehouse_id=warehouse_id)
 
 
 @router.patch("/warehouses/{warehouseId}", dependencies=OWNER_ROLE)
 def update_warehouse(
-    session: SessionDependency,
-    actor: CurrentActor,
-    warehouse_id: WarehouseId,
-    request: WarehouseUpdate,
+    session: SessionDependency, warehouse_id: WarehouseId, request: WarehouseUpdate
 ) -> WarehouseResponse:
     warehouses.update_warehouse(session, warehouse_id=warehouse_id, request=request)
-    return warehouses.get_warehouse(session, actor=actor, warehouse_id=warehouse_id)
+    return warehouses.get_warehouse(session, warehouse_id=warehouse_id)
+
+
+@router.get("/warehouse-balances")
+def get_warehouse_balances(session: SessionDependency, actor: CurrentActor) -> WarehouseBalances:
+    return levels.get_warehouse_balances(session, actor=actor)
 
 
 @router.get("/stock-levels")

@@ -37,8 +37,16 @@ class WarehouseResponse(ApiModel):
     technician_id: UUID | None
     technician_name: str | None
     is_archived: bool
+
+
+class WarehouseBalance(ApiModel):
+    warehouse_id: UUID
     product_count: int
     stock_value: Money | None = RESTRICTED
+
+
+class WarehouseBalances(ApiModel):
+    items: list[WarehouseBalance] = Field(description="One for each warehouse that holds stock.")
 
 
 class StockLevelQuery(PageQuery):

@@ -1,15 +1,11 @@
 """Warehouses and vans."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from serwo.auth.actor import Actor
 from serwo.auth.models import User
-from serwo.catalog.costs import filter_cost_columns
-from serwo.catalog.models import Product
 from serwo.core.errors import ConflictError, InvalidFieldsError
 from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
 from serwo.core.records import (
@@ -24,34 +20,19 @@ from serwo.core.search import match_search_text
 from serwo.stock.models import StockLevel, Warehouse
 from serwo.stock.schemas import WarehouseCreate, WarehouseQuery, WarehouseResponse, WarehouseUpdate
 
-
-def select_warehouses(actor: Actor) -> Select[*tuple[Any, ...]]:
-    is_in_warehouse = (StockLevel.warehouse_id == Warehouse.id) & (StockLevel.qty > 0)
-    product_count = select(func.count(StockLevel.id)).where(is_in_warehouse)
-    stock_value = (
-        select(func.coalesce(func.sum(func.round(StockLevel.qty * Product.cost_net, 2)), 0))
-        .join_from(StockLevel, Product, Product.id == StockLevel.product_id)
-        .where(is_in_warehouse)
-    )
-    return select(
-        *get_item_columns(Warehouse, WarehouseResponse),
-        User.name.label("technician_name"),
-        product_count.label("product_count"),
-        *filter_cost_columns(actor, stock_value.label("stock_value")),
-    ).outerjoin_from(Warehouse, User, User.id == Warehouse.technician_id)
+SELECT_WAREHOUSES = select(
+    *get_item_columns(Warehouse, WarehouseResponse), User.name.label("technician_name")
+).outerjoin_from(Warehouse, User, User.id == Warehouse.technician_id)
 
 
-def get_warehouse(session: Session, *, actor: Actor, warehouse_id: UUID) -> WarehouseResponse:
-    statement = select_warehouses(actor)
+def get_warehouse(session: Session, *, warehouse_id: UUID) -> WarehouseResponse:
     return fetch_item(
-        session, statement, WarehouseResponse, model=Warehouse, record_id=warehouse_id
+        session, SELECT_WAREHOUSES, WarehouseResponse, model=Warehouse, record_id=warehouse_id
     )
 
 
-def list_warehouses(
-    session: Session, *, actor: Actor, query: WarehouseQuery
-) -> Page[WarehouseResponse]:
-    statement = select_warehouses(actor).where(Warehouse.is_archived == query.is_archived)
+def list_warehouses(session: Session, *, query: WarehouseQuery) -> Page[WarehouseResponse]:
+    statement = SELECT_WAREHOUSES.where(Warehouse.is_archived == query.is_archived)
     if query.q:
         folded_name = func.fold_search_text(Warehouse.name).collate("default")
         statement = statement.where(match_search_text(folded_name, query.q))

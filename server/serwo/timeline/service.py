@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
 from serwo.auth.models import Role
-from serwo.core.pagination import Page, decode_cursor, fetch_page
+from serwo.core.pagination import Page, bind_cursor, fetch_page
 from serwo.core.records import get_record
 from serwo.core.search import match_search_text
 from serwo.customers.models import Customer
@@ -19,14 +19,14 @@ SORT_KEY_NAMES = ("date", "occurred_at", "id")
 def limit_to_page(source: EntrySelect, query: TimelineQuery) -> EntrySelect:
     """Keep the rows of `source` that can be on the page, so that only their lines are read."""
     columns = source.selected_columns
-    sort_key = [columns[name] for name in SORT_KEY_NAMES]
+    sort_key = tuple(columns[name] for name in SORT_KEY_NAMES)
     if query.q:
         search_column = func.fold_search_text(
             func.concat_ws(" ", columns.title, columns.description)
         )
         source = source.where(match_search_text(search_column, query.q))
     if query.cursor:
-        source = source.where(tuple_(*sort_key) < tuple_(*decode_cursor(query.cursor, sort_key)))
+        source = source.where(tuple_(*sort_key) < tuple_(*bind_cursor(sort_key)))
     return source.order_by(*(column.desc() for column in sort_key)).limit(query.limit + 1)
 
 
@@ -51,9 +51,10 @@ def list_timeline_entries(
 
     return fetch_page(
         session,
-        select(entries).params(customer_id=customer_id).execution_options(prepare=not query.q),
+        select(entries).execution_options(prepare=not query.q),
+        parameters={"customer_id": customer_id},
         item_model=TimelineEntry,
         query=query,
-        sort_key=[entries.c[name] for name in SORT_KEY_NAMES],
+        sort_key=tuple(entries.c[name] for name in SORT_KEY_NAMES),
         descending=True,
     )

@@ -48,7 +48,8 @@ RULES_BY_AREA = {
     "catalogue and stock": {
         STAFF: """
             list_products get_product list_product_units get_catalog find_barcode_matches
-            list_warehouses get_warehouse list_stock_levels get_stock_quantities
+            list_warehouses get_warehouse get_warehouse_balances
+            list_stock_levels get_stock_quantities
             list_stock_movements list_stock_documents get_stock_document list_suppliers get_supplier
         """,
         OFFICE: """

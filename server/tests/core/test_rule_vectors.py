@@ -6,9 +6,12 @@ from pathlib import Path
 
 import pytest
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy import func, select
 
+from serwo.core.database import open_session
 from serwo.core.fields import OptionalNip, QuantityInput
 from serwo.core.money import PriceMode, VatRate, calculate_line_amounts
+from serwo.core.search import match_search_text
 
 VECTORS = json.loads((Path(__file__).parents[3] / "test-vectors" / "rules.json").read_bytes())
 
@@ -43,3 +46,12 @@ def test_decimal_matches_vector(vector):
 @pytest.mark.parametrize("vector", VECTORS["nips"])
 def test_nip_matches_vector(vector):
     assert parse_field(OptionalNip, vector["text"]) == vector["expected"]
+
+
+@pytest.mark.usefixtures("server_environment")
+@pytest.mark.parametrize("vector", VECTORS["searches"])
+def test_search_matches_vector(vector):
+    is_match = match_search_text(func.fold_search_text(vector["text"]), vector["q"])
+
+    with open_session() as session:
+        assert session.scalar(select(is_match)) is vector["expected"]

@@ -102,3 +102,10 @@ def test_import_refuses_product(owner_client, line, column_name, expected_code):
     result = import_products(owner_client, line)
 
     assert read_problems(result["errors"]) == [(2, column_name, expected_code)]
+
+
+def test_opening_stock_counts_towards_minimum(owner_client):
+    header = "SKU;Nazwa;Cena netto;Stan minimalny;Stan"
+    import_lines(owner_client, "products", header, "T1;Toner;90;5;5", "B1;Bęben;90;5;4")
+
+    assert read_items(owner_client.get("/stock-levels?isLow=true"), "totalQty") == ["4"]

@@ -115,3 +115,9 @@ def test_pages_return_each_tied_order_once(office_client, sort):
 
 def test_list_refuses_invalid_cursor(office_client):
     assert read_field_errors(office_client.get("/orders?cursor=abc")) == {"cursor": "invalid"}
+
+
+def test_invalid_filters_are_refused_by_name(office_client):
+    response = office_client.get("/orders?status=new&status=lost&technicianId=x")
+
+    assert read_field_errors(response) == {"status.1": "invalid", "technicianId": "invalid"}

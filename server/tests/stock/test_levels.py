@@ -1,7 +1,5 @@
 import pytest
 
-from serwo.core.database import open_session
-from serwo.stock.levels import count_low_stock_products
 from tests.factories.stock import (
     create_product,
     create_stocked_product,
@@ -47,8 +45,15 @@ def test_low_stock_of_warehouse_shows_its_quantities(office_client, van, product
 
 
 def test_low_stock_count_matches_filter(office_client, products):
-    with open_session(office_client.company_id) as session:
-        assert count_low_stock_products(session) == 2
+    assert read_json(office_client.get("/dashboard"))["lowStockCount"] == 2
+
+
+def test_raised_minimum_makes_product_low(office_client):
+    product = create_stocked_product(office_client, 2, name="Toner")
+
+    read_json(office_client.patch(f"/products/{product['id']}", json={"minStock": "3"}))
+
+    assert list_levels(office_client, isLow=True) == [("Toner", None, "2")]
 
 
 def test_product_has_one_level_per_warehouse(office_client, products):

@@ -7,6 +7,7 @@ from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_stat
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
+from serwo.catalog.models import Product
 from serwo.core.database import open_session
 from serwo.orders.models import Order
 from serwo.stock.models import StockDocument, StockLevel, StockMovement
@@ -134,6 +135,14 @@ class StockMachine(RuleBasedStateMachine):
 
         assert levels == dict(expected)
         assert min(levels.values()) >= 0
+
+    @invariant()
+    def check_product_totals_equal_levels(self):
+        expected = Counter()
+        for level in self.fetch_rows(StockLevel):
+            expected[level.product_id] += level.qty
+
+        assert {row.id: row.total_qty for row in self.fetch_rows(Product)} == dict(expected)
 
     @invariant()
     def check_numbers_are_gapless(self):

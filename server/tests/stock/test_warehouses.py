@@ -1,3 +1,5 @@
+from operator import itemgetter
+
 import pytest
 
 from tests.factories.stock import create_stocked_product, create_van, get_main_warehouse
@@ -38,12 +40,19 @@ def test_list_searches_without_diacritics(owner_client):
 def test_each_warehouse_has_its_own_value(owner_client):
     create_stocked_product(owner_client, 3)
     create_stocked_product(owner_client, 2)
-    create_stocked_product(owner_client, 1, create_van(owner_client))
+    van = create_van(owner_client)
+    create_stocked_product(owner_client, 1, van)
 
-    response = owner_client.get("/warehouses")
+    balances = read_json(owner_client.get("/warehouse-balances"))["items"]
 
-    assert read_items(response, "stockValue") == ["100.00", "20.00"]
-    assert read_items(response, "productCount") == [2, 1]
+    assert sorted(balances, key=itemgetter("productCount")) == [
+        {"warehouseId": van["id"], "productCount": 1, "stockValue": "20.00"},
+        {
+            "warehouseId": get_main_warehouse(owner_client)["id"],
+            "productCount": 2,
+            "stockValue": "100.00",
+        },
+    ]
 
 
 def test_technician_has_at_most_one_van(owner_client, technician_client):

@@ -1,6 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy';
 
-import { createWarehouse, listWarehouses, updateWarehouse } from '../../services/api/stock';
+import {
+  createWarehouse,
+  getWarehouseBalances,
+  listWarehouses,
+  updateWarehouse,
+} from '../../services/api/stock';
 import { MAX_PAGE_SIZE } from '../../sync/prefetchWorkingSet';
 import { usePagedList } from '../common/usePagedList';
 import { useSaveRecord } from '../common/useSaveRecord';
@@ -11,9 +17,18 @@ export function useWarehouseList(filters) {
     entity: 'warehouse',
     filters: { ...filters, limit: MAX_PAGE_SIZE },
     fetchPage: listWarehouses,
-    relatedEntities: ['stockLevel', 'user'],
+    relatedEntities: ['user'],
   });
   return { ...list, items: list.items && sortBy(list.items, ({ isMain }) => !isMain) };
+}
+
+/** Returns the product count and stock value of each warehouse that holds stock. */
+export function useWarehouseBalances() {
+  return useQuery({
+    queryKey: ['stockLevel', 'balances'],
+    queryFn: getWarehouseBalances,
+    meta: { entities: ['product'] },
+  }).data?.items;
 }
 
 export function useSaveWarehouse(warehouse) {

@@ -17,6 +17,11 @@ export function updateWarehouse(warehouseId, body) {
   return sendRequest('PATCH', '/warehouses/{warehouseId}', { path: { warehouseId }, body });
 }
 
+/** @returns {Promise<Schemas['WarehouseBalances']>} */
+export function getWarehouseBalances() {
+  return sendRequest('GET', '/warehouse-balances');
+}
+
 /** @returns {Promise<Schemas['Page_StockLevelResponse_']>} */
 export function listStockLevels(query) {
   return sendRequest('GET', '/stock-levels', { query });

@@ -23,7 +23,7 @@ import { useDisclosure } from '../../../hooks/common/useDisclosure';
 import { useSearch } from '../../../hooks/common/useSearch';
 import { useScanAction } from '../../../hooks/scanner/useScanAction';
 import { useStockLevelList } from '../../../hooks/stock/useStockLevels';
-import { useWarehouseList } from '../../../hooks/stock/useWarehouses';
+import { useWarehouseBalances } from '../../../hooks/stock/useWarehouses';
 import { useHasRole } from '../../../stores/sessionStore';
 import { spacing } from '../../../themes';
 import { formatMoney, formatQuantity } from '../../../utils/formatNumbers';
@@ -62,10 +62,10 @@ function StockLevelRow({ level, showsWarehouse }) {
 
 function StockTotals({ warehouseId }) {
   const { t } = useTranslation('stock');
-  const warehouses = useWarehouseList().items?.filter(
-    ({ id }) => !warehouseId || id === warehouseId,
+  const balances = useWarehouseBalances()?.filter(
+    (balance) => !warehouseId || balance.warehouseId === warehouseId,
   );
-  const itemCount = sumBy(warehouses, 'productCount');
+  const itemCount = sumBy(balances, 'productCount');
   if (itemCount === 0) return null;
   return (
     <Row gap="md" align="stretch" style={styles.totals}>
@@ -79,7 +79,7 @@ function StockTotals({ warehouseId }) {
         icon="cash-multiple"
         tone="primary"
         label={t('netValue')}
-        value={formatMoney(sumMoney(warehouses.map(({ stockValue }) => stockValue)))}
+        value={formatMoney(sumMoney(balances.map(({ stockValue }) => stockValue)))}
       />
     </Row>
   );

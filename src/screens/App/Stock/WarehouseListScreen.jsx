@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, IconButton, ListRow, PagedList, Row, Screen } from '../../../components';
 import { OWNER_ROLES } from '../../../constants/roles';
 import { useArchiveSearch } from '../../../hooks/common/useArchive';
-import { useWarehouseList } from '../../../hooks/stock/useWarehouses';
+import { useWarehouseBalances, useWarehouseList } from '../../../hooks/stock/useWarehouses';
 import { useHasRole } from '../../../stores/sessionStore';
 import { formatMoney } from '../../../utils/formatNumbers';
 import { getWarehouseIcon } from '../../../utils/stock';
@@ -16,9 +16,11 @@ export default function WarehouseListScreen({ navigation }) {
   const canEdit = useHasRole(OWNER_ROLES);
   const { filters, headerProps, clearFilters } = useArchiveSearch();
   const [editor, setEditor] = useState(null);
+  const balances = useWarehouseBalances();
 
   function renderWarehouse(warehouse) {
-    const { id, name, technicianName, productCount, stockValue, isArchived } = warehouse;
+    const { id, name, technicianName, isArchived } = warehouse;
+    const balance = balances?.find(({ warehouseId }) => warehouseId === id);
     return (
       <Row gap="none">
         <Column fill>
@@ -27,8 +29,8 @@ export default function WarehouseListScreen({ navigation }) {
             title={name}
             subtitle={joinDetails(
               technicianName && abbreviateName(technicianName),
-              t('itemCount', { count: productCount }),
-              stockValue && formatMoney(stockValue),
+              balances && t('itemCount', { count: balance?.productCount ?? 0 }),
+              balance?.stockValue && formatMoney(balance.stockValue),
             )}
             trailing={canEdit ? null : undefined}
             onPress={

@@ -1,0 +1,24 @@
+-- Two parts with a minimum of 3. One has 2 pieces in each of two warehouses.
+INSERT INTO companies (
+    id, workspace_code, is_demo, last_active_at, name, legal_form, vat_filing, default_vat_rate,
+    default_price_mode, payment_term_days, has_cash_register, created_at
+) VALUES (
+    gen_random_uuid(), 'kopiarki', false, now(), 'Kopiarki', 'company', 'monthly', '23',
+    'net', 14, false, now()
+);
+
+INSERT INTO warehouses (id, company_id, name, is_main, is_van, is_archived, created_at)
+SELECT gen_random_uuid(), id, 'Magazyn', is_main, NOT is_main, false, now()
+FROM companies, unnest(ARRAY[true, false]) AS is_main;
+
+INSERT INTO products (
+    id, company_id, kind, sku, name, unit, price_net, cost_net, vat_rate, min_stock,
+    is_split_payment, is_archived, created_at
+)
+SELECT gen_random_uuid(), id, 'part', sku, 'Toner', 'szt.', 30, 20, '23', 3, false, false, now()
+FROM companies, unnest(ARRAY['STOCKED', 'NEVER-RECEIVED']) AS sku;
+
+INSERT INTO stock_levels (id, company_id, product_id, warehouse_id, qty, created_at)
+SELECT gen_random_uuid(), company_id, products.id, warehouses.id, 2, now()
+FROM products JOIN warehouses USING (company_id)
+WHERE sku = 'STOCKED';
