@@ -67,12 +67,13 @@ export function startSync(workspace, signal) {
     await retryMutations(failedMutations.map(({ id }) => id));
     requestFlush();
   }
+  const requestServerErrorRetry = createRetryScheduler(retryAfterServerErrors, signal);
 
   const reconnectSocket = startLiveUpdates({
     signal,
     onSubscribe() {
       synchronizeAll();
-      retryAfterServerErrors();
+      requestServerErrorRetry();
     },
     onUnauthorized: requestSessionRefresh,
     onChanges(changes) {
