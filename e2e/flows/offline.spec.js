@@ -27,6 +27,14 @@ async function openAppOffline(openApp) {
   return page;
 }
 
+async function addCustomer(page, { name, email = '' }) {
+  await clickTab(page, 'Customers');
+  await clickButton(page, 'New customer');
+  await page.getByLabel('Name or company').fill(name);
+  await page.getByLabel('E-mail').fill(email);
+  await clickButton(page, 'Save customer');
+}
+
 async function addDevice(page, kind) {
   await clickTab(page, 'Devices');
   await clickButton(page, 'New device');
@@ -102,10 +110,7 @@ test('a customer, device and order created offline are linked and numbered on sy
 }) => {
   const page = await openAppOffline(openApp);
 
-  await clickTab(page, 'Customers');
-  await clickButton(page, 'New customer');
-  await page.getByLabel('Name or company').fill('Jan Lis');
-  await clickButton(page, 'Save customer');
+  await addCustomer(page, { name: 'Jan Lis' });
   await addDevice(page, 'Kocioł');
   await clickButton(page, 'New order');
   await page.getByLabel('Fault description').fill('No hot water');
@@ -165,11 +170,7 @@ test('a new customer whose e-mail address is refused can be sent without it', as
   openApp,
 }) => {
   const page = await openAppOffline(openApp);
-  await clickTab(page, 'Customers');
-  await clickButton(page, 'New customer');
-  await page.getByLabel('Name or company').fill('Jan Lis');
-  await page.getByLabel('E-mail').fill('jan@firma.local');
-  await clickButton(page, 'Save customer');
+  await addCustomer(page, { name: 'Jan Lis', email: 'jan@firma.local' });
   await addDevice(page, 'Kocioł');
   await page.getByText('Offline. 2 changes will sync later.').last().waitFor();
   await page.reload();
