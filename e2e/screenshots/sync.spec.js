@@ -34,6 +34,16 @@ defineScenes('sync', [
     },
   },
   {
+    name: 'restored-order',
+    async steps({ page, navigate, t }) {
+      await navigate('OrderEditor');
+      await page.getByLabel(t('orders:fields.faultDescription')).fill('Nie ładuje baterii.');
+      await page.reload();
+      await navigate('OrderEditor');
+      await page.getByText(t('sync:draftRestored')).waitFor();
+    },
+  },
+  {
     name: 'restored-stock-document',
     async steps({ page, api, navigate, t }) {
       const { items } = await api.get('/stock-docs', { status: 'draft' });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
 import { drawSignature, SIGNATURE_PATH } from '../support/orders';
-import { addOrder, buildOrderLine } from '../support/records';
+import { addCustomer, addOrder, buildOrderLine } from '../support/records';
 import { addProduct, addWarehouse } from '../support/stock';
 
 /** Opens `route`. `restartOnRoute` terminates the app and opens the route again. */
@@ -24,6 +24,45 @@ function waitForNoDrafts({ keyValueStorage }) {
     expect((await keyValueStorage.getAllKeys()).join()).not.toContain(':draft:'),
   );
 }
+
+describe.each([
+  { route: 'OrderEditor', label: 'Fault description' },
+  { route: 'CustomerEditor', label: 'Name or company' },
+  { route: 'DeviceEditor', label: 'Model' },
+])('a new record in $route', ({ route, label }) => {
+  async function typeAndRestart() {
+    const { adapters, restartOnRoute } = await openRoute('technician', route);
+    await fillField(label, 'Typed text');
+    await restartOnRoute();
+    return adapters;
+  }
+
+  test('is restored after termination', async () => {
+    await typeAndRestart();
+
+    expect(await screen.findByDisplayValue('Typed text')).toBeOnTheScreen();
+  });
+
+  test('is deleted by a confirmed Discard', async () => {
+    const adapters = await typeAndRestart();
+
+    await pressControl('Close');
+    await pressControl('Discard');
+
+    await waitForNoDrafts(adapters);
+  });
+});
+
+test("a new order's input is not restored for another customer", async () => {
+  const [customer, otherCustomer] = [addCustomer(), addCustomer({ name: 'Jan Lis' })];
+  const { adapters } = await openRoute('technician', 'OrderEditor', { customer });
+  await fillField('Fault description', 'Typed text');
+
+  await restartApp(adapters);
+  await navigate('OrderEditor', { customer: otherCustomer });
+
+  expect(await screen.findByLabelText('Fault description')).toHaveDisplayValue('');
+});
 
 describe('a typed note', () => {
   async function typeNote(order = addOrder()) {

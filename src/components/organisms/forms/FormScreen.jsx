@@ -3,12 +3,14 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { showSnackbar } from '../../../stores/feedbackStore';
+import RestoredDraftNotice from '../../molecules/RestoredDraftNotice';
 import Screen from '../layout/Screen';
 import FormBody from './FormBody';
 
 /**
- * An editor screen for a `form` from `useForm`. After a successful submit it shows `successMessage`
- * and calls `onSubmitted(result)`, or goes back. `footer` sits above the submit button.
+ * An editor screen for a `form` from `useForm` or `useDraftForm`. After a successful submit it shows
+ * `successMessage` and calls `onSubmitted(result)`, or goes back. `footer` sits above the submit
+ * button.
  */
 export default function FormScreen({
   form,
@@ -21,7 +23,7 @@ export default function FormScreen({
   ...screenProps
 }) {
   const navigation = useNavigation();
-  useDiscardGuard(form.dirty && !form.isSubmitting && !form.submission);
+  useDiscardGuard(form.dirty && !form.isSubmitting && !form.submission, form.discardDraft);
 
   // Navigation waits for the render that turns the discard guard off.
   const leaveScreen = useEffectEvent((result) => {
@@ -41,6 +43,7 @@ export default function FormScreen({
         needsConnection={needsConnection}
         footer={footer}
       >
+        {form.isRestored && <RestoredDraftNotice />}
         {children}
       </FormBody>
     </Screen>

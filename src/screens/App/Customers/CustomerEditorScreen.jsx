@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { CustomerFields, FormScreen, QueryBoundary } from '../../../components';
-import { useForm } from '../../../hooks/common/useForm';
+import { useDraftForm } from '../../../hooks/common/useDraft';
 import { useCustomer, useCustomerWrites } from '../../../hooks/customers/useCustomers';
 import { getInitialValues } from '../../../utils/formValues';
 import { customerSchema, EMPTY_CUSTOMER } from '../../../validation/customers';
 
 function CustomerForm({ customer, onSubmit, ...screenProps }) {
   const { t } = useTranslation('customers');
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey: customer ? null : 'newCustomer',
     initialValues: getInitialValues(EMPTY_CUSTOMER, customer),
     validationSchema: customerSchema,
     onSubmit,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CustomerPickerField, DeviceFields, FormScreen, QueryBoundary } from '../../../components';
+import { useDraftForm } from '../../../hooks/common/useDraft';
 import { useForm } from '../../../hooks/common/useForm';
 import { useDevice, useDeviceWrites } from '../../../hooks/devices/useDevices';
 import { getInitialValues } from '../../../utils/formValues';
@@ -12,7 +13,8 @@ function NewDeviceForm({ initialCustomer = null, serial = '' }) {
   const { t } = useTranslation('devices');
   const navigation = useNavigation();
   const { createDevice } = useDeviceWrites();
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey: ['newDevice', initialCustomer?.id, serial].join(':'),
     initialValues: { ...EMPTY_DEVICE, serial, customer: initialCustomer },
     validationSchema: newDeviceSchema,
     onSubmit: ({ customer, ...values }) => createDevice(customer, values),

@@ -28,6 +28,7 @@ function NewOrderForm({ initialValues, onSubmitted }) {
       title={t('new')}
       submitLabel={t('create')}
       successMessage={t('created')}
+      draftKey={['newOrder', initialValues.customer?.id, initialValues.device?.id].join(':')}
       initialValues={{ ...EMPTY_ORDER, technicianId, ...initialValues }}
       onSubmit={submitOrder}
       onSubmitted={onSubmitted}

@@ -11,7 +11,7 @@ import {
 } from '../../../../components';
 import { LOCATION_ICONS, ORDER_PRIORITIES, UNSTARTED_STATUSES } from '../../../../constants/orders';
 import { OFFICE_ROLES } from '../../../../constants/roles';
-import { useForm } from '../../../../hooks/common/useForm';
+import { useDraftForm } from '../../../../hooks/common/useDraft';
 import { useHasRole } from '../../../../stores/sessionStore';
 import { orderSchema } from '../../../../validation/orders';
 import CoverageField from './CoverageField';
@@ -23,6 +23,7 @@ export default function OrderForm({
   isNew,
   orderId,
   status = 'new',
+  draftKey,
   initialValues,
   onSubmit,
   ...screenProps
@@ -30,7 +31,7 @@ export default function OrderForm({
   const { t } = useTranslation('orders');
   const canAssign = useHasRole(OFFICE_ROLES);
   const faultRef = useRef(null);
-  const form = useForm({ initialValues, validationSchema: orderSchema, onSubmit });
+  const form = useDraftForm({ draftKey, initialValues, validationSchema: orderSchema, onSubmit });
   const { customer, fault, location, scheduledAt } = form.values;
   const isMobile = location === 'mobile';
 
