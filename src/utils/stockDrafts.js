@@ -65,7 +65,7 @@ export function stepLine(draft, line, delta) {
     : removeLine(draft, line);
 }
 
-/** The server receives a PZ line without `unitCost` at the product's average cost. */
+/** The server receives a PZ line without `unitCost` at the product's average cost, which may be 0. */
 export function countUnpricedLines({ type, lines }) {
-  return type === 'PZ' ? lines.filter(({ unitCost }) => !unitCost).length : 0;
+  return type === 'PZ' ? lines.filter(({ unitCost }) => !Number(unitCost)).length : 0;
 }

@@ -84,6 +84,16 @@ describe('document editor', () => {
     expect(await screen.findByText('PZ/1/2027 posted')).toBeOnTheScreen();
   });
 
+  test('a saved PZ with a zero price asks before it is posted from its card', async () => {
+    const document = addDocument({ type: 'PZ', lines: [buildLine({ unitCost: '0.00' })] });
+    await openDocument('StockDocumentDetail', document);
+
+    await pressControl('Post');
+
+    await screen.findByText('1 item has no purchase price');
+    expect(server.listCalls('post_stock_document')).toEqual([]);
+  });
+
   test('a 500-line stocktake mounts few rows', async () => {
     await openStocktakeEditor(500);
 
@@ -255,6 +265,17 @@ describe('catalogue and warehouses', () => {
 
     await screen.findByText('Supplier saved');
     expect(server.listRecords('/suppliers')).toMatchObject([{ name: 'Hurtownia Omega' }]);
+  });
+
+  test('a warehouse shows its item count and stock value', async () => {
+    const warehouseId = addWarehouse().id;
+    server.setHandler('get_warehouse_balances', () => ({
+      items: [{ warehouseId, productCount: 2, stockValue: '40.00' }],
+    }));
+
+    await renderApp({ route: 'Warehouses' });
+
+    expect(await screen.findByText('2 items · 40,00 zł')).toBeOnTheScreen();
   });
 
   test('archiving a warehouse that holds stock explains the refusal', async () => {

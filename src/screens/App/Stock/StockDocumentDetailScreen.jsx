@@ -23,6 +23,7 @@ import { confirmDeletion, showError, showSnackbar } from '../../../stores/feedba
 import { useHasRole } from '../../../stores/sessionStore';
 import { formatUnitQuantity } from '../../../utils/stock';
 import { joinDetails } from '../../../utils/text';
+import { confirmUnpricedLines } from './confirmUnpricedLines';
 import { describeLine } from './describeLine';
 import DocumentSummary from './Detail/DocumentSummary';
 import PayableAction from './Detail/PayableAction';
@@ -65,6 +66,12 @@ function DocumentDetail({ document, onRefresh }) {
     });
   }
 
+  // The prices on an order's return cannot be edited.
+  async function confirmAndPostDocument() {
+    if (orderId || (await confirmUnpricedLines(document))) postDocument();
+    else openEditor();
+  }
+
   async function deleteDraft() {
     const isConfirmed = await confirmDeletion({ title: t('deleteTitle') });
     if (!isConfirmed) return;
@@ -79,11 +86,8 @@ function DocumentDetail({ document, onRefresh }) {
 
   return (
     <Screen
-      title={number ?? t(`types.${type}`)}
-      subtitle={joinDetails(
-        t(isDraft ? 'statuses.draft' : `types.${type}`),
-        t('itemCount', { count: lines.length }),
-      )}
+      title={number ?? t('statuses.draft')}
+      subtitle={joinDetails(t(`types.${type}`), t('itemCount', { count: lines.length }))}
       actions={[
         canPost &&
           !orderId && { icon: 'pencil-outline', label: t('editDraft'), onPress: openEditor },
@@ -122,7 +126,7 @@ function DocumentDetail({ document, onRefresh }) {
             icon="check"
             label={t('post')}
             isLoading={posting.isPending}
-            onPress={postDocument}
+            onPress={confirmAndPostDocument}
           />
         </ActionBar>
       )}

@@ -17,9 +17,9 @@ import { useStockDocument } from '../../../hooks/stock/useStockDocuments';
 import { useStockDraft } from '../../../hooks/stock/useStockDraft';
 import { useWarehouseList } from '../../../hooks/stock/useWarehouses';
 import { useIsOffline } from '../../../stores/connectionStore';
-import { requestConfirmation, showSnackbar } from '../../../stores/feedbackStore';
-import { countUnpricedLines } from '../../../utils/stockDrafts';
+import { showSnackbar } from '../../../stores/feedbackStore';
 import { joinDetails } from '../../../utils/text';
+import { confirmUnpricedLines } from './confirmUnpricedLines';
 import DraftDetails from './Editor/DraftDetails';
 import DraftLines from './Editor/DraftLines';
 import PostingRefusal from './PostingRefusal';
@@ -48,14 +48,7 @@ function DocumentEditor({ document, opensDetail }) {
   const postDraft = (confirmedLevels) => submission.mutate({ isPosting: true, confirmedLevels });
 
   async function confirmAndPostDraft() {
-    const count = countUnpricedLines(draft);
-    const confirmation = {
-      title: t('unpriced.title', { count }),
-      message: t('unpriced.message'),
-      confirmLabel: t('unpriced.confirm'),
-      cancelLabel: t('unpriced.cancel'),
-    };
-    if (count === 0 || (await requestConfirmation(confirmation))) postDraft();
+    if (await confirmUnpricedLines(draft)) postDraft();
   }
 
   return (
