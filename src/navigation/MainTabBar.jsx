@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '../components';
+import { FittedText, Icon, Touchable } from '../components';
 import { radius } from '../themes';
 import { useStyles } from '../themes/useStyles';
 
@@ -25,9 +25,9 @@ export default function MainTabBar({ tabs, state, navigation, insets }) {
             <View style={[styles.indicator, isActive && styles.activeIndicator]}>
               <Icon name={tab.icon} size={24} color={color} />
             </View>
-            <Text variant="smallStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <FittedText variant="smallStrong" color={color}>
               {t(tab.labelKey)}
-            </Text>
+            </FittedText>
           </Touchable>
         );
       })}

@@ -91,7 +91,7 @@ describe('imports', () => {
     await chooseFile();
 
     expect(await screen.findByText('Row 3 · Jan Lis')).toBeOnTheScreen();
-    expect(screen.getByText(/^NIP „123”: This NIP is not valid/)).toBeOnTheScreen();
+    expect(screen.getByText(/^NIP “123”: This NIP is not valid/)).toBeOnTheScreen();
   });
 
   test('an unreadable file says what to do', async () => {

@@ -34,7 +34,7 @@ const createStyles = ({ colors }) =>
       gap: spacing.xs,
       paddingLeft: 15,
       paddingRight: 14,
-      paddingVertical: spacing.xs,
+      paddingVertical: 10,
       borderRadius: radius.input,
       borderWidth: 1,
       borderColor: colors.outline,

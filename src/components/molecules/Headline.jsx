@@ -1,4 +1,5 @@
 import Column from '../atoms/Column';
+import FittedText from '../atoms/FittedText';
 import Row from '../atoms/Row';
 import Text from '../atoms/Text';
 
@@ -12,9 +13,7 @@ export default function Headline({ label, value, badge }) {
         </Text>
         {badge}
       </Row>
-      <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-      </Text>
+      <FittedText variant="display">{value}</FittedText>
     </Column>
   );
 }

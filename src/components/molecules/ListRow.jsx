@@ -9,6 +9,8 @@ import SplitRow from '../atoms/SplitRow';
 import SyncMark from '../atoms/SyncMark';
 import Text from '../atoms/Text';
 
+const countLines = (text) => text.split('\n').length;
+
 /**
  * A row of a list or card. One with `onPress` ends in a chevron, unless `trailing` is given.
  * `badge` sits under the texts, which then keep the row's whole width.
@@ -38,7 +40,7 @@ export default function ListRow({
           <SyncMark syncState={syncState} />
         </Row>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={countLines(subtitle) + 1}>
             {subtitle}
           </Text>
         )}

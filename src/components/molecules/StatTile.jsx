@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../themes';
 import Card from '../atoms/Card';
+import FittedText from '../atoms/FittedText';
 import Icon from '../atoms/Icon';
 import Row from '../atoms/Row';
 import Text from '../atoms/Text';
@@ -21,13 +22,9 @@ export default function StatTile({ icon, tone, label, value, caption, onPress })
             {label}
           </Text>
         </Row>
-        <Text
-          variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'bodyStrong' : 'title'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <FittedText variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'bodyStrong' : 'title'}>
           {value}
-        </Text>
+        </FittedText>
         {Boolean(caption) && (
           <Text variant="caption" color="textSecondary">
             {caption}

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { callPhone, navigateToAddress } from '../../../services/externalApps';
 import Button from '../../atoms/Button';
-import Row from '../../atoms/Row';
+import ButtonRow from '../../molecules/ButtonRow';
 
 /** Call and Navigate, where there is a `phone` or an `address`, followed by `children`. */
 export default function ContactButtons({ phone, address, style, children }) {
   const { t } = useTranslation();
   if (!phone && !address && !children) return null;
   return (
-    <Row wrap align="stretch" style={[styles.row, style]}>
+    <ButtonRow style={style}>
       {Boolean(phone) && (
         <Button
           fill
@@ -32,9 +31,6 @@ export default function ContactButtons({ phone, address, style, children }) {
         />
       )}
       {children}
-    </Row>
+    </ButtonRow>
   );
 }
-
-// Three buttons fit a card on a 360 pt screen. With larger text, the last one wraps.
-const styles = StyleSheet.create({ row: { columnGap: 6, rowGap: 6 } });

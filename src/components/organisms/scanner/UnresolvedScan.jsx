@@ -5,7 +5,7 @@ import { MAX_LENGTHS } from '../../../validation/rules';
 import Button from '../../atoms/Button';
 import Card from '../../atoms/Card';
 import IconButton from '../../atoms/IconButton';
-import Row from '../../atoms/Row';
+import ButtonRow from '../../molecules/ButtonRow';
 import ErrorNotice from '../../molecules/ErrorNotice';
 import ListRow from '../../molecules/ListRow';
 import Notice from '../../molecules/Notice';
@@ -88,7 +88,7 @@ export default function UnresolvedScan({
       {isOffline && <Notice tone="amber" icon="cloud-off-outline" text={t('onlyDownloaded')} />}
       {code.length <= MAX_LENGTHS.code && (
         <Section isMinor title={t('createNew')}>
-          <Row align="stretch">{createActions.filter(Boolean).map(renderCreateAction)}</Row>
+          <ButtonRow>{createActions.filter(Boolean).map(renderCreateAction)}</ButtonRow>
         </Section>
       )}
     </>

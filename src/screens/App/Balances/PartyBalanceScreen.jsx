@@ -37,7 +37,7 @@ export default function PartyBalanceScreen({ navigation, route }) {
       subtitle={t(`${ledger}.title`)}
       actions={[
         customerId && {
-          icon: 'account-outline',
+          icon: 'card-account-details-outline',
           label: t('receivables.openCustomer'),
           onPress: () => navigation.navigate('CustomerDetail', { customerId }),
         },

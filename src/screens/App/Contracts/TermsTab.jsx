@@ -35,7 +35,7 @@ export default function TermsTab({ contract, onRefresh }) {
       <ContractTerms contract={contract} />
       <Card isList>
         <ListRow
-          icon="account-outline"
+          icon="card-account-details-outline"
           title={contract.customerName}
           subtitle={t('customers:customer')}
           onPress={() => navigation.navigate('CustomerDetail', { customerId })}

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Row, Text, Touchable } from '../../../components';
+import { FittedText, Row, Text, Touchable } from '../../../components';
 import { radius, spacing } from '../../../themes';
 import { useStyles } from '../../../themes/useStyles';
 
@@ -33,9 +33,9 @@ export default function StatusCounts({ counts, onSelect }) {
             <Text variant="headline" color="onHeader">
               {count}
             </Text>
-            <Text variant="small" color="onHeaderSecondary" numberOfLines={1} adjustsFontSizeToFit>
+            <FittedText variant="small" color="onHeaderSecondary">
               {label}
-            </Text>
+            </FittedText>
           </Touchable>
         );
       })}

@@ -29,7 +29,7 @@ export default function DeviceSummary({ device, onEnterReadings }) {
       </Card>
       <Card isList>
         <ListRow
-          icon="account-outline"
+          icon="card-account-details-outline"
           title={device.customerName}
           subtitle={t('owner')}
           onPress={() => navigation.navigate('CustomerDetail', { customerId })}

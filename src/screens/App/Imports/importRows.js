@@ -12,7 +12,8 @@ function describeProblem({ code, columnName, field, value, otherRowNumber }) {
     otherRowNumber,
     defaultValue: getFieldErrorMessage(code),
   });
-  const subject = [columnName ?? (field && getFieldName(field)), value && `„${value}”`]
+  const quotedValue = value && i18n.t('imports:quotedValue', { value });
+  const subject = [columnName ?? (field && getFieldName(field)), quotedValue]
     .filter(Boolean)
     .join(' ');
   return subject ? `${subject}: ${message}` : message;

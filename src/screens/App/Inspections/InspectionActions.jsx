@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, ListRow, MessageButton, OrderStatusBadge, Row } from '../../../components';
+import { Button, ButtonRow, ListRow, MessageButton, OrderStatusBadge } from '../../../components';
 import { useCreateInspection } from '../../../hooks/inspections/useInspections';
 import { showError, showSnackbar } from '../../../stores/feedbackStore';
 import { spacing } from '../../../themes';
@@ -44,7 +44,7 @@ export default function InspectionActions({ device, openOrder, canRemind }) {
 
   if (openOrder) return <OpenOrderRow order={openOrder} />;
   return (
-    <Row align="stretch" style={styles.buttons}>
+    <ButtonRow style={styles.buttons}>
       {canRemind && (
         <MessageButton
           label={t('due.remind')}
@@ -61,7 +61,7 @@ export default function InspectionActions({ device, openOrder, canRemind }) {
         label={t('due.createOrder')}
         onPress={createOrderOnce}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 

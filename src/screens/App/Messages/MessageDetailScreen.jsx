@@ -29,7 +29,7 @@ function RelatedRecords({ message }) {
   return (
     <Card isList>
       <ListRow
-        icon="account-outline"
+        icon="card-account-details-outline"
         title={message.customerName}
         subtitle={formatRecipient(message)}
         onPress={() => navigation.navigate('CustomerDetail', { customerId })}

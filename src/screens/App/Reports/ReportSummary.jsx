@@ -1,5 +1,4 @@
 import { Big } from 'big.js';
-import truncate from 'lodash/truncate';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +13,6 @@ import ReportChart from './ReportChart';
 const AXIS_DATE_PATTERNS = { day: 'd MMM', week: 'd MMM', month: 'LLL', year: 'yyyy' };
 const CHARTED_CUSTOMER_COUNT = 5;
 const MAX_CHANGE_PERCENT = 999;
-const CUSTOMER_LABEL_OPTIONS = { length: 7, omission: '…' };
 
 function listSeriesPoints({ series, interval }) {
   const hasRepeatedMonths = interval === 'month' && series.length > 12;
@@ -25,11 +23,11 @@ function listSeriesPoints({ series, interval }) {
   }));
 }
 
-function listCustomerPoints({ rows }, t) {
-  return rows.slice(0, CHARTED_CUSTOMER_COUNT).map(({ customerName, net }) => ({
-    label: truncate(customerName ?? t('retailSales'), CUSTOMER_LABEL_OPTIONS),
-    value: net,
-  }));
+/** A name does not fit under a bar, so the label is the customer's rank in the table. */
+function listCustomerPoints({ rows }) {
+  return rows
+    .slice(0, CHARTED_CUSTOMER_COUNT)
+    .map(({ net }, index) => ({ label: `${index + 1}.`, value: net }));
 }
 
 function ChangeBadge({ changePct, isLowerBetter }) {
@@ -68,7 +66,7 @@ export default function ReportSummary({ reportName, report }) {
   const formatValue = report.unit === 'money' ? formatMoney : formatQuantity;
   const label = t(`${reportName}.headline`);
   const points =
-    reportName === 'customer-turnover' ? listCustomerPoints(report, t) : listSeriesPoints(report);
+    reportName === 'customer-turnover' ? listCustomerPoints(report) : listSeriesPoints(report);
 
   return (
     <Card>

@@ -8,14 +8,17 @@ import ReportTable from './ReportTable';
 export default function TurnoverTable({ report: { rows, remainder, totals } }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
-  const records = remainder ? [...rows, { ...remainder, customerName: t('otherCustomers') }] : rows;
+  const records = remainder ? [...rows, remainder] : rows;
   return (
     <ReportTable
       title={t('columns.customer')}
       fields={['net']}
-      rows={records.map(({ customerId, customerName, net, documentCount, sharePct }) => ({
+      rows={records.map(({ customerId, customerName, net, documentCount, sharePct }, index) => ({
         net,
-        label: customerName ?? t('retailSales'),
+        label:
+          index < rows.length
+            ? `${index + 1}. ${customerName ?? t('retailSales')}`
+            : t('otherCustomers'),
         details: joinDetails(
           t('payments:documentCount', { count: documentCount }),
           sharePct && t('salesShare', { percent: formatQuantity(sharePct) }),

@@ -3,7 +3,7 @@ import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Row, Text, Touchable } from '../../../components';
+import { FittedText, Icon, Row, Text, Touchable } from '../../../components';
 import { radius, spacing } from '../../../themes';
 import { useStyles } from '../../../themes/useStyles';
 import { formatDate, getToday } from '../../../utils/dates';
@@ -27,14 +27,9 @@ function DayButton({ day: { date, visits }, isSelected, onPress }) {
       onPress={onPress}
       style={[styles.day, date === getToday() && styles.today, isSelected && styles.selectedDay]}
     >
-      <Text
-        variant="small"
-        color={isSelected ? 'onAccent' : 'onHeaderSecondary'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <FittedText variant="small" color={isSelected ? 'onAccent' : 'onHeaderSecondary'}>
         {upperFirst(formatDate(date, 'EEE'))}
-      </Text>
+      </FittedText>
       <Text variant="heading" color={isSelected ? 'onAccent' : 'onHeader'}>
         {formatDate(date, 'd')}
       </Text>

@@ -2,7 +2,17 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Card, Icon, Row, SyncMark, Text, Touchable } from '../../../../components';
+import {
+  Badge,
+  Button,
+  ButtonRow,
+  Card,
+  Icon,
+  Row,
+  SyncMark,
+  Text,
+  Touchable,
+} from '../../../../components';
 import { useAddPhotos } from '../../../../hooks/orders/useAddPhotos';
 import { usePhotoSource } from '../../../../hooks/orders/usePhotoSource';
 import { radius, spacing } from '../../../../themes';
@@ -62,7 +72,7 @@ export default function PhotoSection({ order, stage, onView }) {
         </View>
       )}
       {order.canEdit && (
-        <Row role="group" aria-label={title}>
+        <ButtonRow role="group" aria-label={title}>
           {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
             <Button
               key={source}
@@ -75,7 +85,7 @@ export default function PhotoSection({ order, stage, onView }) {
               onPress={() => addition.mutate(source)}
             />
           ))}
-        </Row>
+        </ButtonRow>
       )}
     </Card>
   );

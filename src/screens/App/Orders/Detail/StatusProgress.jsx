@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { Card, Notice, Row, Text } from '../../../../components';
+import { Card, FittedText, Notice, Row } from '../../../../components';
 import { orderStatusTones, radius, spacing } from '../../../../themes';
 import { joinDetails } from '../../../../utils/text';
 
@@ -45,14 +45,12 @@ export default function StatusProgress({ order }) {
                 },
               ]}
             />
-            <Text
+            <FittedText
               variant={step === status ? 'smallStrong' : 'small'}
               color={step === status ? tone : 'textSecondary'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
             >
               {t(`progress.${step}`)}
-            </Text>
+            </FittedText>
           </View>
         ))}
       </Row>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, IconTile, Row, Text } from '../../../../components';
+import { Button, ButtonRow, Card, Column, IconTile, Row, Text } from '../../../../components';
 import { usePrintOrderDocument } from '../../../../hooks/orders/useOrderDocuments';
 import { useIsOffline } from '../../../../stores/connectionStore';
 
@@ -24,7 +24,7 @@ export default function IntakePrintCard({ order }) {
         </Column>
       </Row>
       {!isOffline && (
-        <Row align="stretch">
+        <ButtonRow>
           {DOCUMENT_KINDS.map((kind) => (
             <Button
               key={kind}
@@ -38,7 +38,7 @@ export default function IntakePrintCard({ order }) {
               onPress={() => mutate(kind)}
             />
           ))}
-        </Row>
+        </ButtonRow>
       )}
     </Card>
   );

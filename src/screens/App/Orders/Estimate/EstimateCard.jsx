@@ -5,6 +5,7 @@ import {
   Badge,
   BottomSheet,
   Button,
+  ButtonRow,
   Card,
   Column,
   Icon,
@@ -87,11 +88,11 @@ export default function EstimateCard({ order, onReplace }) {
           />
         )}
         {actions.length > 0 && (
-          <Row align="stretch">
+          <ButtonRow>
             {actions.map((action) => (
               <Button key={action.label} fill isCompact variant="tonal" {...action} />
             ))}
-          </Row>
+          </ButtonRow>
         )}
       </Card>
       {linesSheet.isOpen && (
