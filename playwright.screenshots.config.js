@@ -23,5 +23,10 @@ module.exports = defineConfig(baseConfig, {
       use: { locale: 'pl-PL', viewport: SMALL_PHONE, textScalePercent: 130, isMobile: true },
     },
     { name: 'route-coverage', testMatch: 'routeCoverage.js' },
+    {
+      name: 'states',
+      testMatch: 'routeStates.js',
+      use: { locale: 'pl-PL', viewport: SMALL_PHONE },
+    },
   ],
 });

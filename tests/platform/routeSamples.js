@@ -1,4 +1,4 @@
-import { SAMPLE_ID as id } from '../support/sampleResponses';
+import { SAMPLE_ID as id } from '../support/sampleId';
 
 const account = { workspaceCode: 'sample', email: 'anna@example.com' };
 const period = { dateFrom: '2027-01-01', dateTo: '2027-01-31' };

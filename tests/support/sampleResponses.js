@@ -3,9 +3,8 @@ import mapValues from 'lodash/mapValues';
 
 import { createDefaultString, OPERATIONS, resolveReference } from '../../dev/memory-server/openApi';
 import { server } from './app';
+import { SAMPLE_ID } from './sampleId';
 
-/** The id of every sample record. */
-export const SAMPLE_ID = '5a3b1e00-0000-4000-8000-000000000001';
 const DEFAULT_FIELDS = { nextCursor: null, path: 'M10 10L90 90', isArchived: false };
 
 function createString(schema) {
