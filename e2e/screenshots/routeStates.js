@@ -4,7 +4,7 @@ import omit from 'lodash/omit';
 
 import { ROUTE_SAMPLES } from '../../tests/platform/routeSamples';
 import { defineScenes, disconnectApi } from '../support';
-import { ALL_READS } from '../support/responses';
+import { ALL_PATHS } from '../support/responses';
 
 const TAB_NAMES = ['Today', 'Orders', 'Customers', 'Invoices', 'Stock'];
 const TECHNICIAN_ROUTE_NAMES = ['OwnSettlement', 'Stock'];
@@ -29,12 +29,12 @@ for (const [routeName, { params }] of Object.entries(omit(ROUTE_SAMPLES, STATIC_
       : navigate(routeName, params);
 
   defineScenes(kebabCase(routeName), [
-    { name: 'loading', role, heldPath: ALL_READS, steps: openRoute },
-    { name: 'error', role, refusedPath: ALL_READS, steps: openRoute },
+    { name: 'loading', role, heldPath: ALL_PATHS, steps: openRoute },
+    { name: 'error', role, refusedPath: ALL_PATHS, steps: openRoute },
     {
       name: 'offline',
       role,
-      heldPath: ALL_READS,
+      heldPath: ALL_PATHS,
       async steps({ page, navigate }) {
         await disconnectApi(page);
         await page.context().unrouteAll();

@@ -1,14 +1,13 @@
 /** Replaces the API's responses for one device, to show a screen's loading and error states. */
 
-/** In place of a path, it selects every GET request of the app. */
-export const ALL_READS = Symbol('all reads');
+/** In place of a path, it selects every API request. */
+export const ALL_PATHS = Symbol('all paths');
 
 function interceptRequests(context, path, handleRoute) {
-  if (path !== ALL_READS) return context.route(({ pathname }) => pathname === path, handleRoute);
-  return context.route('**', (route, request) => {
-    const isRead = request.resourceType() === 'fetch' && request.method() === 'GET';
-    return isRead ? handleRoute(route) : route.fallback();
-  });
+  if (path !== ALL_PATHS) return context.route(({ pathname }) => pathname === path, handleRoute);
+  return context.route('**', (route, request) =>
+    request.resourceType() === 'fetch' ? handleRoute(route) : route.fallback(),
+  );
 }
 
 /** Leaves each request for `path` pending. */

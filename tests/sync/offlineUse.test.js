@@ -243,3 +243,13 @@ describe('a refused change', () => {
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });
 });
+
+test('a list that was never downloaded says so instead of claiming to be empty', async () => {
+  const adapters = await renderApp();
+  server.setReachable(false);
+  await restartApp(adapters);
+
+  await navigate('Devices');
+
+  expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
+});

@@ -39,10 +39,15 @@ function ListState({ list, emptyState, createAction, onClearFilters }) {
       />
     );
   }
+  const notDownloadedProps = list.isIncomplete && {
+    icon: 'cloud-off-outline',
+    title: t('states.notDownloadedTitle'),
+  };
   return (
     <EmptyState
       action={createAction && { icon: 'plus', ...createAction }}
       {...emptyState}
+      {...notDownloadedProps}
       {...offlineProps}
     />
   );
