@@ -53,13 +53,16 @@ describe.each([
   });
 });
 
-test("a new order's input is not restored for another customer", async () => {
-  const [customer, otherCustomer] = [addCustomer(), addCustomer({ name: 'Jan Lis' })];
+test.each([
+  { name: 'another customer', buildParams: () => ({ customer: addCustomer({ name: 'Jan Lis' }) }) },
+  { name: 'a visit at the same customer', buildParams: () => ({ location: 'mobile' }) },
+])("a new order's input is not restored for $name", async ({ buildParams }) => {
+  const customer = addCustomer();
   const { adapters } = await openRoute('technician', 'OrderEditor', { customer });
   await fillField('Fault description', 'Typed text');
 
   await restartApp(adapters);
-  await navigate('OrderEditor', { customer: otherCustomer });
+  await navigate('OrderEditor', { customer, ...buildParams() });
 
   expect(await screen.findByLabelText('Fault description')).toHaveDisplayValue('');
 });

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '../../../components';
@@ -8,6 +9,11 @@ import { useStaff } from '../../../hooks/users/useStaff';
 import { useCompany, useCurrentUser } from '../../../stores/sessionStore';
 import OrderForm from './Editor/OrderForm';
 import { convertFormValues, EMPTY_ORDER, getOrderFormValues } from './Editor/orderFormValues';
+
+/** A draft replaces all of `initialValues`, so it is restored only where they are the same. */
+function getDraftKey(initialValues) {
+  return `newOrder:${JSON.stringify(mapValues(initialValues, (value) => value?.id ?? value))}`;
+}
 
 function NewOrderForm({ initialValues, onSubmitted }) {
   const { t } = useTranslation('orders');
@@ -28,7 +34,7 @@ function NewOrderForm({ initialValues, onSubmitted }) {
       title={t('new')}
       submitLabel={t('create')}
       successMessage={t('created')}
-      draftKey={['newOrder', initialValues.customer?.id, initialValues.device?.id].join(':')}
+      draftKey={getDraftKey(initialValues)}
       initialValues={{ ...EMPTY_ORDER, technicianId, ...initialValues }}
       onSubmit={submitOrder}
       onSubmitted={onSubmitted}
