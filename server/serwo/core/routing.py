@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from functools import wraps
-from inspect import iscoroutinefunction
+from inspect import iscoroutinefunction, signature
 from typing import Any
 
 from fastapi import APIRouter
@@ -34,4 +34,6 @@ class CommittingRouter(APIRouter):
             return await run_in_threadpool(call_and_commit, endpoint, arguments)
 
         is_async = iscoroutinefunction(endpoint)
+        if is_async and "session" in signature(endpoint).parameters:
+            raise TypeError(f"The endpoint of {path} takes `session`, so it must not be async.")
         super().add_api_route(path, endpoint if is_async else run_endpoint, **options)
