@@ -69,7 +69,7 @@ def live_log_path(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def live_client(server_environment, live_log_path):
-    """An anonymous client of a uvicorn process that shares the database, Redis and files."""
+    """An anonymous client of a Gunicorn process that shares the database, Redis and files."""
     with run_live_server(log_path=live_log_path) as client:
         yield client
 

@@ -2,7 +2,6 @@ import deburr from 'lodash/deburr';
 
 const SEPARATED_NUMBER_PATTERN = /^(PL)?[\s+().-]*\d[\d\s().-]*$/i;
 const INITIAL_LETTERS_PATTERN = /^[a-ząćęłńóśźż]{1,2}$/i;
-const WORD_SEPARATORS = ' ",„“-';
 
 export const compareNames = new Intl.Collator('pl').compare;
 
@@ -17,7 +16,8 @@ export function foldText(text) {
 export function createSearchMatcher(searchText) {
   const terms = foldText(searchText).split(/\s+/);
   if (INITIAL_LETTERS_PATTERN.test(searchText)) {
-    const wordStartPattern = new RegExp(`(^|[${WORD_SEPARATORS}])${terms[0]}`);
+    const wordCharacters = searchText.length > 1 ? 'a-z' : 'a-z0-9';
+    const wordStartPattern = new RegExp(`(^|[^${wordCharacters}])${terms[0]}`);
     return (text) => wordStartPattern.test(text);
   }
   const digits = SEPARATED_NUMBER_PATTERN.test(searchText) ? searchText.replace(/\D/g, '') : null;

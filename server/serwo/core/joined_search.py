@@ -29,7 +29,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from serwo.core.records import IdArrayText
-from serwo.core.search import build_pattern_groups, match_pattern_groups
+from serwo.core.search import build_pattern_groups, is_regex_search, match_pattern_groups
 
 MAX_MATCH_COUNT = 1_000
 MAX_SELECTIVE_MATCH_COUNT = 100
@@ -54,7 +54,7 @@ class SearchFilter(NamedTuple):
 
     @property
     def is_broad(self) -> bool:
-        """If so, the plan that suits a few ids is slow, and a prepared statement would reuse it."""
+        """Whether `match_count` is too high for a prepared statement's plan for a few ids."""
         return self.match_count > MAX_SELECTIVE_MATCH_COUNT
 
 
@@ -65,7 +65,7 @@ class JoinedSearch:
         self.sources = sources
 
     def build_filter(self, session: Session, search_text: str | None) -> SearchFilter:
-        """Match rows for which any source matches. The statement must join all sources."""
+        """Return the filter for rows that match in any source. The statement must join them all."""
         if not search_text:
             return SearchFilter(true(), {}, match_count=0)
         groups = build_pattern_groups(search_text)
@@ -76,11 +76,15 @@ class JoinedSearch:
         parameter_names = tuple(map(tuple, named_groups))
         patterns = dict(ChainMap(*named_groups))
         has_trigram = TRIGRAM_PATTERN.search(search_text) is not None
-        statement = select_matching_ids(self, parameter_names, has_trigram=has_trigram)
+        is_regex = is_regex_search(search_text)
+        statement = select_matching_ids(
+            self, parameter_names, is_regex=is_regex, has_trigram=has_trigram
+        )
         matches = session.execute(statement, patterns).all()
         match_count = sum(match.id_count for match in matches)
         if match_count >= MAX_MATCH_COUNT:
-            return SearchFilter(match_source_texts(self, parameter_names), patterns, match_count)
+            condition = match_source_texts(self, parameter_names, is_regex=is_regex)
+            return SearchFilter(condition, patterns, match_count)
         return SearchFilter(
             match_source_ids(self, *sorted(match.source_index for match in matches)),
             {f"ids_{match.source_index}": match.ids for match in matches},
@@ -97,10 +101,15 @@ def bind_pattern_groups(parameter_names: ParameterNames) -> list[list[Any]]:
 
 @lru_cache
 def match_source_texts(
-    search: JoinedSearch, parameter_names: ParameterNames
+    search: JoinedSearch, parameter_names: ParameterNames, *, is_regex: bool
 ) -> ColumnElement[bool]:
     groups = bind_pattern_groups(parameter_names)
-    return or_(*(match_pattern_groups(source.text_column, groups) for source in search.sources))
+    return or_(
+        *(
+            match_pattern_groups(source.text_column, groups, is_regex=is_regex)
+            for source in search.sources
+        )
+    )
 
 
 @lru_cache
@@ -114,7 +123,7 @@ def match_source_ids(search: JoinedSearch, *source_indexes: int) -> ColumnElemen
 
 @lru_cache
 def select_matching_ids(
-    search: JoinedSearch, parameter_names: ParameterNames, *, has_trigram: bool
+    search: JoinedSearch, parameter_names: ParameterNames, *, is_regex: bool, has_trigram: bool
 ) -> Select[*tuple[Any, ...]]:
     """Select the index and the ids of each source that matches the named groups of patterns."""
     groups = bind_pattern_groups(parameter_names)
@@ -127,7 +136,7 @@ def select_matching_ids(
         ]
     statements = [
         source.id_statement.add_columns(literal_column(str(index)).label("source_index")).where(
-            match_pattern_groups(source.text_column, groups)
+            match_pattern_groups(source.text_column, groups, is_regex=is_regex)
         )
         for index, source in enumerate(search.sources)
     ]

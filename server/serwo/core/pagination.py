@@ -103,7 +103,6 @@ def fetch_item(
     return items[0]
 
 
-@lru_cache(maxsize=64)
 def select_page(
     statement: Select[*tuple[Any, ...]],
     *conditions: ColumnElement[bool],
@@ -112,7 +111,6 @@ def select_page(
     has_cursor: bool,
     row_count: int,
 ) -> Select[*tuple[Any, ...]]:
-    """Cached by the identity of the SQL arguments, so module-level ones are combined only once."""
     key_columns: list[ColumnElement[Any]] = [
         column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
     ]
@@ -123,6 +121,10 @@ def select_page(
     # The plan of a prepared statement depends on its limit, so the limit is part of the text.
     limit = literal(row_count, literal_execute=True)
     return statement.where(*conditions).add_columns(*key_columns).order_by(*ordering).limit(limit)
+
+
+# Keyed by the identity of the SQL arguments.
+select_cached_page = lru_cache(maxsize=64)(select_page)
 
 
 def fetch_page(
@@ -137,10 +139,12 @@ def fetch_page(
 ) -> Page[Item]:
     """Return one page of a `statement` whose column names are the fields of `item_model`.
 
-    `sort_key` must be unique and not null, so it ends with the primary key. `parameters` holds
-    the values of the named parameters in `conditions`.
+    `sort_key` must be unique and not null, so it ends with the primary key. A frequent list passes
+    a module-level `statement` and `conditions`, which are then combined only once. `parameters`
+    holds the values of their named parameters.
     """
-    page_statement = select_page(
+    build_statement = select_cached_page if conditions else select_page
+    page_statement = build_statement(
         statement,
         *conditions,
         sort_key=sort_key,

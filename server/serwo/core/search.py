@@ -18,8 +18,8 @@ from sqlalchemy.orm import MappedColumn, mapped_column
 
 SEPARATED_NUMBER_PATTERN = re.compile(r"(PL)?[\s+().-]*[0-9][0-9\s().-]*", re.IGNORECASE)
 INITIAL_LETTERS_PATTERN = re.compile(r"[a-ząćęłńóśźż]{1,2}", re.IGNORECASE)
-# Folding turns the Polish opening quotation mark into commas.
-WORD_SEPARATORS = ' ",-'
+# Whitespace and punctuation, as a regex class. A trigram index cannot serve a negated class.
+WORD_SEPARATORS = r"\t-/:-@_\u00a0"
 
 
 def create_search_column(*column_names: str) -> MappedColumn[str]:
@@ -45,11 +45,20 @@ def build_like_pattern(term: str) -> str:
     return f"%{escaped_term}%"
 
 
+def is_regex_search(search_text: str) -> bool:
+    """One or two letters match only the start of a word. Inside words they match most rows."""
+    return INITIAL_LETTERS_PATTERN.fullmatch(search_text) is not None
+
+
 def build_pattern_groups(search_text: str) -> list[list[str]]:
-    """Return alternative groups of LIKE patterns. A row must match all patterns of one group."""
-    if INITIAL_LETTERS_PATTERN.fullmatch(search_text):
-        # Within a word, so few letters match most rows, and no trigram index finds them.
-        return [[f"{search_text}%"], *([f"%{item}{search_text}%"] for item in WORD_SEPARATORS)]
+    """Return alternative groups of patterns. A row must match all patterns of one group.
+
+    They are LIKE patterns, or one regular expression if `is_regex_search(search_text)`.
+    """
+    if is_regex_search(search_text):
+        # Two letters also start a word after a digit, as in "305XL". One would form no trigram.
+        digits = "0-9" if len(search_text) > 1 else ""
+        return [[f"(^|[{WORD_SEPARATORS}{digits}]){search_text}"]]
     groups = [[build_like_pattern(term) for term in search_text.split() or [""]]]
     if SEPARATED_NUMBER_PATTERN.fullmatch(search_text):
         groups.append([build_like_pattern(re.sub(r"[^0-9]", "", search_text))])
@@ -57,12 +66,16 @@ def build_pattern_groups(search_text: str) -> list[list[str]]:
 
 
 def match_pattern_groups(
-    column: SQLColumnExpression[Any], folded_groups: Iterable[Iterable[ColumnElement[Any]]]
+    column: SQLColumnExpression[Any],
+    folded_groups: Iterable[Iterable[ColumnElement[Any]]],
+    *,
+    is_regex: bool,
 ) -> ColumnElement[bool]:
-    return or_(*(and_(*map(column.like, group)) for group in folded_groups))
+    match_pattern = column.regexp_match if is_regex else column.like
+    return or_(*(and_(*map(match_pattern, group)) for group in folded_groups))
 
 
 def match_search_text(column: SQLColumnExpression[Any], search_text: str) -> ColumnElement[bool]:
     """Match rows whose search `column` contains every word of `search_text`."""
-    groups = build_pattern_groups(search_text)
-    return match_pattern_groups(column, (map(func.fold_search_text, group) for group in groups))
+    groups = [map(func.fold_search_text, group) for group in build_pattern_groups(search_text)]
+    return match_pattern_groups(column, groups, is_regex=is_regex_search(search_text))

@@ -2,7 +2,7 @@
 
 A session with no company sees no tenant rows. A statement opts out with
 `execution_options(all_companies=True)`. The filter does not reach `text()`, Core `Table`
-statements or a bulk update by primary key: these need their own `company_id` condition.
+statements, INSERT ... SELECT or a bulk update by primary key: these need their own condition.
 """
 
 from collections.abc import Mapping

@@ -120,7 +120,7 @@ def match_order_period(date_from: date | None, date_to: date | None) -> ColumnEl
     )
 
 
-def match_created_until_last(condition: ColumnElement[bool], date_to: date) -> ColumnElement[bool]:
+def build_created_at_bound(condition: ColumnElement[bool], date_to: date) -> ColumnElement[bool]:
     """Implied by `condition`. It spares a list of a past period from reading every newer order."""
     period_end = get_day_start(date_to + timedelta(days=1))
     later_matches = select(Order.created_at).where(condition, Order.created_at > period_end)
@@ -135,7 +135,7 @@ def build_period_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
         is_in_period = match_order_period(query.date_from, query.date_to)
         conditions.append(is_in_period)
         if query.date_to:
-            conditions.append(match_created_until_last(is_in_period, query.date_to))
+            conditions.append(build_created_at_bound(is_in_period, query.date_to))
     if query.scheduled_from or query.scheduled_to:
         conditions.append(
             match_instant_period(Order.scheduled_at, query.scheduled_from, query.scheduled_to)

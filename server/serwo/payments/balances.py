@@ -56,11 +56,10 @@ def build_amount_columns(model: DocumentModel) -> list[Label[Any]]:
     ]
 
 
-def get_receivable_amounts(session: Session, *, customer_id: UUID | None = None) -> BalanceAmounts:
-    """Sum the open invoices of `customer_id`, or of the whole company if it is `None`."""
-    statement = select(*build_amount_columns(Invoice)).where(Invoice.balance != 0)
-    if customer_id:
-        statement = statement.where(Invoice.customer_id == customer_id)
+def get_receivable_amounts(session: Session, *, customer_id: UUID) -> BalanceAmounts:
+    statement = select(*build_amount_columns(Invoice)).where(
+        Invoice.balance != 0, Invoice.customer_id == customer_id
+    )
     return BalanceAmounts.model_validate(session.execute(statement.select_from(Invoice)).one())
 
 

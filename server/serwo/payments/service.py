@@ -16,13 +16,13 @@ from serwo.core.records import add_record, find_created_record, lock_record, upd
 from serwo.invoices.balances import apply_payment
 from serwo.invoices.models import Invoice
 from serwo.payments.models import Payable, Payment, PaymentKind
-from serwo.payments.payable_queries import PAYABLE_SEARCH_TEXT
 from serwo.payments.schemas import PaymentCreate, PaymentNote, PaymentQuery, PaymentResponse
 from serwo.suppliers.models import Supplier
 
 PAYMENT_SEARCH = JoinedSearch(
     SearchSource(Payment.invoice_id, select(Invoice.id), Invoice.search_text),
-    SearchSource(Payment.payable_id, select(Payable.id).join(Supplier), PAYABLE_SEARCH_TEXT),
+    SearchSource(Payment.payable_id, select(Payable.id), Payable.search_text),
+    SearchSource(Payment.payable_id, select(Payable.id).join(Supplier), Supplier.search_text),
 )
 
 
@@ -47,9 +47,7 @@ def list_payments(session: Session, *, query: PaymentQuery) -> Page[PaymentRespo
     search = PAYMENT_SEARCH.build_filter(session, query.q)
     return fetch_page(
         session,
-        SELECT_PAYMENTS,
-        *conditions,
-        search.condition,
+        SELECT_PAYMENTS.where(*conditions, search.condition),
         parameters=search.parameters,
         item_model=PaymentResponse,
         query=query,

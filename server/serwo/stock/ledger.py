@@ -1,4 +1,7 @@
-"""The only code that changes stock movements, levels, product totals and average costs."""
+"""Applies a posted document to stock movements, levels, product totals and average costs.
+
+The tenant filter does not reach INSERT ... SELECT. Both such statements read by the document's id.
+"""
 
 from typing import Any
 from uuid import UUID
@@ -95,7 +98,8 @@ def update_average_costs(session: Session, receipt: StockDocument) -> None:
 def update_levels(session: Session, document: StockDocument) -> None:
     """Add the movements of `document` to their stock levels."""
     key_columns = [StockMovement.company_id, StockMovement.product_id, StockMovement.warehouse_id]
-    # With the warehouse in WHERE, a table without statistics is read by warehouse for each row.
+    # FILTER, not WHERE: without table statistics, PostgreSQL would choose the index on
+    # `warehouse_id` and read the whole warehouse for each product.
     is_in_warehouse = StockLevel.warehouse_id == StockMovement.warehouse_id
     stored_qty = select(func.sum(StockLevel.qty).filter(is_in_warehouse)).where(
         StockLevel.company_id == StockMovement.company_id,

@@ -78,12 +78,13 @@ def test_search_matches_number_customer_or_device(office_client, other_company_c
     assert list_faults(office_client, q=search_text) == ["match"]
 
 
-def test_search_with_many_matches_omits_none(office_client, monkeypatch):
+@pytest.mark.parametrize("search_text", ["lis", "li"])
+def test_search_with_many_matches_omits_none(office_client, monkeypatch, search_text):
     monkeypatch.setattr("serwo.core.joined_search.MAX_MATCH_COUNT", 2)
     for fault, name in {"A": "Jan Lis", "B": "Ewa Kot", "C": "Ewa Lis", "D": "Olga Lis"}.items():
         create_order(office_client, create_customer(office_client, name=name), fault=fault)
 
-    assert list_faults(office_client, q="lis") == list("DCA")
+    assert list_faults(office_client, q=search_text) == list("DCA")
 
 
 @pytest.mark.parametrize("search_text", ["%", "___", "\\"])
