@@ -73,7 +73,7 @@ test('a transfer from the shortage sheet lets the WZ be posted', async ({ openAp
   await page.getByRole('button', { name: 'Transfer from Van 1' }).click();
   await expect(page.getByRole('heading', { name: 'Transfer (MM)' })).toBeVisible();
   await postButton.click();
-  await expect(page.getByRole('heading', { name: 'Goods issued (WZ)' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Draft' })).toBeVisible();
   await postButton.click();
 
   await expect(page.getByRole('heading', { name: /^WZ\/1\// })).toBeVisible();
