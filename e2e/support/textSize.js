@@ -15,7 +15,12 @@ export function scaleText(context, percent) {
 /** Does the work of `adjustsFontSizeToFit`, which React Native for Web ignores. */
 export function shrinkFittedText(page) {
   return page.getByTestId('fitted-text').evaluateAll((elements) => {
-    const hasOverflow = (element) => element.scrollWidth > element.clientWidth;
+    // `scrollWidth` is rounded, and a fraction of a pixel already shows the ellipsis.
+    function hasOverflow(element) {
+      const range = document.createRange();
+      range.selectNodeContents(element);
+      return range.getBoundingClientRect().width > element.getBoundingClientRect().width;
+    }
     for (let zoom = 0.95; zoom >= 0.5; zoom -= 0.05) {
       for (const element of elements.filter(hasOverflow)) element.style.zoom = zoom;
     }

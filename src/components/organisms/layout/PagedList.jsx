@@ -41,6 +41,7 @@ function ListState({ list, emptyState, createAction, onClearFilters }) {
   }
   const notDownloadedProps = list.isIncomplete && {
     icon: 'cloud-off-outline',
+    tone: 'primary',
     title: t('states.notDownloadedTitle'),
   };
   return (
