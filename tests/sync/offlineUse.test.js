@@ -251,5 +251,5 @@ test('a list that was never downloaded says so instead of claiming to be empty',
 
   await navigate('Devices');
 
-  expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing on this phone')).toBeOnTheScreen();
 });

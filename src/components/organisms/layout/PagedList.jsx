@@ -41,8 +41,8 @@ function ListState({ list, emptyState, createAction, onClearFilters }) {
   }
   const notDownloadedProps = list.isIncomplete && {
     icon: 'cloud-off-outline',
-    tone: 'primary',
-    title: t('states.notDownloadedTitle'),
+    tone: undefined,
+    title: t('states.nothingDownloadedTitle'),
   };
   return (
     <EmptyState
