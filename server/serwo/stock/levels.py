@@ -37,6 +37,7 @@ def get_warehouse_balances(session: Session, *, actor: Actor) -> WarehouseBalanc
         .join_from(StockLevel, Product, Product.id == StockLevel.product_id)
         .where(StockLevel.qty > 0)
         .group_by(StockLevel.warehouse_id)
+        .order_by(StockLevel.warehouse_id)
     )
     return WarehouseBalances(items=fetch_items(session, statement, WarehouseBalance))
 

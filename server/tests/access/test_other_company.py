@@ -3,7 +3,9 @@
 from uuid import uuid4
 
 import pytest
+import time_machine
 
+from serwo.core.clock import get_now
 from tests.support.api import read_items, read_json
 from tests.support.openapi import OPERATIONS, READ_OPERATION_IDS
 from tests.support.sample_requests import (
@@ -160,8 +162,12 @@ def test_records_of_other_company_change_no_response(create_records):
     records = create_records().create_all()
     # The client's first use creates an API key.
     records.clients.main_edition.pull_changes()
-    expected_responses = read_all_responses(records)
+    # A printed report shows the time of its request.
+    frozen_clock = time_machine.travel(get_now(), tick=False)
+    with frozen_clock:
+        expected_responses = read_all_responses(records)
 
     create_records().create_all()
 
-    assert read_all_responses(records) == expected_responses
+    with frozen_clock:
+        assert read_all_responses(records) == expected_responses
