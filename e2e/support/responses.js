@@ -5,8 +5,11 @@ export const ALL_PATHS = Symbol('all paths');
 
 function interceptRequests(context, path, handleRoute) {
   if (path !== ALL_PATHS) return context.route(({ pathname }) => pathname === path, handleRoute);
-  return context.route('**', (route, request) =>
-    request.resourceType() === 'fetch' ? handleRoute(route) : route.fallback(),
+  // NetInfo polls the root path to detect connectivity.
+  return context.route(
+    ({ pathname }) => pathname !== '/',
+    (route, request) =>
+      request.resourceType() === 'fetch' ? handleRoute(route) : route.fallback(),
   );
 }
 
