@@ -20,6 +20,9 @@ def build_celery_configuration() -> dict[str, Any]:
         "broker_url": settings.redis_url,
         "broker_transport_options": {
             "global_keyprefix": settings.redis_key_prefix,
+            # With it, a worker that loses Redis while it holds a prefetched job exits in Kombu's
+            # `restore_unacked`. The scheduler enqueues a lost job again, so it is not needed.
+            "ack_emulation": False,
             **REDIS_TIMEOUT_OPTIONS,
         },
         "broker_connection_retry_on_startup": True,
