@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { fillField, navigate, pressControl, renderApp, server } from '../support/app';
 import { addCustomer, addOrder } from '../support/records';
+import { waitForCachedText } from '../support/storage';
 
 const SALE_ENTRY = {
   id: '0d3c2a52-6f0e-4b58-9d53-0c8f1a7e4b11',
@@ -85,9 +86,7 @@ describe('history', () => {
     const order = addOrder({ customer });
     server.addRecord('/devices', { customerId, name: 'bizhub C258' });
     server.addRecord('/notes', { customerId, text: 'Use the yard entrance' });
-    server.delayOperation('list_devices');
-    await renderApp({ role: 'technician', route: 'Devices' });
-    await screen.findByText('bizhub C258');
+    await waitForCachedText(await renderApp({ role: 'technician' }), 'bizhub C258');
     server.setReachable(false);
 
     await navigate('CustomerDetail', { customerId });
