@@ -50,3 +50,7 @@ class Product(TenantModel):
     is_split_payment: Mapped[bool] = mapped_column(default=False)
     is_archived: Mapped[bool] = mapped_column(default=False)
     search_text: Mapped[str] = create_search_column("name", "sku", "barcode")
+
+    @property
+    def has_stock_value(self) -> bool:
+        return self.cost_net > 0 and self.total_qty > 0

@@ -15,7 +15,6 @@ from serwo.core.tenancy import get_company_id
 from serwo.customers.models import Customer
 from serwo.devices.bulk_readings import record_bulk_readings
 from serwo.devices.models import Device
-from serwo.imports.products import fetch_stock_totals
 from serwo.imports.storage import serialize_bulk_write
 from serwo.integration.external_ids import (
     InvalidItemError,
@@ -145,7 +144,6 @@ def upsert_products(session: Session, *, items: Sequence[ProductUpsert]) -> Upse
         ids_by_sku = dict(session.execute(statement).all())
         default_ids = {item.external_id: ids_by_sku.get(item.sku, item.id) for item in items}
         upserts = prepare_upserts(session, Product, items, default_ids=default_ids)
-        stock_totals = fetch_stock_totals(session, [upsert.record_id for upsert in upserts])
 
         for index, upsert in enumerate(upserts):
             product = upsert.stored_record
@@ -153,7 +151,6 @@ def upsert_products(session: Session, *, items: Sequence[ProductUpsert]) -> Upse
                 raise InvalidItemError(index, "sku", "already_exists")
             if product and "kind" in upsert.values:
                 raise InvalidItemError(index, "kind", "immutable")
-            has_stock_value = product and product.cost_net and stock_totals.get(product.id)
-            if has_stock_value and "cost_net" in upsert.values:
+            if product and product.has_stock_value and "cost_net" in upsert.values:
                 raise InvalidItemError(index, "costNet", "product_in_stock")
         return apply_upserts(session, Product, upserts)
