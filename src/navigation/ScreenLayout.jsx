@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 
 import { Column } from '../components';
 import { OverlayCountContext } from '../hooks/common/useOverlayRegistration';
+import ScreenQueriesProvider from './ScreenQueriesProvider';
 
 /** With its own portal host, a screen's overlays stay on that screen and keep its contexts. */
 export default function ScreenLayout({ children }) {
@@ -23,11 +24,13 @@ export default function ScreenLayout({ children }) {
   const isHidden = isUnderOverlay && Platform.OS === 'android';
   return (
     <OverlayCountContext value={setOverlayCount}>
-      <Portal.Host>
-        <Column fill collapsable={false} aria-hidden={isHidden}>
-          {children}
-        </Column>
-      </Portal.Host>
+      <ScreenQueriesProvider>
+        <Portal.Host>
+          <Column fill collapsable={false} aria-hidden={isHidden}>
+            {children}
+          </Column>
+        </Portal.Host>
+      </ScreenQueriesProvider>
     </OverlayCountContext>
   );
 }

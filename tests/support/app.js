@@ -33,6 +33,7 @@ export let server;
 let consoleMessages;
 let pendingRequests;
 let renderedApp;
+let isSocketSubscribed;
 
 beforeEach(async () => {
   // Responses and animations run on real timers, so their updates cannot be wrapped in `act`.
@@ -62,7 +63,12 @@ async function createPhone(role, preferences) {
   const adapters = createMemoryAdapters();
   const { fetch, WebSocket } = adapters.network;
   adapters.network = {
-    WebSocket,
+    WebSocket: class extends WebSocket {
+      constructor(url) {
+        super(url);
+        this.once('message', () => (isSocketSubscribed = true));
+      }
+    },
     fetch(request) {
       pendingRequests.push(fetch(request));
       return pendingRequests.at(-1);
@@ -89,6 +95,7 @@ export async function restartApp(adapters) {
   await cleanupAsync();
   useConnectionStore.setState(useConnectionStore.getInitialState());
   useFeedbackStore.setState(useFeedbackStore.getInitialState());
+  isSocketSubscribed = false;
   renderedApp = render(<App adapters={adapters} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
@@ -101,6 +108,12 @@ export function waitForQueries() {
     await act(() => new Promise((resolve) => notifyManager.schedule(resolve)));
     expect(client.isFetching()).toBe(0);
   });
+}
+
+/** Waits for the live update subscription, and for the refetch of every query that follows it. */
+export async function waitForLiveUpdates() {
+  await waitFor(() => expect(isSocketSubscribed).toBe(true));
+  await waitForQueries();
 }
 
 export async function navigate(routeName, params) {

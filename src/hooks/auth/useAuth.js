@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import {
   createDemoWorkspace,
@@ -15,6 +15,7 @@ import {
   usePreferencesStore,
 } from '../../stores/preferencesStore';
 import { clearSession, getSession, storeSession, useSessionStore } from '../../stores/sessionStore';
+import { useScreenQuery } from '../common/useScreenQuery';
 
 export async function startSession(signIn) {
   const { user, company } = signIn;
@@ -46,7 +47,7 @@ export function useServerUrl() {
 
 export function useAuthOptions() {
   const serverUrl = useServerUrl();
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['authOptions', serverUrl],
     queryFn: getAuthOptions,
     enabled: Boolean(serverUrl),

@@ -14,6 +14,7 @@ import { searchProducts } from '../../sync/catalogIndex';
 import { getCatalogQueryOptions } from '../../sync/catalogStorage';
 import { usePagedList } from '../common/usePagedList';
 import { useSaveRecord } from '../common/useSaveRecord';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useWorkspace } from '../sync/useWorkspace';
 
 /** Returns the downloaded catalogue, or undefined while it is read from storage. */
@@ -36,7 +37,7 @@ export function useProductList(filters) {
 }
 
 export function useProduct(productId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['product', 'detail', productId],
     queryFn: () => getProduct(productId),
   });
@@ -44,17 +45,17 @@ export function useProduct(productId) {
 
 /** Until the server answers, `data` is the catalogue's copy, which has no cost or minimum. */
 export function useOfflineProduct(productId) {
-  const { data, error, isStale, refetch } = useProduct(productId);
+  const { data, error } = useProduct(productId);
   const catalog = useCatalog();
   const product = useMemo(
     () => data ?? searchProducts(catalog ?? [], { predicate: ({ id }) => id === productId })[0],
     [data, catalog, productId],
   );
-  return { data: product, error, isStale, refetch };
+  return { data: product, error };
 }
 
 export function useProductUnits() {
-  return useQuery({ queryKey: ['product', 'units'], queryFn: listProductUnits }).data?.units;
+  return useScreenQuery({ queryKey: ['product', 'units'], queryFn: listProductUnits }).data?.units;
 }
 
 export function useSaveProduct(product) {

@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import {
   createChecklistTemplate,
   deleteChecklistTemplate,
@@ -7,10 +5,11 @@ import {
 } from '../../services/api/checklists';
 import { checklistTemplatesQueryOptions } from '../../sync/prefetchWorkingSet';
 import { useSaveRecord } from '../common/useSaveRecord';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 
 export function useChecklistTemplates() {
-  return useQuery(checklistTemplatesQueryOptions);
+  return useScreenQuery(checklistTemplatesQueryOptions);
 }
 
 export function useSaveChecklistTemplate(template) {

@@ -1,9 +1,10 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { applyPendingMutations } from '../../sync/applyPendingMutations';
 import { findCachedRecord } from '../../sync/recordCache';
 import { useIsOnServer, useWriteQueue } from '../sync/useWriteQueue';
+import { useScreenQuery } from './useScreenQuery';
 
 /**
  * Loads one record of an offline entity, in the shape that `QueryBoundary` takes: its newest
@@ -13,7 +14,7 @@ export function useOfflineRecord({ entity, recordId, fetchRecord, relatedEntitie
   const queryClient = useQueryClient();
   const mutations = useWriteQueue((state) => state.mutations);
   const isOnServer = useIsOnServer(recordId);
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: [entity.name, 'detail', recordId],
     queryFn: () => fetchRecord(recordId),
     enabled: Boolean(recordId) && isOnServer,
@@ -28,5 +29,5 @@ export function useOfflineRecord({ entity, recordId, fetchRecord, relatedEntitie
     return records.find(({ id }) => id === recordId);
   }, [queryClient, entity, recordId, mutations, serverRecord, dataUpdatedAt]);
 
-  return { data, error: query.error, isStale: query.isStale, refetch: query.refetch };
+  return { data, error: query.error, refetch: query.refetch };
 }

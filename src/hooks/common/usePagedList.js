@@ -2,6 +2,8 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 
+import { useQueryRegistration } from './useScreenQuery';
+
 const SEARCH_GC_TIME_MS = 60000;
 
 /**
@@ -18,8 +20,10 @@ export function usePagedList({
   idField = 'id',
   enabled,
 }) {
+  const queryKey = [entity, name, filters];
+  useQueryRegistration(queryKey);
   const query = useInfiniteQuery({
-    queryKey: [entity, name, filters],
+    queryKey,
     // react-query stops a cancelled refetch between pages only if the query function takes `signal`.
     queryFn: ({ pageParam, signal: _signal }) => fetchPage({ ...filters, cursor: pageParam }),
     initialPageParam: null,
@@ -44,11 +48,9 @@ export function usePagedList({
     items,
     firstPage: pages?.[0],
     error: query.error,
-    isStale: query.isStale,
     isPlaceholderData: query.isPlaceholderData,
     hasNextPage: query.hasNextPage,
     isFetchingNextPage: query.isFetchingNextPage,
-    refetch: query.refetch,
     fetchNextPage: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
   };
 }

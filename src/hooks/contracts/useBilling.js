@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { createBillingRun, issueBillingDrafts } from '../../services/api/billing';
 import { groupBillingRun } from '../../utils/billing';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 import { useWorkspace } from '../sync/useWorkspace';
 
@@ -11,7 +10,7 @@ function serializeMonth(monthStart) {
 
 /** Its `data` is the result of `groupBillingRun`. */
 export function useBillingPreview(monthStart) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['contract', 'billingPreview', monthStart],
     queryFn: () => createBillingRun({ month: serializeMonth(monthStart), dryRun: true }),
     select: groupBillingRun,

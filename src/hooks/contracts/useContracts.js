@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 
@@ -16,6 +16,7 @@ import { findCachedRecord } from '../../sync/recordCache';
 import { useOfflineList } from '../common/useOfflineList';
 import { usePagedList } from '../common/usePagedList';
 import { useSaveRecord } from '../common/useSaveRecord';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 import { useSyncRecords } from '../sync/useWriteQueue';
 
@@ -47,7 +48,7 @@ export function useContractInvoices(contractId) {
 }
 
 export function useContract(contractId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['contract', 'detail', contractId],
     queryFn: () => getContract(contractId),
     enabled: Boolean(contractId),
@@ -59,11 +60,11 @@ export function useContract(contractId) {
 export function useOfflineContract(contractId) {
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
-  const { data, error, isStale, refetch } = useContract(contractId);
+  const { data, error } = useContract(contractId);
   const downloadedContract = isOffline
     ? findCachedRecord(queryClient, contractEntity, contractId)
     : undefined;
-  return { data: data ?? downloadedContract, error, isStale, refetch };
+  return { data: data ?? downloadedContract, error };
 }
 
 export function useUpdateContract(contractId) {

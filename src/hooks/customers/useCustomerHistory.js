@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import dropRightWhile from 'lodash/dropRightWhile';
 import { useMemo } from 'react';
 
@@ -10,6 +10,7 @@ import { orderEntity } from '../../sync/entities/orderEntity';
 import { listLocalRecords } from '../../sync/recordCache';
 import { buildTimelineEntry, mergeTimelineEntries } from '../../utils/timeline';
 import { usePagedList } from '../common/usePagedList';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useIsOnServer, useWriteQueue } from '../sync/useWriteQueue';
 
 const LOCAL_ENTITIES = [orderEntity, deviceEntity, noteEntity];
@@ -91,7 +92,7 @@ export function useCustomerTimeline(customerId, kind) {
 }
 
 export function useCustomerFinancials(customerId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['invoice', 'customerFinancials', customerId],
     queryFn: () => getCustomerFinancials(customerId),
     enabled: useIsOnServer(customerId),

@@ -1,7 +1,5 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-
 import { getDashboard } from '../../services/api/dashboard';
-import { invalidateChanges } from '../../sync/invalidateChanges';
+import { useScreenQuery } from '../common/useScreenQuery';
 
 const DASHBOARD_ENTITIES = [
   'order',
@@ -17,15 +15,9 @@ const DASHBOARD_ENTITIES = [
 ];
 
 export function useDashboard() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['dashboard'],
     queryFn: getDashboard,
     meta: { entities: DASHBOARD_ENTITIES, isPinned: true },
   });
-}
-
-/** Returns a function that refetches the figures and the order lists, which all depend on orders. */
-export function useRefreshDashboard() {
-  const queryClient = useQueryClient();
-  return () => invalidateChanges(queryClient, [{ entity: 'order' }]);
 }

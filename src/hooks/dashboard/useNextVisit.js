@@ -14,14 +14,10 @@ function isUpcomingVisit(order) {
   return isUnstartedToday || Date.parse(getVisitEnd(order)) > Date.now();
 }
 
-/** `visit` is the user's next on-site order, or the company's for an office user who has none. */
+/** Returns the user's next on-site order, or the company's for an office user who has none. */
 export function useNextVisit() {
   const userId = useCurrentUser().id;
-  const {
-    items = [],
-    isStale,
-    refetch,
-  } = useCompleteOrderList({
+  const { items = [] } = useCompleteOrderList({
     technicianId: useOwnTechnicianId(),
     location: 'mobile',
     status: UNFINISHED_STATUSES,
@@ -31,6 +27,5 @@ export function useNextVisit() {
     sort: 'scheduled_at',
   });
   const visits = items.filter(isUpcomingVisit);
-  const visit = visits.find(({ technicianId }) => technicianId === userId) ?? visits[0];
-  return { visit, isStale, refetch };
+  return visits.find(({ technicianId }) => technicianId === userId) ?? visits[0];
 }

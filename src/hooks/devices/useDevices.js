@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import { getDevice, listDeviceKinds, listDevices } from '../../services/api/devices';
@@ -7,6 +6,7 @@ import { MAX_PAGE_SIZE } from '../../sync/prefetchWorkingSet';
 import { getDeviceName } from '../../utils/devices';
 import { useOfflineList } from '../common/useOfflineList';
 import { useOfflineRecord } from '../common/useOfflineRecord';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useEnqueueMutations } from '../sync/useWriteQueue';
 
 export function useDeviceList(filters) {
@@ -22,7 +22,7 @@ export function useDevice(deviceId) {
 }
 
 export function useDeviceKinds() {
-  return useQuery({ queryKey: ['device', 'kinds'], queryFn: listDeviceKinds }).data?.kinds;
+  return useScreenQuery({ queryKey: ['device', 'kinds'], queryFn: listDeviceKinds }).data?.kinds;
 }
 
 export function useDeviceWrites() {

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { JOB_POLL_INTERVAL_MS } from '../../constants/jobs';
 import { createExport, getExport, listExports } from '../../services/api/exports';
 import { shareStoredFile } from '../../services/documentSharing';
 import { useFileAction } from '../common/useFileAction';
 import { usePagedList } from '../common/usePagedList';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 
 export function useExportList() {
@@ -12,7 +11,7 @@ export function useExportList() {
 }
 
 export function useExport(exportId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['exportJob', 'detail', exportId],
     queryFn: () => getExport(exportId),
     refetchInterval: ({ state }) => state.data?.status === 'pending' && JOB_POLL_INTERVAL_MS,

@@ -28,7 +28,7 @@ function isUnsyncedHandover({ isInspection, status, syncState }) {
 export function useOpenInspections(deviceId) {
   const queryClient = useQueryClient();
   const mutations = useWriteQueue((state) => state.mutations);
-  const { items, error, refetch } = useCompleteOrderList({
+  const { items, error } = useCompleteOrderList({
     deviceId,
     isInspection: true,
     status: OPEN_STATUSES,
@@ -40,7 +40,7 @@ export function useOpenInspections(deviceId) {
     return keyBy([...localOrders.filter(isUnsyncedHandover), ...items], 'deviceId');
   }, [queryClient, items, mutations]);
 
-  return { ordersByDeviceId, error, refetch };
+  return { ordersByDeviceId, error };
 }
 
 /** The devices that are due for service, each with its `openOrder` if it has one. */
@@ -60,12 +60,7 @@ export function useDueDeviceList(filters) {
     [devices.items, ordersByDeviceId],
   );
 
-  return {
-    ...devices,
-    items,
-    error: devices.error ?? inspections.error,
-    refetch: (options) => Promise.all([devices.refetch(options), inspections.refetch(options)]),
-  };
+  return { ...devices, items, error: devices.error ?? inspections.error };
 }
 
 /** Returns a function that queues an on-site inspection order, due on the device's service date. */

@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { getInvoice, getOrderBilling, listInvoices } from '../../services/api/invoices';
 import { MAX_PAGE_SIZE } from '../../sync/prefetchWorkingSet';
 import { usePagedList } from '../common/usePagedList';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useSyncRecords } from '../sync/useWriteQueue';
 
 export function getInvoiceQueryKey(invoiceId) {
@@ -23,7 +22,7 @@ export function useOrderInvoices(orderId) {
 }
 
 export function useInvoice(invoiceId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: getInvoiceQueryKey(invoiceId),
     queryFn: () => getInvoice(invoiceId),
     // A change to another invoice can change `relatedDocuments` and the corrected state.
@@ -34,7 +33,7 @@ export function useInvoice(invoiceId) {
 /** Never cached, because an editor takes its initial lines from the first answer. */
 export function useOrderBilling(orderId) {
   const syncRecords = useSyncRecords();
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['invoice', 'orderBilling', orderId],
     async queryFn() {
       await syncRecords(orderId);

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import {
   listMessageTemplates,
@@ -6,11 +6,12 @@ import {
   resetMessageTemplate,
   updateMessageTemplate,
 } from '../../services/api/messages';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 import { useSyncRecords } from '../sync/useWriteQueue';
 
 export function useMessageTemplates() {
-  return useQuery({ queryKey: ['messageTemplate', 'all'], queryFn: listMessageTemplates });
+  return useScreenQuery({ queryKey: ['messageTemplate', 'all'], queryFn: listMessageTemplates });
 }
 
 /** A mutation that takes a template key. Its result is never cached, so an amount is current. */

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import {
   getMessage,
@@ -7,6 +7,7 @@ import {
   resendMessage,
 } from '../../services/api/messages';
 import { usePagedList } from '../common/usePagedList';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 import { useSyncRecords } from '../sync/useWriteQueue';
 
@@ -20,7 +21,7 @@ export function useMessageList(filters) {
 }
 
 export function useMessage(messageId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['message', 'detail', messageId],
     queryFn: () => getMessage(messageId),
     meta: { entities: ['customer'] },
@@ -28,7 +29,7 @@ export function useMessage(messageId) {
 }
 
 export function useMessageChannels() {
-  return useQuery({ queryKey: ['message', 'channels'], queryFn: getMessageChannels });
+  return useScreenQuery({ queryKey: ['message', 'channels'], queryFn: getMessageChannels });
 }
 
 export function useResendMessage({ id: messageId, customerId }) {

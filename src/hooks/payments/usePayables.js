@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import {
   createPayable,
   deletePayable,
@@ -10,6 +8,7 @@ import {
 } from '../../services/api/payables';
 import { usePagedList } from '../common/usePagedList';
 import { useSaveRecord } from '../common/useSaveRecord';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 
 export function usePayableList(filters) {
@@ -22,7 +21,7 @@ export function usePayableList(filters) {
 }
 
 export function usePayable(payableId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['payable', 'detail', payableId],
     queryFn: () => getPayable(payableId),
     meta: { entities: ['supplier'] },
@@ -30,7 +29,7 @@ export function usePayable(payableId) {
 }
 
 export function usePayableCategories() {
-  const { data } = useQuery({
+  const { data } = useScreenQuery({
     queryKey: ['payable', 'categories'],
     queryFn: listPayableCategories,
   });

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
 
 import {
@@ -6,6 +5,7 @@ import {
   previewReminders,
   sendReminders,
 } from '../../services/api/reminders';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 import { useSyncRecords } from '../sync/useWriteQueue';
 
@@ -15,7 +15,7 @@ function indexByCustomerId(statuses) {
 
 /** When each overdue customer, or only `customerId`, can be reminded, by customer id. */
 export function useReminderStatuses(customerId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['message', 'reminderStatuses', { customerId }],
     queryFn: () => listReminderStatuses({ customerId }),
     select: indexByCustomerId,
@@ -24,7 +24,7 @@ export function useReminderStatuses(customerId) {
 }
 
 export function useReminderPreview(request) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['message', 'reminderPreview', request],
     queryFn: () => previewReminders(request),
     gcTime: 0,

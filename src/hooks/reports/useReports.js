@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import kebabCase from 'lodash/kebabCase';
 import { useTranslation } from 'react-i18next';
 
@@ -13,12 +12,13 @@ import { shareBytes, shareDocumentPdf } from '../../services/documentSharing';
 import { useCompany } from '../../stores/sessionStore';
 import { useFileAction } from '../common/useFileAction';
 import { usePagedList } from '../common/usePagedList';
+import { useScreenQuery } from '../common/useScreenQuery';
 
 const REPORT_ENTITIES = ['invoice', 'payable', 'stockDocument', 'order', 'customer', 'user'];
 
 /** Only the visible report is fetched, because each one aggregates its whole `period`. */
 export function useReport(reportName, period) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['report', reportName, period],
     queryFn: () => getReport(reportName, period),
     enabled: useIsFocused(),

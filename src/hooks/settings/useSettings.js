@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { listNumberSeries, updateCompany, updateNumberSeries } from '../../services/api/settings';
 import { updateSessionRecord } from '../auth/useAuth';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 
 export function useUpdateCompany() {
@@ -13,7 +12,7 @@ export function useUpdateCompany() {
 }
 
 export function useNumberSeries() {
-  return useQuery({ queryKey: ['numberSeries', 'all'], queryFn: listNumberSeries });
+  return useScreenQuery({ queryKey: ['numberSeries', 'all'], queryFn: listNumberSeries });
 }
 
 export function useUpdateNumberSeries(documentType) {

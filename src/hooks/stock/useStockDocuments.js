@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import {
   deleteStockDocument,
@@ -9,6 +9,7 @@ import {
   updateStockDocument,
 } from '../../services/api/stockDocuments';
 import { usePagedList } from '../common/usePagedList';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 import { useSyncRecords } from '../sync/useWriteQueue';
 
@@ -21,7 +22,7 @@ export function useStockDocumentList(filters) {
 }
 
 export function useStockDocument(documentId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: getDetailKey(documentId),
     queryFn: () => getStockDocument(documentId),
     meta: { entities: ['stockLevel'] },

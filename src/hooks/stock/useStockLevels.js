@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listStockLevels, listStockMovements } from '../../services/api/stock';
@@ -9,15 +8,17 @@ import { getStockQuantitiesQueryOptions } from '../../sync/prefetchWorkingSet';
 import { getStockLevelKey } from '../../utils/stock';
 import { useCatalog } from '../catalog/useProducts';
 import { usePagedList } from '../common/usePagedList';
+import { useScreenQuery } from '../common/useScreenQuery';
 
 export function useWarehouseStock(warehouseId) {
-  return useQuery(getStockQuantitiesQueryOptions({ warehouseId }));
+  return useScreenQuery(getStockQuantitiesQueryOptions({ warehouseId }));
 }
 
 /** Returns the stock that the orders of `technicianId`, or of the signed-in user, draw from. */
 export function useTechnicianStock(technicianId) {
   const userId = useCurrentUser().id;
-  return useQuery(getStockQuantitiesQueryOptions({ technicianId: technicianId ?? userId })).data;
+  return useScreenQuery(getStockQuantitiesQueryOptions({ technicianId: technicianId ?? userId }))
+    .data;
 }
 
 function listDownloadedLevels({ catalog, stock: { quantities, ...warehouse }, q, productId }) {

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy';
 
 import {
@@ -10,6 +9,7 @@ import {
 import { MAX_PAGE_SIZE } from '../../sync/prefetchWorkingSet';
 import { usePagedList } from '../common/usePagedList';
 import { useSaveRecord } from '../common/useSaveRecord';
+import { useScreenQuery } from '../common/useScreenQuery';
 
 /** Lists warehouses and vans, the main warehouse first. */
 export function useWarehouseList(filters) {
@@ -24,7 +24,7 @@ export function useWarehouseList(filters) {
 
 /** Returns the product count and stock value of each warehouse that holds stock. */
 export function useWarehouseBalances() {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['stockLevel', 'balances'],
     queryFn: getWarehouseBalances,
     meta: { entities: ['product'] },

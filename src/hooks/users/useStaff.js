@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { staffQueryOptions } from '../../sync/prefetchWorkingSet';
+import { useScreenQuery } from '../common/useScreenQuery';
 
 /** Returns every user of the workspace, disabled ones included. */
 export function useStaff() {
-  return useQuery(staffQueryOptions).data ?? [];
+  return useScreenQuery(staffQueryOptions).data ?? [];
 }

@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import {
   changeOwnPassword,
   createUser,
@@ -13,6 +11,7 @@ import {
 import { updateSessionRecord } from '../auth/useAuth';
 import { usePagedList } from '../common/usePagedList';
 import { useSaveRecord } from '../common/useSaveRecord';
+import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 
 export function useUserList(filters) {
@@ -26,7 +25,7 @@ export function useUserList(filters) {
 
 /** Without `userId` it loads nothing. */
 export function useUser(userId) {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['user', 'detail', userId],
     queryFn: () => getUser(userId),
     enabled: Boolean(userId),

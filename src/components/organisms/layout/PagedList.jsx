@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../../hooks/common/useBottomInset';
-import { usePullToRefresh, useRefetchOnFocus } from '../../../hooks/common/useRefresh';
+import {
+  usePullToRefresh,
+  useRefetchOnFocus,
+  useRefreshScreen,
+} from '../../../hooks/common/useRefresh';
 import { useStyles } from '../../../themes/useStyles';
 import CreateButton, { CREATE_BUTTON_CLEARANCE } from '../../molecules/CreateButton';
 import EmptyState from '../../molecules/EmptyState';
@@ -19,8 +23,9 @@ function getItemId(item) {
 
 function ListState({ list, emptyState, createAction, onClearFilters }) {
   const { t } = useTranslation();
+  const refreshScreen = useRefreshScreen();
   if (!list.items)
-    return list.error ? <ErrorState error={list.error} onRetry={list.refetch} /> : <Skeleton />;
+    return list.error ? <ErrorState error={list.error} onRetry={refreshScreen} /> : <Skeleton />;
 
   const offlineProps = list.isIncomplete && { message: t('states.onlyDownloaded') };
   if (onClearFilters) {
@@ -58,7 +63,7 @@ function ListState({ list, emptyState, createAction, onClearFilters }) {
  * A virtualised `list` from `usePagedList`, with all its states. `emptyState` holds the props of
  * `EmptyState`. Pass `onClearFilters` only while a search or filter is active. `createAction`,
  * `{ label, onPress }`, is the floating button and the empty state's button. `isPlain` leaves out
- * the rows' background and divider.
+ * the rows' background and divider. A pull refreshes the whole screen if `isRefreshable` is true.
  */
 export default function PagedList({
   list,
@@ -67,13 +72,14 @@ export default function PagedList({
   getItemType,
   header,
   isPlain,
+  isRefreshable = true,
   ...stateProps
 }) {
   const styles = useStyles(createStyles);
-  const pullToRefresh = usePullToRefresh(list.refetch);
-  const refreshProps = list.refetch && pullToRefresh;
+  const pullToRefresh = usePullToRefresh();
+  const refreshProps = isRefreshable && pullToRefresh;
   const paddingBottom = useBottomInset() + CREATE_BUTTON_CLEARANCE;
-  useRefetchOnFocus(list);
+  useRefetchOnFocus();
   const renderRow = useCallback(
     ({ item, index }) => <View style={!isPlain && styles.row}>{renderItem(item, index)}</View>,
     [renderItem, isPlain, styles],

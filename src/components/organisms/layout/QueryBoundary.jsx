@@ -1,4 +1,4 @@
-import { useRefetchOnFocus } from '../../../hooks/common/useRefresh';
+import { useRefetchOnFocus, useRefreshScreen } from '../../../hooks/common/useRefresh';
 import ErrorState from '../../molecules/ErrorState';
 import Skeleton from '../../molecules/Skeleton';
 import Screen from './Screen';
@@ -8,11 +8,12 @@ import Screen from './Screen';
  * then. With `screenTitle`, those states get their own `Screen`, for children that render one.
  */
 export default function QueryBoundary({ query, screenTitle, children }) {
-  useRefetchOnFocus(query);
+  const refreshScreen = useRefreshScreen();
+  useRefetchOnFocus();
   if (query.data !== undefined) return children(query.data);
 
   const state = query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
+    <ErrorState error={query.error} onRetry={refreshScreen} />
   ) : (
     <Skeleton />
   );

@@ -7,18 +7,18 @@ import { spacing } from '../../../themes';
 import { CREATE_BUTTON_CLEARANCE } from '../../molecules/CreateButton';
 
 /**
- * The scrolling, padded body of a screen of cards. `onRefresh` enables pull to refresh.
+ * The scrolling, padded body of a screen of cards. `isRefreshable` enables pull to refresh.
  * With `hasInputs`, it keeps the focused input above the keyboard.
  */
-export default function ScrollContent({ onRefresh, hasCreateButton, hasInputs, children }) {
-  const refreshProps = usePullToRefresh(onRefresh);
+export default function ScrollContent({ isRefreshable, hasCreateButton, hasInputs, children }) {
+  const refreshProps = usePullToRefresh();
   const paddingBottom = useBottomInset() + (hasCreateButton ? CREATE_BUTTON_CLEARANCE : spacing.lg);
   const Container = hasInputs ? KeyboardAwareScrollView : ScrollView;
   return (
     <Container
       {...(hasInputs && { bottomOffset: spacing.xxxl })}
       keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+      refreshControl={isRefreshable && <RefreshControl {...refreshProps} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {children}

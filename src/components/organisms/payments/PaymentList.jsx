@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRefreshScreen } from '../../../hooks/common/useRefresh';
 import { usePaymentList } from '../../../hooks/payments/usePayments';
 import { formatShortDate } from '../../../utils/dates';
 import { abbreviateName, joinDetails } from '../../../utils/text';
@@ -45,13 +46,14 @@ function PaymentRow({ payment, onEdit, onReverse }) {
 export default function PaymentList({ invoiceId, payableId }) {
   const { t } = useTranslation('payments');
   const list = usePaymentList({ invoiceId, payableId });
+  const refreshScreen = useRefreshScreen();
   const [paymentToEdit, setPaymentToEdit] = useState(null);
   const [paymentToReverse, setPaymentToReverse] = useState(null);
 
   if (!list.items && list.error) {
     return (
       <Section title={t('list.title')}>
-        <ErrorNotice error={list.error} onRetry={list.refetch} />
+        <ErrorNotice error={list.error} onRetry={refreshScreen} />
       </Section>
     );
   }

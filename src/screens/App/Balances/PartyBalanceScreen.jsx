@@ -23,13 +23,9 @@ export default function PartyBalanceScreen({ navigation, route }) {
   const { customerId, supplierId, name } = route.params;
   const ledger = supplierId ? 'payables' : 'receivables';
   const filters = getPartyFilters(route.params);
-  const { totals, refetch: refetchTotals } = useBalanceList(ledger, filters);
+  const { totals } = useBalanceList(ledger, filters);
   const documents = useOpenDocumentList(ledger, filters);
-  const list = {
-    ...documents,
-    items: documents.items && sortByBucket(documents.items),
-    refetch: () => Promise.all([documents.refetch(), refetchTotals()]),
-  };
+  const list = { ...documents, items: documents.items && sortByBucket(documents.items) };
 
   return (
     <Screen

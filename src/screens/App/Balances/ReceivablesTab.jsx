@@ -15,7 +15,7 @@ export default function ReceivablesTab({ q, onClearFilters }) {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
   const list = useBalanceList('receivables', { q });
-  const { data: statuses = {}, refetch: refetchStatuses } = useReminderStatuses();
+  const { data: statuses = {} } = useReminderStatuses();
   const [checkedIds, setCheckedIds] = useState([]);
   // The statuses cover every overdue customer, including those on pages that are not loaded.
   const eligibleIds = filter(statuses, 'canRemind').map(({ customerId }) => customerId);
@@ -29,7 +29,7 @@ export default function ReceivablesTab({ q, onClearFilters }) {
     <>
       <BalanceList
         ledger="receivables"
-        list={{ ...list, refetch: () => Promise.all([list.refetch(), refetchStatuses()]) }}
+        list={list}
         action={!q && eligibleIds.length > 0 && selectionAction}
         renderItem={(balance) => (
           <ReceivableRow

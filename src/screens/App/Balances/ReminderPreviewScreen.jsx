@@ -36,12 +36,7 @@ export default function ReminderPreviewScreen({ navigation, route }) {
   const { t } = useTranslation('payments');
   const [channel, setChannel] = useState('email');
   const channels = useMessageChannels().data;
-  const {
-    data: preview,
-    error,
-    isStale,
-    refetch,
-  } = useReminderPreview({
+  const { data: preview, error } = useReminderPreview({
     channel,
     customerIds: route.params.customerIds,
   });
@@ -80,7 +75,7 @@ export default function ReminderPreviewScreen({ navigation, route }) {
   return (
     <Screen title={t('reminders.title')} subtitle={t('reminders.interval')} navigationIcon="close">
       <CardList
-        list={{ items: preview && listPreviewItems(preview), error, isStale, refetch }}
+        list={{ items: preview && listPreviewItems(preview), error }}
         header={header}
         getHeading={({ group }) => t(`reminders.${group}`, { total: preview[group].length })}
         renderItem={(item) =>

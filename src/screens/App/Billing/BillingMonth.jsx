@@ -46,7 +46,7 @@ export default function BillingMonth({ monthOffset, onChangeMonth }) {
   const { t } = useTranslation('contracts');
   const navigation = useNavigation();
   const monthStart = getMonthStart(monthOffset);
-  const { data: groups, error, isStale, refetch } = useBillingPreview(monthStart);
+  const { data: groups, error } = useBillingPreview(monthStart);
   const issueMutation = useIssueDrafts(monthStart);
   const rows = groups && buildRows(groups, issueMutation.data?.refusedDrafts);
 
@@ -64,7 +64,7 @@ export default function BillingMonth({ monthOffset, onChangeMonth }) {
     <>
       <PagedList
         isPlain
-        list={{ items: rows, error, isStale, refetch }}
+        list={{ items: rows, error }}
         header={
           rows?.length > 0 ? (
             <BillingSummary

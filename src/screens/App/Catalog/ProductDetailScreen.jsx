@@ -78,7 +78,7 @@ function ProductCard({ product }) {
       {product.kind === 'part' ? (
         <PartContent product={product} />
       ) : (
-        <ScrollContent>
+        <ScrollContent isRefreshable>
           <ProductSummary product={product} />
         </ScrollContent>
       )}

@@ -12,7 +12,7 @@ import { spacing } from '../../../themes';
 
 export default function ChecklistListScreen({ navigation }) {
   const { t } = useTranslation('checklists');
-  const { data: templates, error, isStale, refetch } = useChecklistTemplates();
+  const { data: templates, error } = useChecklistTemplates();
   const { mutateAsync: deleteTemplate } = useDeleteChecklistTemplate();
 
   async function requestDeletion({ id, deviceKind }) {
@@ -48,7 +48,7 @@ export default function ChecklistListScreen({ navigation }) {
   return (
     <Screen title={t('title')} subtitle={t('subtitle')}>
       <PagedList
-        list={{ items: templates, error, isStale, refetch }}
+        list={{ items: templates, error }}
         renderItem={renderTemplate}
         emptyState={{ icon: CHECKLIST_ICON, title: t('emptyTitle'), message: t('emptyMessage') }}
         createAction={{ label: t('new'), onPress: () => navigation.navigate('ChecklistEditor') }}

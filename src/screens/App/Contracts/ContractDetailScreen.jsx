@@ -11,7 +11,7 @@ import InvoicesTab from './InvoicesTab';
 import TermsTab from './TermsTab';
 import VisitsTab from './VisitsTab';
 
-function ContractDetail({ contract, onRefresh }) {
+function ContractDetail({ contract }) {
   const { t } = useTranslation('contracts');
   const navigation = useNavigation();
   const canEdit = useHasRole(OFFICE_ROLES);
@@ -38,7 +38,7 @@ function ContractDetail({ contract, onRefresh }) {
             name: 'ContractTerms',
             label: t('tabs.terms'),
             icon: CONTRACT_ICON,
-            content: <TermsTab contract={contract} onRefresh={onRefresh} />,
+            content: <TermsTab contract={contract} />,
           },
           {
             name: 'ContractVisits',
@@ -63,9 +63,7 @@ export default function ContractDetailScreen({ route }) {
   const query = useOfflineContract(route.params.contractId);
   return (
     <QueryBoundary query={query} screenTitle={t('contract')}>
-      {(contract) => (
-        <ContractDetail key={contract.id} contract={contract} onRefresh={query.refetch} />
-      )}
+      {(contract) => <ContractDetail key={contract.id} contract={contract} />}
     </QueryBoundary>
   );
 }

@@ -25,12 +25,12 @@ function ExpiryNotice({ contract: { status, end } }) {
   return <Notice tone="amber" icon="calendar-alert" text={text} />;
 }
 
-export default function TermsTab({ contract, onRefresh }) {
+export default function TermsTab({ contract }) {
   const { t } = useTranslation('contracts');
   const navigation = useNavigation();
   const { customerId, devices, counterPrices } = contract;
   return (
-    <ScrollContent onRefresh={onRefresh}>
+    <ScrollContent isRefreshable>
       <ExpiryNotice contract={contract} />
       <ContractTerms contract={contract} />
       <Card isList>

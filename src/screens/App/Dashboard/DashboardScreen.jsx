@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CreateButton, Screen, ScrollContent } from '../../../components';
 import { useRefetchOnFocus } from '../../../hooks/common/useRefresh';
-import { useDashboard, useRefreshDashboard } from '../../../hooks/dashboard/useDashboard';
+import { useDashboard } from '../../../hooks/dashboard/useDashboard';
 import { useNextVisit } from '../../../hooks/dashboard/useNextVisit';
 import { useWriteQueue } from '../../../hooks/sync/useWriteQueue';
 import { useIsOffline } from '../../../stores/connectionStore';
@@ -28,9 +28,7 @@ export default function DashboardScreen({ navigation }) {
   const { t } = useTranslation('dashboard');
   const dashboardQuery = useDashboard();
   const nextVisit = useNextVisit();
-  const refreshDashboard = useRefreshDashboard();
-  useRefetchOnFocus(dashboardQuery);
-  useRefetchOnFocus(nextVisit);
+  useRefetchOnFocus();
   const { todayOrderCounts, firstSteps, pendingStockIssues, dueDeviceCount } =
     dashboardQuery.data ?? {};
 
@@ -56,10 +54,10 @@ export default function DashboardScreen({ navigation }) {
         />
       }
     >
-      <ScrollContent hasCreateButton onRefresh={refreshDashboard}>
+      <ScrollContent hasCreateButton isRefreshable>
         {firstSteps && <FirstStepsSection firstSteps={firstSteps} />}
         <SummaryTiles query={dashboardQuery} />
-        {nextVisit.visit && <NextVisitCard visit={nextVisit.visit} />}
+        {nextVisit && <NextVisitCard visit={nextVisit} />}
         {dueDeviceCount > 0 && <DueDevicesCard deviceCount={dueDeviceCount} />}
         {pendingStockIssues?.length > 0 && <PendingIssuesSection issues={pendingStockIssues} />}
         <OpenJobsSection dashboard={dashboardQuery.data} />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { OPEN_STATUSES, UNFINISHED_STATUSES } from '../../../constants/orders';
 import { OFFICE_ROLES } from '../../../constants/roles';
-import { useRefetchOnFocus } from '../../../hooks/common/useRefresh';
 import { useOrderList } from '../../../hooks/orders/useOrders';
 import { useCurrentUser, useHasRole } from '../../../stores/sessionStore';
 import OrderSection from './OrderSection';
@@ -12,7 +11,6 @@ function TodayOrdersSection({ counts }) {
   const { t } = useTranslation('dashboard');
   const filters = { isToday: true, status: UNFINISHED_STATUSES, sort: 'due_date' };
   const list = useOrderList(filters);
-  useRefetchOnFocus(list);
   return (
     <OrderSection
       title={t('todayOrders')}
@@ -30,7 +28,6 @@ export default function OpenJobsSection({ dashboard }) {
   const isOfficeUser = useHasRole(OFFICE_ROLES);
   const filters = { technicianId: useCurrentUser().id, status: OPEN_STATUSES, sort: 'due_date' };
   const list = useOrderList(filters);
-  useRefetchOnFocus(list);
 
   if (isOfficeUser && list.items?.length === 0) {
     return <TodayOrdersSection counts={dashboard?.todayOrderCounts} />;

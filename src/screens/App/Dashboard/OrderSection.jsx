@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyCard, ErrorNotice, OrderRow, Section, Skeleton } from '../../../components';
+import { useRefreshScreen } from '../../../hooks/common/useRefresh';
 
 const MAX_ROW_COUNT = 8;
 
 function OrderRows({ list, emptyMessage }) {
   const { t } = useTranslation();
-  if (!list.items && list.error) return <ErrorNotice error={list.error} onRetry={list.refetch} />;
+  const refreshScreen = useRefreshScreen();
+  if (!list.items && list.error) return <ErrorNotice error={list.error} onRetry={refreshScreen} />;
   if (!list.items) return <Skeleton rowCount={3} />;
   if (list.items.length === 0) {
     return <EmptyCard message={list.isIncomplete ? t('states.onlyDownloaded') : emptyMessage} />;

@@ -10,6 +10,7 @@ import {
   Skeleton,
   StatTile,
 } from '../../../components';
+import { useRefreshScreen } from '../../../hooks/common/useRefresh';
 import { formatMoney } from '../../../utils/formatNumbers';
 
 function Tiles({ dashboard: { overdueTotal, overdueCount, lowStockCount } }) {
@@ -51,14 +52,15 @@ function Tiles({ dashboard: { overdueTotal, overdueCount, lowStockCount } }) {
 }
 
 /** A failed refresh is reported above the last figures. Offline, the status banner reports it. */
-export default function SummaryTiles({ query: { data, error, refetch } }) {
+export default function SummaryTiles({ query: { data, error } }) {
   const { t } = useTranslation('dashboard');
+  const refreshScreen = useRefreshScreen();
   const isUnreachable = error?.code === 'server_unreachable';
   if (!data && !error) return <Skeleton rowCount={1} />;
   if (!data && isUnreachable) return <EmptyCard message={t('figuresNotDownloaded')} />;
   return (
     <>
-      {!isUnreachable && <ErrorNotice error={error} onRetry={refetch} />}
+      {!isUnreachable && <ErrorNotice error={error} onRetry={refreshScreen} />}
       {data && <Tiles dashboard={data} />}
     </>
   );

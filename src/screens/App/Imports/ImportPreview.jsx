@@ -112,6 +112,7 @@ export default function ImportPreview({ request, previewResult, onClose }) {
       onClose={onClose}
     >
       <CardList
+        isRefreshable={false}
         list={{ items: rows }}
         header={header}
         keyExtractor={(_row, index) => String(index)}

@@ -17,7 +17,7 @@ import RelatedDocuments from './Detail/RelatedDocuments';
 import TermsSection from './Detail/TermsSection';
 import { useDocumentActions } from './Detail/useDocumentActions';
 
-function InvoiceDetail({ invoice, onRefresh }) {
+function InvoiceDetail({ invoice }) {
   const { t } = useTranslation('invoices');
   const buyerSheet = useDisclosure();
   const actions = useDocumentActions(invoice, { onBuyerMissing: buyerSheet.open });
@@ -29,7 +29,7 @@ function InvoiceDetail({ invoice, onRefresh }) {
       actions={[sharePdf]}
       menuActions={Object.values(menuActions)}
     >
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollContent isRefreshable>
         <AmountCard invoice={invoice} />
         <ReferencesCard invoice={invoice} />
         {invoice.type === 'correction' && <CorrectionCard correction={invoice} />}
@@ -50,7 +50,7 @@ export default function InvoiceDetailScreen({ route }) {
   const query = useInvoice(route.params.invoiceId);
   return (
     <QueryBoundary query={query} screenTitle={t('document')}>
-      {(invoice) => <InvoiceDetail key={invoice.id} invoice={invoice} onRefresh={query.refetch} />}
+      {(invoice) => <InvoiceDetail key={invoice.id} invoice={invoice} />}
     </QueryBoundary>
   );
 }

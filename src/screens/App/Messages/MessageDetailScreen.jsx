@@ -114,7 +114,7 @@ export default function MessageDetailScreen({ route }) {
     <QueryBoundary query={query} screenTitle={t('kinds.general')}>
       {(message) => (
         <Screen title={t(`kinds.${message.kind}`)} subtitle={t(`channels.${message.channel}`)}>
-          <ScrollContent onRefresh={query.refetch}>
+          <ScrollContent isRefreshable>
             <DeliveryCard message={message} />
             <RelatedRecords message={message} />
             <MessageContent message={message} />

@@ -11,7 +11,7 @@ export default function TemplateListScreen({ navigation }) {
     <Screen title={t('templates.title')}>
       <QueryBoundary query={query}>
         {(templates) => (
-          <ScrollContent onRefresh={query.refetch}>
+          <ScrollContent isRefreshable>
             <Text variant="caption" color="textSecondary">
               {t('templates.description')}
             </Text>

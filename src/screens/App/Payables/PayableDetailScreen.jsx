@@ -44,7 +44,7 @@ function RelatedRecords({ payable }) {
   );
 }
 
-function PayableDetail({ payable, onRefresh }) {
+function PayableDetail({ payable }) {
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
   const paymentSheet = useDisclosure();
@@ -83,7 +83,7 @@ function PayableDetail({ payable, onRefresh }) {
         },
       ]}
     >
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollContent isRefreshable>
         <BalanceCard total={gross} paid={paid} balance={balance} dueDate={dueDate} />
         <RelatedRecords payable={payable} />
         <Card>
@@ -121,7 +121,7 @@ export default function PayableDetailScreen({ route }) {
   const query = usePayable(route.params.payableId);
   return (
     <QueryBoundary query={query} screenTitle={t('payable.title')}>
-      {(payable) => <PayableDetail payable={payable} onRefresh={query.refetch} />}
+      {(payable) => <PayableDetail payable={payable} />}
     </QueryBoundary>
   );
 }

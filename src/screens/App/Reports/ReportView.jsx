@@ -11,7 +11,7 @@ export default function ReportView({ reportName, periodSelection }) {
   const query = useReport(reportName, periodSelection.period);
   const { Tables } = REPORT_DEFINITIONS[reportName];
   return (
-    <ScrollContent onRefresh={query.refetch}>
+    <ScrollContent isRefreshable>
       <PeriodSelector selection={periodSelection} />
       <QueryBoundary query={query}>
         {(report) => (

@@ -51,9 +51,9 @@ function ColumnHeader({ column: { technician, blocks }, width }) {
 }
 
 /** Hours by technicians. The hour labels and the column headers stay in view as it scrolls. */
-export default function DayGrid({ date, columns, onRefresh, ...columnProps }) {
+export default function DayGrid({ date, columns, ...columnProps }) {
   const styles = useStyles(createStyles);
-  const refreshProps = usePullToRefresh(onRefresh);
+  const refreshProps = usePullToRefresh();
   const scrollRef = useRef(null);
   const [gridWidth, setGridWidth] = useState(0);
   const scrollX = useSharedValue(0);

@@ -64,7 +64,7 @@ function SlotSheet({ slot: { scheduledAt, technician }, onClose }) {
   );
 }
 
-export default function DayView({ day, technicianId, onSelectVisit, onRefresh }) {
+export default function DayView({ day, technicianId, onSelectVisit }) {
   const technicians = useColumnTechnicians(technicianId);
   const [selectedSlot, setSelectedSlot] = useState(null);
   return (
@@ -76,7 +76,6 @@ export default function DayView({ day, technicianId, onSelectVisit, onRefresh })
         columns={buildColumns({ ...day, technicians })}
         onSelectVisit={onSelectVisit}
         onSelectSlot={setSelectedSlot}
-        onRefresh={onRefresh}
       />
       {selectedSlot && <SlotSheet slot={selectedSlot} onClose={() => setSelectedSlot(null)} />}
     </>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ErrorNotice, QueryBoundary, Screen } from '../../../components';
+import { useRefreshScreen } from '../../../hooks/common/useRefresh';
 import { useOwnTechnicianId, useWeekSchedule } from '../../../hooks/schedule/useSchedule';
 import { useIsOffline } from '../../../stores/connectionStore';
 import { addDaysToDate, formatMonth, getToday } from '../../../utils/dates';
@@ -27,6 +28,7 @@ export default function ScheduleScreen({ route }) {
   const [selectedVisit, setSelectedVisit] = useState(null);
   const { period, date, technicianId } = view;
   const schedule = useWeekSchedule({ date, technicianId });
+  const refreshScreen = useRefreshScreen();
 
   const changeView = (changes) => setView({ ...view, ...changes });
   const openDay = (newDate) => changeView({ period: 'day', date: newDate });
@@ -40,14 +42,7 @@ export default function ScheduleScreen({ route }) {
       );
     }
     const day = schedule.days.find((weekDay) => weekDay.date === date);
-    return (
-      <DayView
-        day={day}
-        technicianId={technicianId}
-        onSelectVisit={setSelectedVisit}
-        onRefresh={schedule.refetch}
-      />
-    );
+    return <DayView day={day} technicianId={technicianId} onSelectVisit={setSelectedVisit} />;
   }
 
   return (
@@ -74,7 +69,7 @@ export default function ScheduleScreen({ route }) {
     >
       <ScheduleToolbar view={view} onChange={changeView} />
       {Boolean(schedule.items) && !isOffline && (
-        <ErrorNotice isBanner error={schedule.error} onRetry={schedule.refetch} />
+        <ErrorNotice isBanner error={schedule.error} onRetry={refreshScreen} />
       )}
       <Column fill>
         <QueryBoundary query={{ ...schedule, data: schedule.items }}>{renderPeriod}</QueryBoundary>

@@ -37,7 +37,7 @@ export default function NumberingSettingsScreen() {
     <Screen title={t('numbering.title')}>
       <QueryBoundary query={seriesQuery}>
         {({ items }) => (
-          <ScrollContent onRefresh={seriesQuery.refetch}>
+          <ScrollContent isRefreshable>
             {Object.entries(DOCUMENT_TYPES_BY_GROUP).map(([group, documentTypes]) => (
               <Section key={group} isMinor title={t(`groups.${group}`)}>
                 <Card isList>

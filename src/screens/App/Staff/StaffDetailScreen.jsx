@@ -28,7 +28,7 @@ export default function StaffDetailScreen({ navigation, route }) {
       <QueryBoundary query={userQuery}>
         {(user) => (
           <>
-            <ScrollContent onRefresh={userQuery.refetch}>
+            <ScrollContent isRefreshable>
               <UserCard user={user} />
               {isOwnAccount ? (
                 <Notice text={t('ownAccount')} action={profileAction} />

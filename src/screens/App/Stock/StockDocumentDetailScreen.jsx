@@ -45,7 +45,7 @@ function DocumentLineRow({ line, type, isDraft }) {
   );
 }
 
-function DocumentDetail({ document, onRefresh }) {
+function DocumentDetail({ document }) {
   const { t } = useTranslation('stock');
   const navigation = useNavigation();
   const isOffice = useHasRole(OFFICE_ROLES);
@@ -104,7 +104,7 @@ function DocumentDetail({ document, onRefresh }) {
       ]}
     >
       <CardList
-        list={{ items: lines, refetch: onRefresh }}
+        list={{ items: lines }}
         header={
           <>
             <DocumentSummary document={document} />
@@ -140,9 +140,7 @@ export default function StockDocumentDetailScreen({ route }) {
   const query = useStockDocument(route.params.stockDocumentId);
   return (
     <QueryBoundary query={query} screenTitle={t('documents.document')}>
-      {(document) => (
-        <DocumentDetail key={document.id} document={document} onRefresh={query.refetch} />
-      )}
+      {(document) => <DocumentDetail key={document.id} document={document} />}
     </QueryBoundary>
   );
 }

@@ -13,6 +13,7 @@ import {
   Section,
 } from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
+import { useRefreshScreen } from '../../../../hooks/common/useRefresh';
 import { useWarehouseStock } from '../../../../hooks/stock/useStockLevels';
 import { showError } from '../../../../stores/feedbackStore';
 import { getAvailableQuantity } from '../../../../utils/stock';
@@ -36,7 +37,8 @@ const DraftLineRow = memo(function DraftLineRow({ line, type, availableQty, onEd
 /** The lines of `draft` below `children`, with the picker, scanner and sheet that change them. */
 export default function DraftLines({ draft: { type, warehouseId, lines }, actions, children }) {
   const { t } = useTranslation('stock');
-  const { data: stock, error, refetch } = useWarehouseStock(warehouseId);
+  const refreshScreen = useRefreshScreen();
+  const { data: stock, error } = useWarehouseStock(warehouseId);
   const picker = useDisclosure();
   const scanner = useDisclosure();
   const [editedLine, setEditedLine] = useState(null);
@@ -50,7 +52,7 @@ export default function DraftLines({ draft: { type, warehouseId, lines }, action
   const header = (
     <>
       {children}
-      {!canAdd && <ErrorNotice error={error} onRetry={refetch} />}
+      {!canAdd && <ErrorNotice error={error} onRetry={refreshScreen} />}
       <Button
         variant="tonal"
         icon="barcode-scan"
@@ -68,7 +70,7 @@ export default function DraftLines({ draft: { type, warehouseId, lines }, action
   return (
     <>
       <CardList
-        list={{ items: lines, refetch }}
+        list={{ items: lines }}
         header={header}
         renderItem={(line) => (
           <DraftLineRow
