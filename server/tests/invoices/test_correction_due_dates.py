@@ -36,6 +36,14 @@ def test_increase_does_not_postpone_unpaid_original(client, invoice):
     assert get_invoice(client, invoice)["isOverdue"]
 
 
+def test_withdrawn_increase_does_not_postpone_unpaid_original(client, invoice):
+    for qty in ("20", "2"):
+        lines = [build_corrected_line(invoice["currentLines"][0], qty=qty)]
+        create_issued_correction(client, invoice, lines=lines)
+
+    assert get_invoice(client, invoice)["balanceDueDate"] == "2026-03-24"
+
+
 def test_increase_of_paid_invoice_is_not_due(client, invoice):
     create_payment(client, invoice, "246.00")
 
