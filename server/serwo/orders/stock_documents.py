@@ -5,6 +5,7 @@ quantity of its posted movements. A part that is removed and added again is not 
 """
 
 from collections import defaultdict
+from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass
 from decimal import Decimal
@@ -31,7 +32,7 @@ from serwo.stock.warehouses import get_issuing_warehouse
 class IssuedPart:
     """What an order has taken of one product, net of posted returns."""
 
-    last_warehouse_id: UUID
+    return_warehouse_id: UUID
     qty: Decimal = ZERO
     value: Decimal = ZERO
 
@@ -52,8 +53,18 @@ def fetch_issued_parts(session: Session, order: Order) -> dict[UUID, IssuedPart]
         part.qty -= movement.qty
         part.value -= movement.value
         if movement.document_type is StockDocumentType.WZ:
-            part.last_warehouse_id = movement.warehouse_id
+            part.return_warehouse_id = movement.warehouse_id
     return parts
+
+
+def apply_drafted_warehouses(
+    issued_parts: dict[UUID, IssuedPart], drafts: Sequence[StockDocument]
+) -> None:
+    """Keep each part in the warehouse of its draft PZ, which the office can change."""
+    for draft in drafts:
+        if draft.type is StockDocumentType.PZ:
+            for line in draft.lines:
+                issued_parts[line.product_id].return_warehouse_id = draft.warehouse_id
 
 
 def calculate_stock_difference(
@@ -72,7 +83,7 @@ def calculate_stock_difference(
         if surplus_qty > 0:
             unit_cost = calculate_unit_cost(value=max(part.value, ZERO), qty=part.qty)
             return_line = DraftLine(product_id, surplus_qty, unit_cost)
-            return_lines[part.last_warehouse_id].append(return_line)
+            return_lines[part.return_warehouse_id].append(return_line)
     issue_lines = [
         DraftLine(product_id, qty) for product_id, qty in missing_quantities.items() if qty > 0
     ]
@@ -104,7 +115,9 @@ def rebuild_stock_drafts(session: Session, order: Order) -> list[DraftLine]:
         .filter_by(order_id=order.id, status=StockDocumentStatus.DRAFT)
         .with_for_update(key_share=True)
     ).all()
-    difference = calculate_stock_difference(order, fetch_issued_parts(session, order))
+    issued_parts = fetch_issued_parts(session, order)
+    apply_drafted_warehouses(issued_parts, drafts)
+    difference = calculate_stock_difference(order, issued_parts)
 
     undrafted_returns = dict(difference.return_lines_by_warehouse_id)
     for draft in drafts:

@@ -266,6 +266,18 @@ def test_posted_return_restores_surplus(office_client, product, issued_order):
     assert get_stock_qty(office_client, product) == "4.5"
 
 
+def test_return_keeps_warehouse_chosen_by_office(owner_client, issued_order):
+    van = create_van(owner_client)
+    read_json(owner_client.patch(get_line_path(issued_order), json={"qty": "1"}))
+    [draft] = list_drafts(owner_client, issued_order)
+    read_json(owner_client.patch(f"/stock-docs/{draft['id']}", json={"warehouseId": van["id"]}))
+
+    change_order_status(owner_client, issued_order, "done")
+
+    [rebuilt_draft] = list_drafts(owner_client, issued_order)
+    assert rebuilt_draft["warehouseId"] == van["id"]
+
+
 def test_adding_removed_part_again_deletes_return(office_client, product, issued_order):
     office_client.delete(get_line_path(issued_order))
 
