@@ -94,7 +94,9 @@ def build_counter_prices(
     return rows
 
 
-def end_stored_prices(session: Session, contract: Contract, priced_counter_ids: set[UUID]) -> None:
+def end_stored_prices(
+    session: Session, contract: Contract, replaced_counter_ids: set[UUID]
+) -> None:
     """End each price before `contract.prices_from`, or delete it if no day is left to it."""
     rows = session.execute(
         select(ContractCounterPrice, DeviceCounter.read_at)
@@ -102,24 +104,29 @@ def end_stored_prices(session: Session, contract: Contract, priced_counter_ids: 
         .where(ContractCounterPrice.contract_id == contract.id)
     ).all()
     for price, last_read_at in rows:
-        if contract.prices_from is None:
-            session.delete(price)
-            continue
-        last_day = contract.prices_from - timedelta(days=1)
-        if last_read_at and price.counter_id not in priced_counter_ids:
+        last_day = (contract.prices_from or contract.start) - timedelta(days=1)
+        last_reading_date = get_business_date(last_read_at) if last_read_at else date.min
+        if last_reading_date > contract.start and price.counter_id not in replaced_counter_ids:
             # A counter that leaves the contract is still billed up to its last reading.
-            last_day = max(last_day, get_business_date(last_read_at))
+            last_day = max(last_day, last_reading_date)
         price.date_to = min(last_day, price.date_to or date.max)
-        if price.date_from and price.date_from > price.date_to:
+        if (price.date_from or contract.start) > price.date_to:
             session.delete(price)
 
 
 def replace_counter_prices(
-    session: Session, contract: Contract, prices: Sequence[CounterPriceInput]
+    session: Session,
+    contract: Contract,
+    prices: Sequence[CounterPriceInput],
+    *,
+    corrected_counter_ids: Iterable[UUID] = (),
 ) -> None:
-    """Make `prices` the current ones, from `contract.prices_from`."""
+    """Make `prices` the current ones, from `contract.prices_from`.
+
+    A counter in `corrected_counter_ids` that `prices` lack is not billed up to its last reading.
+    """
     rows = build_counter_prices(session, contract, prices)
-    end_stored_prices(session, contract, set(rows))
+    end_stored_prices(session, contract, {*rows, *corrected_counter_ids})
     session.add_all(rows.values())
     record_change(session, "contract", contract.id)
 

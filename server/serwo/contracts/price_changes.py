@@ -72,12 +72,14 @@ def apply_price_change(session: Session, contract: Contract, request: ContractUp
     """Store the `PRICE_FIELDS` of `request`, and end the prices of devices that left `contract`."""
     sent_fields = request.model_fields_set & PRICE_FIELDS
     prices = request.counter_prices
+    current_prices = fetch_counter_prices(session, [contract.id])[contract.id]
     if "counter_prices" not in sent_fields:
-        current_prices = fetch_counter_prices(session, [contract.id])[contract.id]
         prices = list_covered_prices(session, contract, current_prices)
         if not sent_fields and len(prices) == len(current_prices):
             return
     contract.prices_from = get_prices_from(contract, request)
     end_stored_fees(session, contract)
     update_record(contract, {name: getattr(request, name) for name in sent_fields & FEE_FIELDS})
-    replace_counter_prices(session, contract, prices)
+    is_correction = "prices_from" in sent_fields and request.prices_from is None
+    corrected_ids = [price.counter_id for price in current_prices] if is_correction else []
+    replace_counter_prices(session, contract, prices, corrected_counter_ids=corrected_ids)

@@ -64,6 +64,26 @@ def test_removed_counter_is_billed_up_to_last_reading(client, device, contract):
     assert bill_totals(client, "2026-02", "2026-03") == ["335.00", "300.00"]
 
 
+@pytest.mark.parametrize(("prices_from", "expected"), [("2026-01-01", "335.00"), (None, "300.00")])
+def test_counter_removed_in_first_month_is_billed_unless_corrected(
+    client, device, contract, prices_from, expected
+):
+    create_reading(client, device, 12_000, "2026-01-31")
+
+    update_contract(client, contract, counterPrices=[], pricesFrom=prices_from)
+
+    assert bill_totals(client, "2026-01") == [expected]
+
+
+def test_fee_correction_keeps_usage_of_removed_counter(client, device, contract):
+    create_reading(client, device, 12_000, "2026-01-31")
+    update_contract(client, contract, counterPrices=[], pricesFrom="2026-02-01")
+
+    update_contract(client, contract, monthlyNet="400.00", pricesFrom=None)
+
+    assert bill_totals(client, "2026-01") == ["435.00"]
+
+
 def test_added_counter_bills_no_earlier_usage(client, device):
     contract = create_contract(client, {"id": device["customerId"]})
     create_reading(client, device, 50_000, "2026-03-31")
