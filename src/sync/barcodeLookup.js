@@ -12,7 +12,7 @@ import { findProductsByCode } from './catalogIndex';
 import { getCatalogQueryOptions } from './catalogStorage';
 import { deviceEntity } from './entities/deviceEntity';
 import { orderEntity } from './entities/orderEntity';
-import { listLocalRecords } from './recordCache';
+import { getRecordCache, listLocalRecords } from './recordCache';
 
 /** Resolves to the response of `sendRequest`, or to null if the server is unreachable. */
 async function requestIfOnline(sendRequest) {
@@ -26,7 +26,7 @@ async function requestIfOnline(sendRequest) {
 }
 
 function listWorkspaceRecords({ queryClient, writeQueue }, entity) {
-  return listLocalRecords(queryClient, entity, writeQueue.getState().mutations);
+  return listLocalRecords(getRecordCache(queryClient), entity, writeQueue.getState().mutations);
 }
 
 async function findLocalRecords(workspace, code) {

@@ -8,18 +8,22 @@ import { getChangeFilters } from './invalidateChanges';
 
 export const WORKING_SET_KEY = ['workingSet'];
 
+/** Returns the `cache` that `listLocalRecords` and `findCachedRecord` read, as it is now. */
+export function getRecordCache(queryClient) {
+  return { queryClient, workingSet: queryClient.getQueryData(WORKING_SET_KEY) };
+}
+
 function getQueryRecords({ queryKey: [, kind], state: { data } }) {
   if (kind === 'list') return data?.pages.flatMap((page) => page.items) ?? [];
   return kind === 'detail' && data ? [data] : [];
 }
 
 /** Returns every downloaded copy of the entity's records, the newest copies first. */
-function listRecordCopies(queryClient, entity, updatedAfter = 0) {
+function listRecordCopies({ queryClient, workingSet }, entity, updatedAfter = 0) {
   const sources = queryClient
     .getQueryCache()
     .findAll({ queryKey: [entity.name] })
     .map((query) => ({ updatedAt: query.state.dataUpdatedAt, records: getQueryRecords(query) }));
-  const workingSet = queryClient.getQueryData(WORKING_SET_KEY);
   if (workingSet) {
     sources.push({ updatedAt: workingSet.requestedAt, records: entity.selectRecords(workingSet) });
   }
@@ -29,14 +33,14 @@ function listRecordCopies(queryClient, entity, updatedAfter = 0) {
 }
 
 /** Returns every downloaded record of `entity`, with the queued `mutations` applied. */
-export function listLocalRecords(queryClient, entity, mutations) {
-  const records = uniqBy(listRecordCopies(queryClient, entity), 'id');
+export function listLocalRecords(cache, entity, mutations) {
+  const records = uniqBy(listRecordCopies(cache, entity), 'id');
   return applyPendingMutations(entity, records, mutations);
 }
 
 /** Returns the record's newest complete copy that was downloaded after `updatedAfter`. */
-export function findCachedRecord(queryClient, entity, recordId, updatedAfter) {
-  return listRecordCopies(queryClient, entity, updatedAfter).find(
+export function findCachedRecord(cache, entity, recordId, updatedAfter) {
+  return listRecordCopies(cache, entity, updatedAfter).find(
     (record) => record.id === recordId && !entity.isSummary?.(record),
   );
 }

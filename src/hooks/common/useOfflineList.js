@@ -1,14 +1,15 @@
-import { hashKey, useQueryClient } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useIsOffline } from '../../stores/connectionStore';
 import { applyPendingMutations } from '../../sync/applyPendingMutations';
 import { listLocalRecords } from '../../sync/recordCache';
+import { useRecordCache } from '../sync/useRecordCache';
 import { useWriteQueue } from '../sync/useWriteQueue';
 import { usePagedList } from './usePagedList';
 
-function listLocalItems({ queryClient, entity, filters, mutations }) {
-  return listLocalRecords(queryClient, entity, mutations)
+function listLocalItems({ cache, entity, filters, mutations }) {
+  return listLocalRecords(cache, entity, mutations)
     .filter((record) => entity.matchesFilters(record, filters))
     .sort(entity.getComparator(filters));
 }
@@ -26,30 +27,24 @@ function updateServerItems({ serverItems, entity, filters, mutations }) {
  * not answered or is unreachable, it filters and sorts everything that was downloaded.
  */
 export function useOfflineList({ entity, filters = {}, ...options }) {
-  const queryClient = useQueryClient();
   const mutations = useWriteQueue((state) => state.mutations);
   const isOffline = useIsOffline();
   const list = usePagedList({ ...options, entity: entity.name, filters });
   const { items: serverItems, isPlaceholderData } = list;
   const serializedFilters = hashKey([filters]);
+  const isLocal =
+    (isOffline || !serverItems || isPlaceholderData) && !entity.needsServer?.(filters);
+  const cache = useRecordCache({ isSubscribed: isLocal });
 
   const items = useMemo(() => {
     const [currentFilters] = JSON.parse(serializedFilters);
-    const input = { queryClient, entity, filters: currentFilters, mutations, serverItems };
-    if ((isOffline || !serverItems || isPlaceholderData) && !entity.needsServer?.(currentFilters)) {
+    const input = { cache, entity, filters: currentFilters, mutations, serverItems };
+    if (isLocal) {
       const localItems = listLocalItems(input);
       if (isOffline || localItems.length > 0) return localItems;
     }
     return serverItems && updateServerItems(input);
-  }, [
-    queryClient,
-    entity,
-    serializedFilters,
-    mutations,
-    serverItems,
-    isOffline,
-    isPlaceholderData,
-  ]);
+  }, [cache, entity, serializedFilters, mutations, serverItems, isOffline, isLocal]);
 
   return { ...list, items, isIncomplete: isOffline && !serverItems };
 }

@@ -1,8 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { applyPendingMutations } from '../../sync/applyPendingMutations';
 import { findCachedRecord } from '../../sync/recordCache';
+import { useRecordCache } from '../sync/useRecordCache';
 import { useIsOnServer, useWriteQueue } from '../sync/useWriteQueue';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -11,7 +11,6 @@ import { useScreenQuery } from './useScreenQuery';
  * downloaded copy with the queued mutations applied. Without `recordId` it loads nothing.
  */
 export function useOfflineRecord({ entity, recordId, fetchRecord, relatedEntities }) {
-  const queryClient = useQueryClient();
   const mutations = useWriteQueue((state) => state.mutations);
   const isOnServer = useIsOnServer(recordId);
   const query = useScreenQuery({
@@ -21,13 +20,14 @@ export function useOfflineRecord({ entity, recordId, fetchRecord, relatedEntitie
     meta: { entities: relatedEntities },
   });
   const { data: serverRecord, dataUpdatedAt } = query;
+  const cache = useRecordCache({ isSubscribed: !serverRecord });
 
   const data = useMemo(() => {
     if (!recordId) return undefined;
-    const record = findCachedRecord(queryClient, entity, recordId, dataUpdatedAt) ?? serverRecord;
+    const record = findCachedRecord(cache, entity, recordId, dataUpdatedAt) ?? serverRecord;
     const records = applyPendingMutations(entity, record ? [record] : [], mutations);
     return records.find(({ id }) => id === recordId);
-  }, [queryClient, entity, recordId, mutations, serverRecord, dataUpdatedAt]);
+  }, [cache, entity, recordId, mutations, serverRecord, dataUpdatedAt]);
 
   return { data, error: query.error, refetch: query.refetch };
 }

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 
@@ -18,6 +17,7 @@ import { usePagedList } from '../common/usePagedList';
 import { useSaveRecord } from '../common/useSaveRecord';
 import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
+import { useRecordCache } from '../sync/useRecordCache';
 import { useSyncRecords } from '../sync/useWriteQueue';
 
 const RELATED_ENTITIES = ['customer', 'device'];
@@ -58,11 +58,11 @@ export function useContract(contractId) {
 
 /** Offline it falls back to the working set's copy, which lacks the prices that an editor needs. */
 export function useOfflineContract(contractId) {
-  const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const { data, error } = useContract(contractId);
+  const cache = useRecordCache({ isSubscribed: !data });
   const downloadedContract = isOffline
-    ? findCachedRecord(queryClient, contractEntity, contractId)
+    ? findCachedRecord(cache, contractEntity, contractId)
     : undefined;
   return { data: data ?? downloadedContract, error };
 }

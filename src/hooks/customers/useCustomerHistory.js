@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import dropRightWhile from 'lodash/dropRightWhile';
 import { useMemo } from 'react';
 
@@ -11,6 +10,7 @@ import { listLocalRecords } from '../../sync/recordCache';
 import { buildTimelineEntry, mergeTimelineEntries } from '../../utils/timeline';
 import { usePagedList } from '../common/usePagedList';
 import { useScreenQuery } from '../common/useScreenQuery';
+import { useRecordCache } from '../sync/useRecordCache';
 import { useIsOnServer, useWriteQueue } from '../sync/useWriteQueue';
 
 const LOCAL_ENTITIES = [orderEntity, deviceEntity, noteEntity];
@@ -35,9 +35,9 @@ function useServerTimeline(filters) {
 }
 
 /** Returns the entries of the customer's downloaded and queued orders, devices and notes. */
-function listLocalEntries({ queryClient, mutations, customerId }) {
+function listLocalEntries({ cache, mutations, customerId }) {
   return LOCAL_ENTITIES.flatMap((entity) =>
-    listLocalRecords(queryClient, entity, mutations)
+    listLocalRecords(cache, entity, mutations)
       .filter((record) => record.customerId === customerId)
       .map((record) => buildTimelineEntry(entity.name, record)),
   );
@@ -56,7 +56,6 @@ function updateServerEntries({ serverEntries, localEntries, hasNextPage }) {
  * server has not answered or is unreachable, it is built from everything that was downloaded.
  */
 export function useCustomerTimeline(customerId, kind) {
-  const queryClient = useQueryClient();
   const mutations = useWriteQueue((state) => state.mutations);
   const isOffline = useIsOffline();
   const isOnServer = useIsOnServer(customerId);
@@ -64,16 +63,17 @@ export function useCustomerTimeline(customerId, kind) {
   const unfilteredEntries = useServerTimeline({ customerId }).items;
   const serverEntries = list.isPlaceholderData ? undefined : list.items;
   const { hasNextPage } = list;
+  const cache = useRecordCache({ isSubscribed: isOffline || !serverEntries });
 
   const items = useMemo(() => {
-    const localEntries = listLocalEntries({ queryClient, mutations, customerId });
+    const localEntries = listLocalEntries({ cache, mutations, customerId });
     const entries =
       serverEntries && !isOffline
         ? updateServerEntries({ serverEntries, localEntries, hasNextPage })
         : mergeTimelineEntries(localEntries, serverEntries, unfilteredEntries);
     return entries.filter((entry) => !kind || entry.kind === kind);
   }, [
-    queryClient,
+    cache,
     mutations,
     customerId,
     kind,

@@ -8,7 +8,7 @@ import { i18n } from '../../i18n';
 import { listDueDevices } from '../../services/api/inspections';
 import { useCompany, useCurrentUser } from '../../stores/sessionStore';
 import { orderEntity } from '../../sync/entities/orderEntity';
-import { listLocalRecords } from '../../sync/recordCache';
+import { getRecordCache, listLocalRecords } from '../../sync/recordCache';
 import { getToday } from '../../utils/dates';
 import { getNextServiceDate } from '../../utils/serviceDates';
 import { usePagedList } from '../common/usePagedList';
@@ -36,7 +36,7 @@ export function useOpenInspections(deviceId) {
 
   const ordersByDeviceId = useMemo(() => {
     if (!items) return undefined;
-    const localOrders = listLocalRecords(queryClient, orderEntity, mutations);
+    const localOrders = listLocalRecords(getRecordCache(queryClient), orderEntity, mutations);
     return keyBy([...localOrders.filter(isUnsyncedHandover), ...items], 'deviceId');
   }, [queryClient, items, mutations]);
 

@@ -4,13 +4,13 @@ import Big from 'big.js';
 import { useCompany } from '../../stores/sessionStore';
 import { applyPendingMutations } from '../../sync/applyPendingMutations';
 import { orderEntity } from '../../sync/entities/orderEntity';
-import { findCachedRecord } from '../../sync/recordCache';
+import { findCachedRecord, getRecordCache } from '../../sync/recordCache';
 import { buildProductLine } from '../../utils/products';
 import { useWorkspace } from '../sync/useWorkspace';
 import { useOrderWrites } from './useOrderWrites';
 
 function readCurrentLines({ queryClient, writeQueue }, orderId) {
-  const cachedOrder = findCachedRecord(queryClient, orderEntity, orderId);
+  const cachedOrder = findCachedRecord(getRecordCache(queryClient), orderEntity, orderId);
   const { mutations } = writeQueue.getState();
   const orders = applyPendingMutations(orderEntity, cachedOrder ? [cachedOrder] : [], mutations);
   return orders.find(({ id }) => id === orderId).lines;
