@@ -2,29 +2,41 @@ import { createSerialRunner } from '../utils/serialRunner';
 
 const FORMAT_VERSION = 1;
 
+/**
+ * @typedef {object} Draft
+ * @property {object} values
+ * @property {string} [recordId] The id of the record that saving `values` creates.
+ */
+
 /** Restores one user's drafts: input that is not saved yet, and must outlive the process. */
 export async function restoreDraftStore(storage) {
   const runExclusively = createSerialRunner();
+  /** @type {Map<string, Draft>} */
   const drafts = new Map();
   for (const draftKey of await storage.getAllKeys()) {
-    const storedDraft = JSON.parse(await storage.getItem(draftKey));
-    if (storedDraft?.version === FORMAT_VERSION) drafts.set(draftKey, storedDraft.values);
+    const { version, ...draft } = JSON.parse(await storage.getItem(draftKey)) ?? {};
+    if (version === FORMAT_VERSION) drafts.set(draftKey, draft);
   }
 
-  function writeDraft(draftKey, values) {
-    return values
-      ? storage.setItem(draftKey, JSON.stringify({ version: FORMAT_VERSION, values }))
+  function writeDraft(draftKey, draft) {
+    return draft
+      ? storage.setItem(draftKey, JSON.stringify({ version: FORMAT_VERSION, ...draft }))
       : storage.removeItem(draftKey);
   }
 
-  return {
-    getDraft: (draftKey) => drafts.get(draftKey),
+  /** A null `draft` deletes it. It never rejects: the form still holds the input. */
+  async function setDraft(draftKey, draft) {
+    if (!draft && !drafts.get(draftKey)) return;
+    drafts.set(draftKey, draft);
+    await runExclusively(() => writeDraft(draftKey, draft)).catch(() => undefined);
+  }
 
-    /** Null `values` delete the draft. It never rejects: the form still holds the input. */
-    async setDraft(draftKey, values) {
-      if (!values && !drafts.get(draftKey)) return;
-      drafts.set(draftKey, values);
-      await runExclusively(() => writeDraft(draftKey, values)).catch(() => undefined);
-    },
-  };
+  /** Deletes each draft whose `recordId` is one of `recordIds`. */
+  async function deleteRecordDrafts(recordIds) {
+    for (const [draftKey, draft] of drafts) {
+      if (draft?.recordId && recordIds.includes(draft.recordId)) await setDraft(draftKey, null);
+    }
+  }
+
+  return { getDraft: (draftKey) => drafts.get(draftKey), setDraft, deleteRecordDrafts };
 }

@@ -42,6 +42,10 @@ export async function openWorkspace({ companyId, userId, role }) {
     persistQueryClientRestore(persistOptions).catch(() => undefined),
   ]);
 
+  // A termination can leave both a queued create and its draft. Only the queue shows that the
+  // draft is saved, so this must finish before the first flush.
+  await drafts.deleteRecordDrafts(writeQueue.getState().mutations.map(({ payload }) => payload.id));
+
   const controller = new AbortController();
   const saveCache = () => saveCacheImmediately(persistOptions, cacheStorage);
   const workspace = { queryClient, writeQueue, drafts, cacheStorage, saveCache };

@@ -1,29 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
+import { fillField, navigate, pressControl, restartApp, server } from '../support/app';
+import { openOrderTab, openRoute, waitForNoDrafts } from '../support/drafts';
 import { drawSignature, SIGNATURE_PATH } from '../support/orders';
 import { addCustomer, addOrder, buildOrderLine } from '../support/records';
 import { addProduct, addWarehouse } from '../support/stock';
-
-/** Opens `route`. `restartOnRoute` terminates the app and opens the route again. */
-async function openRoute(role, route, params) {
-  const adapters = await renderApp({ role, route, params });
-  async function restartOnRoute() {
-    await restartApp(adapters);
-    await navigate(route, { ...params });
-  }
-  return { adapters, restartOnRoute };
-}
-
-function openOrderTab(order, tabName) {
-  return openRoute('technician', 'OrderDetail', { orderId: order.id, screen: tabName });
-}
-
-function waitForNoDrafts({ keyValueStorage }) {
-  return waitFor(async () =>
-    expect((await keyValueStorage.getAllKeys()).join()).not.toContain(':draft:'),
-  );
-}
 
 describe.each([
   { route: 'OrderEditor', label: 'Fault description' },

@@ -22,7 +22,7 @@ export function useCustomerWrites() {
   const enqueueMutations = useEnqueueMutations();
   return {
     async createCustomer(values) {
-      const customer = { ...values, id: randomUUID() };
+      const customer = { id: randomUUID(), ...values };
       await enqueueMutations({
         type: 'create_customer',
         payload: customer,

@@ -29,7 +29,7 @@ export function useDeviceWrites() {
   const enqueueMutations = useEnqueueMutations();
   return {
     async createDevice(customer, values) {
-      const payload = { ...values, id: randomUUID(), customerId: customer.id };
+      const payload = { id: randomUUID(), ...values, customerId: customer.id };
       const name = getDeviceName(values);
       await enqueueMutations({
         type: 'create_device',

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { OFFICE_ROLES } from '../../constants/roles';
 import { listNotes, updateNote } from '../../services/api/notes';
 import { useHasRole } from '../../stores/sessionStore';
@@ -19,10 +17,10 @@ export function getNoteDraftKey(record) {
 
 export function useCreateNote() {
   const enqueueMutations = useEnqueueMutations();
-  return ({ customer, order, text }) =>
+  return ({ id, customer, order, text }) =>
     enqueueMutations({
       type: 'create_note',
-      payload: { id: randomUUID(), customerId: customer.id, orderId: order?.id ?? null, text },
+      payload: { id, customerId: customer.id, orderId: order?.id ?? null, text },
       context: { customerName: customer.name, orderNumber: order?.number },
     });
 }

@@ -8,7 +8,7 @@ import { useEnqueueMutations } from '../sync/useWriteQueue';
 export function useCreateOrder() {
   const enqueueMutations = useEnqueueMutations();
   return async (values, relatedNames) => {
-    const order = { ...values, id: randomUUID() };
+    const order = { id: randomUUID(), ...values };
     await enqueueMutations({ type: 'create_order', payload: order, context: relatedNames });
     return order;
   };
@@ -85,10 +85,6 @@ export function useOrderWrites(order) {
       ),
 
     createSignature: (values) =>
-      enqueueOrderMutation('create_order_signature', {
-        totalGross: order.totalGross,
-        ...values,
-        id: randomUUID(),
-      }),
+      enqueueOrderMutation('create_order_signature', { totalGross: order.totalGross, ...values }),
   };
 }

@@ -15,7 +15,8 @@ export default function NoteSheet({ customer, order, onClose }) {
     draftKey: getNoteDraftKey(order ?? customer),
     initialValues: { text: '' },
     validationSchema: noteSchema,
-    onSubmit: ({ text }) => createNote({ customer, order, text }),
+    onSubmit: ({ text }, _changes, { recordId }) =>
+      createNote({ id: recordId, customer, order, text }),
   });
   return (
     <FormSheet

@@ -31,7 +31,7 @@ export default function CustomerEditorScreen({ navigation, route }) {
     return (
       <CustomerForm
         title={t('new')}
-        onSubmit={createCustomer}
+        onSubmit={(values, _changes, { recordId }) => createCustomer({ ...values, id: recordId })}
         onSubmitted={({ id }) => navigation.replace('CustomerDetail', { customerId: id })}
       />
     );

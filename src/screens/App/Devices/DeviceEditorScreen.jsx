@@ -17,7 +17,8 @@ function NewDeviceForm({ initialCustomer = null, serial = '' }) {
     draftKey: ['newDevice', initialCustomer?.id, serial].join(':'),
     initialValues: { ...EMPTY_DEVICE, serial, customer: initialCustomer },
     validationSchema: newDeviceSchema,
-    onSubmit: ({ customer, ...values }) => createDevice(customer, values),
+    onSubmit: ({ customer, ...values }, _changes, { recordId }) =>
+      createDevice(customer, { ...values, id: recordId }),
   });
   return (
     <FormScreen

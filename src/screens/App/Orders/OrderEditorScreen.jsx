@@ -23,9 +23,9 @@ function NewOrderForm({ initialValues, onSubmitted }) {
   const createOrder = useCreateOrder();
   const technicianId = useOwnTechnicianId() ?? null;
 
-  function submitOrder(values) {
+  function submitOrder(values, _changedValues, { recordId }) {
     const { fields, relatedNames } = convertFormValues(values, [user, ...staff]);
-    return createOrder({ ...fields, priceMode }, relatedNames);
+    return createOrder({ ...fields, id: recordId, priceMode }, relatedNames);
   }
 
   return (

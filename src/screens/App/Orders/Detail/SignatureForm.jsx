@@ -34,9 +34,9 @@ export default function SignatureForm({ order, draftKey, onClose }) {
       note: '',
     },
     validationSchema: signatureSchema,
-    async onSubmit({ method, path, totalGross, signerName, note }) {
+    async onSubmit({ method, path, totalGross, signerName, note }, _changes, { recordId }) {
       const drawing = method === 'drawn' ? { path, totalGross } : { path: null };
-      await createSignature({ signerName, note, ...drawing });
+      await createSignature({ id: recordId, signerName, note, ...drawing });
       showSnackbar(t('signature.saved'));
       onClose();
     },
