@@ -12,6 +12,7 @@ from serwo.billing.usage import (
     CounterHistory,
     calculate_allowance,
     calculate_unit_count,
+    find_usage_start,
     list_increases,
 )
 from serwo.contracts.schemas import DatedCounterPrice
@@ -66,16 +67,13 @@ def calculate_usage(
     history: CounterHistory, price: DatedCounterPrice, usage: BilledUsage
 ) -> CounterUsage:
     increases = [increase for increase in list_increases(history) if increase.is_within(usage)]
-    pricing_start = get_pricing_start(history, price)
     return CounterUsage(
         **dict(price),
         read_from=increases[0].date_from,
         read_to=increases[-1].date_to,
         last_value=increases[-1].last_value,
         unit_count=calculate_unit_count(history, usage),
-        allowance=calculate_allowance(
-            history, usage, included_units=price.included_units, pricing_start=pricing_start
-        ),
+        allowance=calculate_allowance(history, usage),
     )
 
 
@@ -97,6 +95,9 @@ def calculate_counter_charges(
                 for kind, day in missing_dates.items()
             )
             continue
+        billed_usage.date_from = find_usage_start(
+            history, billed_usage, pricing_start=get_pricing_start(history, price)
+        )
         usage = calculate_usage(history, price, billed_usage)
         billed_usage.unit_count = usage.unit_count
         charges.usages.append(usage)

@@ -39,6 +39,7 @@ class BilledUsage(TenantModel):
 
     invoice_id: Mapped[UUID] = mapped_column(index=True)
     counter_id: Mapped[UUID] = mapped_column(index=True)
+    # The period includes the directly preceding months that lacked a reading.
     date_from: Mapped[date]
     date_to: Mapped[date]
     # Readings before this date precede the contract.

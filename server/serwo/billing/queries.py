@@ -9,8 +9,8 @@ from sqlalchemy import Row, func, or_, select
 from sqlalchemy.orm import Session
 
 from serwo.billing.models import BilledMonth, BilledUsage
-from serwo.billing.usage import CounterHistory
-from serwo.contracts.counter_prices import PRICE_START, SELECT_DATED_PRICES
+from serwo.billing.usage import CounterHistory, PricePeriod
+from serwo.contracts.counter_prices import PRICE_END, PRICE_START, SELECT_DATED_PRICES
 from serwo.contracts.models import Contract, ContractCounterPrice
 from serwo.contracts.schemas import DatedCounterPrice
 from serwo.core.pagination import fetch_items
@@ -76,9 +76,12 @@ def fetch_counter_histories(
     )
     readings = select(CounterReading).where(CounterReading.counter_id.in_(counter_ids))
     usages = select(BilledUsage).where(BilledUsage.counter_id.in_(counter_ids))
-    prices = SELECT_DATED_PRICES.where(
-        ContractCounterPrice.counter_id.in_(counter_ids),
-        func.coalesce(Contract.archive_date, date.max) >= PRICE_START,
+    price_end = func.least(PRICE_END, Contract.archive_date)
+    prices = (
+        select(ContractCounterPrice, PRICE_START, price_end)
+        .join_from(ContractCounterPrice, Contract)
+        .where(ContractCounterPrice.counter_id.in_(counter_ids), price_end >= PRICE_START)
+        .order_by(Contract.is_archived)
     )
 
     histories: defaultdict[UUID, CounterHistory] = defaultdict(CounterHistory)
@@ -86,6 +89,7 @@ def fetch_counter_histories(
         histories[reading.counter_id].readings.append(reading)
     for usage in session.scalars(usages):
         histories[usage.counter_id].billed_usages.append(usage)
-    for price in fetch_items(session, prices, DatedCounterPrice):
-        histories[price.counter_id].price_periods.append(Period(price.date_from, price.date_to))
+    for price, date_from, date_to in session.execute(prices):
+        price_period = PricePeriod(date_from, date_to, price.included_units)
+        histories[price.counter_id].price_periods.append(price_period)
     return histories

@@ -13,7 +13,7 @@ from itertools import pairwise
 
 from serwo.billing.models import BilledUsage
 from serwo.billing.periods import prorate_by_days
-from serwo.core.clock import get_business_date
+from serwo.core.clock import get_business_date, get_today
 from serwo.core.periods import ONE_DAY, Period, get_month
 from serwo.devices.models import CounterReading
 from serwo.reports.periods import Interval, split_period
@@ -32,13 +32,18 @@ class Increase:
 
 
 @dataclass(frozen=True)
+class PricePeriod(Period):
+    included_units: int
+
+
+@dataclass(frozen=True)
 class CounterHistory:
     """`readings` are in chronological order."""
 
     readings: list[CounterReading] = field(default_factory=list)
     billed_usages: list[BilledUsage] = field(default_factory=list)
-    # The period of each price that any contract has for the counter.
-    price_periods: list[Period] = field(default_factory=list)
+    # The period of each price that any contract has for the counter, archived contracts last.
+    price_periods: list[PricePeriod] = field(default_factory=list)
 
     @property
     def reading_dates(self) -> list[date]:
@@ -79,26 +84,52 @@ def calculate_unit_count(history: CounterHistory, usage: BilledUsage) -> int:
     return max(min(unbilled_to_date, unbilled_in_total), 0)
 
 
-def is_usage_deferred(history: CounterHistory, month: Period) -> bool:
-    """Whether the usage of `month` is left to a later invoice, for lack of a reading."""
-    usages = [usage for usage in history.billed_usages if get_month(usage.date_to) == month]
+def has_monthly_reading(reading_dates: Sequence[date], period: Period) -> bool:
+    """Whether the readings account for at least as many days as they leave unread.
+
+    A reading from a visit early in the month would spend the month's included units on a few days,
+    and charge the usage of the other days in full on the next invoice.
+    """
+    if not reading_dates or reading_dates[-1] < period.date_from:
+        return False
+    read_from = max(
+        (day for day in reading_dates if day < period.date_from), default=period.date_from
+    )
+    read_to = reading_dates[-1]
+    return read_to - read_from >= min(period.date_to, get_today()) - read_to
+
+
+def is_usage_deferred(history: CounterHistory, period: Period, *, opening_date: date) -> bool:
+    """Whether a `period` within one month is left to a later invoice, for lack of a reading."""
+    month = get_month(period.date_to)
+    usages = [usage for usage in history.billed_usages if usage.date_to in month]
     if usages:
         return all(usage.unit_count is None for usage in usages)
-    return month not in map(get_month, history.reading_dates)
+    dates = [day for day in history.reading_dates if opening_date <= day <= period.date_to]
+    return not has_monthly_reading(dates, period)
 
 
-def calculate_allowance(
-    history: CounterHistory, usage: BilledUsage, *, included_units: int, pricing_start: date
-) -> int:
-    """Return the included units of `usage` and of the deferred months directly before it."""
+def find_usage_start(history: CounterHistory, usage: BilledUsage, *, pricing_start: date) -> date:
+    """Return the first day of the deferred months directly before `usage`, or else its own."""
     first_reading_date = min(day for day in history.reading_dates if day >= usage.opening_date)
     earliest_date = max(pricing_start, first_reading_date)
     date_from = usage.date_from
     while date_from > earliest_date:
-        previous_month = get_month(date_from - ONE_DAY)
-        if not is_usage_deferred(history, previous_month):
+        month = get_month(date_from - ONE_DAY)
+        priced_period = Period(max(month.date_from, pricing_start), date_from - ONE_DAY)
+        if not is_usage_deferred(history, priced_period, opening_date=usage.opening_date):
             break
-        date_from = max(previous_month.date_from, earliest_date)
-    months = split_period(Period(date_from, usage.date_to), Interval.MONTH)
-    allowance = sum((prorate_by_days(included_units, month) for month in months), Decimal(0))
+        date_from = max(month.date_from, earliest_date)
+    return date_from
+
+
+def get_included_units(history: CounterHistory, day: date) -> int:
+    return next((period.included_units for period in history.price_periods if day in period), 0)
+
+
+def calculate_allowance(history: CounterHistory, usage: BilledUsage) -> int:
+    """Return the included units of `usage`. Each of its months has those of its own price."""
+    allowance = Decimal(0)
+    for month in split_period(Period(usage.date_from, usage.date_to), Interval.MONTH):
+        allowance += prorate_by_days(get_included_units(history, month.date_to), month)
     return int(allowance.to_integral_value(ROUND_HALF_UP))
