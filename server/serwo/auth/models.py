@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -29,6 +29,9 @@ class User(TenantModel):
     name: Mapped[SortedTextColumn]
     role: Mapped[Role]
     commission_pct: Mapped[PercentColumn] = mapped_column(default=ZERO)
+    # The first day of the month in which the rate last changed, and the rate before that month.
+    commission_start_date: Mapped[date | None]
+    previous_commission_pct: Mapped[PercentColumn | None]
     active: Mapped[bool] = mapped_column(default=True)
     is_invited: Mapped[bool] = mapped_column(default=False)
     password_hash: Mapped[str | None]

@@ -1,6 +1,7 @@
 """Status changes and their history."""
 
 from datetime import datetime, timedelta
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -68,10 +69,19 @@ def get_closing_time(occurred_at: datetime) -> datetime:
     return occurred_at if get_business_date(occurred_at) >= first_unsettled_date else get_now()
 
 
+def get_commission_pct(technician: User, closed_at: datetime) -> Decimal | None:
+    """Return the rate that `technician` had in the month of `closed_at`."""
+    start_date = technician.commission_start_date
+    if start_date and get_business_date(closed_at) < start_date:
+        return technician.previous_commission_pct
+    return technician.commission_pct
+
+
 def hand_over_order(session: Session, order: Order, *, occurred_at: datetime) -> None:
     order.closed_at = get_closing_time(occurred_at)
     if order.technician_id:
-        order.commission_pct = get_record(session, User, order.technician_id).commission_pct
+        technician = get_record(session, User, order.technician_id)
+        order.commission_pct = get_commission_pct(technician, order.closed_at)
     if order.is_inspection and order.device_id:
         device = lock_record(session, Device, order.device_id)
         schedule_next_service(device, last_service_date=get_business_date(occurred_at))

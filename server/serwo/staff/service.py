@@ -85,6 +85,14 @@ def change_email(session: Session, user: User, *, email: str) -> None:
         send_invitation(session, user)
 
 
+def store_previous_commission(user: User) -> None:
+    """Keep the previous month's rate for its handovers that are not synced yet."""
+    month_start = get_today().replace(day=1)
+    if user.commission_start_date != month_start:
+        user.commission_start_date = month_start
+        user.previous_commission_pct = user.commission_pct
+
+
 def apply_commission_to_current_month(session: Session, user: User) -> None:
     """A closed order stores its rate. Those of earlier months are settled and keep it."""
     order_ids = session.scalars(
@@ -108,6 +116,8 @@ def update_user(session: Session, *, user_id: UUID, request: UserUpdate) -> None
     email = values.pop("email", user.email)
     if "van_id" in values:
         assign_van(session, user_id=user_id, warehouse_id=values.pop("van_id"))
+    if values.get("commission_pct", user.commission_pct) != user.commission_pct:
+        store_previous_commission(user)
     update_record(user, values)
     if not has_active_owner(session):
         raise ConflictError("last_owner", f"User {user_id} is the last active owner.")

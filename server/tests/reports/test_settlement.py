@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from tests.factories.accounts import update_user
 from tests.factories.orders import build_order_line, change_order_status, create_order
 from tests.factories.reports import (
     close_order,
@@ -11,6 +12,7 @@ from tests.factories.reports import (
     read_series,
     request_report,
 )
+from tests.factories.sync import build_mutation, sync_mutations
 from tests.support.api import read_json
 
 REPORT_NAME = "technician-settlement"
@@ -72,6 +74,19 @@ def test_rate_change_leaves_earlier_months(owner_client, technician_client, time
     read_json(owner_client.patch(path, json={"commissionPct": "12.5"}))
 
     assert get_settlement_rows(owner_client, BOTH_MONTHS) == [(2, "200.00", None, "22.50")]
+
+
+def test_late_handover_takes_rate_of_its_month(owner_client, technician_client, time_machine):
+    order = create_order(technician_client, lines=[build_order_line()])
+    change_order_status(technician_client, order, "in_progress", "done")
+    handover = build_mutation("change_order_status", orderId=order["id"], status="handed_over")
+    time_machine.move_to(datetime.fromisoformat("2027-02-01T08:00+01:00"))
+    for commission_pct in ("25", "20"):
+        update_user(owner_client, technician_client.user, commissionPct=commission_pct)
+
+    sync_mutations(technician_client, handover)
+
+    assert get_settlement_rows(owner_client) == [(1, "200.00", "10", "20.00")]
 
 
 def test_orders_and_series_add_up_to_row(owner_client, technician_client, time_machine):
