@@ -6,6 +6,8 @@ const FORMAT_VERSION = 1;
  * @typedef {object} Draft
  * @property {object} values
  * @property {string} [recordId] The id of the record that saving `values` creates.
+ * @property {string} [baseline] The serialized server values that the form opened with.
+ * @property {boolean} [wasSubmitted] Whether a submit has started, so that the record may exist.
  */
 
 /** Restores one user's drafts: input that is not saved yet, and must outlive the process. */

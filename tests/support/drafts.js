@@ -12,8 +12,8 @@ export async function openRoute(role, route, params) {
   return { adapters, restartOnRoute };
 }
 
-export function openOrderTab(order, tabName) {
-  return openRoute('technician', 'OrderDetail', { orderId: order.id, screen: tabName });
+export function openOrderTab(order, tabName, role = 'technician') {
+  return openRoute(role, 'OrderDetail', { orderId: order.id, screen: tabName });
 }
 
 export function waitForNoDrafts({ keyValueStorage }) {

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import Notice from './Notice';
 
-export default function RestoredDraftNotice() {
+/** `wasSubmitted` means that the input was submitted earlier, with an unknown result. */
+export default function RestoredDraftNotice({ wasSubmitted }) {
   const { t } = useTranslation('sync');
-  return <Notice icon="history" text={t('draftRestored')} />;
+  if (!wasSubmitted) return <Notice icon="history" text={t('draftRestored')} />;
+  return <Notice tone="amber" icon="history" text={t('submittedDraftRestored')} />;
 }

@@ -3,7 +3,7 @@ import { useCompany } from '../../stores/sessionStore';
 import { formatDecimalInput } from '../../utils/formatNumbers';
 import { getInitialValues } from '../../utils/formValues';
 import { productSchema } from '../../validation/products';
-import { useForm } from '../common/useForm';
+import { useDraftForm } from '../common/useDraft';
 import { useSaveProduct } from './useProducts';
 
 const EMPTY_PRODUCT = {
@@ -17,10 +17,12 @@ const EMPTY_PRODUCT = {
 };
 
 /** The form that edits `product`, or creates one from `initialValues`. */
-export function useProductForm({ product, initialValues, onSave }) {
+export function useProductForm({ product, initialValues, draftKey, onSave }) {
   const vatRate = useCompany().defaultVatRate;
   const saveProduct = useSaveProduct(product);
-  return useForm({
+  return useDraftForm({
+    draftKey,
+    hasServerValues: Boolean(product),
     initialValues: {
       ...getInitialValues({ ...EMPTY_PRODUCT, vatRate }, product ?? initialValues),
       priceNet: formatDecimalInput(product?.priceNet),
@@ -28,8 +30,8 @@ export function useProductForm({ product, initialValues, onSave }) {
       minStock: formatDecimalInput(product?.minStock),
     },
     validationSchema: productSchema,
-    async onSubmit(values, changedValues) {
-      const savedProduct = await saveProduct(values, changedValues);
+    async onSubmit(values, changedValues, draftState) {
+      const savedProduct = await saveProduct(values, changedValues, draftState);
       await onSave?.(savedProduct);
       return savedProduct;
     },

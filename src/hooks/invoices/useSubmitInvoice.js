@@ -45,19 +45,18 @@ async function payBalance(invoice, paymentId) {
 /**
  * Returns a function that saves a draft, then issues and pays it if asked to. After a failure or
  * a lost response it can be called again: each step has a fixed id, so none is applied twice.
+ * Its `recordId` and `wasSubmitted` come from `useDraftForm`.
  */
 function useSubmitDocument({ draftId, createDraft, updateDraft }) {
   const queryClient = useQueryClient();
   const syncRecords = useSyncRecords();
-  const newInvoiceId = useRecordId();
   const paymentId = useRecordId();
   const attemptCountRef = useRef(0);
   const savedFieldsRef = useRef(null);
-  const invoiceId = draftId ?? newInvoiceId;
 
-  async function saveDraft(fields, changedFields) {
+  async function saveDraft({ invoiceId, wasSubmitted, fields, changedFields }) {
     attemptCountRef.current += 1;
-    const isRetry = attemptCountRef.current > 1;
+    const isRetry = wasSubmitted || attemptCountRef.current > 1;
     if (!draftId) {
       const draft = await createDraft({ ...fields, id: invoiceId });
       if (!isRetry) return draft;
@@ -66,9 +65,9 @@ function useSubmitDocument({ draftId, createDraft, updateDraft }) {
   }
 
   // All fields are sent, so the issued document is the one that the user saw.
-  async function saveAndIssueDraft(fields) {
+  async function saveAndIssueDraft({ invoiceId, wasSubmitted, fields }) {
     try {
-      await saveDraft(fields, fields);
+      await saveDraft({ invoiceId, wasSubmitted, fields, changedFields: fields });
       savedFieldsRef.current = fields;
     } catch (error) {
       const isIssuedByEarlierAttempt =
@@ -80,10 +79,18 @@ function useSubmitDocument({ draftId, createDraft, updateDraft }) {
 
   return useServerMutation({
     entities: ['invoice', 'order', 'payment'],
-    async mutationFn({ fields, changedFields = fields, isIssuing, isPaidNow }) {
+    async mutationFn({
+      recordId,
+      wasSubmitted,
+      fields,
+      changedFields = fields,
+      isIssuing,
+      isPaidNow,
+    }) {
+      const invoiceId = draftId ?? recordId;
       await syncRecords(fields.customerId);
-      if (!isIssuing) return saveDraft(fields, changedFields);
-      const invoice = await saveAndIssueDraft(fields);
+      if (!isIssuing) return saveDraft({ invoiceId, wasSubmitted, fields, changedFields });
+      const invoice = await saveAndIssueDraft({ invoiceId, wasSubmitted, fields });
       return isPaidNow ? payBalance(invoice, paymentId) : invoice;
     },
     onSuccess: (invoice) => queryClient.setQueryData(getInvoiceQueryKey(invoice.id), invoice),

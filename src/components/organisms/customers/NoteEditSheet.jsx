@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { useForm } from '../../../hooks/common/useForm';
+import { useDraftForm } from '../../../hooks/common/useDraft';
 import { useUpdateNote } from '../../../hooks/notes/useNotes';
 import { noteSchema } from '../../../validation/orders';
 import TextField from '../../molecules/fields/TextField';
+import RestoredDraftNotice from '../../molecules/RestoredDraftNotice';
 import FormSheet from '../forms/FormSheet';
 
 export default function NoteEditSheet({ noteId, text, onClose }) {
   const { t } = useTranslation('orders');
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey: `noteEdit:${noteId}`,
+    hasServerValues: true,
     initialValues: { text },
     validationSchema: noteSchema,
     onSubmit: useUpdateNote(noteId),
@@ -22,6 +25,7 @@ export default function NoteEditSheet({ noteId, text, onClose }) {
       submitLabel={t('notes.save')}
       onClose={onClose}
     >
+      {form.isRestored && <RestoredDraftNotice />}
       <TextField name="text" multiline autoFocus label={t('notes.text')} />
     </FormSheet>
   );

@@ -9,7 +9,10 @@ import { useProduct } from '../../../hooks/catalog/useProducts';
 function ProductForm({ product, initialValues }) {
   const { t } = useTranslation('catalog');
   const navigation = useNavigation();
-  const form = useProductForm({ product, initialValues });
+  const draftKey = product
+    ? `product:${product.id}`
+    : ['newProduct', initialValues.kind, initialValues.barcode].join(':');
+  const form = useProductForm({ product, initialValues, draftKey });
   const openProduct = ({ id }) => navigation.replace('ProductDetail', { productId: id });
   return (
     <FormScreen

@@ -5,7 +5,7 @@ import {
   useChecklistTemplates,
   useSaveChecklistTemplate,
 } from '../../../hooks/checklists/useChecklistTemplates';
-import { useForm } from '../../../hooks/common/useForm';
+import { useDraftForm } from '../../../hooks/common/useDraft';
 import { useDeviceKinds } from '../../../hooks/devices/useDevices';
 import { findChecklistTemplate } from '../../../utils/checklists';
 import { checklistTemplateSchema } from '../../../validation/checklists';
@@ -21,7 +21,9 @@ export default function ChecklistEditorScreen({ route }) {
   const template = route.params?.template;
   const templates = useChecklistTemplates().data ?? [];
   const unusedKinds = useDeviceKinds()?.filter((kind) => !findChecklistTemplate(templates, kind));
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey: template ? `checklist:${template.id}` : 'newChecklist',
+    hasServerValues: Boolean(template),
     initialValues: getFormValues(template),
     validationSchema: checklistTemplateSchema,
     onSubmit: useSaveChecklistTemplate(template),

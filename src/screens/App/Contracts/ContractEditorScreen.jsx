@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { VISIT_PERIODS } from '../../../constants/contracts';
 import { VAT_RATES } from '../../../constants/pricing';
-import { useForm } from '../../../hooks/common/useForm';
+import { useDraftForm } from '../../../hooks/common/useDraft';
 import { useContract, useSaveContract } from '../../../hooks/contracts/useContracts';
 import { useCompany } from '../../../stores/sessionStore';
 import { getDefaultPricesFrom } from '../../../utils/contracts';
@@ -27,7 +27,9 @@ import PricesFromField from './PricesFromField';
 function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
   const { t } = useTranslation('contracts');
   const { defaultVatRate } = useCompany();
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey: contract ? `contract:${contract.id}` : ['newContract', initialCustomer?.id].join(':'),
+    hasServerValues: Boolean(contract),
     initialValues: {
       ...getInitialValues({ ...EMPTY_CONTRACT, start: getToday() }, contract),
       customer: initialCustomer,

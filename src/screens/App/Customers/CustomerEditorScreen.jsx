@@ -9,7 +9,8 @@ import { customerSchema, EMPTY_CUSTOMER } from '../../../validation/customers';
 function CustomerForm({ customer, onSubmit, ...screenProps }) {
   const { t } = useTranslation('customers');
   const form = useDraftForm({
-    draftKey: customer ? null : 'newCustomer',
+    draftKey: customer ? `customer:${customer.id}` : 'newCustomer',
+    hasServerValues: Boolean(customer),
     initialValues: getInitialValues(EMPTY_CUSTOMER, customer),
     validationSchema: customerSchema,
     onSubmit,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CustomerPickerField, DeviceFields, FormScreen, QueryBoundary } from '../../../components';
 import { useDraftForm } from '../../../hooks/common/useDraft';
-import { useForm } from '../../../hooks/common/useForm';
 import { useDevice, useDeviceWrites } from '../../../hooks/devices/useDevices';
 import { getInitialValues } from '../../../utils/formValues';
 import { deviceSchema, EMPTY_DEVICE, newDeviceSchema } from '../../../validation/devices';
@@ -38,7 +37,9 @@ function NewDeviceForm({ initialCustomer = null, serial = '' }) {
 function EditDeviceForm({ device }) {
   const { t } = useTranslation('devices');
   const { updateDevice } = useDeviceWrites();
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey: `device:${device.id}`,
+    hasServerValues: true,
     initialValues: getInitialValues(EMPTY_DEVICE, device),
     validationSchema: deviceSchema,
     onSubmit: (_values, changes) => updateDevice(device, changes),

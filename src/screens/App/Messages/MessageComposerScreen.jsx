@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, Notice, QueryBoundary, SegmentedField, TextField } from '../../../components';
 import { CHANNEL_ICONS, MESSAGE_CHANNELS } from '../../../constants/messages';
+import { useDraft } from '../../../hooks/common/useDraft';
 import { useForm } from '../../../hooks/common/useForm';
 import { useCustomer } from '../../../hooks/customers/useCustomers';
 import { useSendMessage } from '../../../hooks/messages/useSendMessage';
@@ -20,12 +22,15 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
   const navigation = useNavigation();
   const { isDemo } = useCompany();
   const { sendMessage, getFallbackReason } = useSendMessage({ customer, orderId });
+  const draftKey = ['newMessage', customer.id, orderId, deviceId, initialTemplateKey].join(':');
+  const { restoredDraft, isRestored, storeDraft } = useDraft(draftKey);
   const form = useForm({
     initialValues: {
       channel: customer.email && !customer.phone ? 'email' : 'sms',
       subject: '',
       body: '',
     },
+    restoredValues: restoredDraft,
     validationSchema: messageSchema,
     onSubmit: sendMessage,
   });
@@ -34,10 +39,16 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
     customerId: customer.id,
     orderId,
     deviceId,
-    initialTemplateKey,
+    initialTemplateKey: isRestored ? null : initialTemplateKey,
   });
   const { channel, body } = form.values;
   const fallbackReason = getFallbackReason(channel);
+
+  // A template's amounts can become old, and a message that is being sent must not be sent again.
+  const hasUnsentText = selection.hasTypedText && !form.isSubmitting && !form.submission;
+  useEffect(() => {
+    storeDraft(hasUnsentText ? form.values : null);
+  }, [storeDraft, hasUnsentText, form.values]);
 
   function leaveComposer(message) {
     navigation.goBack();
@@ -50,7 +61,12 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
 
   return (
     <FormScreen
-      form={{ ...form, dirty: selection.hasTypedText }}
+      form={{
+        ...form,
+        dirty: selection.hasTypedText,
+        isRestored,
+        discardDraft: () => storeDraft(null),
+      }}
       title={t('new')}
       submitLabel={t(fallbackReason ? `composer.openApp.${channel}` : `composer.send.${channel}`)}
       needsConnection={isDemo}

@@ -10,7 +10,7 @@ import {
   Section,
   TextField,
 } from '../../../components';
-import { useForm } from '../../../hooks/common/useForm';
+import { useDraftForm } from '../../../hooks/common/useDraft';
 import {
   useMessageTemplates,
   useResetTemplate,
@@ -48,7 +48,9 @@ function ResetButton({ templateKey, onReset }) {
 function TemplateForm({ template }) {
   const { t } = useTranslation('messages');
   const { mutateAsync: updateTemplate } = useUpdateTemplate(template.key);
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey: `messageTemplate:${template.key}`,
+    hasServerValues: true,
     initialValues: { subject: template.subject, body: template.body },
     validationSchema: templateSchema,
     onSubmit: (values) => updateTemplate(values),

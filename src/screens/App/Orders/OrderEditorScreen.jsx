@@ -59,6 +59,7 @@ function EditOrderForm({ order }) {
       successMessage={t('saved')}
       orderId={order.id}
       status={order.status}
+      draftKey={`order:${order.id}`}
       initialValues={getOrderFormValues(order)}
       onSubmit={submitChanges}
     />

@@ -11,7 +11,7 @@ import {
   SupplierPickerField,
   TextField,
 } from '../../../components';
-import { useForm } from '../../../hooks/common/useForm';
+import { useDraftForm } from '../../../hooks/common/useDraft';
 import { usePayableCategories, useSavePayable } from '../../../hooks/payments/usePayables';
 import { useCompany } from '../../../stores/sessionStore';
 import { payableSchema } from '../../../validation/payables';
@@ -32,10 +32,13 @@ export default function PayableForm({ payable, stockDocument }) {
   const fields = stockDocument
     ? { ...getStockDocumentFields(stockDocument, isVatExempt), category: t('categories.parts') }
     : (payable ?? {});
-  const form = useForm({
+  const form = useDraftForm({
+    draftKey: payable ? `payable:${payable.id}` : ['newPayable', stockDocument?.id].join(':'),
+    hasServerValues: Boolean(payable),
     initialValues: buildFormValues(fields, isVatExempt),
     validationSchema: payableSchema,
-    onSubmit: (values, changes) => savePayable(buildRequestBody(values), buildRequestBody(changes)),
+    onSubmit: (values, changes, draftState) =>
+      savePayable(buildRequestBody(values), buildRequestBody(changes), draftState),
   });
   const duplicateId = form.submitError?.details?.payableId;
   const footer = duplicateId && (

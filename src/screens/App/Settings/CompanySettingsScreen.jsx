@@ -1,9 +1,10 @@
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen, Notice } from '../../../components';
-import { useForm } from '../../../hooks/common/useForm';
+import { useDraftForm } from '../../../hooks/common/useDraft';
 import { useUpdateCompany } from '../../../hooks/settings/useSettings';
 import { useCompany } from '../../../stores/sessionStore';
 import { formatPhone } from '../../../utils/contactDetails';
@@ -39,12 +40,15 @@ export default function CompanySettingsScreen({ route }) {
   const missingFields = route.params?.missingFields ?? [];
   const company = useCompany();
   const companyUpdate = useUpdateCompany();
-  const form = useForm({
-    initialValues: getFormValues(company),
+  const [initialValues] = useState(() => getFormValues(company));
+  const form = useDraftForm({
+    draftKey: 'company',
+    hasServerValues: true,
+    initialValues,
     validationSchema: companySchema,
     onSubmit: (_values, changes) => companyUpdate.mutateAsync(changes),
   });
-  const { values, initialValues } = form;
+  const { values } = form;
   const markedFields = missingFields.filter((name) => values[name] === initialValues[name]);
   const getLabel = (name) => t(`company.fields.${name}`);
 

@@ -52,10 +52,16 @@ export default function CorrectionForm({ invoice }) {
   });
   const [initialValues] = useState(() => getCorrectionValues(invoice));
   const form = useDocumentForm({
+    draftKey: `correction:${invoice.id}`,
+    hasServerValues: true,
     initialValues,
     validationSchema: createCorrectionSchema(invoice),
-    onSubmit: ({ values, isIssuing }) =>
-      submitCorrection({ fields: buildCorrectionFields(values, baseType), isIssuing }),
+    onSubmit: ({ values, draftState, isIssuing }) =>
+      submitCorrection({
+        ...draftState,
+        fields: buildCorrectionFields(values, baseType),
+        isIssuing,
+      }),
   });
 
   const { lines, correctsBuyer } = form.values;

@@ -69,10 +69,15 @@ export default function InvoiceForm({ type, customer, draft, billing }) {
   const repeatsReceipt = kind === 'receiptInvoice';
 
   const form = useDocumentForm({
+    draftKey: draft
+      ? `invoice:${draft.id}`
+      : ['newInvoice', type, billing?.orderId ?? customer?.id].join(':'),
+    hasServerValues: Boolean(draft ?? billing),
     initialValues,
     validationSchema: INVOICE_SCHEMAS[type],
-    onSubmit: ({ values, changedValues, isIssuing }) =>
+    onSubmit: ({ values, changedValues, draftState, isIssuing }) =>
       submitInvoice({
+        ...draftState,
         fields: buildInvoiceFields(values, kind),
         changedFields: buildInvoiceFields(changedValues, kind),
         isIssuing,

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { randomUUID } from 'expo-crypto';
 import { useFormikContext } from 'formik';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +38,7 @@ export default function LinesField({ priceMode, children }) {
   const [newLine, setNewLine] = useState(null);
   const [editedLine, setEditedLine] = useState(null);
 
-  const addLine = (line) => setLines([...lines, buildFormLine(line)]);
+  const addLine = (line) => setLines([...lines, buildFormLine(line, randomUUID())]);
   const removeLine = ({ key }) => setLines(lines.filter((line) => line.key !== key));
   const updateLine = ({ key }, changes) =>
     setLines(lines.map((line) => (line.key === key ? { ...line, ...changes } : line)));

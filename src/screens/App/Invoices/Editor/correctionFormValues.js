@@ -30,10 +30,12 @@ function mergeLines(currentLines, correctionLines) {
   const changesByLineId = keyBy(correctionLines, 'correctsLineId');
   return [
     ...currentLines.map((before) => ({
-      ...buildFormLine(changesByLineId[before.id]?.after ?? before),
+      ...buildFormLine(changesByLineId[before.id]?.after ?? before, before.id),
       before,
     })),
-    ...correctionLines.filter((line) => !line.correctsLineId).map(buildFormLine),
+    ...correctionLines
+      .filter((line) => !line.correctsLineId)
+      .map((line, index) => buildFormLine(line, index)),
   ];
 }
 

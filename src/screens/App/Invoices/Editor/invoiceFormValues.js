@@ -1,5 +1,4 @@
 import pick from 'lodash/pick';
-import uniqueId from 'lodash/uniqueId';
 
 import { formatDecimalInput } from '../../../../utils/formatNumbers';
 import { isImmediatePayment } from '../../../../utils/invoices';
@@ -15,9 +14,9 @@ export const LINE_VALUE_FIELDS = [
 ];
 const LINE_FIELDS = [...LINE_VALUE_FIELDS, 'orderLineId'];
 
-/** `key` identifies the line while the form is open. */
-export function buildFormLine(line) {
-  return { ...pick(line, LINE_FIELDS), key: uniqueId('line') };
+/** `key` identifies the line in the form. It must stay unique when a stored draft is restored. */
+export function buildFormLine(line, key) {
+  return { ...pick(line, LINE_FIELDS), key };
 }
 
 export function getNewInvoiceValues({ type, customer = null, billing, defaultPriceMode }) {
@@ -25,7 +24,7 @@ export function getNewInvoiceValues({ type, customer = null, billing, defaultPri
   return {
     customer: billing ? { id: billing.customerId, name: billing.customerName } : customer,
     priceMode: billing?.priceMode ?? defaultPriceMode,
-    lines: billing?.lines.map(buildFormLine) ?? [],
+    lines: billing?.lines.map((line, index) => buildFormLine(line, index)) ?? [],
     advanceGross: '',
     paymentMethod,
     isPaidNow: isImmediatePayment(paymentMethod),
@@ -41,7 +40,7 @@ export function getDraftValues(draft) {
   return {
     customer: draft.customerId && { id: draft.customerId, name: draft.customerName },
     priceMode: draft.priceMode,
-    lines: draft.lines.map(buildFormLine),
+    lines: draft.lines.map((line, index) => buildFormLine(line, index)),
     advanceGross: formatDecimalInput(draft.totalGross),
     paymentMethod: draft.paymentMethod,
     isPaidNow: isImmediatePayment(draft.paymentMethod),

@@ -1,20 +1,25 @@
 import { useRef, useState } from 'react';
 
-import { useForm } from '../../../../hooks/common/useForm';
+import { useDraftForm } from '../../../../hooks/common/useDraft';
 
 /**
- * `useForm` for a document that `submitOnce` issues and `saveDraft` only saves.
- * `onSubmit` gets `{ values, changedValues, isIssuing }`. `missingData` holds the details of a
- * `missing_invoice_data` refusal until it is cleared.
+ * `useDraftForm` for a document that `submitOnce` issues and `saveDraft` only saves.
+ * `onSubmit` gets `{ values, changedValues, draftState, isIssuing }`. `missingData` holds the
+ * details of a `missing_invoice_data` refusal until it is cleared.
  */
 export function useDocumentForm({ onSubmit, ...formOptions }) {
   const isIssuingRef = useRef(false);
   const [missingData, setMissingData] = useState(null);
-  const form = useForm({
+  const form = useDraftForm({
     ...formOptions,
-    async onSubmit(values, changedValues) {
+    async onSubmit(values, changedValues, draftState) {
       try {
-        return await onSubmit({ values, changedValues, isIssuing: isIssuingRef.current });
+        return await onSubmit({
+          values,
+          changedValues,
+          draftState,
+          isIssuing: isIssuingRef.current,
+        });
       } catch (error) {
         if (error.code === 'missing_invoice_data') setMissingData(error.details);
         throw error;

@@ -31,7 +31,13 @@ export default function OrderForm({
   const { t } = useTranslation('orders');
   const canAssign = useHasRole(OFFICE_ROLES);
   const faultRef = useRef(null);
-  const form = useDraftForm({ draftKey, initialValues, validationSchema: orderSchema, onSubmit });
+  const form = useDraftForm({
+    draftKey,
+    hasServerValues: !isNew,
+    initialValues,
+    validationSchema: orderSchema,
+    onSubmit,
+  });
   const { customer, fault, location, scheduledAt } = form.values;
   const isMobile = location === 'mobile';
 

@@ -1,0 +1,178 @@
+import { screen } from '@testing-library/react-native';
+
+import { ROUTE_SAMPLES } from '../platform/routeSamples';
+import { fillField, pressControl, server } from '../support/app';
+import { openOrderTab, openRoute, waitForNoDrafts } from '../support/drafts';
+import { addCustomer, addOrder } from '../support/records';
+import { listRequestBodies, waitForRequestBodies } from '../support/requests';
+import { SAMPLE_ID } from '../support/sampleId';
+import { serveSampleResponses } from '../support/sampleResponses';
+import { waitForCachedText } from '../support/storage';
+
+async function typeAndRestart({ route, params, fields, label }) {
+  serveSampleResponses(fields);
+  const { restartOnRoute } = await openRoute('owner', route, params);
+  await fillField(label, 'Typed text');
+  await restartOnRoute();
+}
+
+test.each([
+  { name: 'checklist', route: 'ChecklistEditor', label: 'Device type' },
+  { name: 'contract', route: 'ContractEditor', label: 'Contract name' },
+  { name: 'payable', route: 'PayableEditor', label: 'Note' },
+  {
+    name: 'payable of a PZ',
+    route: 'PayableEditor',
+    label: 'Note',
+    params: { stockDocumentId: SAMPLE_ID },
+  },
+  { name: 'product', route: 'ProductEditor', label: 'Name' },
+])('a new $name is restored after termination', async (form) => {
+  await typeAndRestart(form);
+
+  expect(await screen.findByLabelText(form.label)).toHaveDisplayValue('Typed text');
+});
+
+test.each([
+  { route: 'CompanySettings', label: 'Company name' },
+  { route: 'ContractEditor', label: 'Contract name' },
+  { route: 'CustomerEditor', label: 'Name or company' },
+  { route: 'DeviceEditor', label: 'Model' },
+  { route: 'MessageTemplateEditor', label: 'Text' },
+  { route: 'PayableEditor', label: 'Note' },
+  { route: 'ProductEditor', label: 'Name' },
+])('an edit in $route is restored after termination', async (form) => {
+  await typeAndRestart({ ...form, ...ROUTE_SAMPLES[form.route] });
+
+  expect(await screen.findByLabelText(form.label)).toHaveDisplayValue('Typed text');
+});
+
+test('an edit of a note is restored after termination', async () => {
+  const order = addOrder();
+  server.addRecord('/notes', { orderId: order.id, customerId: order.customerId, text: 'Saved' });
+  const { restartOnRoute } = await openOrderTab(order, 'Notes', 'owner');
+  await pressControl('Edit note');
+  await fillField('Note', 'Typed text');
+
+  await restartOnRoute();
+  await pressControl('Edit note');
+
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Typed text');
+});
+
+describe('an edit of an order', () => {
+  async function editFault(order) {
+    const app = await openRoute('owner', 'OrderEditor', { orderId: order.id });
+    await fillField('Fault description', 'Typed text');
+    return app;
+  }
+
+  test('sends only the changed field after it is restored', async () => {
+    const { restartOnRoute } = await editFault(addOrder());
+    await restartOnRoute();
+
+    await pressControl('Save');
+
+    expect(await waitForRequestBodies('update_order')).toEqual([{ fault: 'Typed text' }]);
+  });
+
+  test("is not restored over a colleague's newer change", async () => {
+    const order = addOrder();
+    const { adapters, restartOnRoute } = await editFault(order);
+    order.fault = 'Newer text';
+    server.publishChanges({ entity: 'order', id: order.id });
+    await waitForCachedText(adapters, 'Newer text');
+
+    await restartOnRoute();
+
+    expect(await screen.findByLabelText('Fault description')).toHaveDisplayValue('Newer text');
+  });
+});
+
+describe('a new product', () => {
+  async function typeProduct() {
+    const app = await openRoute('owner', 'ProductEditor');
+    await fillField('Name', 'Roller');
+    await fillField('SKU', 'ROL-1');
+    await fillField('Net price', '48');
+    return app;
+  }
+
+  async function restartAfterLostResponse() {
+    const { restartOnRoute } = await typeProduct();
+    server.dropNextResponse('create_product');
+    await pressControl('Save product');
+    await screen.findByText(/Cannot reach the server/);
+    await restartOnRoute();
+  }
+
+  test('that was never sent is saved without an update', async () => {
+    const { adapters, restartOnRoute } = await typeProduct();
+    await restartOnRoute();
+
+    await pressControl('Save product');
+
+    await waitForRequestBodies('create_product');
+    await waitForNoDrafts(adapters);
+    expect(listRequestBodies('update_product')).toEqual([]);
+  });
+
+  test('whose create response was lost is restored with a warning', async () => {
+    await restartAfterLostResponse();
+
+    expect(screen.getByText(/may already have been saved/)).toBeOnTheScreen();
+  });
+
+  test('whose create response was lost is saved once, with a later edit', async () => {
+    await restartAfterLostResponse();
+
+    await fillField('Name', 'Pickup roller');
+    await pressControl('Save product');
+
+    await screen.findByRole('heading', { name: 'Pickup roller' });
+    expect(server.listRecords('/products')).toMatchObject([{ name: 'Pickup roller' }]);
+  });
+});
+
+describe('a message', () => {
+  const TEMPLATE = { key: 'ready_for_pickup', subject: 'Odbiór', body: 'Zlecenie jest gotowe' };
+
+  async function openComposer() {
+    server.setHandler('get_message_channels', () => ({ availableChannels: ['sms'] }));
+    server.setHandler('render_message_template', () => TEMPLATE);
+    const customerId = addCustomer({ phone: '+48600100200' }).id;
+    const app = await openRoute('owner', 'MessageComposer', {
+      customerId,
+      templateKey: TEMPLATE.key,
+    });
+    await screen.findByDisplayValue(TEMPLATE.body);
+    return app;
+  }
+
+  test('is restored in place of its template after termination', async () => {
+    const { restartOnRoute } = await openComposer();
+    await fillField('Text', 'Typed text');
+
+    await restartOnRoute();
+    await pressControl('Send SMS');
+
+    expect(await waitForRequestBodies('create_message')).toMatchObject([{ body: 'Typed text' }]);
+    expect(server.listCalls('render_message_template')).toHaveLength(1);
+  });
+
+  test('has no draft while it is an unchanged template, whose amounts can become old', async () => {
+    const { adapters } = await openComposer();
+
+    await waitForNoDrafts(adapters);
+  });
+
+  test('has no draft while it is being sent, so a restart cannot send it twice', async () => {
+    const { adapters } = await openComposer();
+    await fillField('Text', 'Typed text');
+    server.delayOperation('create_message');
+
+    await pressControl('Send SMS');
+
+    await waitForNoDrafts(adapters);
+  });
+});
