@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from serwo.billing.periods import prorate_by_days
 from serwo.billing.schemas import FeeCharge
 from serwo.contracts.models import Contract, ContractPastFee
-from serwo.contracts.price_changes import get_fee
+from serwo.contracts.past_fees import get_fee
 from serwo.core.money import VatRate, round_money
 from serwo.core.periods import Period
 from serwo.reports.periods import Interval, split_period

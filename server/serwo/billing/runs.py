@@ -25,7 +25,7 @@ from serwo.billing.schemas import (
 )
 from serwo.companies.service import get_company
 from serwo.contracts.models import Contract
-from serwo.contracts.price_changes import fetch_past_fees, get_fee
+from serwo.contracts.past_fees import fetch_past_fees, get_fee
 from serwo.contracts.service import lock_contracts
 from serwo.core.clock import get_today
 from serwo.core.errors import InvalidFieldsError

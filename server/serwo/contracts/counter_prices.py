@@ -1,8 +1,10 @@
 """What a contract charges for the usage of each counter."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
 from datetime import date, timedelta
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -16,7 +18,6 @@ from serwo.contracts.models import Contract, ContractCounterPrice
 from serwo.contracts.schemas import CounterPriceInput, CounterPriceResponse, DatedCounterPrice
 from serwo.core.clock import get_business_date
 from serwo.core.errors import ConflictError, InvalidFieldsError
-from serwo.core.events import record_change
 from serwo.core.pagination import fetch_items, get_item_columns
 from serwo.core.records import lock_record
 from serwo.devices.counters import get_or_create_counter
@@ -48,6 +49,12 @@ SELECT_DATED_PRICES = (
 )
 
 
+@dataclass(frozen=True)
+class CounterTerms:
+    included_units: int
+    unit_net: Decimal
+
+
 def fetch_counter_prices(
     session: Session, contract_ids: Iterable[UUID]
 ) -> defaultdict[UUID, list[CounterPriceResponse]]:
@@ -61,23 +68,12 @@ def fetch_counter_prices(
     return prices_by_contract_id
 
 
-def list_covered_prices(
-    session: Session, contract: Contract, prices: Sequence[CounterPriceResponse]
-) -> list[CounterPriceInput]:
-    listed_device_ids = fetch_listed_device_ids(session, contract)
-    return [
-        CounterPriceInput.model_construct(**dict(price))
-        for price in prices
-        if is_device_covered(price.device_id, listed_device_ids)
-    ]
-
-
-def build_counter_prices(
+def build_counter_terms(
     session: Session, contract: Contract, prices: Sequence[CounterPriceInput]
-) -> dict[UUID, ContractCounterPrice]:
-    """Validate `prices` and return their rows, by counter id."""
+) -> dict[UUID, CounterTerms]:
+    """Validate `prices` and return their terms, by counter id."""
     listed_device_ids = fetch_listed_device_ids(session, contract)
-    rows = {}
+    terms_by_counter_id = {}
     for index, price in enumerate(prices):
         device = lock_record(session, Device, price.device_id)
         if device.customer_id != contract.customer_id or not is_device_covered(
@@ -85,50 +81,46 @@ def build_counter_prices(
         ):
             raise InvalidFieldsError({f"counterPrices.{index}.deviceId": "device_not_covered"})
         counter = get_or_create_counter(session, device, price.counter_name)
-        if counter.id in rows:
+        if counter.id in terms_by_counter_id:
             raise InvalidFieldsError({f"counterPrices.{index}.counterName": "already_exists"})
-        fields = price.get_fields(exclude={"device_id", "counter_name"})
-        rows[counter.id] = ContractCounterPrice(
-            **fields, contract_id=contract.id, counter_id=counter.id, date_from=contract.prices_from
-        )
-    return rows
+        terms_by_counter_id[counter.id] = CounterTerms(price.included_units, price.unit_net)
+    return terms_by_counter_id
 
 
-def end_stored_prices(
-    session: Session, contract: Contract, replaced_counter_ids: set[UUID]
+def store_counter_terms(
+    session: Session,
+    contract: Contract,
+    terms_by_counter_id: Mapping[UUID, CounterTerms | None],
+    *,
+    date_from: date | None,
+    is_correction: bool = False,
 ) -> None:
-    """End each price before `contract.prices_from`, or delete it if no day is left to it."""
+    """Replace the prices of the given counters from `date_from`, or else from the start.
+
+    None removes a counter. Unless `is_correction`, it is still billed up to its last reading.
+    """
     rows = session.execute(
         select(ContractCounterPrice, DeviceCounter.read_at)
         .join_from(ContractCounterPrice, DeviceCounter)
         .where(ContractCounterPrice.contract_id == contract.id)
+        .where(ContractCounterPrice.counter_id.in_(terms_by_counter_id))
     ).all()
     for price, last_read_at in rows:
-        last_day = (contract.prices_from or contract.start) - timedelta(days=1)
+        last_day = (date_from or contract.start) - timedelta(days=1)
         last_reading_date = get_business_date(last_read_at) if last_read_at else date.min
-        if last_reading_date > contract.start and price.counter_id not in replaced_counter_ids:
-            # A counter that leaves the contract is still billed up to its last reading.
+        is_removed = terms_by_counter_id[price.counter_id] is None
+        if is_removed and not is_correction and last_reading_date > contract.start:
             last_day = max(last_day, last_reading_date)
         price.date_to = min(last_day, price.date_to or date.max)
         if (price.date_from or contract.start) > price.date_to:
             session.delete(price)
-
-
-def replace_counter_prices(
-    session: Session,
-    contract: Contract,
-    prices: Sequence[CounterPriceInput],
-    *,
-    corrected_counter_ids: Iterable[UUID] = (),
-) -> None:
-    """Make `prices` the current ones, from `contract.prices_from`.
-
-    A counter in `corrected_counter_ids` that `prices` lack is not billed up to its last reading.
-    """
-    rows = build_counter_prices(session, contract, prices)
-    end_stored_prices(session, contract, {*rows, *corrected_counter_ids})
-    session.add_all(rows.values())
-    record_change(session, "contract", contract.id)
+    session.add_all(
+        ContractCounterPrice(
+            **vars(terms), contract_id=contract.id, counter_id=counter_id, date_from=date_from
+        )
+        for counter_id, terms in terms_by_counter_id.items()
+        if terms
+    )
 
 
 def is_overlapping(first: DatedCounterPrice, second: DatedCounterPrice) -> bool:

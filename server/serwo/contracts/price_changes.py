@@ -1,62 +1,34 @@
-"""A change of prices applies from a month on. Earlier months keep the earlier prices."""
+"""A change of a price applies from a month on. Earlier months and other prices stay as they are."""
 
-from collections import defaultdict
-from collections.abc import Iterable, Sequence
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from serwo.contracts.counter_prices import (
+    build_counter_terms,
     fetch_counter_prices,
-    list_covered_prices,
-    replace_counter_prices,
+    store_counter_terms,
 )
-from serwo.contracts.models import Contract, ContractPastFee
+from serwo.contracts.coverage import fetch_listed_device_ids, is_device_covered
+from serwo.contracts.models import Contract
+from serwo.contracts.past_fees import FEE_FIELDS, store_fee_values
+from serwo.contracts.price_history import (
+    PriceHistory,
+    Prices,
+    fetch_price_history,
+    find_change_months,
+    get_current_prices,
+    get_differing_prices,
+    get_prices,
+)
 from serwo.contracts.schemas import ContractUpdate
 from serwo.core.clock import get_today
 from serwo.core.errors import InvalidFieldsError
-from serwo.core.records import update_record
+from serwo.core.events import record_change
+from serwo.core.periods import ONE_DAY, get_month_start
 
-FEE_FIELDS = {"monthly_net", "vat_rate"}
 PRICE_FIELDS = FEE_FIELDS | {"counter_prices", "prices_from"}
-
-
-def fetch_past_fees(
-    session: Session, contract_ids: Iterable[UUID]
-) -> defaultdict[UUID, list[ContractPastFee]]:
-    """Return the past fees in chronological order, by contract id."""
-    statement = select(ContractPastFee).where(ContractPastFee.contract_id.in_(contract_ids))
-    fees_by_contract_id = defaultdict(list)
-    for fee in session.scalars(statement.order_by(ContractPastFee.date_to)):
-        fees_by_contract_id[fee.contract_id].append(fee)
-    return fees_by_contract_id
-
-
-def get_fee(
-    contract: Contract, past_fees: Sequence[ContractPastFee], day: date
-) -> Contract | ContractPastFee:
-    """Return the record whose `monthly_net` and `vat_rate` apply on `day`."""
-    return next((fee for fee in past_fees if day <= fee.date_to), contract)
-
-
-def end_stored_fees(session: Session, contract: Contract) -> None:
-    """Keep the fees of the days before `contract.prices_from`, and delete later ones."""
-    delete_fees = delete(ContractPastFee).filter_by(contract_id=contract.id)
-    if contract.prices_from is None:
-        session.execute(delete_fees)
-        return
-    last_day = contract.prices_from - timedelta(days=1)
-    fee = get_fee(contract, fetch_past_fees(session, [contract.id])[contract.id], last_day)
-    last_fee = ContractPastFee(
-        contract_id=contract.id,
-        date_to=last_day,
-        monthly_net=fee.monthly_net,
-        vat_rate=fee.vat_rate,
-    )
-    session.execute(delete_fees.where(ContractPastFee.date_to >= last_day))
-    session.add(last_fee)
 
 
 def get_prices_from(contract: Contract, request: ContractUpdate) -> date | None:
@@ -68,18 +40,79 @@ def get_prices_from(contract: Contract, request: ContractUpdate) -> date | None:
     return prices_from if prices_from and prices_from > contract.start else None
 
 
-def apply_price_change(session: Session, contract: Contract, request: ContractUpdate) -> None:
-    """Store the `PRICE_FIELDS` of `request`, and end the prices of devices that left `contract`."""
-    sent_fields = request.model_fields_set & PRICE_FIELDS
-    prices = request.counter_prices
-    current_prices = fetch_counter_prices(session, [contract.id])[contract.id]
-    if "counter_prices" not in sent_fields:
-        prices = list_covered_prices(session, contract, current_prices)
-        if not sent_fields and len(prices) == len(current_prices):
+def build_requested_prices(session: Session, contract: Contract, request: ContractUpdate) -> Prices:
+    """Return the prices that `request` sends, and None for each counter that it removes."""
+    sent_fields = request.model_fields_set
+    prices: Prices = {name: getattr(request, name) for name in sent_fields & FEE_FIELDS}
+    listed_ids = fetch_listed_device_ids(session, contract)
+    for price in fetch_counter_prices(session, [contract.id])[contract.id]:
+        if "counter_prices" in sent_fields or not is_device_covered(price.device_id, listed_ids):
+            prices[price.counter_id] = None
+    prices.update(build_counter_terms(session, contract, request.counter_prices).items())
+    return prices
+
+
+def find_changed_prices(history: PriceHistory, prices: Prices, date_from: date | None) -> Prices:
+    """Return those of the requested `prices` that apply from `date_from`.
+
+    A form repeats the prices that it leaves alone. A repeated price is therefore moved only if all
+    of `prices` repeat ones that start after `date_from`.
+    """
+    if changed_prices := get_differing_prices(prices, get_current_prices(history)):
+        return changed_prices
+    months = find_change_months(history)
+    later_keys = {key for key, month in months.items() if date_from is None or month > date_from}
+    return prices if prices.keys() <= later_keys else {}
+
+
+def store_prices(
+    session: Session,
+    contract: Contract,
+    prices: Prices,
+    *,
+    date_from: date | None,
+    is_correction: bool = False,
+) -> None:
+    if fee_values := {key: value for key, value in prices.items() if isinstance(key, str)}:
+        store_fee_values(session, contract, fee_values, date_from=date_from)
+    if terms := {key: value for key, value in prices.items() if isinstance(key, UUID)}:
+        store_counter_terms(
+            session, contract, terms, date_from=date_from, is_correction=is_correction
+        )
+    months = find_change_months(fetch_price_history(session, contract))
+    contract.prices_from = max(months.values(), default=None)
+    record_change(session, "contract", contract.id)
+
+
+def move_latest_change(session: Session, history: PriceHistory, date_from: date | None) -> None:
+    """Start the prices that change last on `date_from`. A past month's change is not postponed."""
+    months = find_change_months(history)
+    if not months:
+        return
+    latest_month = max(months.values())
+    previous_prices = get_prices(history, latest_month - ONE_DAY)
+    current_prices = get_current_prices(history)
+    if date_from and date_from > latest_month:
+        if latest_month < get_month_start(get_today()):
             return
-    contract.prices_from = get_prices_from(contract, request)
-    end_stored_fees(session, contract)
-    update_record(contract, {name: getattr(request, name) for name in sent_fields & FEE_FIELDS})
-    is_correction = "prices_from" in sent_fields and request.prices_from is None
-    corrected_ids = [price.counter_id for price in current_prices] if is_correction else []
-    replace_counter_prices(session, contract, prices, corrected_counter_ids=corrected_ids)
+        replaced_prices = get_differing_prices(previous_prices, current_prices)
+        store_prices(
+            session, history.contract, replaced_prices, date_from=latest_month, is_correction=True
+        )
+    moved_prices = get_differing_prices(current_prices, previous_prices)
+    store_prices(session, history.contract, moved_prices, date_from=date_from)
+
+
+def apply_price_change(session: Session, contract: Contract, request: ContractUpdate) -> None:
+    """Store the prices that `request` changes, and end those of devices that left `contract`."""
+    date_from = get_prices_from(contract, request)
+    history = fetch_price_history(session, contract)
+    prices = build_requested_prices(session, contract, request)
+    sent_fields = request.model_fields_set & PRICE_FIELDS
+    if changed_prices := find_changed_prices(history, prices, date_from):
+        is_correction = "prices_from" in sent_fields and request.prices_from is None
+        store_prices(
+            session, contract, changed_prices, date_from=date_from, is_correction=is_correction
+        )
+    elif sent_fields == {"prices_from"}:
+        move_latest_change(session, history, date_from)

@@ -60,9 +60,10 @@ class ContractUpdate(ContractFields):
     prices_from: DateInput | None = Field(
         default=None,
         description=(
-            "The first day of the month from which the fee, rate and counter prices apply. "
+            "The first day of the month from which the prices that the request changes apply. "
             "Null applies them to every unbilled month. If omitted, a change applies from the "
-            "current month, or from the stored `pricesFrom` if that is later."
+            "current month, or from the stored `pricesFrom` if that is later. "
+            "Sent without prices, it moves the contract's latest change."
         ),
     )
 

@@ -4,8 +4,9 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from serwo.contracts.counter_prices import (
+    build_counter_terms,
     check_price_overlap,
-    replace_counter_prices,
+    store_counter_terms,
 )
 from serwo.contracts.models import Contract, ContractDevice
 from serwo.contracts.price_changes import PRICE_FIELDS, apply_price_change
@@ -57,7 +58,8 @@ def create_contract(session: Session, *, request: ContractCreate) -> Contract:
     validate_period(contract)
     add_record(session, contract)
     replace_covered_devices(session, contract, set(request.device_ids))
-    replace_counter_prices(session, contract, request.counter_prices)
+    terms = build_counter_terms(session, contract, request.counter_prices)
+    store_counter_terms(session, contract, terms, date_from=None)
     check_price_overlap(session, contract)
     return contract
 
