@@ -13,6 +13,7 @@ from serwo.billing.usage import (
     calculate_allowance,
     calculate_unit_count,
     find_usage_start,
+    get_first_reading_date,
     list_increases,
 )
 from serwo.contracts.schemas import DatedCounterPrice
@@ -63,18 +64,59 @@ def build_billed_usage(
     )
 
 
+def get_allowance_period(
+    history: CounterHistory, usage: BilledUsage, contract_prices: Sequence[DatedCounterPrice]
+) -> Period:
+    """Return the days of `usage`, without those of a counter that this one replaces.
+
+    It replaces a counter whose price had ended by its first reading. One fee covers both of them.
+    """
+    first_reading_date = get_first_reading_date(history, usage)
+    exchange_dates = (
+        price.date_to + ONE_DAY
+        for price in contract_prices
+        if price.counter_id != usage.counter_id and price.date_to <= first_reading_date
+    )
+    return Period(max([usage.date_from, *exchange_dates]), usage.date_to)
+
+
 def calculate_usage(
-    history: CounterHistory, price: DatedCounterPrice, usage: BilledUsage
+    history: CounterHistory,
+    price: DatedCounterPrice,
+    usage: BilledUsage,
+    contract_prices: Sequence[DatedCounterPrice],
 ) -> CounterUsage:
     increases = [increase for increase in list_increases(history) if increase.is_within(usage)]
+    allowance_period = get_allowance_period(history, usage, contract_prices)
     return CounterUsage(
         **dict(price),
         read_from=increases[0].date_from,
         read_to=increases[-1].date_to,
         last_value=increases[-1].last_value,
         unit_count=calculate_unit_count(history, usage),
-        allowance=calculate_allowance(history, usage),
+        allowance=calculate_allowance(history, allowance_period),
     )
+
+
+def calculate_price_charges(
+    period: Period,
+    history: CounterHistory,
+    price: DatedCounterPrice,
+    contract_prices: Sequence[DatedCounterPrice],
+) -> CounterCharges:
+    billed_usage = build_billed_usage(history, price, period)
+    if missing_dates := find_missing_reading_dates(history, billed_usage):
+        missing_readings = [
+            MissingReading(**dict(price), kind=kind, reading_date=day)
+            for kind, day in missing_dates.items()
+        ]
+        return CounterCharges(missing_readings=missing_readings, billed_usages=[billed_usage])
+    billed_usage.date_from = find_usage_start(
+        history, billed_usage, pricing_start=get_pricing_start(history, price)
+    )
+    usage = calculate_usage(history, price, billed_usage, contract_prices)
+    billed_usage.unit_count = usage.unit_count
+    return CounterCharges(usages=[usage], billed_usages=[billed_usage])
 
 
 def calculate_counter_charges(
@@ -86,21 +128,10 @@ def calculate_counter_charges(
     for price in prices:
         if price.date_to < first_priced_day or price.date_from > period.date_to:
             continue
-        history = histories[price.counter_id]
-        billed_usage = build_billed_usage(history, price, period)
-        charges.billed_usages.append(billed_usage)
-        if missing_dates := find_missing_reading_dates(history, billed_usage):
-            charges.missing_readings.extend(
-                MissingReading(**dict(price), kind=kind, reading_date=day)
-                for kind, day in missing_dates.items()
-            )
-            continue
-        billed_usage.date_from = find_usage_start(
-            history, billed_usage, pricing_start=get_pricing_start(history, price)
-        )
-        usage = calculate_usage(history, price, billed_usage)
-        billed_usage.unit_count = usage.unit_count
-        charges.usages.append(usage)
+        price_charges = calculate_price_charges(period, histories[price.counter_id], price, prices)
+        charges.usages.extend(price_charges.usages)
+        charges.missing_readings.extend(price_charges.missing_readings)
+        charges.billed_usages.extend(price_charges.billed_usages)
     return charges
 
 
@@ -116,7 +147,7 @@ def calculate_late_charges(
         if not is_last or price.date_to not in month:
             continue
         period = Period(billed[0].date_from, price.date_to)
-        charges = calculate_counter_charges(period, [price], histories)
+        charges = calculate_price_charges(period, history, price, prices)
         late_charges.missing_readings.extend(charges.missing_readings)
         for usage in charges.usages:
             billed_count = sum(item.unit_count or 0 for item in billed)

@@ -109,10 +109,13 @@ def is_usage_deferred(history: CounterHistory, period: Period, *, opening_date: 
     return not has_monthly_reading(dates, period)
 
 
+def get_first_reading_date(history: CounterHistory, usage: BilledUsage) -> date:
+    return min(day for day in history.reading_dates if day >= usage.opening_date)
+
+
 def find_usage_start(history: CounterHistory, usage: BilledUsage, *, pricing_start: date) -> date:
     """Return the first day of the deferred months directly before `usage`, or else its own."""
-    first_reading_date = min(day for day in history.reading_dates if day >= usage.opening_date)
-    earliest_date = max(pricing_start, first_reading_date)
+    earliest_date = max(pricing_start, get_first_reading_date(history, usage))
     date_from = usage.date_from
     while date_from > earliest_date:
         month = get_month(date_from - ONE_DAY)
@@ -127,9 +130,9 @@ def get_included_units(history: CounterHistory, day: date) -> int:
     return next((period.included_units for period in history.price_periods if day in period), 0)
 
 
-def calculate_allowance(history: CounterHistory, usage: BilledUsage) -> int:
-    """Return the included units of `usage`. Each of its months has those of its own price."""
+def calculate_allowance(history: CounterHistory, period: Period) -> int:
+    """Return the included units of `period`. Each of its months has those of its own price."""
     allowance = Decimal(0)
-    for month in split_period(Period(usage.date_from, usage.date_to), Interval.MONTH):
+    for month in split_period(period, Interval.MONTH):
         allowance += prorate_by_days(get_included_units(history, month.date_to), month)
     return int(allowance.to_integral_value(ROUND_HALF_UP))
