@@ -52,8 +52,9 @@ def find_vat_data_errors(payable: Payable, *, supplier_nip: str | None) -> dict[
 
 def update_deduction(payable: Payable) -> None:
     for amount in payable.vat_amounts:
-        amount.deductible_net = round_money(amount.net * payable.deduction_pct / 100)
-        amount.deductible_vat = round_money(amount.vat * payable.deduction_pct / 100)
+        deduction_pct = payable.deduction_pct if amount.vat_rate.percent else ZERO
+        amount.deductible_net = round_money(amount.net * deduction_pct / 100)
+        amount.deductible_vat = round_money(amount.vat * deduction_pct / 100)
     payable.deductible_net = sum((amount.deductible_net for amount in payable.vat_amounts), ZERO)
     payable.deductible_vat = sum((amount.deductible_vat for amount in payable.vat_amounts), ZERO)
 

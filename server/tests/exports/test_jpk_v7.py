@@ -14,6 +14,7 @@ from tests.factories.invoices import (
     create_issued_invoice,
 )
 from tests.factories.ksef import record_ksef_number
+from tests.factories.payments import build_vat_amount
 from tests.factories.stock import create_product
 from tests.factories.workspaces import complete_company_details
 from tests.support.api import read_refusal
@@ -171,6 +172,16 @@ def test_purchase_rows_hold_deductible_amounts(reference_client):
         ("1", "100.00", "23.00", None, None),
         ("1", None, None, "-10.00", "-2.30"),
     ]
+
+
+@pytest.mark.parametrize("vat_rate", ["zw", "0"])
+def test_purchase_net_excludes_rate_without_vat(owner_client, vat_rate):
+    vat_amounts = [build_vat_amount(), build_vat_amount("1500.00", "0.00", vat_rate)]
+    create_purchase(owner_client, gross="1623.00", vatAmounts=vat_amounts)
+
+    root = export_xml(owner_client, "JPK_V7")
+
+    assert read_texts(root, ".//K_42", ".//P_42") == ("100.00", "100")
 
 
 def test_purchase_belongs_to_month_of_receipt(owner_client):
