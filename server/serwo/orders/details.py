@@ -59,7 +59,9 @@ SELECT_ORDERS = (
         ),
         select_children(OrderStatusChange, OrderStatusChangeResponse).label("status_history"),
         select_children(OrderPhoto, OrderPhotoResponse).label("photos"),
-        select_children(OrderSignature, OrderSignatureResponse).label("signatures"),
+        select_children(OrderSignature, OrderSignatureResponse, OrderSignature.signed_at).label(
+            "signatures"
+        ),
         select(StockDocument.id)
         .where(
             StockDocument.order_id == Order.id, StockDocument.status == StockDocumentStatus.DRAFT

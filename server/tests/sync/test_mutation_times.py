@@ -6,7 +6,7 @@ import pytest
 from serwo.core.clock import get_business_date, get_day_start, get_now
 from serwo.orders.status import get_closing_time
 from tests.factories.orders import build_order_line
-from tests.factories.sync import build_mutation, build_note_mutation, sync_mutations
+from tests.factories.sync import build_mutation, build_note_mutation, read_outcomes, sync_mutations
 from tests.support.api import read_items
 
 
@@ -54,6 +54,21 @@ def test_status_change_is_not_dated_before_opening(technician_client, order):
 
     opening, change = response["records"]["orders"][0]["statusHistory"]
     assert change["occurredAt"] == opening["occurredAt"]
+
+
+def test_late_signature_does_not_replace_newer_one(owner_client, technician_client, order):
+    queued_signature = build_mutation(
+        "create_order_signature",
+        orderId=order["id"],
+        signerName="Jan Lis",
+        occurred_at=get_now() - timedelta(hours=3),
+    )
+    owner_client.post(f"/orders/{order['id']}/signature", json={"signerName": "Ewa Lis"})
+
+    response = sync_mutations(technician_client, queued_signature)
+
+    assert read_outcomes(response) == ["applied"]
+    assert response["records"]["orders"][0]["signature"]["signerName"] == "Ewa Lis"
 
 
 def test_late_handover_does_not_enter_settled_month(technician_client, order):
