@@ -1,13 +1,45 @@
 """Turns the `counter` values that an import or an upsert wrote into readings."""
 
+from collections.abc import Mapping
+from uuid import UUID
+
 from sqlalchemy import and_, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
 from serwo.core.bulk_inserts import build_bulk_insert
 from serwo.core.clock import get_now
+from serwo.core.records import match_ids
 from serwo.core.tenancy import get_company_id
 from serwo.devices.counters import DEFAULT_COUNTER_NAME, FIRST_POSITION
 from serwo.devices.models import CounterReading, Device, DeviceCounter
+
+
+def find_outdated_device_ids(session: Session, values: Mapping[UUID, int]) -> set[UUID]:
+    """Return the device ids whose entry in `values` is not a new reading of the first counter.
+
+    Such a value is below the last reading, or repeats a reading from before a replacement.
+    """
+    # Two queries: after a large import the statistics are stale, and a join takes quadratic time.
+    counters = session.execute(
+        select(DeviceCounter.id, DeviceCounter.device_id, DeviceCounter.value).where(
+            match_ids(DeviceCounter.device_id, values),
+            DeviceCounter.position == FIRST_POSITION,
+            DeviceCounter.value.is_not(None),
+        )
+    ).all()
+    replaced_counters = session.execute(
+        select(CounterReading.counter_id, func.array_agg(CounterReading.value))
+        .where(match_ids(CounterReading.counter_id, [counter.id for counter in counters]))
+        .group_by(CounterReading.counter_id)
+        .having(func.bool_or(CounterReading.is_counter_replaced))
+    )
+    past_values_by_counter_id = dict(replaced_counters.all())
+    return {
+        counter.device_id
+        for counter in counters
+        if values[counter.device_id] < counter.value
+        or values[counter.device_id] in past_values_by_counter_id.get(counter.id, ())
+    }
 
 
 def record_bulk_readings(session: Session) -> None:

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 
 from serwo.core.fields import OptionalEmail, OptionalName, OptionalNip, OptionalPhone
 from serwo.customers.models import Customer
-from serwo.devices.bulk_readings import record_bulk_readings
+from serwo.devices.bulk_readings import find_outdated_device_ids, record_bulk_readings
 from serwo.devices.models import Device
 from serwo.devices.schemas import DeviceCreate, DeviceUpdate
 from serwo.imports.cells import parse_digits, parse_identifier
@@ -83,12 +83,28 @@ def resolve_customer(row: Row, customers: RecordIndex) -> None:
         row.errors.append(Problem(code, f"customer_{next(iter(details))}"))
 
 
+def skip_outdated_counters(session: Session, rows: Sequence[Row]) -> None:
+    """Warn only of a lower value, because a higher one is already stored as a reading."""
+    values = {
+        row.record_id: row.values["counter"]
+        for row in rows
+        if row.stored_record and "counter" in row.changes
+    }
+    outdated_ids = find_outdated_device_ids(session, values)
+    for row in rows:
+        if row.stored_record and row.record_id in outdated_ids:
+            value = row.values.pop("counter")
+            if value < row.stored_record["counter"]:
+                row.warnings.append(Problem("reading_below_previous", "counter"))
+
+
 def import_devices(session: Session, rows: Sequence[Row], *, dry_run: bool) -> None:
     customers = RecordIndex(fetch_stored_records(session, Customer, CUSTOMER_FIELDS))
     for row in list_accepted_rows(rows):
         resolve_customer(row, customers)
     stored_devices = fetch_stored_records(session, Device, ["customer_id", *DEVICE_COLUMNS])
     match_rows(rows, stored_devices, DEVICE_MATCH_RULES)
+    skip_outdated_counters(session, list_accepted_rows(rows))
     complete_new_rows(rows, DeviceCreate)
     if not dry_run:
         store_rows(session, rows, model=Device)

@@ -9,11 +9,13 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from serwo.catalog.models import Product
+from serwo.core.clock import get_today
 from serwo.core.errors import NotFoundError
+from serwo.core.periods import add_months
 from serwo.core.records import Record, update_record
 from serwo.core.tenancy import get_company_id
 from serwo.customers.models import Customer
-from serwo.devices.bulk_readings import record_bulk_readings
+from serwo.devices.bulk_readings import find_outdated_device_ids, record_bulk_readings
 from serwo.devices.models import Device
 from serwo.imports.storage import serialize_bulk_write
 from serwo.integration.external_ids import (
@@ -41,6 +43,10 @@ class Upsert(Generic[Record]):
     stored_record: Record | None
     # Every field of a new record, or the changed fields of a stored one.
     values: dict[str, Any]
+
+    def get_value(self, name: str) -> Any:
+        """Return the value that the field `name` has after the upsert."""
+        return self.values[name] if name in self.values else getattr(self.stored_record, name)
 
 
 def build_values(item: UpsertItem, stored_record: object | None) -> dict[str, Any]:
@@ -121,6 +127,24 @@ def resolve_customer_ids(session: Session, items: Sequence[DeviceUpsert]) -> lis
     return [item.customer_id or links[item.customer_external_id] for item in items]
 
 
+def set_default_service_date(upsert: Upsert[Device]) -> None:
+    interval = upsert.get_value("service_interval_months")
+    if interval and upsert.get_value("next_service_date") is None:
+        upsert.values["next_service_date"] = add_months(get_today(), interval)
+
+
+def skip_outdated_counters(session: Session, upserts: Sequence[Upsert[Device]]) -> None:
+    values = {
+        upsert.record_id: upsert.values["counter"]
+        for upsert in upserts
+        if upsert.values.get("counter") is not None
+    }
+    outdated_ids = find_outdated_device_ids(session, values)
+    for upsert in upserts:
+        if upsert.record_id in outdated_ids:
+            del upsert.values["counter"]
+
+
 def upsert_devices(session: Session, *, items: Sequence[DeviceUpsert]) -> UpsertResponse:
     with serialize_bulk_write(session):
         customer_ids = resolve_customer_ids(session, items)
@@ -130,6 +154,8 @@ def upsert_devices(session: Session, *, items: Sequence[DeviceUpsert]) -> Upsert
                 upsert.values["customer_id"] = customer_id
             elif upsert.stored_record.customer_id != customer_id:
                 raise InvalidItemError(index, "customerId", "immutable")
+            set_default_service_date(upsert)
+        skip_outdated_counters(session, upserts)
         response = apply_upserts(session, Device, upserts)
         record_bulk_readings(session)
         return response

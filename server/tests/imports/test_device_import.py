@@ -2,7 +2,8 @@ from datetime import date
 
 import pytest
 
-from tests.factories.customers import create_customer
+from tests.factories.counters import create_reading
+from tests.factories.customers import create_customer, create_device
 from tests.factories.imports import (
     build_workbook,
     import_lines,
@@ -86,3 +87,21 @@ def test_import_updates_device_by_serial(owner_client):
     import_devices(owner_client, "Kłos;;;;AB1;12 000")
 
     assert read_items(owner_client.get("/devices"), "counter") == [12000]
+
+
+def test_counter_below_last_reading_is_reported_as_skipped(owner_client):
+    import_devices(owner_client, "Kłos;;;Kasa;A;500")
+
+    result = import_devices(owner_client, "Kłos;;;Kasa;A;100")
+
+    assert read_outcomes(result) == ["unchanged"]
+    assert read_problems(result["warnings"]) == [(2, "Licznik", "reading_below_previous")]
+
+
+def test_import_skips_reading_of_replaced_counter(owner_client, customers):
+    device = create_device(owner_client, customers[0], serial="A", counter=150000)
+    create_reading(owner_client, device, 200, isCounterReplaced=True)
+
+    import_devices(owner_client, "Kłos;;;Kopiarka;A;150000")
+
+    assert read_items(owner_client.get("/devices"), "counter") == [200]

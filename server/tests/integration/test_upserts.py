@@ -1,5 +1,8 @@
 import pytest
 
+from serwo.core.clock import get_today
+from serwo.core.periods import add_months
+from tests.factories.counters import create_reading, get_device
 from tests.factories.customers import create_customer
 from tests.factories.imports import import_lines
 from tests.factories.integration import create_main_edition_client
@@ -21,6 +24,12 @@ PRODUCT = {
     "priceNet": "129.90",
     "vatRate": "23",
 }
+
+
+def upsert_device(main_edition, **fields):
+    main_edition.upsert_records("customers", CUSTOMER)
+    item = {**DEVICE, "customerExternalId": "K/1", **fields}
+    return read_json(main_edition.upsert_records("devices", item))["items"][0]
 
 
 def test_upsert_creates_then_updates(owner_client, main_edition):
@@ -110,6 +119,24 @@ def test_invalid_device_refuses_whole_batch(owner_client, main_edition, fields, 
 
     assert read_field_errors(response) == expected
     assert read_items(owner_client.get("/devices"), "id") == []
+
+
+@pytest.mark.parametrize("counter", [100, 150000], ids=["lower", "replaced"])
+def test_outdated_counter_changes_nothing(owner_client, main_edition, counter):
+    device = upsert_device(main_edition, counter=150000)
+    create_reading(owner_client, device, 200, isCounterReplaced=True)
+    main_edition.pull_changes()
+
+    upsert_device(main_edition, counter=counter)
+
+    assert main_edition.pull_changes() == []
+
+
+def test_service_date_defaults_to_one_interval_from_today(owner_client, main_edition):
+    device = upsert_device(main_edition, serviceIntervalMonths=12)
+
+    next_service_date = get_device(owner_client, device)["nextServiceDate"]
+    assert next_service_date == add_months(get_today(), 12).isoformat()
 
 
 def test_upsert_cannot_move_device(owner_client, main_edition):
