@@ -11,7 +11,8 @@ from serwo.imports.errors import InvalidCellError
 from serwo.imports.sheets import Cell
 
 BLANK_MARKERS = {"", "-", "--", "–", "—", "brak", "b/d", "n/d", "n/a", "null", "\\n"}
-FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|N/D!?|[A-ZĆŚ/0]+[!?]|#{2,})")
+# The numbered errors, such as Err:502, are LibreOffice's.
+FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|N/D!?|[A-ZĆŚ/0]+[!?]|#{2,})|(Err|Błąd):5[0-9]{2}")
 # The two ways to keep a CSV value from being evaluated: ="0123" and '+48600100200.
 ESCAPED_TEXT_PATTERN = re.compile(r"=\"([^\"]*)\"|'([=+@0-9-].*)", re.DOTALL)
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+E\+?|E\+)[0-9]{1,3}", re.IGNORECASE)

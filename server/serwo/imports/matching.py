@@ -44,7 +44,7 @@ class MatchRule:
 @lru_cache
 def fold_text(text: str) -> str:
     return TYPOGRAPHIC_PUNCTUATION_PATTERN.sub(
-        lambda match: ASCII_PUNCTUATION[match[0]], text.casefold()
+        lambda match: ASCII_PUNCTUATION[match[0]], " ".join(text.casefold().split())
     )
 
 

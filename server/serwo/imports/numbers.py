@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable, Set
 from decimal import Decimal
 
-from serwo.core.money import VatRate
+from serwo.core.money import ZERO, VatRate
 from serwo.imports.cells import SCIENTIFIC_NOTATION_PATTERN, fold_keyword, parse_text
 from serwo.imports.errors import InvalidCellError
 from serwo.imports.sheets import Cell
@@ -15,6 +15,8 @@ GROUPED_PATTERN = re.compile(
     r"(?P<integer>[+-]?[1-9][0-9]{0,2}(?P<group>[ .,'’])[0-9]{3}((?P=group)[0-9]{3})*)"
     r"((?!(?P=group))(?P<point>[.,])(?P<fraction>[0-9]+))?"
 )
+# How Excel's accounting format displays 0, and saves it to CSV.
+ACCOUNTING_ZERO = "- zł"
 EXEMPT_KEYWORDS = {"zw", "zwolniony", "zwolniona", "zwolnione", "exempt"}
 
 
@@ -55,6 +57,8 @@ def parse_number(cell: Cell, decimal_separators: Set[str] = frozenset()) -> Deci
     if isinstance(cell, Decimal):
         return cell
     text = parse_text(cell)
+    if text == ACCOUNTING_ZERO:
+        return ZERO
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         return expand_scientific_notation(text, decimal_places=2)
     matches = list_interpretations(text)

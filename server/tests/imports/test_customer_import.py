@@ -96,6 +96,14 @@ def test_repeated_import_changes_nothing(owner_client):
     assert set(read_outcomes(second_result)) == {"unchanged"}
 
 
+def test_import_matches_name_stored_with_double_space(owner_client):
+    create_customer(owner_client, name="Jan  Lis", phone="600100200")
+
+    result = import_customers(owner_client, "Jan  Lis;;;600100200")
+
+    assert result["createdCount"] == 0
+
+
 def test_concurrent_imports_create_no_duplicates(owner_client):
     run_concurrently(lambda line: import_customers(owner_client, line), ["Lis"] * 4)
 
