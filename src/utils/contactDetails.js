@@ -23,7 +23,8 @@ export function formatNipDetail(nip) {
 /** Returns the E.164 form of a valid phone number in `text`, or null. */
 export function parsePhone(text) {
   const phoneNumber = parsePhoneNumberFromString(text, 'PL');
-  return phoneNumber?.isValid() ? phoneNumber.number : null;
+  // `number` would drop an extension, which is also how a second number after a comma is parsed.
+  return phoneNumber?.isValid() && !phoneNumber.ext ? phoneNumber.number : null;
 }
 
 export function formatPhone(phone) {

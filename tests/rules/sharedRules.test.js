@@ -1,5 +1,5 @@
 import { NEXT_STATUSES } from '../../src/constants/orders';
-import { parseNip } from '../../src/utils/contactDetails';
+import { parseNip, parsePhone } from '../../src/utils/contactDetails';
 import { calculateLineAmounts, parseDecimal } from '../../src/utils/money';
 import { matchesSearch } from '../../src/utils/text';
 import vectors from '../../test-vectors/rules.json';
@@ -19,6 +19,10 @@ test.each(vectors.decimals)('the decimal "$text" is $expected', ({ text, expecte
 
 test.each(vectors.nips)('the NIP "$text" is $expected', ({ text, expected }) => {
   expect(parseNip(text)).toBe(expected);
+});
+
+test.each(vectors.phones)('the phone "$text" is $expected', ({ text, expected }) => {
+  expect(parsePhone(text)).toBe(expected);
 });
 
 test.each(vectors.searches)('"$q" matching "$text" is $expected', ({ text, q, expected }) => {

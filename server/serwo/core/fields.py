@@ -78,7 +78,8 @@ def normalize_phone(value: str) -> str:
         number = phonenumbers.parse(value, "PL")
     except phonenumbers.NumberParseException:
         raise create_field_error("invalid_phone") from None
-    if not phonenumbers.is_valid_number(number):
+    # E.164 would drop an extension, which is also how a second number after a comma is parsed.
+    if number.extension or not phonenumbers.is_valid_number(number):
         raise create_field_error("invalid_phone")
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 

@@ -9,7 +9,7 @@ from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import func, select
 
 from serwo.core.database import open_session
-from serwo.core.fields import OptionalNip, QuantityInput
+from serwo.core.fields import OptionalNip, OptionalPhone, QuantityInput
 from serwo.core.money import PriceMode, VatRate, calculate_line_amounts
 from serwo.core.search import match_search_text
 
@@ -46,6 +46,11 @@ def test_decimal_matches_vector(vector):
 @pytest.mark.parametrize("vector", VECTORS["nips"])
 def test_nip_matches_vector(vector):
     assert parse_field(OptionalNip, vector["text"]) == vector["expected"]
+
+
+@pytest.mark.parametrize("vector", VECTORS["phones"])
+def test_phone_matches_vector(vector):
+    assert parse_field(OptionalPhone, vector["text"]) == vector["expected"]
 
 
 @pytest.mark.usefixtures("server_environment")
