@@ -106,7 +106,8 @@ def is_usage_deferred(history: CounterHistory, period: Period, *, opening_date: 
     if usages:
         return all(usage.unit_count is None for usage in usages)
     dates = [day for day in history.reading_dates if opening_date <= day <= period.date_to]
-    return not has_monthly_reading(dates, period)
+    has_increase = len(dates) > 1
+    return not (has_increase and has_monthly_reading(dates, period))
 
 
 def get_first_reading_date(history: CounterHistory, usage: BilledUsage) -> date:

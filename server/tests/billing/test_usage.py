@@ -143,6 +143,14 @@ def test_usage_is_deferred_from_month_without_invoice(client, device):
     assert bill_usage(client, "2026-02") == (5000, 2000)
 
 
+def test_month_with_only_opening_reading_defers_its_allowance(client, device):
+    create_metered_contract(client, device, start="2026-02-01", monthlyNet="0")
+    create_reading(client, device, 20_000, "2026-02-15")
+    create_reading(client, device, 23_000, "2026-03-31")
+
+    assert bill_usage(client, "2026-03") == (3000, 1500)
+
+
 @pytest.mark.usefixtures("contract")
 def test_late_reading_is_billed_next_month(client, device):
     create_reading(client, device, 12_000, "2026-01-20")
