@@ -92,6 +92,27 @@ def calculate_advance(session: Session, advance: Invoice, order: Order) -> None:
     link_advances(advance, earlier_advances if is_last_advance else {})
 
 
+def calculate_available_increase(
+    advance: Invoice, order: Order, advances: AdvanceAmounts
+) -> RateAmounts:
+    """Return what is left of `order`, both as it is now and as `advance` lists it.
+
+    A correction's FA(3) file confirms the listed order as unchanged, so it cannot cover lines that
+    were added since. Those need another advance, which lists the larger order.
+    """
+    listed = sum_lines(advance.lines)
+    covered = sum_advances(
+        rate_amounts
+        for item, rate_amounts in advances.items()
+        if sum_gross(sum_lines(item.lines)) <= sum_gross(listed)
+    )
+    remainder = subtract_by_rate(listed, covered)
+    return {
+        rate: min(amounts, remainder.get(rate, Amounts()), key=lambda item: item.gross)
+        for rate, amounts in calculate_available_amounts(order, advances).items()
+    }
+
+
 def calculate_advance_difference(
     session: Session, advance: Invoice, order: Order, *, new_gross: Decimal
 ) -> RateAmounts:
@@ -109,7 +130,7 @@ def calculate_advance_difference(
     increase = new_gross - sum_gross(before)
     if increase > 0:
         require_uncancelled_order(order)
-        shares = allocate_advance(increase, calculate_available_amounts(order, advances))
+        shares = allocate_advance(increase, calculate_available_increase(advance, order, advances))
         weights = sum_advances([before, shares])
     else:
         weights = before

@@ -203,6 +203,45 @@ def test_advance_correction_cannot_exceed_order(client, order):
     assert read_refusal(response) == (409, "advance_exceeds_order")
 
 
+def test_advance_correction_cannot_exceed_order_that_advance_lists(client, order):
+    advance = create_issued_advance(client, order, "200.00")
+    add_order_line(client, order, qty="10")
+
+    response = post_correction(client, advance, advanceGross="800.00")
+
+    assert read_refusal(response) == (409, "advance_exceeds_order")
+    assert response.json()["details"] == {"availableGross": "46.00"}
+
+
+def test_advances_that_list_one_order_cannot_exceed_it_together(client, order):
+    advance = create_issued_advance(client, order, "100.00")
+    create_issued_advance(client, order, "100.00")
+    add_order_line(client, order, qty="10")
+
+    response = post_correction(client, advance, advanceGross="146.01")
+
+    assert read_refusal(response) == (409, "advance_exceeds_order")
+
+
+def test_advance_for_added_lines_does_not_block_increase(client, order):
+    advance = create_issued_advance(client, order, "200.00")
+    add_order_line(client, order, qty="10")
+    create_issued_advance(client, order, "600.00")
+
+    correction = create_issued_correction(client, advance, advanceGross="246.00")
+
+    assert correction["totalGross"] == "46.00"
+
+
+def test_advance_increase_takes_no_rate_of_added_line(client, order):
+    advance = create_issued_advance(client, order, "123.00")
+    add_order_line(client, order, vatRate="8")
+
+    correction = create_issued_correction(client, advance, advanceGross="246.00")
+
+    assert read_rate_totals(correction) == {"23": ("100.00", "23.00")}
+
+
 def test_final_invoice_deducts_corrected_advance(client, order):
     advance = create_issued_advance(client, order, "95.00")
     create_issued_correction(client, advance, advanceGross="123.00")

@@ -14,7 +14,7 @@ from tests.factories.invoices import (
     issue_invoice,
 )
 from tests.factories.ksef import download_ksef_file, record_ksef_number
-from tests.factories.orders import build_order_line, create_order
+from tests.factories.orders import add_order_line, build_order_line, create_order
 from tests.factories.stock import create_product
 from tests.support.api import read_refusal
 from tests.support.xml import parse_xml, read_rows, read_texts
@@ -132,6 +132,15 @@ def test_advance_correction_states_amount_before(seller_client, advance):
     values = read_texts(read_body(seller_client, correction), "RodzajFaktury", "P_15", "P_15ZK")
 
     assert values == ("KOR_ZAL", "-15.00", "95.00")
+
+
+@pytest.mark.usefixtures("advance")
+def test_advance_after_added_lines_lists_larger_order(seller_client, order):
+    add_order_line(seller_client, order, qty="10")
+
+    body = read_body(seller_client, create_issued_advance(seller_client, order, "600.00"))
+
+    assert read_texts(body, "P_15", "Zamowienie/WartoscZamowienia") == ("600.00", "1476.00")
 
 
 @pytest.mark.usefixtures("advance")
