@@ -19,6 +19,7 @@ from serwo.invoices.legal_checks import check_exempt_seller, check_required_fiel
 from serwo.invoices.lines import sum_order_line_quantities
 from serwo.invoices.locks import lock_order
 from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
+from serwo.invoices.order_returns import update_order_returns
 from serwo.invoices.stock_issues import update_stock_drafts
 from serwo.numbering.models import DocumentType
 from serwo.numbering.service import allocate_number
@@ -56,6 +57,15 @@ def assign_receipt_customer(session: Session, invoice: Invoice) -> None:
         document.customer_id = invoice.customer_id
 
 
+def update_stock_documents(
+    session: Session, invoice: Invoice, order: Order | None, state: CorrectedState | None
+) -> None:
+    if order:
+        update_order_returns(session, order, invoice)
+    elif state:
+        update_stock_drafts(session, invoice, state)
+
+
 def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     """Issue the draft `invoice_id`. An issued document is returned unchanged."""
     invoice = lock_record(session, Invoice, invoice_id)
@@ -91,7 +101,7 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     if state:
         add_to_balance(receivable, invoice.total_gross)
         update_balance_due_date(session, receivable)
-        update_stock_drafts(session, invoice, state)
+    update_stock_documents(session, invoice, order, state)
     store_ksef_file(session, invoice, is_demo=company.is_demo)
     session.flush()
     return invoice

@@ -1,4 +1,4 @@
-"""The stock documents of a sale without an order. An order issues and returns its own parts."""
+"""The stock documents of a sale without an order. An order issues its own parts."""
 
 from collections import defaultdict
 from decimal import Decimal
@@ -13,9 +13,10 @@ from serwo.invoices.locks import lock_issued_invoice
 from serwo.invoices.models import Invoice
 from serwo.stock.invoice_issues import (
     create_invoice_issue,
-    draft_invoice_return,
+    fetch_invoice_parts,
     rebuild_draft_issue,
 )
+from serwo.stock.invoice_returns import SaleChange, update_returns
 from serwo.stock.models import StockDocument
 
 
@@ -35,7 +36,8 @@ def find_stock_document_id(
     session: Session, invoice: Invoice, state: CorrectedState
 ) -> UUID | None:
     """Return the WZ of a sale, or the PZ of a correction."""
-    if invoice.is_draft or invoice.order_id or not sum_product_quantities(state):
+    can_have_issue = not invoice.order_id and bool(sum_product_quantities(state))
+    if invoice.is_draft or not (can_have_issue or invoice.corrects_id):
         return None
     return session.scalar(select(StockDocument.id).where(StockDocument.invoice_id == invoice.id))
 
@@ -61,20 +63,24 @@ def create_stock_issue(session: Session, *, invoice_id: UUID) -> StockDocument:
 
 
 def update_stock_drafts(session: Session, correction: Invoice, state: CorrectedState) -> None:
-    """Apply a numbered `correction`, which `state` lacks, to the sale's draft WZ or a new PZ."""
-    quantities_before = sum_product_quantities(state)
-    quantities_after = quantities_before.copy()
+    """Apply a numbered `correction`, which `state` lacks, to the sale's draft WZ and returns."""
+    sold_quantities = sum_product_quantities(state)
+    qty_changes: defaultdict[UUID, Decimal] = defaultdict(Decimal)
     for line in correction.lines:
         if line.product_id:
-            quantities_after[line.product_id] += line.qty
-    if quantities_after != quantities_before:
-        sale_id = state.original.receipt_id or state.original.id
-        rebuild_draft_issue(session, invoice_id=sale_id, quantities=quantities_after)
-        draft_invoice_return(
-            session,
-            invoice_id=sale_id,
-            correction_id=correction.id,
-            correction_number=correction.number,
-            quantities_before=quantities_before,
-            quantities_after=quantities_after,
-        )
+            sold_quantities[line.product_id] += line.qty
+            qty_changes[line.product_id] += line.qty
+    if not any(qty_changes.values()):
+        return
+    sale_id = state.original.receipt_id or state.original.id
+    rebuild_draft_issue(session, invoice_id=sale_id, quantities=sold_quantities)
+    correction_ids = select(Invoice.id).where(Invoice.corrects_id.in_([sale_id, state.original.id]))
+    change = SaleChange(
+        invoice_id=correction.id,
+        invoice_number=correction.number,
+        correction_ids=session.scalars(correction_ids).all(),
+        delivered_parts=fetch_invoice_parts(session, sale_id),
+        sold_quantities=sold_quantities,
+        qty_changes=qty_changes,
+    )
+    update_returns(session, change)

@@ -22,6 +22,7 @@ from serwo.orders.access import lock_editable_order
 from serwo.orders.models import Order
 from serwo.orders.transitions import OrderStatus
 from serwo.stock.drafts import DraftLine, add_draft, replace_lines
+from serwo.stock.invoice_returns import DeliveredPart
 from serwo.stock.models import StockDocument, StockDocumentStatus, StockDocumentType, StockMovement
 from serwo.stock.posting import post_stock_document
 from serwo.stock.shortages import InsufficientStockError
@@ -35,6 +36,10 @@ class IssuedPart:
     return_warehouse_id: UUID
     qty: Decimal = ZERO
     value: Decimal = ZERO
+
+    @property
+    def unit_cost(self) -> Decimal | None:
+        return calculate_unit_cost(value=max(self.value, ZERO), qty=self.qty) if self.qty else None
 
 
 @dataclass(frozen=True)
@@ -57,6 +62,27 @@ def fetch_issued_parts(session: Session, order: Order) -> dict[UUID, IssuedPart]
     return parts
 
 
+def sum_required_quantities(order: Order) -> defaultdict[UUID, Decimal]:
+    """Return what the lines of `order` take from stock, by product id."""
+    quantities: defaultdict[UUID, Decimal] = defaultdict(Decimal)
+    if order.status is not OrderStatus.CANCELLED:
+        for line in order.lines:
+            if line.stock_product_id:
+                quantities[line.stock_product_id] += line.qty
+    return quantities
+
+
+def fetch_delivered_parts(session: Session, order: Order) -> dict[UUID, DeliveredPart]:
+    """Return the parts of a handed-over `order` by product id, with those on its draft WZ."""
+    issued_parts = fetch_issued_parts(session, order)
+    warehouse = get_issuing_warehouse(session, technician_id=order.technician_id)
+    parts = {}
+    for product_id, qty in sum_required_quantities(order).items():
+        part = issued_parts.get(product_id, IssuedPart(warehouse.id))
+        parts[product_id] = DeliveredPart(part.return_warehouse_id, qty, part.unit_cost)
+    return parts
+
+
 def apply_drafted_warehouses(
     issued_parts: dict[UUID, IssuedPart], drafts: Sequence[StockDocument]
 ) -> None:
@@ -70,19 +96,13 @@ def apply_drafted_warehouses(
 def calculate_stock_difference(
     order: Order, issued_parts: dict[UUID, IssuedPart]
 ) -> StockDifference:
-    missing_quantities: defaultdict[UUID, Decimal] = defaultdict(Decimal)
-    if order.status is not OrderStatus.CANCELLED:
-        for line in order.lines:
-            if line.stock_product_id:
-                missing_quantities[line.stock_product_id] += line.qty
-
+    missing_quantities = sum_required_quantities(order)
     return_lines = defaultdict(list)
     for product_id, part in issued_parts.items():
         missing_quantities[product_id] -= part.qty
         surplus_qty = -missing_quantities[product_id]
         if surplus_qty > 0:
-            unit_cost = calculate_unit_cost(value=max(part.value, ZERO), qty=part.qty)
-            return_line = DraftLine(product_id, surplus_qty, unit_cost)
+            return_line = DraftLine(product_id, surplus_qty, part.unit_cost)
             return_lines[part.return_warehouse_id].append(return_line)
     issue_lines = [
         DraftLine(product_id, qty) for product_id, qty in missing_quantities.items() if qty > 0

@@ -1,4 +1,4 @@
-"""The WZ of an invoice that sells parts without an order, and the PZ that returns them."""
+"""The WZ of an invoice that sells parts without an order."""
 
 from collections.abc import Mapping
 from decimal import Decimal
@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 
 from serwo.catalog.models import Product, ProductKind
 from serwo.core.errors import ConflictError
-from serwo.core.money import ZERO
 from serwo.stock.drafts import DraftLine, add_draft, replace_lines
+from serwo.stock.invoice_returns import DeliveredPart
 from serwo.stock.models import StockDocument, StockDocumentStatus, StockDocumentType, StockMovement
 from serwo.stock.warehouses import get_main_warehouse
 
@@ -72,35 +72,17 @@ def rebuild_draft_issue(
         session.delete(draft)
 
 
-def draft_invoice_return(
-    session: Session,
-    *,
-    invoice_id: UUID,
-    correction_id: UUID,
-    correction_number: str | None,
-    quantities_before: Mapping[UUID, Decimal],
-    quantities_after: Mapping[UUID, Decimal],
-) -> None:
-    """Draft a PZ, at the issued cost, for issued parts that a correction takes off an invoice."""
+def fetch_invoice_parts(session: Session, invoice_id: UUID) -> dict[UUID, DeliveredPart]:
+    """Return what the posted WZ of `invoice_id` has issued, by product id."""
     keys = (StockMovement.warehouse_id, StockMovement.product_id, StockMovement.unit_cost)
-    issued_parts = session.execute(
+    rows = session.execute(
         select(*keys, -func.sum(StockMovement.qty))
         .join(StockDocument, StockDocument.id == StockMovement.document_id)
         .where(StockDocument.invoice_id == invoice_id)
         .group_by(*keys)
         .order_by(*keys)
-    ).all()
-    lines = []
-    for _, product_id, unit_cost, issued_qty in issued_parts:
-        returnable_qty = min(issued_qty, quantities_before.get(product_id, ZERO))
-        returned_qty = returnable_qty - quantities_after.get(product_id, ZERO)
-        if returned_qty > 0:
-            lines.append(DraftLine(product_id, returned_qty, unit_cost))
-    if lines:
-        document = StockDocument(
-            type=StockDocumentType.PZ,
-            warehouse_id=issued_parts[0].warehouse_id,
-            invoice_id=correction_id,
-            reference_number=correction_number,
-        )
-        add_draft(session, document, lines)
+    )
+    return {
+        product_id: DeliveredPart(warehouse_id, qty, unit_cost)
+        for warehouse_id, product_id, unit_cost, qty in rows
+    }

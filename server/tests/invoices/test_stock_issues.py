@@ -127,6 +127,16 @@ def test_second_correction_returns_only_its_own_decrease(client, product):
     assert read_returned_parts(client, correction) == [("1", "20.00")]
 
 
+def test_correction_back_up_deletes_draft_return(client, product):
+    invoice = create_delivered_sale(client, product)
+    decrease = create_issued_correction(client, invoice)
+    lines = [build_corrected_line(invoice["currentLines"][0], qty="2")]
+
+    create_issued_correction(client, invoice, lines=lines)
+
+    assert get_invoice(client, decrease)["stockDocumentId"] is None
+
+
 def test_correction_of_invoice_to_receipt_returns_parts_of_receipt(client, product):
     receipt = create_delivered_sale(client, product, type="receipt")
     invoice = issue_invoice(client, convert_invoice(client, receipt))
