@@ -6,7 +6,7 @@ import { addCustomer } from '../support/records';
 test.each([
   ['NIP', '1234563219', /This NIP is not valid/],
   ['E-mail', 'biuro@', /Enter a valid e-mail/],
-  ['Phone', '600 100', /Enter a valid phone/],
+  ['Phone', '600 100', /Enter one valid phone/],
 ])('an invalid %s is a field error and the input stays', async (label, text, expectedMessage) => {
   await renderApp({ route: 'CustomerEditor' });
   await fillField(label, text);
