@@ -10,6 +10,8 @@ jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 
 // The real SDK, with a recording transport and without the integration that calls Metro.
 jest.mock('@sentry/react-native', () => {
+  // Importing and starting the SDK sets intervals that `Sentry.close` does not clear.
+  jest.useFakeTimers({ advanceTimers: true });
   const sdk = jest.requireActual('@sentry/react-native');
   const testOptions = {
     enableNative: false,
@@ -34,6 +36,8 @@ afterEach(() => {
   Sentry.getIsolationScope().clear();
   jest.clearAllMocks();
 });
+
+afterAll(() => jest.useRealTimers());
 
 test('does not start without a DSN', () => {
   startWithDsn(undefined);

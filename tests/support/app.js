@@ -32,6 +32,7 @@ timeoutManager.setTimeoutProvider({
 export let server;
 let consoleMessages;
 let pendingRequests;
+let socketClosures;
 let renderedApp;
 let isSocketSubscribed;
 
@@ -41,6 +42,7 @@ beforeEach(async () => {
   server = await startMemoryServer(globalThis.nodeNetwork);
   consoleMessages = [];
   pendingRequests = [];
+  socketClosures = [];
   renderedApp = null;
   for (const level of ['error', 'warn']) {
     jest
@@ -53,7 +55,7 @@ afterEach(async () => {
   const nativeViolations = findNativeViolations(renderedApp?.toJSON());
   await cleanupAsync();
   await server.closeServer();
-  await Promise.allSettled(pendingRequests);
+  await Promise.allSettled([...pendingRequests, ...socketClosures]);
   expect(server.contractViolations).toEqual([]);
   expect(consoleMessages).toEqual([]);
   expect(nativeViolations).toEqual([]);
@@ -67,6 +69,7 @@ async function createPhone(role, preferences) {
       constructor(url) {
         super(url);
         this.once('message', () => (isSocketSubscribed = true));
+        socketClosures.push(new Promise((resolve) => this.once('close', resolve)));
       }
     },
     fetch(request) {
