@@ -7,6 +7,7 @@ import {
   fillField,
   navigate,
   test,
+  waitForStoredText,
 } from '../support';
 import { readSharedFile } from '../support/files';
 import {
@@ -62,6 +63,26 @@ for (const { lines, expected } of TOTALS_CASES) {
     await expectTotals(page, expected);
   });
 }
+
+test('a line added to a restored invoice is edited apart from the restored one', async ({
+  workspace,
+  openApp,
+}) => {
+  const customer = await createBuyer(workspace.office);
+  const page = await openApp('office');
+  await navigate(page, 'InvoiceEditor', { customer });
+  await addCustomLine(page, { qty: '1', unitNet: '100' });
+  await waitForStoredText(page, 'Usługa');
+  await page.reload();
+  await navigate(page, 'InvoiceEditor', { customer });
+
+  await addCustomLine(page, { qty: '1', unitNet: '10' });
+  await page.getByRole('button', { name: 'Increase: Usługa' }).last().click();
+  await clickButton(page, 'Issue invoice');
+
+  await expectIssuedDocument(page, 'FV/1/');
+  await expectTotals(page, { net: '120,00', vat: '27,60', gross: '147,60' });
+});
 
 for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
   test(`a draft keeps its dates through three saves in ${timezoneId}`, async ({

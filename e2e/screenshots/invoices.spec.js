@@ -1,4 +1,11 @@
-import { clickButton, clickTab, defineScenes, disconnectApi, fillField } from '../support';
+import {
+  clickButton,
+  clickTab,
+  defineScenes,
+  disconnectApi,
+  fillField,
+  waitForStoredText,
+} from '../support';
 import {
   createBuyer,
   createDoneOrder,
@@ -94,6 +101,29 @@ const ISOLATED_SCENES = [
         orderId: (await createDoneOrder(api)).id,
       });
       await fillField(page, t('invoices:fields.advanceGross'), '95');
+    },
+  },
+  {
+    name: 'restored-editor',
+    async steps({ page, navigate, t }) {
+      await navigate('InvoiceEditor');
+      await fillField(page, t('invoices:fields.notes'), 'Zamówienie 14/2027');
+      await waitForStoredText(page, 'Zamówienie 14/2027');
+      await page.reload();
+      await navigate('InvoiceEditor');
+    },
+  },
+  {
+    name: 'restored-submitted-editor',
+    heldPath: '/invoices',
+    async steps({ page, api, navigate, t }) {
+      const params = { type: 'advance', orderId: (await createDoneOrder(api)).id };
+      await navigate('InvoiceEditor', params);
+      await fillField(page, t('invoices:fields.advanceGross'), '95');
+      await clickButton(page, t('invoices:editor.saveDraft'));
+      await waitForStoredText(page, '"wasSubmitted":true');
+      await page.reload();
+      await navigate('InvoiceEditor', params);
     },
   },
   {

@@ -60,6 +60,20 @@ describe('a new invoice', () => {
     expect(server.listRecords('/invoices')).toMatchObject([{ lines: [{ qty: '2' }] }]);
   });
 
+  test('names its number if it was issued before the termination', async () => {
+    const { restartOnRoute } = await typeInvoice();
+    server.dropNextResponse('issue_invoice');
+    await pressControl('Issue invoice');
+    await screen.findByText(/Cannot reach the server/);
+    const details = { number: 'FV/1/2027' };
+    server.refuseOperation('update_invoice', { code: 'invoice_already_issued', details });
+
+    await restartOnRoute();
+    await pressControl('Issue invoice');
+
+    expect(await screen.findByText(/already issued as FV\/1\/2027/)).toBeOnTheScreen();
+  });
+
   test('is not restored for another customer', async () => {
     const { adapters } = await typeInvoice();
 
