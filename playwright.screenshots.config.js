@@ -28,5 +28,10 @@ module.exports = defineConfig(baseConfig, {
       testMatch: 'routeStates.js',
       use: { locale: 'pl-PL', viewport: SMALL_PHONE },
     },
+    {
+      name: 'states-dark-en',
+      testMatch: 'routeStates.js',
+      use: { colorScheme: 'dark', locale: 'en-GB', viewport: SMALL_PHONE },
+    },
   ],
 });

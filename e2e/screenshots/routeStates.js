@@ -1,4 +1,4 @@
-/** The loading, error and offline state of each route that reads data, as the project `states`. */
+/** The loading, error and offline state of each route that reads data, for the `states` projects. */
 import kebabCase from 'lodash/kebabCase';
 import omit from 'lodash/omit';
 
