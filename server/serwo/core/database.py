@@ -31,6 +31,8 @@ CONNECTION_SETTINGS = (
     "enable_memoize=off",
     # The default describes a rotating disk.
     "random_page_cost=1.1",
+    # Starting parallel workers takes longer than reading one page of a list.
+    "parallel_setup_cost=10000",
 )
 
 

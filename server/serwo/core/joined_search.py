@@ -1,149 +1,108 @@
 """Search over several tables of a list's statement.
 
 No index serves an OR across tables, so the ids of the matching records are fetched first. If there
-are many, a scan in the list's order fills a page sooner.
+are many, a scan in the list's order that compares the texts fills a page sooner.
 """
 
-import re
-from collections import ChainMap
 from functools import lru_cache
-from typing import Any, NamedTuple
-from uuid import UUID
+from itertools import chain
+from typing import NamedTuple
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    SQLColumnExpression,
-    Text,
-    any_,
-    bindparam,
-    cast,
-    false,
-    func,
-    literal_column,
-    or_,
-    select,
-    true,
-    union_all,
-)
+from sqlalchemy import ColumnElement, any_, bindparam, false, func, or_
 from sqlalchemy.orm import Session
 
 from serwo.core.records import IdArrayText
-from serwo.core.search import build_pattern_groups, is_regex_search, match_pattern_groups
+from serwo.core.search_sources import SearchSource, SourceMatch, fetch_matches, is_common_term
+from serwo.core.search_terms import SearchTerm, parse_search_terms
 
-MAX_MATCH_COUNT = 1_000
 MAX_SELECTIVE_MATCH_COUNT = 100
-TRIGRAM_PATTERN = re.compile(r"[^\W_]{3}")
-
-# The parameter name of each pattern, in the groups of `build_pattern_groups`.
-ParameterNames = tuple[tuple[str, ...], ...]
-
-
-class SearchSource(NamedTuple):
-    """`key_column` of the listed table refers to the ids that `id_statement` selects."""
-
-    key_column: SQLColumnExpression[Any]
-    id_statement: Select[UUID]
-    text_column: SQLColumnExpression[str]
+# Further terms only filter the rows that these find.
+MAX_FETCHED_TERM_COUNT = 2
 
 
 class SearchFilter(NamedTuple):
-    condition: ColumnElement[bool]
+    conditions: list[ColumnElement[bool]]
     parameters: dict[str, str]
-    match_count: int
-
-    @property
-    def is_broad(self) -> bool:
-        """Whether `match_count` is too high for a prepared statement's plan for a few ids."""
-        return self.match_count > MAX_SELECTIVE_MATCH_COUNT
+    # Whether too many records match for a prepared statement's plan for a few ids.
+    is_broad: bool
 
 
 class JoinedSearch:
-    """List the largest table last: it is not read if the earlier ones have many matches."""
+    """List first the source that most rows refer to.
 
-    def __init__(self, *sources: SearchSource) -> None:
+    With `splits_words`, each typed word may match in a different source.
+    """
+
+    def __init__(self, *sources: SearchSource, splits_words: bool) -> None:
         self.sources = sources
+        self.splits_words = splits_words
 
     def build_filter(self, session: Session, search_text: str | None) -> SearchFilter:
-        """Return the filter for rows that match in any source. The statement must join them all."""
+        """Return the filter for a statement that joins all sources."""
         if not search_text:
-            return SearchFilter(true(), {}, match_count=0)
-        groups = build_pattern_groups(search_text)
-        named_groups = [
-            {f"pattern_{group_index}_{index}": pattern for index, pattern in enumerate(group)}
-            for group_index, group in enumerate(groups)
+            return SearchFilter([], {}, is_broad=False)
+        terms, parameters = parse_search_terms(search_text, splits_words=self.splits_words)
+        matches_by_term = self.fetch_term_matches(session, terms, parameters)
+        conditions = [
+            match_sources(self.sources, term, text_indexes=tuple(range(len(self.sources))))
+            for term in terms
+            if term not in matches_by_term
         ]
-        parameter_names = tuple(map(tuple, named_groups))
-        patterns = dict(ChainMap(*named_groups))
-        has_trigram = TRIGRAM_PATTERN.search(search_text) is not None
-        is_regex = is_regex_search(search_text)
-        statement = select_matching_ids(
-            self, parameter_names, is_regex=is_regex, has_trigram=has_trigram
-        )
-        matches = session.execute(statement, patterns).all()
-        match_count = sum(match.id_count for match in matches)
-        if match_count >= MAX_MATCH_COUNT:
-            condition = match_source_texts(self, parameter_names, is_regex=is_regex)
-            return SearchFilter(condition, patterns, match_count)
-        return SearchFilter(
-            match_source_ids(self, *sorted(match.source_index for match in matches)),
-            {f"ids_{match.source_index}": match.ids for match in matches},
-            match_count,
-        )
+        for term, matches in matches_by_term.items():
+            ids_by_index = {match.source_index: match.ids for match in matches if match.ids}
+            text_indexes = tuple(match.source_index for match in matches if not match.ids)
+            conditions.append(match_sources(self.sources, term, text_indexes, tuple(ids_by_index)))
+            for index, ids in ids_by_index.items():
+                parameters[get_id_parameter_name(term, index)] = ids
+        is_broad = not any(map(is_selective, matches_by_term.values()))
+        return SearchFilter(conditions, parameters, is_broad)
+
+    def fetch_term_matches(
+        self, session: Session, terms: list[SearchTerm], patterns: dict[str, str]
+    ) -> dict[SearchTerm, list[SourceMatch]]:
+        """Return the matches of those `terms` that are worth looking up before the list's rows."""
+        indexed_terms = [term for term in terms[:MAX_FETCHED_TERM_COUNT] if term.has_trigrams]
+        if not indexed_terms and is_common_term(session, self.sources[0], terms[0], patterns):
+            return {}
+
+        matches_by_term = {}
+        for term in indexed_terms or terms[:1]:
+            matches = fetch_matches(session, self.sources, term, patterns)
+            if is_selective(matches):
+                return {term: matches}
+            matches_by_term[term] = matches
+
+        source_indexes = {match.source_index for match in chain(*matches_by_term.values())}
+        if len(matches_by_term) > 1 and len(source_indexes) == 1:
+            # Compared as text, the terms share one scan of that source's index.
+            return {term: [match._replace(ids=None)] for term, [match] in matches_by_term.items()}
+        return matches_by_term
 
 
-def bind_pattern_groups(parameter_names: ParameterNames) -> list[list[Any]]:
-    return [
-        [func.fold_search_text(bindparam(name, type_=Text)) for name in names]
-        for names in parameter_names
-    ]
+def is_selective(matches: list[SourceMatch]) -> bool:
+    return sum(match.record_count for match in matches) <= MAX_SELECTIVE_MATCH_COUNT
 
 
-@lru_cache
-def match_source_texts(
-    search: JoinedSearch, parameter_names: ParameterNames, *, is_regex: bool
+def get_id_parameter_name(term: SearchTerm, source_index: int) -> str:
+    return f"ids_{term.position}_{source_index}"
+
+
+@lru_cache(maxsize=256)
+def match_sources(
+    sources: tuple[SearchSource, ...],
+    term: SearchTerm,
+    text_indexes: tuple[int, ...],
+    id_indexes: tuple[int, ...] = (),
 ) -> ColumnElement[bool]:
-    groups = bind_pattern_groups(parameter_names)
-    return or_(
-        *(
-            match_pattern_groups(source.text_column, groups, is_regex=is_regex)
-            for source in search.sources
-        )
-    )
-
-
-@lru_cache
-def match_source_ids(search: JoinedSearch, *source_indexes: int) -> ColumnElement[bool]:
-    conditions = [
-        search.sources[index].key_column == any_(bindparam(f"ids_{index}", type_=IdArrayText()))
-        for index in source_indexes
+    """Match `term` by text in the sources at `text_indexes`, and by id in those at `id_indexes`."""
+    id_conditions = [
+        sources[index].key_column
+        == any_(bindparam(get_id_parameter_name(term, index), type_=IdArrayText()))
+        for index in id_indexes
     ]
-    return or_(false(), *conditions)
-
-
-@lru_cache
-def select_matching_ids(
-    search: JoinedSearch, parameter_names: ParameterNames, *, is_regex: bool, has_trigram: bool
-) -> Select[*tuple[Any, ...]]:
-    """Select the index and the ids of each source that matches the named groups of patterns."""
-    groups = bind_pattern_groups(parameter_names)
-    if has_trigram:
-        # A subquery hides its pattern from the planner, so one plan with the indexes is reused.
-        # The CTE folds the pattern once for all sources.
-        groups = [
-            [select(select(pattern).cte()).scalar_subquery() for pattern in group]
-            for group in groups
-        ]
-    statements = [
-        source.id_statement.add_columns(literal_column(str(index)).label("source_index")).where(
-            match_pattern_groups(source.text_column, groups, is_regex=is_regex)
-        )
-        for index, source in enumerate(search.sources)
-    ]
-    record_id, source_index = union_all(*statements).limit(MAX_MATCH_COUNT).subquery().columns
-    ids = cast(func.array_agg(record_id), Text)
-    return (
-        select(source_index, func.count().label("id_count"), ids.label("ids"))
-        .group_by(source_index)
-        .execution_options(prepare=has_trigram)
-    )
+    text_conditions = [term.match_column(sources[index].text_column) for index in text_indexes]
+    condition = or_(false(), *id_conditions, *text_conditions)
+    needs_scan = text_indexes and len(text_indexes + id_indexes) > 1
+    # The planner expects COALESCE to pass half of the rows. With too low an estimate of its own,
+    # it would join the whole tables instead of stopping at the end of the page.
+    return func.coalesce(condition, false()) if needs_scan else condition

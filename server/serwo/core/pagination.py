@@ -1,9 +1,9 @@
 """Keyset pagination. A cursor is the sort key of the previous page's last row."""
 
 import base64
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from functools import cache, lru_cache
-from typing import Annotated, Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
@@ -33,6 +33,10 @@ class PageQuery(ApiModel):
     cursor: Annotated[str, Field(max_length=2000)] | None = None
     limit: Annotated[int, Field(ge=1, le=200)] = 50
     q: OptionalName = None
+
+    def get_filter_values(self, field_names: Iterable[str]) -> dict[str, Any]:
+        """Return the value of each of `field_names` that differs from its default."""
+        return self.model_dump(include={*field_names}, exclude_defaults=True, by_alias=False)
 
 
 class Page(ApiModel, Generic[Item]):
@@ -103,24 +107,36 @@ def fetch_item(
     return items[0]
 
 
+class PageWindow(NamedTuple):
+    """The order and the extent of a page, without the values of its cursor."""
+
+    sort_key: SortKey
+    descending: bool
+    has_cursor: bool
+    row_count: int
+
+    def limit_statement(self, statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+        if self.has_cursor:
+            row_key, cursor_key = tuple_(*self.sort_key), tuple_(*bind_cursor(self.sort_key))
+            is_after_cursor = row_key < cursor_key if self.descending else row_key > cursor_key
+            statement = statement.where(is_after_cursor)
+        ordering = [column.desc() if self.descending else column.asc() for column in self.sort_key]
+        # The plan of a prepared statement depends on its limit, so the limit is part of the text.
+        return statement.order_by(*ordering).limit(literal(self.row_count, literal_execute=True))
+
+
+def build_page_window(query: PageQuery, sort_key: SortKey, *, descending: bool) -> PageWindow:
+    """The window has one extra row, which shows whether a next page exists."""
+    return PageWindow(sort_key, descending, bool(query.cursor), row_count=query.limit + 1)
+
+
 def select_page(
-    statement: Select[*tuple[Any, ...]],
-    *conditions: ColumnElement[bool],
-    sort_key: SortKey,
-    descending: bool,
-    has_cursor: bool,
-    row_count: int,
+    statement: Select[*tuple[Any, ...]], *conditions: ColumnElement[bool], window: PageWindow
 ) -> Select[*tuple[Any, ...]]:
     key_columns: list[ColumnElement[Any]] = [
-        column.label(f"sort_key_{index}") for index, column in enumerate(sort_key)
+        column.label(f"sort_key_{index}") for index, column in enumerate(window.sort_key)
     ]
-    if has_cursor:
-        row_key, cursor_key = tuple_(*sort_key), tuple_(*bind_cursor(sort_key))
-        conditions += (row_key < cursor_key if descending else row_key > cursor_key,)
-    ordering = [column.desc() if descending else column.asc() for column in sort_key]
-    # The plan of a prepared statement depends on its limit, so the limit is part of the text.
-    limit = literal(row_count, literal_execute=True)
-    return statement.where(*conditions).add_columns(*key_columns).order_by(*ordering).limit(limit)
+    return window.limit_statement(statement.where(*conditions).add_columns(*key_columns))
 
 
 # Keyed by the identity of the SQL arguments.
@@ -140,18 +156,12 @@ def fetch_page(
     """Return one page of a `statement` whose column names are the fields of `item_model`.
 
     `sort_key` must be unique and not null, so it ends with the primary key. A frequent list passes
-    a module-level `statement` and `conditions`, which are then combined only once. `parameters`
-    holds the values of their named parameters.
+    a reused `statement` and `conditions`, and their values in `parameters`. They are then combined
+    only once.
     """
-    build_statement = select_cached_page if conditions else select_page
-    page_statement = build_statement(
-        statement,
-        *conditions,
-        sort_key=sort_key,
-        descending=descending,
-        has_cursor=bool(query.cursor),
-        row_count=query.limit + 1,
-    )
+    build_statement = select_page if parameters is None else select_cached_page
+    window = build_page_window(query, sort_key, descending=descending)
+    page_statement = build_statement(statement, *conditions, window=window)
     cursor_values = decode_cursor(query.cursor, sort_key)
     try:
         result = session.execute(page_statement, {**(parameters or {}), **cursor_values})

@@ -60,7 +60,7 @@ def build_pattern_groups(search_text: str) -> list[list[str]]:
         digits = "0-9" if len(search_text) > 1 else ""
         return [[f"(^|[{WORD_SEPARATORS}{digits}]){search_text}"]]
     groups = [[build_like_pattern(term) for term in search_text.split() or [""]]]
-    if SEPARATED_NUMBER_PATTERN.fullmatch(search_text):
+    if SEPARATED_NUMBER_PATTERN.fullmatch(search_text) and not search_text.isdigit():
         groups.append([build_like_pattern(re.sub(r"[^0-9]", "", search_text))])
     return groups
 

@@ -94,6 +94,8 @@ class Invoice(TenantModel):
         ),
         create_partial_index("draft", "issue_date", where="status = 'draft'"),
         create_search_index("invoices"),
+        # A search of payments looks up thousands of invoices. This is faster than the primary key.
+        Index(None, "id", postgresql_using="hash"),
     )
     event_entity = "invoice"
 

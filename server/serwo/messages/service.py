@@ -1,16 +1,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, true, union
+from sqlalchemy import ColumnElement, bindparam, select, true
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
 from serwo.auth.models import Role
 from serwo.companies.service import get_company
 from serwo.core.config import get_settings
+from serwo.core.joined_search import JoinedSearch
 from serwo.core.pagination import Page, fetch_item, fetch_items, fetch_page, get_item_columns
 from serwo.core.records import find_created_record, get_record
-from serwo.core.search import match_search_text
+from serwo.core.search_sources import SearchSource
 from serwo.customers.models import Customer
 from serwo.messages.models import Message, MessageChannel, MessageKind
 from serwo.messages.outbox import (
@@ -30,32 +31,32 @@ from serwo.messages.sms_encoding import MAX_SMS_PART_COUNT
 SELECT_MESSAGES = select(
     *get_item_columns(Message, MessageResponse), Customer.name.label("customer_name")
 ).join_from(Message, Customer)
-FILTER_NAMES = {"customer_id", "order_id", "invoice_id", "kind", "channel", "status"}
+MESSAGE_SEARCH = JoinedSearch(
+    SearchSource(Message.customer_id, select(Customer.id), Customer.search_text),
+    SearchSource(Message.id, select(Message.id), Message.search_text),
+    splits_words=True,
+)
+CONDITIONS_BY_FIELD = {
+    name: getattr(Message, name) == bindparam(name)
+    for name in ("customer_id", "order_id", "invoice_id", "kind", "channel", "status")
+}
+IS_GENERAL = Message.kind == MessageKind.GENERAL
 
 
 def match_readable_messages(role: Role) -> ColumnElement[bool]:
-    return Message.kind == MessageKind.GENERAL if role is Role.TECHNICIAN else true()
+    return IS_GENERAL if role is Role.TECHNICIAN else true()
 
 
 def list_messages(session: Session, *, actor: Actor, query: MessageQuery) -> Page[MessageResponse]:
-    statement = SELECT_MESSAGES.where(match_readable_messages(actor.role))
-    filters = query.model_dump(include=FILTER_NAMES, exclude_none=True, by_alias=False)
-    for name, value in filters.items():
-        statement = statement.where(getattr(Message, name) == value)
-    if query.q:
-        statement = statement.where(
-            Message.id.in_(
-                union(
-                    select(Message.id).where(match_search_text(Message.search_text, query.q)),
-                    select(Message.id)
-                    .join(Customer)
-                    .where(match_search_text(Customer.search_text, query.q)),
-                )
-            )
-        )
+    values = query.get_filter_values(CONDITIONS_BY_FIELD)
+    search = MESSAGE_SEARCH.build_filter(session, query.q)
     return fetch_page(
         session,
-        statement,
+        SELECT_MESSAGES,
+        match_readable_messages(actor.role),
+        *(CONDITIONS_BY_FIELD[name] for name in values),
+        *search.conditions,
+        parameters=values | search.parameters,
         item_model=MessageResponse,
         query=query,
         sort_key=(Message.created_at, Message.id),

@@ -26,9 +26,10 @@ from serwo.core.clock import (
     match_instant_period,
     match_today_instant,
 )
-from serwo.core.joined_search import JoinedSearch, SearchSource
+from serwo.core.joined_search import JoinedSearch
 from serwo.core.pagination import Page, fetch_page, get_item_columns
 from serwo.core.schemas import ApiModel
+from serwo.core.search_sources import SearchSource
 from serwo.customers.models import Customer
 from serwo.devices.models import Device
 from serwo.orders.models import Order, OrderCoverage, OrderLocation
@@ -39,6 +40,7 @@ ORDER_SEARCH = JoinedSearch(
     SearchSource(Order.customer_id, select(Customer.id), Customer.search_text),
     SearchSource(Order.device_id, select(Device.id), Device.search_text),
     SearchSource(Order.id, select(Order.id), Order.search_text),
+    splits_words=True,
 )
 # A null date sorts last.
 SORT_COLUMNS: dict[OrderSort, SQLColumnExpression[Any]] = {
@@ -87,7 +89,6 @@ IS_DATED_TODAY = or_(
 )
 IS_OVERDUE = and_(Order.due_date < TODAY, Order.status.in_(UNFINISHED_STATUSES))
 
-# Each condition applies if the `OrderQuery` field of its name differs from its default.
 CONDITIONS_BY_FIELD: dict[str, ColumnElement[bool]] = {
     "status": Order.status.in_(bindparam("status", literal_execute=True)),
     "technician_id": Order.technician_id == bindparam("technician_id"),
@@ -144,7 +145,7 @@ def build_period_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
 
 
 def list_orders(session: Session, *, query: OrderQuery) -> Page[OrderSummary]:
-    values = query.model_dump(include={*CONDITIONS_BY_FIELD}, exclude_defaults=True, by_alias=False)
+    values = query.get_filter_values(CONDITIONS_BY_FIELD)
     search = ORDER_SEARCH.build_filter(session, query.q)
     period_conditions = build_period_conditions(query)
     needs_own_plan = period_conditions or query.is_today or search.is_broad
@@ -153,7 +154,7 @@ def list_orders(session: Session, *, query: OrderQuery) -> Page[OrderSummary]:
         SELECT_ORDER_SUMMARIES if needs_own_plan else PREPARED_ORDER_SUMMARIES,
         *(CONDITIONS_BY_FIELD[name] for name in values),
         *period_conditions,
-        search.condition,
+        *search.conditions,
         parameters=values | search.parameters,
         item_model=OrderSummary,
         query=query,

@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, Integer, case, literal, type_coerce
+from sqlalchemy import ColumnElement, Integer, case, type_coerce
 from sqlalchemy.orm import InstrumentedAttribute
 
 from serwo.core.clock import TODAY, get_today
@@ -40,7 +40,7 @@ def match_overdue_document(model: DocumentModel) -> ColumnElement[bool]:
 
 
 def build_days_overdue(model: DocumentModel) -> ColumnElement[int]:
-    day_count = type_coerce(literal(get_today()) - get_due_date_column(model), Integer)
+    day_count = type_coerce(TODAY - get_due_date_column(model), Integer)
     return case((match_overdue_document(model), day_count), else_=0)
 
 

@@ -1,13 +1,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, select
+from sqlalchemy import ColumnElement, Select, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
-from serwo.core.clock import match_date_period
+from serwo.core.joined_search import JoinedSearch
 from serwo.core.pagination import Page, fetch_page, get_item_columns
 from serwo.core.records import get_record
 from serwo.core.search import match_search_text
+from serwo.core.search_sources import SearchSource
 from serwo.payments.ageing import build_days_overdue, match_overdue_document
 from serwo.payments.models import Payable
 from serwo.payments.schemas import PayableQuery, PayableResponse, PayableStatus, PayableSummary
@@ -41,23 +42,32 @@ def select_payables(item_model: type[PayableSummary]) -> Select[*tuple[Any, ...]
     ).join_from(Payable, Supplier)
 
 
+SELECT_PAYABLE_SUMMARIES = select_payables(PayableSummary)
+PAYABLE_SEARCH = JoinedSearch(
+    SearchSource(Payable.supplier_id, select(Supplier.id), Supplier.search_text),
+    SearchSource(Payable.id, select(Payable.id), Payable.search_text),
+    splits_words=True,
+)
+CONDITIONS_BY_FIELD = {
+    "supplier_id": Payable.supplier_id == bindparam("supplier_id"),
+    "stock_document_id": Payable.stock_document_id == bindparam("stock_document_id"),
+    "category": func.lower(bindparam("category", type_=Payable.category.type)) == CATEGORY_KEY,
+    "is_open": (Payable.balance != 0) == bindparam("is_open", literal_execute=True),
+    "is_overdue": match_overdue_document(Payable) == bindparam("is_overdue", literal_execute=True),
+    "date_from": Payable.issue_date >= bindparam("date_from"),
+    "date_to": Payable.issue_date <= bindparam("date_to"),
+}
+
+
 def list_payables(session: Session, *, query: PayableQuery) -> Page[PayableSummary]:
-    conditions = [match_date_period(Payable.issue_date, query.date_from, query.date_to)]
-    if query.supplier_id:
-        conditions.append(Payable.supplier_id == query.supplier_id)
-    if query.stock_document_id:
-        conditions.append(Payable.stock_document_id == query.stock_document_id)
-    if query.category:
-        conditions.append(func.lower(Payable.category) == query.category.lower())
-    if query.is_open is not None:
-        conditions.append((Payable.balance != 0) == query.is_open)
-    if query.is_overdue is not None:
-        conditions.append(match_overdue_document(Payable) == query.is_overdue)
-    if query.q:
-        conditions.append(match_payable_search(query.q))
+    values = query.get_filter_values(CONDITIONS_BY_FIELD)
+    search = PAYABLE_SEARCH.build_filter(session, query.q)
     return fetch_page(
         session,
-        select_payables(PayableSummary).where(*conditions),
+        SELECT_PAYABLE_SUMMARIES,
+        *(CONDITIONS_BY_FIELD[name] for name in values),
+        *search.conditions,
+        parameters=values | search.parameters,
         item_model=PayableSummary,
         query=query,
         sort_key=(Payable.issue_date, Payable.created_at, Payable.id),

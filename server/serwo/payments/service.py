@@ -2,29 +2,23 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from serwo.auth.actor import Actor
-from serwo.core.clock import get_today, match_date_period
+from serwo.core.clock import get_today
 from serwo.core.errors import ConflictError, InvalidFieldsError
 from serwo.core.fields import serialize_money
-from serwo.core.joined_search import JoinedSearch, SearchSource
+from serwo.core.joined_search import JoinedSearch
 from serwo.core.money import ZERO
 from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
 from serwo.core.records import add_record, find_created_record, lock_record, update_record
+from serwo.core.search_sources import SearchSource
 from serwo.invoices.balances import apply_payment
 from serwo.invoices.models import Invoice
 from serwo.payments.models import Payable, Payment, PaymentKind
 from serwo.payments.schemas import PaymentCreate, PaymentNote, PaymentQuery, PaymentResponse
 from serwo.suppliers.models import Supplier
-
-PAYMENT_SEARCH = JoinedSearch(
-    SearchSource(Payment.invoice_id, select(Invoice.id), Invoice.search_text),
-    SearchSource(Payment.payable_id, select(Payable.id), Payable.search_text),
-    SearchSource(Payment.payable_id, select(Payable.id).join(Supplier), Supplier.search_text),
-)
-
 
 SELECT_PAYMENTS = (
     select(
@@ -36,19 +30,29 @@ SELECT_PAYMENTS = (
     .outerjoin(Payable, Payable.id == Payment.payable_id)
     .outerjoin(Supplier, Supplier.id == Payable.supplier_id)
 )
+PAYMENT_SEARCH = JoinedSearch(
+    SearchSource(Payment.invoice_id, select(Invoice.id), Invoice.search_text),
+    SearchSource(Payment.payable_id, select(Payable.id), Payable.search_text),
+    SearchSource(Payment.payable_id, select(Payable.id).join(Supplier), Supplier.search_text),
+    splits_words=False,
+)
+CONDITIONS_BY_FIELD = {
+    "invoice_id": Payment.invoice_id == bindparam("invoice_id"),
+    "payable_id": Payment.payable_id == bindparam("payable_id"),
+    "date_from": Payment.date >= bindparam("date_from"),
+    "date_to": Payment.date <= bindparam("date_to"),
+}
 
 
 def list_payments(session: Session, *, query: PaymentQuery) -> Page[PaymentResponse]:
-    conditions = [match_date_period(Payment.date, query.date_from, query.date_to)]
-    if query.invoice_id:
-        conditions.append(Payment.invoice_id == query.invoice_id)
-    if query.payable_id:
-        conditions.append(Payment.payable_id == query.payable_id)
+    values = query.get_filter_values(CONDITIONS_BY_FIELD)
     search = PAYMENT_SEARCH.build_filter(session, query.q)
     return fetch_page(
         session,
-        SELECT_PAYMENTS.where(*conditions, search.condition),
-        parameters=search.parameters,
+        SELECT_PAYMENTS,
+        *(CONDITIONS_BY_FIELD[name] for name in values),
+        *search.conditions,
+        parameters=values | search.parameters,
         item_model=PaymentResponse,
         query=query,
         sort_key=(Payment.date, Payment.created_at, Payment.id),

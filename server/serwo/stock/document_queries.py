@@ -3,16 +3,16 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select
+from sqlalchemy import Select, and_, bindparam, func, or_, select
 from sqlalchemy.orm import Session, aliased
 
 from serwo.auth.actor import Actor
 from serwo.catalog.costs import filter_cost_columns
 from serwo.catalog.models import Product
-from serwo.core.clock import match_date_period
 from serwo.core.errors import NotFoundError
-from serwo.core.joined_search import JoinedSearch, SearchSource
+from serwo.core.joined_search import JoinedSearch
 from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
+from serwo.core.search_sources import SearchSource
 from serwo.customers.models import Customer
 from serwo.stock.document_schemas import (
     StockDocumentQuery,
@@ -31,11 +31,47 @@ LINE_UNIT_COST = func.coalesce(StockDocumentLine.unit_cost, Product.cost_net)
 LINE_VALUE = func.round(
     (StockDocumentLine.qty - func.coalesce(StockDocumentLine.book_qty, 0)) * LINE_UNIT_COST, 2
 )
-DOCUMENT_SEARCH = JoinedSearch(
-    SearchSource(StockDocument.supplier_id, select(Supplier.id), Supplier.search_text),
-    SearchSource(StockDocument.customer_id, select(Customer.id), Customer.search_text),
-    SearchSource(StockDocument.id, select(StockDocument.id), StockDocument.search_text),
+IS_LINE_OF_DOCUMENT = StockDocumentLine.document_id == StockDocument.id
+LINE_COUNT = select(func.count(StockDocumentLine.id)).where(IS_LINE_OF_DOCUMENT)
+TOTAL_VALUE = (
+    select(func.coalesce(func.sum(LINE_VALUE), 0))
+    .join_from(StockDocumentLine, Product, Product.id == StockDocumentLine.product_id)
+    .where(IS_LINE_OF_DOCUMENT)
 )
+SELECT_DOCUMENTS = (
+    select(
+        *get_item_columns(StockDocument, StockDocumentSummary),
+        Warehouse.name.label("warehouse_name"),
+        TargetWarehouse.name.label("target_warehouse_name"),
+        Supplier.name.label("supplier_name"),
+        Customer.name.label("customer_name"),
+        LINE_COUNT.label("line_count"),
+    )
+    .join_from(StockDocument, Warehouse, Warehouse.id == StockDocument.warehouse_id)
+    .outerjoin(TargetWarehouse, TargetWarehouse.id == StockDocument.target_warehouse_id)
+    .outerjoin(Supplier, Supplier.id == StockDocument.supplier_id)
+    .outerjoin(Customer, Customer.id == StockDocument.customer_id)
+)
+SELECT_VALUED_DOCUMENTS = SELECT_DOCUMENTS.add_columns(TOTAL_VALUE.label("total_value"))
+DOCUMENT_SEARCH = JoinedSearch(
+    SearchSource(StockDocument.customer_id, select(Customer.id), Customer.search_text),
+    SearchSource(StockDocument.supplier_id, select(Supplier.id), Supplier.search_text),
+    SearchSource(StockDocument.id, select(StockDocument.id), StockDocument.search_text),
+    splits_words=False,
+)
+CONDITIONS_BY_FIELD = {
+    "type": StockDocument.type == bindparam("type"),
+    "status": StockDocument.status == bindparam("status"),
+    "supplier_id": StockDocument.supplier_id == bindparam("supplier_id"),
+    "customer_id": StockDocument.customer_id == bindparam("customer_id"),
+    "order_id": StockDocument.order_id == bindparam("order_id"),
+    "warehouse_id": or_(
+        StockDocument.warehouse_id == bindparam("warehouse_id"),
+        StockDocument.target_warehouse_id == bindparam("warehouse_id"),
+    ),
+    "date_from": StockDocument.date >= bindparam("date_from"),
+    "date_to": StockDocument.date <= bindparam("date_to"),
+}
 
 
 def select_from_lines(*columns: Any) -> Select[*tuple[Any, ...]]:
@@ -56,28 +92,7 @@ def select_from_lines(*columns: Any) -> Select[*tuple[Any, ...]]:
 
 
 def select_documents(actor: Actor) -> Select[*tuple[Any, ...]]:
-    is_of_document = StockDocumentLine.document_id == StockDocument.id
-    line_count = select(func.count(StockDocumentLine.id)).where(is_of_document)
-    total_value = (
-        select(func.coalesce(func.sum(LINE_VALUE), 0))
-        .join_from(StockDocumentLine, Product, Product.id == StockDocumentLine.product_id)
-        .where(is_of_document)
-    )
-    return (
-        select(
-            *get_item_columns(StockDocument, StockDocumentSummary),
-            Warehouse.name.label("warehouse_name"),
-            TargetWarehouse.name.label("target_warehouse_name"),
-            Supplier.name.label("supplier_name"),
-            Customer.name.label("customer_name"),
-            line_count.label("line_count"),
-            *filter_cost_columns(actor, total_value.label("total_value")),
-        )
-        .join_from(StockDocument, Warehouse, Warehouse.id == StockDocument.warehouse_id)
-        .outerjoin(TargetWarehouse, TargetWarehouse.id == StockDocument.target_warehouse_id)
-        .outerjoin(Supplier, Supplier.id == StockDocument.supplier_id)
-        .outerjoin(Customer, Customer.id == StockDocument.customer_id)
-    )
+    return SELECT_DOCUMENTS if actor.is_technician else SELECT_VALUED_DOCUMENTS
 
 
 def select_lines(actor: Actor) -> Select[*tuple[Any, ...]]:
@@ -108,30 +123,17 @@ def get_stock_document(
     )
 
 
-def build_document_conditions(query: StockDocumentQuery) -> list[ColumnElement[bool]]:
-    conditions = [match_date_period(StockDocument.date, query.date_from, query.date_to)]
-    for name in ("type", "status", "supplier_id", "customer_id", "order_id"):
-        if value := getattr(query, name):
-            conditions.append(getattr(StockDocument, name) == value)
-    if query.warehouse_id:
-        conditions.append(
-            or_(
-                StockDocument.warehouse_id == query.warehouse_id,
-                StockDocument.target_warehouse_id == query.warehouse_id,
-            )
-        )
-    return conditions
-
-
 def list_stock_documents(
     session: Session, *, actor: Actor, query: StockDocumentQuery
 ) -> Page[StockDocumentSummary]:
-    conditions = build_document_conditions(query)
+    values = query.get_filter_values(CONDITIONS_BY_FIELD)
     search = DOCUMENT_SEARCH.build_filter(session, query.q)
     return fetch_page(
         session,
-        select_documents(actor).where(*conditions, search.condition),
-        parameters=search.parameters,
+        select_documents(actor),
+        *(CONDITIONS_BY_FIELD[name] for name in values),
+        *search.conditions,
+        parameters=values | search.parameters,
         item_model=StockDocumentSummary,
         query=query,
         sort_key=(StockDocument.created_at, StockDocument.id),

@@ -49,3 +49,12 @@ def encode_photo():
 def create_photo(client, order, **fields):
     path = f"/orders/{order['id']}/photos"
     return read_json(client.post(path, files={"file": encode_photo()}, data=fields))
+
+
+def list_faults(client, **query):
+    """Follow the cursor through pages of two, and return each order's fault."""
+    page = read_json(client.get("/orders", params={**query, "limit": 2}))
+    faults = [order["fault"] for order in page["items"]]
+    if page["nextCursor"]:
+        faults += list_faults(client, **{**query, "cursor": page["nextCursor"]})
+    return faults
