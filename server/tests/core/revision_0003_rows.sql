@@ -22,3 +22,23 @@ INSERT INTO stock_levels (id, company_id, product_id, warehouse_id, qty, created
 SELECT gen_random_uuid(), company_id, products.id, warehouses.id, 2, now()
 FROM products JOIN warehouses USING (company_id)
 WHERE sku = 'STOCKED';
+
+-- A purchase with 100.00 at 23% and 1,500.00 exempt, all stored as deductible.
+INSERT INTO suppliers (id, company_id, name, is_archived, created_at)
+SELECT gen_random_uuid(), id, 'Hurtownia Toner', false, now() FROM companies;
+
+INSERT INTO payables (
+    id, company_id, supplier_id, doc_number, category, issue_date, due_date, gross, paid,
+    deduction_pct, deductible_net, deductible_vat, is_fixed_asset, created_at
+)
+SELECT gen_random_uuid(), company_id, id, 'FZ/1', 'Leasing', now(), now(), 1623, 0,
+    100, 1600, 23, false, now()
+FROM suppliers;
+
+INSERT INTO payable_vat_amounts (
+    id, company_id, payable_id, position, vat_rate, net, vat, deductible_net, deductible_vat,
+    created_at
+)
+SELECT gen_random_uuid(), company_id, id, position, vat_rate, net, vat, net, vat, now()
+FROM payables,
+    (VALUES (0, '23', 100, 23), (1, 'zw', 1500, 0)) AS amounts (position, vat_rate, net, vat);
