@@ -26,7 +26,8 @@ export function useInvoice(invoiceId) {
     queryKey: getInvoiceQueryKey(invoiceId),
     queryFn: () => getInvoice(invoiceId),
     // A change to another invoice can change `relatedDocuments` and the corrected state.
-    meta: { entities: ['invoice', 'customer'] },
+    // Deleting a draft stock document clears `stockDocumentId`.
+    meta: { entities: ['invoice', 'customer', 'stockDocument'] },
   });
 }
 
