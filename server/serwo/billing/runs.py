@@ -156,7 +156,12 @@ def bill_contracts(
             continue
         fee = get_fee(contract, past_fees[contract.id], period.date_to)
         vat_rate = fee.vat_rate or default_vat_rate
-        yield bill_contract(session, item, fees, charges, vat_rate=vat_rate, request=request)
+        result = bill_contract(session, item, fees, charges, vat_rate=vat_rate, request=request)
+        if isinstance(result, BillingInvoice):
+            # A renewal within the month bills the same counters later in this run.
+            for usage in charges.billed_usages:
+                histories[usage.counter_id].billed_usages.append(usage)
+        yield result
 
 
 def create_billing_run(session: Session, *, request: BillingRunRequest) -> BillingRun:

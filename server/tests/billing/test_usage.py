@@ -200,6 +200,19 @@ def test_renewal_keeps_deferred_allowance(client, device):
     assert bill_usage(client, "2026-02") == (5000, 2000)
 
 
+def test_run_with_renewal_bills_late_reading_once(client, device):
+    create_metered_contract(client, device, end="2026-02-14")
+    create_metered_contract(client, device, start="2026-02-15")
+    create_reading(client, device, 12_000, "2026-01-20")
+    bill_month(client, "2026-01")
+    for value, day in [(12_500, "2026-01-30"), (14_000, "2026-02-14"), (15_000, "2026-02-28")]:
+        create_reading(client, device, value, day)
+
+    invoices = run_billing(client, "2026-02")["invoices"]
+
+    assert [invoice["usages"][0]["unitCount"] for invoice in invoices] == [2000, 1000]
+
+
 def test_extended_contract_drops_no_usage(client, device):
     contract = create_metered_contract(client, device, end="2026-01-15")
     for value, day in [(12_000, "2026-01-15"), (13_000, "2026-01-31"), (15_000, "2026-02-28")]:
