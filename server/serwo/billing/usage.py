@@ -12,9 +12,8 @@ from decimal import ROUND_HALF_UP, Decimal
 from itertools import pairwise
 
 from serwo.billing.models import BilledUsage
-from serwo.billing.periods import prorate_by_days
 from serwo.core.clock import get_business_date, get_today
-from serwo.core.periods import ONE_DAY, Period, get_month
+from serwo.core.periods import ONE_DAY, Period, get_month, get_month_start
 from serwo.devices.models import CounterReading
 from serwo.reports.periods import Interval, split_period
 
@@ -99,11 +98,24 @@ def has_monthly_reading(reading_dates: Sequence[date], period: Period) -> bool:
     return read_to - read_from >= min(period.date_to, get_today()) - read_to
 
 
+def list_billed_usages(history: CounterHistory, day: date) -> list[BilledUsage]:
+    return [usage for usage in history.billed_usages if usage.date_from <= day <= usage.date_to]
+
+
+def find_invoice_period(history: CounterHistory, *, date_to: date) -> Period:
+    """Return the days up to `date_to` that share an invoice, whether or not it exists yet.
+
+    A renewal or an extension divides a month between two invoices.
+    """
+    starts = [get_month_start(date_to)]
+    starts += [period.date_from for period in history.price_periods]
+    starts += [usage.date_to + ONE_DAY for usage in history.billed_usages]
+    return Period(max(start for start in starts if start <= date_to), date_to)
+
+
 def is_usage_deferred(history: CounterHistory, period: Period, *, opening_date: date) -> bool:
     """Whether a `period` within one month is left to a later invoice, for lack of a reading."""
-    month = get_month(period.date_to)
-    usages = [usage for usage in history.billed_usages if usage.date_to in month]
-    if usages:
+    if usages := list_billed_usages(history, period.date_to):
         return all(usage.unit_count is None for usage in usages)
     dates = [day for day in history.reading_dates if opening_date <= day <= period.date_to]
     has_increase = len(dates) > 1
@@ -115,15 +127,14 @@ def get_first_reading_date(history: CounterHistory, usage: BilledUsage) -> date:
 
 
 def find_usage_start(history: CounterHistory, usage: BilledUsage, *, pricing_start: date) -> date:
-    """Return the first day of the deferred months directly before `usage`, or else its own."""
+    """Return the first day of the deferred periods directly before `usage`, or else its own."""
     earliest_date = max(pricing_start, get_first_reading_date(history, usage))
     date_from = usage.date_from
     while date_from > earliest_date:
-        month = get_month(date_from - ONE_DAY)
-        priced_period = Period(max(month.date_from, pricing_start), date_from - ONE_DAY)
-        if not is_usage_deferred(history, priced_period, opening_date=usage.opening_date):
+        period = find_invoice_period(history, date_to=date_from - ONE_DAY)
+        if not is_usage_deferred(history, period, opening_date=usage.opening_date):
             break
-        date_from = max(month.date_from, earliest_date)
+        date_from = max(period.date_from, earliest_date)
     return date_from
 
 
@@ -132,8 +143,10 @@ def get_included_units(history: CounterHistory, day: date) -> int:
 
 
 def calculate_allowance(history: CounterHistory, period: Period) -> int:
-    """Return the included units of `period`. Each of its months has those of its own price."""
+    """Return the included units of `period`. Each of its days has those of its own price."""
     allowance = Decimal(0)
-    for month in split_period(period, Interval.MONTH):
-        allowance += prorate_by_days(get_included_units(history, month.date_to), month)
+    for subperiod in split_period(period, Interval.MONTH):
+        days = (subperiod.date_from + index * ONE_DAY for index in range(subperiod.day_count))
+        unit_sum = sum(get_included_units(history, day) for day in days)
+        allowance += Decimal(unit_sum) / get_month(subperiod.date_from).day_count
     return int(allowance.to_integral_value(ROUND_HALF_UP))

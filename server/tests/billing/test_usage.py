@@ -213,6 +213,38 @@ def test_run_with_renewal_bills_late_reading_once(client, device):
     assert [invoice["usages"][0]["unitCount"] for invoice in invoices] == [2000, 1000]
 
 
+def test_deferred_days_keep_allowance_of_their_own_contract(client, device):
+    create_metered_contract(client, device, end="2026-02-14")
+    prices = [build_counter_price(device, includedUnits=3000)]
+    create_metered_contract(client, device, start="2026-02-15", counterPrices=prices)
+    create_reading(client, device, 12_000, "2026-01-31")
+    create_reading(client, device, 17_000, "2026-02-28")
+
+    assert bill_usage(client, "2026-02") == (5000, 500 + 1500)
+
+
+@pytest.mark.parametrize("allow_missing_readings", [True, False])
+def test_unread_days_of_renewal_defer_their_allowance(client, device, allow_missing_readings):
+    create_metered_contract(client, device, end="2026-01-15")
+    create_metered_contract(client, device, start="2026-01-16")
+    create_reading(client, device, 12_000, "2026-01-15")
+    run_billing(client, "2026-01", allowMissingReadings=allow_missing_readings)
+    create_reading(client, device, 15_000, "2026-02-28")
+
+    assert bill_usage(client, "2026-02") == (3000, 1516)
+
+
+def test_unread_days_of_extension_defer_their_allowance(client, device):
+    contract = create_metered_contract(client, device, end="2026-01-15")
+    create_reading(client, device, 12_000, "2026-01-15")
+    bill_month(client, "2026-01")
+    update_contract(client, contract, end=None)
+    bill_month(client, "2026-01", allowMissingReadings=True)
+    create_reading(client, device, 15_000, "2026-02-28")
+
+    assert bill_usage(client, "2026-02") == (3000, 1516)
+
+
 def test_extended_contract_drops_no_usage(client, device):
     contract = create_metered_contract(client, device, end="2026-01-15")
     for value, day in [(12_000, "2026-01-15"), (13_000, "2026-01-31"), (15_000, "2026-02-28")]:
