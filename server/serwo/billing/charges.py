@@ -14,6 +14,7 @@ from serwo.billing.usage import (
     calculate_unit_count,
     find_usage_start,
     get_first_reading_date,
+    is_on_later_invoice,
     list_increases,
 )
 from serwo.contracts.schemas import DatedCounterPrice
@@ -105,6 +106,8 @@ def calculate_price_charges(
     contract_prices: Sequence[DatedCounterPrice],
 ) -> CounterCharges:
     billed_usage = build_billed_usage(history, price, period)
+    if is_on_later_invoice(history, billed_usage):
+        return CounterCharges(billed_usages=[billed_usage])
     if missing_dates := find_missing_reading_dates(history, billed_usage):
         missing_readings = [
             MissingReading(**dict(price), kind=kind, reading_date=day)

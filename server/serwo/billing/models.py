@@ -44,5 +44,5 @@ class BilledUsage(TenantModel):
     date_to: Mapped[date]
     # Readings before this date precede the contract.
     opening_date: Mapped[date]
-    # Null if the period was billed without a reading.
+    # Null if the invoice leaves the usage to a later one.
     unit_count: Mapped[int | None] = mapped_column(BigInteger)

@@ -102,6 +102,14 @@ def list_billed_usages(history: CounterHistory, day: date) -> list[BilledUsage]:
     return [usage for usage in history.billed_usages if usage.date_from <= day <= usage.date_to]
 
 
+def is_on_later_invoice(history: CounterHistory, usage: BilledUsage) -> bool:
+    """Whether a later period's invoice has taken the days of a new `usage` as deferred ones."""
+    return any(
+        item.date_to > usage.date_to and item.unit_count is not None
+        for item in list_billed_usages(history, usage.date_to)
+    )
+
+
 def find_invoice_period(history: CounterHistory, *, date_to: date) -> Period:
     """Return the days up to `date_to` that share an invoice, whether or not it exists yet.
 
