@@ -65,6 +65,12 @@ def build_billed_usage(
     )
 
 
+def list_final_prices(prices: Sequence[DatedCounterPrice]) -> list[DatedCounterPrice]:
+    """Return those of `prices` that no price of the same counter directly follows."""
+    continued_ends = {(price.counter_id, price.date_from - ONE_DAY) for price in prices}
+    return [price for price in prices if (price.counter_id, price.date_to) not in continued_ends]
+
+
 def get_allowance_period(
     history: CounterHistory, usage: BilledUsage, contract_prices: Sequence[DatedCounterPrice]
 ) -> Period:
@@ -75,7 +81,7 @@ def get_allowance_period(
     first_reading_date = get_first_reading_date(history, usage)
     exchange_dates = (
         price.date_to + ONE_DAY
-        for price in contract_prices
+        for price in list_final_prices(contract_prices)
         if price.counter_id != usage.counter_id and price.date_to <= first_reading_date
     )
     return Period(max([usage.date_from, *exchange_dates]), usage.date_to)

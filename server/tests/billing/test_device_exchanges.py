@@ -64,3 +64,15 @@ def test_device_in_use_before_removal_keeps_included_units(client, device, new_d
     create_reading(client, new_device, 900, "2026-01-31")
 
     assert bill_allowances(client, "2026-01") == [452, 1000]
+
+
+def test_price_change_of_other_device_is_not_exchange(client, device, new_device):
+    prices = [build_counter_price(device), build_counter_price(new_device)]
+    contract = create_metered_contract(client, device, counterPrices=prices)
+    prices[0]["unitNet"] = "0.05"
+    update_contract(client, contract, counterPrices=prices, pricesFrom="2026-02-01")
+    create_reading(client, new_device, 0, "2026-01-31")
+    create_reading(client, new_device, 900, "2026-02-28")
+    create_reading(client, device, 12_000, "2026-02-28")
+
+    assert bill_allowances(client, "2026-02") == [2000, 1032]
