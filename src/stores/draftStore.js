@@ -8,7 +8,14 @@ const FORMAT_VERSION = 1;
  * @property {string} [recordId] The id of the record that saving `values` creates.
  * @property {string} [baseline] The serialized server values that the form opened with.
  * @property {boolean} [wasSubmitted] Whether a submit has started, so that the record may exist.
+ * @property {string} [submittedHash] The serialized values of the first such submit.
  */
+
+/** A stock document's draft with `values.documentId` does not record whether it was submitted. */
+function migrateDraft(draft) {
+  const recordId = draft.values.documentId;
+  return recordId ? { ...draft, recordId, wasSubmitted: true } : draft;
+}
 
 /** Restores one user's drafts: input that is not saved yet, and must outlive the process. */
 export async function restoreDraftStore(storage) {
@@ -17,7 +24,7 @@ export async function restoreDraftStore(storage) {
   const drafts = new Map();
   for (const draftKey of await storage.getAllKeys()) {
     const { version, ...draft } = JSON.parse(await storage.getItem(draftKey)) ?? {};
-    if (version === FORMAT_VERSION) drafts.set(draftKey, draft);
+    if (version === FORMAT_VERSION) drafts.set(draftKey, migrateDraft(draft));
   }
 
   function writeDraft(draftKey, draft) {

@@ -19,16 +19,37 @@ export function hideSnackbar() {
   useFeedbackStore.setState({ snackbar: null });
 }
 
+/**
+ * Shows a dialog with a button for each `{ value, label, variant }` of `choices`. It resolves to
+ * the chosen `value`, or to false if the user cancels.
+ */
+function requestChoice(dialogProps) {
+  return new Promise((resolve) => {
+    const onAnswer = (value) => {
+      useFeedbackStore.setState({ confirmation: null });
+      resolve(value);
+    };
+    useFeedbackStore.setState({ confirmation: { ...dialogProps, onAnswer } });
+  });
+}
+
 /** Shows a dialog and resolves to whether the user confirmed it. */
 export function requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive }) {
-  return new Promise((resolve) => {
-    const onAnswer = (isConfirmed) => {
-      useFeedbackStore.setState({ confirmation: null });
-      resolve(isConfirmed);
-    };
-    useFeedbackStore.setState({
-      confirmation: { title, message, confirmLabel, cancelLabel, isDestructive, onAnswer },
-    });
+  const variant = isDestructive ? 'danger' : 'primary';
+  const choices = [{ value: true, label: confirmLabel, variant }];
+  return requestChoice({ title, message, cancelLabel, choices });
+}
+
+/** Asks which record edited input belongs to. Resolves to "new", "submitted" or false. */
+export function requestSaveTarget() {
+  return requestChoice({
+    title: i18n.t('sync:saveTarget.title'),
+    message: i18n.t('sync:saveTarget.message'),
+    cancelLabel: i18n.t('discard.keepEditing'),
+    choices: [
+      { value: 'new', label: i18n.t('sync:saveTarget.new'), variant: 'outlined' },
+      { value: 'submitted', label: i18n.t('sync:saveTarget.submitted'), variant: 'outlined' },
+    ],
   });
 }
 

@@ -55,9 +55,39 @@ describe('a new invoice', () => {
     await restartOnRoute();
     await pressControl('Increase: Pickup roller');
     await pressControl('Save draft');
+    await pressControl('Update that entry');
 
     await screen.findByText('Draft saved');
     expect(server.listRecords('/invoices')).toMatchObject([{ lines: [{ qty: '2' }] }]);
+  });
+
+  test('whose create response was lost is not replaced by another one typed over it', async () => {
+    const { restartOnRoute } = await typeInvoice();
+    server.dropNextResponse('create_invoice');
+    await pressControl('Save draft');
+    await screen.findByText(/Cannot reach the server/);
+
+    await restartOnRoute();
+    await fillField('Remarks', 'Other text');
+    await pressControl('Save draft');
+    await pressControl('Save as a new entry');
+
+    await screen.findByText('Draft saved');
+    const savedNotes = server.listRecords('/invoices').map(({ notes }) => notes);
+    expect(savedNotes.sort()).toEqual(['Other text', 'Typed text']);
+  });
+
+  test('is restored with its id if it was created and only its issue was refused', async () => {
+    const { restartOnRoute } = await typeInvoice();
+    server.refuseOperation('issue_invoice', { code: 'advances_exceed_invoice' });
+    await pressControl('Issue invoice');
+    await screen.findByText(/The advances exceed/);
+
+    await restartOnRoute();
+    await pressControl('Save draft');
+
+    await screen.findByText('Draft saved');
+    expect(server.listRecords('/invoices')).toHaveLength(1);
   });
 
   test('names its number if it was issued before the termination', async () => {

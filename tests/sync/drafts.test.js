@@ -1,10 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, navigate, pressControl, restartApp, server } from '../support/app';
+import {
+  fillField,
+  navigate,
+  pressControl,
+  restartApp,
+  server,
+  waitForLiveUpdates,
+} from '../support/app';
 import { openOrderTab, openRoute, waitForNoDrafts } from '../support/drafts';
 import { drawSignature, SIGNATURE_PATH } from '../support/orders';
 import { addCustomer, addOrder, buildOrderLine } from '../support/records';
 import { addProduct, addWarehouse } from '../support/stock';
+import { waitForCachedText } from '../support/storage';
 
 describe.each([
   { route: 'OrderEditor', label: 'Fault description' },
@@ -157,19 +165,84 @@ describe('a stock document', () => {
     return app;
   }
 
-  test('is restored with its id, so a lost create response makes no second document', async () => {
+  async function restartAfterLostResponse() {
     const { adapters, restartOnRoute } = await addItem();
     server.dropNextResponse('create_stock_document');
     await pressControl('Save draft');
     await screen.findByText(/Cannot reach the server/);
-
     await restartOnRoute();
+    return adapters;
+  }
+
+  test('is restored with its id, so a lost create response makes no second document', async () => {
+    const adapters = await restartAfterLostResponse();
+
     await pressControl('Increase: Pickup roller');
     await pressControl('Save draft');
+    await pressControl('Update that entry');
 
     await screen.findByText('Draft saved');
     expect(server.listRecords('/stock-docs')).toMatchObject([{ lines: [{ qty: '2' }] }]);
     await waitForNoDrafts(adapters);
+  });
+
+  test('whose create response was lost is not replaced by another one typed over it', async () => {
+    await restartAfterLostResponse();
+
+    await pressControl('Increase: Pickup roller');
+    await pressControl('Save draft');
+    await pressControl('Save as a new entry');
+
+    await screen.findByText('Draft saved');
+    const quantities = server.listRecords('/stock-docs').map(({ lines }) => lines[0].qty);
+    expect(quantities.sort()).toEqual(['1', '2']);
+  });
+
+  test('whose stored id is in values.documentId is saved with that id', async () => {
+    const { id: productId, name, unit } = addProduct();
+    const lines = [{ id: productId, productId, name, unit, qty: '3' }];
+    const draft = { type: 'WZ', warehouseId: addWarehouse().id, note: 'Typed text', lines };
+    const documentId = crypto.randomUUID();
+    const { adapters } = await openRoute('owner');
+    const { user, company } = JSON.parse(await adapters.keyValueStorage.getItem('profile'));
+    await adapters.keyValueStorage.setItem(
+      `user:${company.id}:${user.id}:draft:stockDocument:WZ`,
+      JSON.stringify({ version: 1, values: { documentId, draft } }),
+    );
+
+    await restartApp(adapters);
+    await navigate('StockDocumentEditor', { type: 'WZ' });
+    await pressControl('Save draft');
+    await pressControl('Update that entry');
+
+    await screen.findByText('Draft saved');
+    expect(server.listRecords('/stock-docs')).toMatchObject([
+      { id: documentId, note: 'Typed text', lines: [{ productId, qty: '3' }] },
+    ]);
+  });
+
+  test("keeps a colleague's newer note when a restored edit of its lines is saved", async () => {
+    const { id: productId, name, unit } = addProduct();
+    const document = server.addRecord('/stock-docs', {
+      type: 'WZ',
+      status: 'draft',
+      warehouseId: addWarehouse().id,
+      lines: [{ productId, name, unit, qty: '1' }],
+    });
+    const { adapters, restartOnRoute } = await openRoute('owner', 'StockDocumentEditor', {
+      stockDocumentId: document.id,
+    });
+    await pressControl('Increase: Pickup roller');
+    await waitForLiveUpdates();
+    document.note = 'Newer text';
+    server.publishChanges({ entity: 'stockDocument', id: document.id });
+    await waitForCachedText(adapters, 'Newer text');
+
+    await restartOnRoute();
+    await pressControl('Save draft');
+
+    await screen.findByText('Draft saved');
+    expect(document).toMatchObject({ note: 'Newer text', lines: [{ qty: '2' }] });
   });
 
   test('is deleted from the phone by a confirmed Discard', async () => {

@@ -104,6 +104,12 @@ describe('a new product', () => {
     await pressControl('Save product');
     await screen.findByText(/Cannot reach the server/);
     await restartOnRoute();
+    return { restartOnRoute };
+  }
+
+  async function typeOtherProduct() {
+    await fillField('Name', 'Fuser');
+    await fillField('SKU', 'FUS-1');
   }
 
   test('that was never sent is saved without an update', async () => {
@@ -128,9 +134,55 @@ describe('a new product', () => {
 
     await fillField('Name', 'Pickup roller');
     await pressControl('Save product');
+    await pressControl('Update that entry');
 
     await screen.findByRole('heading', { name: 'Pickup roller' });
     expect(server.listRecords('/products')).toMatchObject([{ name: 'Pickup roller' }]);
+  });
+
+  test('whose create response was lost is not replaced by another one typed over it', async () => {
+    const { restartOnRoute } = await restartAfterLostResponse();
+    await typeOtherProduct();
+    await restartOnRoute();
+
+    await pressControl('Save product');
+    await pressControl('Save as a new entry');
+
+    await screen.findByRole('heading', { name: 'Fuser' });
+    const productNames = server.listRecords('/products').map(({ name }) => name);
+    expect(productNames.sort()).toEqual(['Fuser', 'Roller']);
+  });
+
+  test('whose create response was lost is not sent if the user keeps editing', async () => {
+    await restartAfterLostResponse();
+    await typeOtherProduct();
+
+    await pressControl('Save product');
+    await pressControl('Keep editing');
+
+    await screen.findByRole('button', { name: 'Save product', disabled: false, busy: false });
+    expect(server.listCalls('create_product')).toHaveLength(1);
+  });
+
+  test("whose create response was lost keeps a colleague's later price when saved again", async () => {
+    await restartAfterLostResponse();
+    server.listRecords('/products')[0].priceNet = '55.00';
+
+    await pressControl('Save product');
+
+    await screen.findByRole('heading', { name: 'Roller' });
+    expect(server.listRecords('/products')).toMatchObject([{ priceNet: '55.00' }]);
+  });
+
+  test('that the server refused is restored as unsaved', async () => {
+    const { restartOnRoute } = await typeProduct();
+    server.refuseOperation('create_product', { code: 'unsynced_changes' });
+    await pressControl('Save product');
+    await screen.findByText(/An earlier change/);
+
+    await restartOnRoute();
+
+    expect(screen.getByText('Your unsaved changes were restored.')).toBeOnTheScreen();
   });
 });
 

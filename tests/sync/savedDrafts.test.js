@@ -1,8 +1,11 @@
-import { waitFor } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { fillField, navigate, pressControl, renderApp, restartApp, server } from '../support/app';
 import { openOrderTab, openRoute } from '../support/drafts';
 import { addCustomer, addOrder } from '../support/records';
+import { waitForRequestBodies } from '../support/requests';
 import { readStoredText } from '../support/storage';
 import { waitForEmptyQueue } from './steps';
 
@@ -71,19 +74,50 @@ test.each(FORMS)('start-up deletes the draft of a queued $operationId', async (f
   expect((await adapters.keyValueStorage.getAllKeys()).join()).not.toContain(':draft:');
 });
 
-test('a draft that outlives the sync of its record creates no second one', async () => {
+describe('a draft that outlives the sync of its record', () => {
   const form = FORMS.find(({ operationId }) => operationId === 'create_customer');
-  const { adapters, restartOnRoute } = await form.openForm();
-  await fillField(form.label, 'Jan Lis');
-  const releaseSync = await submitAndKeepDraft(adapters, form);
-  releaseSync();
-  await waitForEmptyQueue();
-  await restartOnRoute();
 
-  await pressControl(form.submitLabel);
+  beforeEach(async () => {
+    const { adapters, restartOnRoute } = await form.openForm();
+    await fillField(form.label, 'Jan Lis');
+    const releaseSync = await submitAndKeepDraft(adapters, form);
+    releaseSync();
+    await waitForEmptyQueue();
+    await restartOnRoute();
+  });
 
-  await waitFor(() => expect(server.listCalls('create_customer')).toHaveLength(2));
-  expect(server.listRecords('/customers')).toHaveLength(1);
+  test('creates no second one', async () => {
+    await pressControl(form.submitLabel);
+
+    await waitForRequestBodies('create_customer', 2);
+    expect(server.listRecords('/customers')).toHaveLength(1);
+  });
+
+  test('creates another record that is typed over it', async () => {
+    await fillField(form.label, 'Ewa Kot');
+
+    await pressControl(form.submitLabel);
+
+    await waitForRequestBodies('create_customer', 2);
+    expect(server.listRecords('/customers')).toHaveLength(2);
+  });
+});
+
+test('two open forms with one draft key create two records', async () => {
+  const customer = addCustomer();
+  await openRoute('technician', 'DeviceEditor', { customer });
+  await fillField('Type', 'Printer');
+  await navigate('UnsyncedChanges');
+  await navigate('DeviceEditor', { customer });
+  await fillField('Type', 'Scanner');
+  await pressControl('Save device');
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('DeviceDetail'));
+  await act(async () => navigationRef.dispatch(StackActions.pop(2)));
+
+  await pressControl('Save device');
+
+  const [firstBody, secondBody] = await waitForRequestBodies('create_device', 2);
+  expect(secondBody.id).not.toBe(firstBody.id);
 });
 
 describe('a phone with a queue and a draft that has no recordId', () => {

@@ -23,6 +23,7 @@ export function useProductForm({ product, initialValues, draftKey, onSave }) {
   return useDraftForm({
     draftKey,
     hasServerValues: Boolean(product),
+    isOnlineCreate: !product,
     initialValues: {
       ...getInitialValues({ ...EMPTY_PRODUCT, vatRate }, product ?? initialValues),
       priceNet: formatDecimalInput(product?.priceNet),

@@ -7,12 +7,13 @@ import { getChangedFields } from '../../utils/formValues';
  * Formik with the app's submit rules. `onSubmit(values, changedValues)` gets values cast by
  * `validationSchema`. If it rejects, the input stays, `submitError` holds the error, and a 422
  * shows at its fields. If it resolves, `submission.result` holds its result. `restoredValues` are
- * earlier edits of `initialValues`.
+ * earlier edits of `initialValues`. If `confirmSubmit(values)` resolves to false, nothing is sent.
  */
 export function useForm({
   initialValues,
   restoredValues,
   validationSchema,
+  confirmSubmit,
   onSubmit,
   ...formikOptions
 }) {
@@ -25,6 +26,7 @@ export function useForm({
   async function submitValues(typedValues, { setFieldError, setFieldTouched }) {
     const castValues = (values) => validationSchema.cast(values, { assert: false });
     const values = castValues(typedValues);
+    if (confirmSubmit && !(await confirmSubmit(values))) return;
     try {
       setSubmission({
         result: await onSubmit(values, getChangedFields(values, castValues(openingValues))),

@@ -13,10 +13,10 @@ export function useSaveRecord({ entity, record, createRecord, updateRecord }) {
   const attemptCountRef = useRef(0);
   const { mutateAsync } = useServerMutation({
     entities: [entity],
-    async mutationFn({ values, changedValues, recordId = newRecordId, wasSubmitted }) {
+    async mutationFn({ values, changedValues, recordId = newRecordId, needsUpdate }) {
       if (record) return updateRecord(record.id, changedValues);
       attemptCountRef.current += 1;
-      const isRetry = wasSubmitted || attemptCountRef.current > 1;
+      const isRetry = needsUpdate || attemptCountRef.current > 1;
       const createdRecord = await createRecord({ ...values, id: recordId });
       return isRetry ? updateRecord(recordId, values) : createdRecord;
     },

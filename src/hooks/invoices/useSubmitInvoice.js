@@ -45,7 +45,7 @@ async function payBalance(invoice, paymentId) {
 /**
  * Returns a function that saves a draft, then issues and pays it if asked to. After a failure or
  * a lost response it can be called again: each step has a fixed id, so none is applied twice.
- * Its `recordId` and `wasSubmitted` come from `useDraftForm`.
+ * Its `recordId`, `wasSubmitted` and `markSaved` come from `useDraftForm`.
  */
 function useSubmitDocument({ draftId, createDraft, updateDraft }) {
   const queryClient = useQueryClient();
@@ -65,10 +65,11 @@ function useSubmitDocument({ draftId, createDraft, updateDraft }) {
   }
 
   // All fields are sent, so the issued document is the one that the user saw.
-  async function saveAndIssueDraft({ invoiceId, wasSubmitted, fields }) {
+  async function saveAndIssueDraft({ invoiceId, wasSubmitted, markSaved, fields }) {
     try {
       await saveDraft({ invoiceId, wasSubmitted, fields, changedFields: fields });
       savedFieldsRef.current = fields;
+      markSaved();
     } catch (error) {
       const isIssuedByEarlierAttempt =
         error.code === 'invoice_already_issued' && isEqual(fields, savedFieldsRef.current);
@@ -82,6 +83,7 @@ function useSubmitDocument({ draftId, createDraft, updateDraft }) {
     async mutationFn({
       recordId,
       wasSubmitted,
+      markSaved,
       fields,
       changedFields = fields,
       isIssuing,
@@ -90,7 +92,7 @@ function useSubmitDocument({ draftId, createDraft, updateDraft }) {
       const invoiceId = draftId ?? recordId;
       await syncRecords(fields.customerId);
       if (!isIssuing) return saveDraft({ invoiceId, wasSubmitted, fields, changedFields });
-      const invoice = await saveAndIssueDraft({ invoiceId, wasSubmitted, fields });
+      const invoice = await saveAndIssueDraft({ invoiceId, wasSubmitted, markSaved, fields });
       return isPaidNow ? payBalance(invoice, paymentId) : invoice;
     },
     onSuccess: (invoice) => queryClient.setQueryData(getInvoiceQueryKey(invoice.id), invoice),

@@ -17,7 +17,6 @@ import {
   upsertLine,
 } from '../../utils/stockDrafts';
 import { useDraft } from '../common/useDraft';
-import { useRecordId } from '../common/useRecordId';
 import { useStockDocumentMutation } from './useStockDocuments';
 
 /** A new document that opens with lines comes from a shortage, and must not restore other lines. */
@@ -28,31 +27,36 @@ function getDraftKey({ id, type, lines }) {
 /**
  * The state of the editor of `document`, which is new if it has no `id`.
  * Unsaved changes are stored on the phone, and restored when the editor opens again.
- * `submission.mutate({ isPosting, confirmedLevels })` saves the draft and optionally posts it.
+ * `submitDocument({ isPosting, confirmedLevels })` saves the draft and optionally posts it.
  */
 export function useStockDraft(document) {
-  const { restoredDraft, isRestored, storeDraft } = useDraft(getDraftKey(document));
-  const newDocumentId = useRecordId();
-  const documentId = document.id ?? restoredDraft?.documentId ?? newDocumentId;
+  const { restoredDraft, isRestored, wasSubmitted, storeDraft, selectSaveTarget, submitDraft } =
+    useDraft(getDraftKey(document));
+  const isNew = !document.id;
   const [savedDraft, setSavedDraft] = useState(() => createDraft(document));
-  const [draft, setDraft] = useState(restoredDraft?.draft ?? savedDraft);
+  const [draft, setDraft] = useState(() =>
+    isRestored ? { ...savedDraft, ...restoredDraft.draft } : savedDraft,
+  );
   const isDirty = draft !== savedDraft;
-  // The create of a restored draft may have been sent before the app was terminated.
-  const createAttemptCountRef = useRef(isRestored ? 1 : 0);
+  const createAttemptCountRef = useRef(wasSubmitted ? 1 : 0);
+  const createdIdRef = useRef(null);
   // The fields that the server is known to hold; null until the document is known to exist.
   const savedFieldsRef = useRef(null);
 
+  // An edit stores only its changes, so restoring it cannot undo a colleague's other changes.
   useEffect(() => {
-    storeDraft(isDirty ? { documentId, draft } : null);
-  }, [storeDraft, isDirty, documentId, draft]);
+    const storedFields = isNew ? draft : getChangedFields(draft, savedDraft);
+    storeDraft(isDirty ? { draft: storedFields } : null);
+  }, [storeDraft, isNew, isDirty, draft, savedDraft]);
 
   // A request whose response is lost may have been applied, so its fields count as unknown.
-  async function saveDraft() {
+  async function saveDraft(documentId) {
     const fields = serializeDraft(draft);
-    if (document.id) savedFieldsRef.current ??= serializeDraft(savedDraft);
-    if (!savedFieldsRef.current) {
+    if (!isNew) savedFieldsRef.current ??= serializeDraft(savedDraft);
+    if (isNew && createdIdRef.current !== documentId) {
       createAttemptCountRef.current += 1;
       await createStockDocument({ ...fields, id: documentId, type: draft.type });
+      createdIdRef.current = documentId;
       savedFieldsRef.current = createAttemptCountRef.current === 1 ? fields : {};
     }
     const changes = getChangedFields(fields, savedFieldsRef.current);
@@ -64,12 +68,21 @@ export function useStockDraft(document) {
     setSavedDraft(draft);
   }
 
-  const submission = useStockDocumentMutation(async ({ isPosting, confirmedLevels }) => {
-    await saveDraft();
-    return isPosting
-      ? postStockDocument(documentId, confirmedLevels)
-      : getStockDocument(documentId);
-  });
+  const submission = useStockDocumentMutation(({ isPosting, confirmedLevels }) =>
+    submitDraft(draft, async ({ recordId, markSaved }) => {
+      const documentId = document.id ?? recordId;
+      await saveDraft(documentId);
+      markSaved();
+      return isPosting
+        ? postStockDocument(documentId, confirmedLevels)
+        : getStockDocument(documentId);
+    }),
+  );
+
+  async function submitDocument(options) {
+    if (isNew && !(await selectSaveTarget(draft, { canUpdateRecord: true }))) return;
+    submission.mutate(options);
+  }
 
   const actions = useMemo(
     () => ({
@@ -81,5 +94,14 @@ export function useStockDraft(document) {
     [],
   );
 
-  return { draft, isDirty, isRestored, actions, submission, discardDraft: () => storeDraft(null) };
+  return {
+    draft,
+    isDirty,
+    isRestored,
+    wasSubmitted,
+    actions,
+    submission,
+    submitDocument,
+    discardDraft: () => storeDraft(null),
+  };
 }

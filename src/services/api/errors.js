@@ -34,3 +34,8 @@ export class StorageError extends Error {
     this.code = 'storage_failed';
   }
 }
+
+/** Whether `error` shows that its write was not applied. */
+export function isRefusal(error) {
+  return error instanceof StorageError || (error instanceof ApiError && error.status < 500);
+}

@@ -15,14 +15,7 @@ const ACTION_SNACKBAR_DURATION_MS = 8000;
 // Keeps the snackbar above the tab bar and the primary action.
 const SNACKBAR_OFFSET = 72;
 
-function ConfirmationDialog({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel,
-  isDestructive,
-  onAnswer,
-}) {
+function ConfirmationDialog({ title, message, choices, cancelLabel, onAnswer }) {
   const { t } = useTranslation();
   // The keyboard would cover the buttons.
   useEffect(() => Keyboard.dismiss(), []);
@@ -35,11 +28,9 @@ function ConfirmationDialog({
           </Text>
           {Boolean(message) && <Text color="textSecondary">{message}</Text>}
         </Column>
-        <Button
-          variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          onPress={() => onAnswer(true)}
-        />
+        {choices.map(({ value, label, variant }) => (
+          <Button key={label} variant={variant} label={label} onPress={() => onAnswer(value)} />
+        ))}
         <Button
           variant="tonal"
           label={cancelLabel ?? t('actions.cancel')}

@@ -24,6 +24,7 @@ export default function ChecklistEditorScreen({ route }) {
   const form = useDraftForm({
     draftKey: template ? `checklist:${template.id}` : 'newChecklist',
     hasServerValues: Boolean(template),
+    isOnlineCreate: !template,
     initialValues: getFormValues(template),
     validationSchema: checklistTemplateSchema,
     onSubmit: useSaveChecklistTemplate(template),

@@ -30,6 +30,7 @@ function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
   const form = useDraftForm({
     draftKey: contract ? `contract:${contract.id}` : ['newContract', initialCustomer?.id].join(':'),
     hasServerValues: Boolean(contract),
+    isOnlineCreate: !contract,
     initialValues: {
       ...getInitialValues({ ...EMPTY_CONTRACT, start: getToday() }, contract),
       customer: initialCustomer,

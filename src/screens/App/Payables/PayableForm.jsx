@@ -35,6 +35,7 @@ export default function PayableForm({ payable, stockDocument }) {
   const form = useDraftForm({
     draftKey: payable ? `payable:${payable.id}` : ['newPayable', stockDocument?.id].join(':'),
     hasServerValues: Boolean(payable),
+    isOnlineCreate: !payable,
     initialValues: buildFormValues(fields, isVatExempt),
     validationSchema: payableSchema,
     onSubmit: (values, changes, draftState) =>

@@ -29,7 +29,16 @@ function DocumentEditor({ document, opensDetail }) {
   const { t } = useTranslation('stock');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { draft, isDirty, isRestored, actions, submission, discardDraft } = useStockDraft(document);
+  const {
+    draft,
+    isDirty,
+    isRestored,
+    wasSubmitted,
+    actions,
+    submission,
+    submitDocument,
+    discardDraft,
+  } = useStockDraft(document);
   const isBusy = submission.isPending || submission.isSuccess;
   const isPosting = submission.variables?.isPosting;
   const lacksTarget = draft.type === 'MM' && !draft.targetWarehouseId;
@@ -45,7 +54,7 @@ function DocumentEditor({ document, opensDetail }) {
     if (submission.data) leaveEditor(submission.data);
   }, [submission.data]);
 
-  const postDraft = (confirmedLevels) => submission.mutate({ isPosting: true, confirmedLevels });
+  const postDraft = (confirmedLevels) => submitDocument({ isPosting: true, confirmedLevels });
 
   async function confirmAndPostDraft() {
     if (await confirmUnpricedLines(draft)) postDraft();
@@ -59,7 +68,7 @@ function DocumentEditor({ document, opensDetail }) {
     >
       <Column fill style={{ pointerEvents: isBusy ? 'none' : 'auto' }}>
         <DraftLines draft={draft} actions={actions}>
-          {isRestored && <RestoredDraftNotice />}
+          {isRestored && <RestoredDraftNotice wasSubmitted={wasSubmitted} />}
           {lacksTarget && <Notice tone="amber" text={t('needsSecondWarehouse')} />}
           <DraftDetails draft={draft} onChange={actions.changeFields} />
         </DraftLines>
@@ -74,7 +83,7 @@ function DocumentEditor({ document, opensDetail }) {
               label={t('saveDraft')}
               disabled={lacksTarget || (isBusy && isPosting)}
               isLoading={isBusy && !isPosting}
-              onPress={() => submission.mutate({ isPosting: false })}
+              onPress={() => submitDocument({ isPosting: false })}
             />
           )}
           <Button

@@ -54,6 +54,7 @@ export default function CorrectionForm({ invoice }) {
   const form = useDocumentForm({
     draftKey: `correction:${invoice.id}`,
     hasServerValues: true,
+    isOnlineCreate: !correctsId,
     initialValues,
     validationSchema: createCorrectionSchema(invoice),
     onSubmit: ({ values, draftState, isIssuing }) =>

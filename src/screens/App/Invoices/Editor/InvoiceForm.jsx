@@ -73,6 +73,7 @@ export default function InvoiceForm({ type, customer, draft, billing }) {
       ? `invoice:${draft.id}`
       : ['newInvoice', type, billing?.orderId ?? customer?.id].join(':'),
     hasServerValues: Boolean(draft ?? billing),
+    isOnlineCreate: !draft,
     initialValues,
     validationSchema: INVOICE_SCHEMAS[type],
     onSubmit: ({ values, changedValues, draftState, isIssuing }) =>
