@@ -212,6 +212,20 @@ describe('a message', () => {
     expect(server.listCalls('render_message_template')).toHaveLength(1);
   });
 
+  test('whose response was lost is sent with the same id after termination', async () => {
+    const { restartOnRoute } = await openComposer();
+    await fillField('Text', 'Typed text');
+    server.dropNextResponse('create_message');
+    await pressControl('Send SMS');
+    await screen.findByText(/Cannot reach the server/);
+
+    await restartOnRoute();
+    await pressControl('Send SMS');
+
+    const [firstBody, secondBody] = await waitForRequestBodies('create_message', 2);
+    expect(secondBody).toEqual(firstBody);
+  });
+
   test('has no draft while it is an unchanged template, whose amounts can become old', async () => {
     const { adapters } = await openComposer();
 

@@ -1,6 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import memoize from 'lodash/memoize';
 import { useState } from 'react';
 
 import { CONTACT_FIELDS } from '../../constants/messages';
@@ -9,27 +8,40 @@ import { createMessage } from '../../services/api/messages';
 import { openMessagingApp } from '../../services/messagingApps';
 import { useIsOffline } from '../../stores/connectionStore';
 import { useCompany } from '../../stores/sessionStore';
+import { messageSchema } from '../../validation/messages';
 import { useServerMutation } from '../common/useServerMutation';
 import { useSyncRecords } from '../sync/useWriteQueue';
 import { useMessageChannels } from './useMessages';
 
+/** Typed `values` and their cast form have the same key. */
+function getContentKey(values) {
+  return hashKey([messageSchema.cast(values, { assert: false })]);
+}
+
 /**
  * `sendMessage(values)` resolves to the stored message, or to null if the server cannot send on
- * the channel and the phone's own app was opened instead.
+ * the channel and the phone's own app was opened instead. `findMessageId(values)` returns the id
+ * with which `values` were sent, if they were. `restoredMessage` is a stored `{ fields, messageId }`.
  */
-export function useSendMessage({ customer, orderId }) {
+export function useSendMessage({ customer, orderId, restoredMessage }) {
   const isOffline = useIsOffline();
   const { isDemo } = useCompany();
   const channels = useMessageChannels().data;
   const syncRecords = useSyncRecords();
   // A retry of the same content reuses its id, so it goes out once. Edited content needs a new
   // id, because the server answers a known one with the earlier message.
-  const [getMessageId] = useState(() => memoize(() => randomUUID()));
+  const [messageIds] = useState(() => {
+    const ids = new Map();
+    if (restoredMessage) ids.set(getContentKey(restoredMessage.fields), restoredMessage.messageId);
+    return ids;
+  });
+  const findMessageId = (values) => messageIds.get(getContentKey(values));
   const { mutateAsync: queueMessage } = useServerMutation({
     entities: ['message'],
     async mutationFn(values) {
       await syncRecords(customer.id, orderId);
-      const id = getMessageId(hashKey([values]));
+      const id = findMessageId(values) ?? randomUUID();
+      messageIds.set(getContentKey(values), id);
       return createMessage({ ...values, id, customerId: customer.id, orderId });
     },
   });
@@ -50,5 +62,5 @@ export function useSendMessage({ customer, orderId }) {
     return null;
   }
 
-  return { sendMessage, getFallbackReason };
+  return { sendMessage, findMessageId, getFallbackReason };
 }

@@ -21,16 +21,20 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   const { isDemo } = useCompany();
-  const { sendMessage, getFallbackReason } = useSendMessage({ customer, orderId });
   const draftKey = ['newMessage', customer.id, orderId, deviceId, initialTemplateKey].join(':');
   const { restoredDraft, isRestored, storeDraft } = useDraft(draftKey);
+  const { sendMessage, findMessageId, getFallbackReason } = useSendMessage({
+    customer,
+    orderId,
+    restoredMessage: restoredDraft,
+  });
   const form = useForm({
     initialValues: {
       channel: customer.email && !customer.phone ? 'email' : 'sms',
       subject: '',
       body: '',
     },
-    restoredValues: restoredDraft,
+    restoredValues: restoredDraft?.fields,
     validationSchema: messageSchema,
     onSubmit: sendMessage,
   });
@@ -46,9 +50,10 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
 
   // A template's amounts can become old, and a message that is being sent must not be sent again.
   const hasUnsentText = selection.hasTypedText && !form.isSubmitting && !form.submission;
+  const messageId = findMessageId(form.values);
   useEffect(() => {
-    storeDraft(hasUnsentText ? form.values : null);
-  }, [storeDraft, hasUnsentText, form.values]);
+    storeDraft(hasUnsentText ? { fields: form.values, messageId } : null);
+  }, [storeDraft, hasUnsentText, form.values, messageId]);
 
   function leaveComposer(message) {
     navigation.goBack();
