@@ -186,6 +186,28 @@ describe('a new product', () => {
   });
 });
 
+test("a restored contract that names another customer does not change the first one's fee", async () => {
+  addCustomer({ name: 'Jan Lis' });
+  const { restartOnRoute } = await openRoute('owner', 'ContractEditor', {
+    customer: addCustomer({ name: 'Ewa Kot' }),
+  });
+  await fillField('Contract name', 'Copier service');
+  await fillField(/^Monthly/, '300');
+  server.dropNextResponse('create_contract');
+  await pressControl('Save contract');
+  await screen.findByText(/Cannot reach the server/);
+  await restartOnRoute();
+
+  await pressControl(/Ewa Kot/);
+  await pressControl(/Jan Lis/);
+  await fillField(/^Monthly/, '900');
+  await pressControl('Save contract');
+  await pressControl('Update that entry');
+
+  await screen.findByText(/already saved for another customer/);
+  expect(server.listRecords('/contracts')).toMatchObject([{ monthlyNet: '300' }]);
+});
+
 describe('a message', () => {
   const TEMPLATE = { key: 'ready_for_pickup', subject: 'Odbiór', body: 'Zlecenie jest gotowe' };
 

@@ -8,6 +8,7 @@ import {
   listContracts,
   updateContract,
 } from '../../services/api/contracts';
+import { ApiError } from '../../services/api/errors';
 import { useIsOffline } from '../../stores/connectionStore';
 import { contractEntity } from '../../sync/entities/contractEntity';
 import { MAX_PAGE_SIZE } from '../../sync/prefetchWorkingSet';
@@ -89,14 +90,21 @@ export function useSaveContract(contract) {
     };
   }
 
+  async function createRecord(values) {
+    const customerId = values.customer.id;
+    const body = await prepareBody(omit(values, 'pricesFrom'));
+    const savedContract = await createContract({ ...body, customerId });
+    // A repeated create returns the first attempt's contract, and no update changes `customerId`.
+    if (savedContract.customerId !== customerId) {
+      throw new ApiError(409, { code: 'contract_saved_for_other_customer' });
+    }
+    return savedContract;
+  }
+
   return useSaveRecord({
     entity: 'contract',
     record: contract,
-    createRecord: async (values) =>
-      createContract({
-        ...(await prepareBody(omit(values, 'pricesFrom'))),
-        customerId: values.customer.id,
-      }),
+    createRecord,
     updateRecord: async (contractId, values) =>
       updateContract(contractId, await prepareBody(values)),
   });
