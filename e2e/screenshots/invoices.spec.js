@@ -56,6 +56,16 @@ function defineDetailScene(name, buttonKey) {
   };
 }
 
+async function restoreSubmittedAdvance({ page, api, navigate, t }) {
+  const params = { type: 'advance', orderId: (await createDoneOrder(api)).id };
+  await navigate('InvoiceEditor', params);
+  await fillField(page, t('invoices:fields.advanceGross'), '95');
+  await clickButton(page, t('invoices:editor.saveDraft'));
+  await waitForStoredText(page, '"wasSubmitted":true');
+  await page.reload();
+  await navigate('InvoiceEditor', params);
+}
+
 // These create their own records, which must not appear in the seeded lists and reports.
 const ISOLATED_SCENES = [
   { name: 'list-empty', steps: openList },
@@ -113,17 +123,15 @@ const ISOLATED_SCENES = [
       await navigate('InvoiceEditor');
     },
   },
+  { name: 'restored-submitted-editor', heldPath: '/invoices', steps: restoreSubmittedAdvance },
   {
-    name: 'restored-submitted-editor',
+    name: 'save-target',
     heldPath: '/invoices',
-    async steps({ page, api, navigate, t }) {
-      const params = { type: 'advance', orderId: (await createDoneOrder(api)).id };
-      await navigate('InvoiceEditor', params);
-      await fillField(page, t('invoices:fields.advanceGross'), '95');
+    async steps(context) {
+      const { page, t } = context;
+      await restoreSubmittedAdvance(context);
+      await fillField(page, t('invoices:fields.advanceGross'), '90');
       await clickButton(page, t('invoices:editor.saveDraft'));
-      await waitForStoredText(page, '"wasSubmitted":true');
-      await page.reload();
-      await navigate('InvoiceEditor', params);
     },
   },
   {
