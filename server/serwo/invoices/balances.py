@@ -1,6 +1,6 @@
 """The only code that writes an invoice's `paid`, `balance` and payment status."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from uuid import UUID
 
@@ -8,9 +8,13 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, selectinload
 
 from serwo.core.errors import ConflictError
+from serwo.core.money import ZERO
 from serwo.core.records import lock_record
 from serwo.invoices.conditions import match_issued
 from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
+
+# What a correction adds to each item, by the id of the corrected line or advance.
+GrossChanges = dict[UUID | None, Decimal]
 
 
 def add_to_balance(invoice: Invoice, amount: Decimal) -> None:
@@ -24,27 +28,37 @@ def add_to_balance(invoice: Invoice, amount: Decimal) -> None:
         invoice.status = InvoiceStatus.ISSUED
 
 
-def has_common_item(first: Invoice, second: Invoice) -> bool:
-    """Return whether two corrections of one original change the same line or advance."""
-    first_line_ids = {line.corrects_line_id or line.id for line in first.lines}
-    has_common_line = any(line.corrects_line_id in first_line_ids for line in second.lines)
-    return has_common_line or first.base_type is InvoiceType.ADVANCE
+def build_gross_changes(correction: Invoice) -> GrossChanges:
+    if correction.base_type is InvoiceType.ADVANCE:
+        return {correction.corrects_id: correction.total_gross}
+    return {line.corrects_line_id or line.id: line.gross for line in correction.lines}
+
+
+def withdraw_decrease(decrease: Invoice, increases: Sequence[GrossChanges]) -> None:
+    """Take up to the total of `decrease` off the same items of `increases`, the last one first."""
+    remaining_gross = -decrease.total_gross
+    for item_id, gross_change in build_gross_changes(decrease).items():
+        item_gross = -gross_change
+        for increase in reversed(increases):
+            withdrawn_gross = min(remaining_gross, item_gross, increase.get(item_id, ZERO))
+            if withdrawn_gross > 0:
+                increase[item_id] -= withdrawn_gross
+                item_gross -= withdrawn_gross
+                remaining_gross -= withdrawn_gross
 
 
 def calculate_remaining_increases(corrections: Iterable[Invoice]) -> dict[Invoice, Decimal]:
     """Return the gross of each increase in `corrections`, less later decreases of its items."""
-    increases: dict[Invoice, Decimal] = {}
+    increases: dict[Invoice, GrossChanges] = {}
     for correction in corrections:
         if correction.total_gross > 0:
-            increases[correction] = correction.total_gross
-            continue
-        decrease_gross = -correction.total_gross
-        for increase in reversed(increases):
-            if has_common_item(increase, correction):
-                withdrawn_gross = min(decrease_gross, increases[increase])
-                increases[increase] -= withdrawn_gross
-                decrease_gross -= withdrawn_gross
-    return increases
+            increases[correction] = build_gross_changes(correction)
+        else:
+            withdraw_decrease(correction, list(increases.values()))
+    return {
+        correction: max(sum(changes.values(), ZERO), ZERO)
+        for correction, changes in increases.items()
+    }
 
 
 def update_balance_due_date(session: Session, invoice: Invoice) -> None:

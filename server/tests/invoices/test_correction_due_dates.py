@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories.invoices import (
     build_corrected_line,
+    build_invoice_line,
     convert_invoice,
     create_issued_correction,
     create_issued_invoice,
@@ -42,6 +43,17 @@ def test_withdrawn_increase_does_not_postpone_unpaid_original(client, invoice):
         create_issued_correction(client, invoice, lines=lines)
 
     assert get_invoice(client, invoice)["balanceDueDate"] == "2026-03-24"
+
+
+def test_decrease_leaves_increase_of_other_line_not_due(client):
+    invoice = create_issued_invoice(client, lines=[build_invoice_line()] * 2, **ORIGINAL_DATES)
+    create_payment(client, invoice, "369.00")
+    lines = [build_corrected_line(line, qty="3") for line in invoice["currentLines"]]
+    increase = create_issued_correction(client, invoice, lines=lines)
+
+    create_issued_correction(client, invoice, lines=[lines[0] | {"qty": "1"}])
+
+    assert get_invoice(client, invoice)["balanceDueDate"] == increase["dueDate"]
 
 
 def test_increase_of_paid_invoice_is_not_due(client, invoice):
