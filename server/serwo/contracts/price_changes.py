@@ -52,19 +52,6 @@ def build_requested_prices(session: Session, contract: Contract, request: Contra
     return prices
 
 
-def find_changed_prices(history: PriceHistory, prices: Prices, date_from: date | None) -> Prices:
-    """Return those of the requested `prices` that apply from `date_from`.
-
-    A form repeats the prices that it leaves alone. A repeated price is therefore moved only if all
-    of `prices` repeat ones that start after `date_from`.
-    """
-    if changed_prices := get_differing_prices(prices, get_current_prices(history)):
-        return changed_prices
-    months = find_change_months(history)
-    later_keys = {key for key, month in months.items() if date_from is None or month > date_from}
-    return prices if prices.keys() <= later_keys else {}
-
-
 def store_prices(
     session: Session,
     contract: Contract,
@@ -84,23 +71,31 @@ def store_prices(
     record_change(session, "contract", contract.id)
 
 
-def move_latest_change(session: Session, history: PriceHistory, date_from: date | None) -> None:
-    """Start the prices that change last on `date_from`. A past month's change is not postponed."""
-    months = find_change_months(history)
-    if not months:
-        return
-    latest_month = max(months.values())
+def postpone_latest_change(
+    session: Session, history: PriceHistory, *, latest_month: date, date_from: date
+) -> None:
     previous_prices = get_prices(history, latest_month - ONE_DAY)
     current_prices = get_current_prices(history)
-    if date_from and date_from > latest_month:
-        if latest_month < get_month_start(get_today()):
-            return
-        replaced_prices = get_differing_prices(previous_prices, current_prices)
-        store_prices(
-            session, history.contract, replaced_prices, date_from=latest_month, is_correction=True
-        )
+    replaced_prices = get_differing_prices(previous_prices, current_prices)
+    store_prices(
+        session, history.contract, replaced_prices, date_from=latest_month, is_correction=True
+    )
     moved_prices = get_differing_prices(current_prices, previous_prices)
     store_prices(session, history.contract, moved_prices, date_from=date_from)
+
+
+def move_current_prices(session: Session, history: PriceHistory, date_from: date | None) -> None:
+    """Make all current prices apply from `date_from`. A past month's change is not postponed."""
+    months = find_change_months(history)
+    current_prices = get_current_prices(history)
+    later_prices = {
+        key: current_prices[key] for key, month in months.items() if month > (date_from or date.min)
+    }
+    latest_month = max(months.values(), default=date.min)
+    if later_prices:
+        store_prices(session, history.contract, later_prices, date_from=date_from)
+    elif date_from and get_month_start(get_today()) <= latest_month < date_from:
+        postpone_latest_change(session, history, latest_month=latest_month, date_from=date_from)
 
 
 def apply_price_change(session: Session, contract: Contract, request: ContractUpdate) -> None:
@@ -108,11 +103,13 @@ def apply_price_change(session: Session, contract: Contract, request: ContractUp
     date_from = get_prices_from(contract, request)
     history = fetch_price_history(session, contract)
     prices = build_requested_prices(session, contract, request)
-    sent_fields = request.model_fields_set & PRICE_FIELDS
-    if changed_prices := find_changed_prices(history, prices, date_from):
+    sent_fields = request.model_fields_set
+    sets_month_of_fee = sent_fields in ({name, "prices_from"} for name in FEE_FIELDS)
+    if not sets_month_of_fee:
+        # A form repeats the prices that it leaves alone.
+        prices = get_differing_prices(prices, get_current_prices(history))
+    if prices:
         is_correction = "prices_from" in sent_fields and request.prices_from is None
-        store_prices(
-            session, contract, changed_prices, date_from=date_from, is_correction=is_correction
-        )
-    elif sent_fields == {"prices_from"}:
-        move_latest_change(session, history, date_from)
+        store_prices(session, contract, prices, date_from=date_from, is_correction=is_correction)
+    elif sent_fields & PRICE_FIELDS == {"prices_from"}:
+        move_current_prices(session, history, date_from)

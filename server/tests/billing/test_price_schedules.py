@@ -98,12 +98,29 @@ def test_contract_shows_month_of_latest_change(client, contract, raised_price):
     assert updated_contract["pricesFrom"] == "2026-06-01"
 
 
-@pytest.mark.parametrize("fields", [{}, {"monthlyNet": "400.00"}])
 @pytest.mark.usefixtures("april_price", "june_fee")
-def test_earlier_month_moves_only_scheduled_fee(client, contract, fields):
-    update_contract(client, contract, pricesFrom="2026-02-01", **fields)
+def test_fee_with_earlier_month_moves_only_that_fee(client, contract):
+    update_contract(client, contract, monthlyNet="400.00", pricesFrom="2026-02-01")
 
     assert bill_line_amounts(client, "2026-02") == ["400.00", "35.00"]
+
+
+@pytest.mark.parametrize("request_count", [1, 2])
+@pytest.mark.usefixtures("june_fee")
+def test_earlier_month_alone_moves_all_later_prices(client, contract, raised_price, request_count):
+    update_contract(client, contract, counterPrices=[raised_price], pricesFrom="2026-04-01")
+
+    for _ in range(request_count):
+        update_contract(client, contract, pricesFrom="2026-02-01")
+
+    assert bill_line_amounts(client, "2026-02") == ["400.00", "50.00"]
+
+
+def test_repeated_removal_keeps_start_of_other_counter(client, contract, april_price):
+    removal = {"counterPrices": [april_price], "pricesFrom": None}
+    update_contract(client, contract, **removal)
+
+    assert update_contract(client, contract, **removal)["pricesFrom"] == "2026-04-01"
 
 
 @pytest.mark.parametrize(
