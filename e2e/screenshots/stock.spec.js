@@ -9,6 +9,7 @@ import {
   waitForStableScreen,
 } from '../support';
 import { createCameraOptions } from '../support/camera';
+import { getPastDate } from '../support/dates';
 import { createPart, createStockDraft, receiveStock } from '../support/stock';
 
 const CAMERA_BARCODE = '5909876543213';
@@ -134,7 +135,9 @@ defineScenes('stock', [
   {
     name: 'receipt',
     async steps({ api, navigate }) {
-      const { items } = await api.get('/stock-docs', { type: 'PZ', status: 'posted' });
+      // Excludes the documents that other scenes post today.
+      const filters = { type: 'PZ', status: 'posted', dateTo: getPastDate(1) };
+      const { items } = await api.get('/stock-docs', filters);
       await navigate('StockDocumentDetail', {
         stockDocumentId: items.find(({ supplierId }) => supplierId).id,
       });
