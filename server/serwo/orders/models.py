@@ -69,6 +69,7 @@ class Order(TenantModel):
         Index(None, "company_id", "customer_id", "created_at", "id"),
         Index(None, "company_id", "device_id", "created_at", "id"),
         Index(None, "company_id", "technician_id", "created_at", "id"),
+        Index(None, "company_id", "technician_id", "status"),
         Index(None, "company_id", "due_date"),
         Index(
             None, "company_id", "scheduled_at", postgresql_where=text("scheduled_at IS NOT NULL")
