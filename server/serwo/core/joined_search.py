@@ -6,7 +6,7 @@ are many, a scan in the list's order that compares the texts fills a page sooner
 
 from functools import lru_cache
 from itertools import chain
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from sqlalchemy import ColumnElement, any_, bindparam, false, func, or_
 from sqlalchemy.orm import Session
@@ -22,7 +22,7 @@ MAX_FETCHED_TERM_COUNT = 2
 
 class SearchFilter(NamedTuple):
     conditions: list[ColumnElement[bool]]
-    parameters: dict[str, str]
+    parameters: dict[str, Any]
     # Whether too many records match for a prepared statement's plan for a few ids.
     is_broad: bool
 

@@ -1,7 +1,7 @@
 """Keyset pagination. A cursor is the sort key of the previous page's last row."""
 
 import base64
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from functools import cache, lru_cache
 from typing import Annotated, Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
@@ -33,10 +33,6 @@ class PageQuery(ApiModel):
     cursor: Annotated[str, Field(max_length=2000)] | None = None
     limit: Annotated[int, Field(ge=1, le=200)] = 50
     q: OptionalName = None
-
-    def get_filter_values(self, field_names: Iterable[str]) -> dict[str, Any]:
-        """Return the value of each of `field_names` that differs from its default."""
-        return self.model_dump(include={*field_names}, exclude_defaults=True, by_alias=False)
 
 
 class Page(ApiModel, Generic[Item]):

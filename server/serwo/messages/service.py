@@ -9,6 +9,7 @@ from serwo.auth.models import Role
 from serwo.companies.service import get_company
 from serwo.core.config import get_settings
 from serwo.core.joined_search import JoinedSearch
+from serwo.core.list_filters import build_list_filter
 from serwo.core.pagination import Page, fetch_item, fetch_items, fetch_page, get_item_columns
 from serwo.core.records import find_created_record, get_record
 from serwo.core.search_sources import SearchSource
@@ -48,15 +49,13 @@ def match_readable_messages(role: Role) -> ColumnElement[bool]:
 
 
 def list_messages(session: Session, *, actor: Actor, query: MessageQuery) -> Page[MessageResponse]:
-    values = query.get_filter_values(CONDITIONS_BY_FIELD)
-    search = MESSAGE_SEARCH.build_filter(session, query.q)
+    list_filter = build_list_filter(session, query, CONDITIONS_BY_FIELD, MESSAGE_SEARCH)
     return fetch_page(
         session,
         SELECT_MESSAGES,
         match_readable_messages(actor.role),
-        *(CONDITIONS_BY_FIELD[name] for name in values),
-        *search.conditions,
-        parameters=values | search.parameters,
+        *list_filter.conditions,
+        parameters=list_filter.parameters,
         item_model=MessageResponse,
         query=query,
         sort_key=(Message.created_at, Message.id),

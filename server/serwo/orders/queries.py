@@ -27,6 +27,7 @@ from serwo.core.clock import (
     match_today_instant,
 )
 from serwo.core.joined_search import JoinedSearch
+from serwo.core.list_filters import build_list_filter
 from serwo.core.pagination import Page, fetch_page, get_item_columns
 from serwo.core.schemas import ApiModel
 from serwo.core.search_sources import SearchSource
@@ -145,17 +146,15 @@ def build_period_conditions(query: OrderQuery) -> list[ColumnElement[bool]]:
 
 
 def list_orders(session: Session, *, query: OrderQuery) -> Page[OrderSummary]:
-    values = query.get_filter_values(CONDITIONS_BY_FIELD)
-    search = ORDER_SEARCH.build_filter(session, query.q)
+    list_filter = build_list_filter(session, query, CONDITIONS_BY_FIELD, ORDER_SEARCH)
     period_conditions = build_period_conditions(query)
-    needs_own_plan = period_conditions or query.is_today or search.is_broad
+    needs_own_plan = period_conditions or query.is_today or list_filter.is_broad
     return fetch_page(
         session,
         SELECT_ORDER_SUMMARIES if needs_own_plan else PREPARED_ORDER_SUMMARIES,
-        *(CONDITIONS_BY_FIELD[name] for name in values),
         *period_conditions,
-        *search.conditions,
-        parameters=values | search.parameters,
+        *list_filter.conditions,
+        parameters=list_filter.parameters,
         item_model=OrderSummary,
         query=query,
         sort_key=(SORT_COLUMNS[query.sort], Order.id),

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, Select, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from serwo.core.joined_search import JoinedSearch
+from serwo.core.list_filters import build_list_filter
 from serwo.core.pagination import Page, fetch_page, get_item_columns
 from serwo.core.records import get_record
 from serwo.core.search import match_search_text
@@ -60,14 +61,12 @@ CONDITIONS_BY_FIELD = {
 
 
 def list_payables(session: Session, *, query: PayableQuery) -> Page[PayableSummary]:
-    values = query.get_filter_values(CONDITIONS_BY_FIELD)
-    search = PAYABLE_SEARCH.build_filter(session, query.q)
+    list_filter = build_list_filter(session, query, CONDITIONS_BY_FIELD, PAYABLE_SEARCH)
     return fetch_page(
         session,
         SELECT_PAYABLE_SUMMARIES,
-        *(CONDITIONS_BY_FIELD[name] for name in values),
-        *search.conditions,
-        parameters=values | search.parameters,
+        *list_filter.conditions,
+        parameters=list_filter.parameters,
         item_model=PayableSummary,
         query=query,
         sort_key=(Payable.issue_date, Payable.created_at, Payable.id),

@@ -10,6 +10,7 @@ from serwo.core.clock import get_today
 from serwo.core.errors import ConflictError, InvalidFieldsError
 from serwo.core.fields import serialize_money
 from serwo.core.joined_search import JoinedSearch
+from serwo.core.list_filters import build_list_filter
 from serwo.core.money import ZERO
 from serwo.core.pagination import Page, fetch_item, fetch_page, get_item_columns
 from serwo.core.records import add_record, find_created_record, lock_record, update_record
@@ -45,14 +46,12 @@ CONDITIONS_BY_FIELD = {
 
 
 def list_payments(session: Session, *, query: PaymentQuery) -> Page[PaymentResponse]:
-    values = query.get_filter_values(CONDITIONS_BY_FIELD)
-    search = PAYMENT_SEARCH.build_filter(session, query.q)
+    list_filter = build_list_filter(session, query, CONDITIONS_BY_FIELD, PAYMENT_SEARCH)
     return fetch_page(
         session,
         SELECT_PAYMENTS,
-        *(CONDITIONS_BY_FIELD[name] for name in values),
-        *search.conditions,
-        parameters=values | search.parameters,
+        *list_filter.conditions,
+        parameters=list_filter.parameters,
         item_model=PaymentResponse,
         query=query,
         sort_key=(Payment.date, Payment.created_at, Payment.id),

@@ -11,6 +11,7 @@ from serwo.catalog.costs import filter_cost_columns
 from serwo.catalog.models import Product
 from serwo.core.errors import NotFoundError
 from serwo.core.joined_search import JoinedSearch
+from serwo.core.list_filters import build_list_filter
 from serwo.core.pagination import Page, fetch_items, fetch_page, get_item_columns
 from serwo.core.search_sources import SearchSource
 from serwo.customers.models import Customer
@@ -126,14 +127,12 @@ def get_stock_document(
 def list_stock_documents(
     session: Session, *, actor: Actor, query: StockDocumentQuery
 ) -> Page[StockDocumentSummary]:
-    values = query.get_filter_values(CONDITIONS_BY_FIELD)
-    search = DOCUMENT_SEARCH.build_filter(session, query.q)
+    list_filter = build_list_filter(session, query, CONDITIONS_BY_FIELD, DOCUMENT_SEARCH)
     return fetch_page(
         session,
         select_documents(actor),
-        *(CONDITIONS_BY_FIELD[name] for name in values),
-        *search.conditions,
-        parameters=values | search.parameters,
+        *list_filter.conditions,
+        parameters=list_filter.parameters,
         item_model=StockDocumentSummary,
         query=query,
         sort_key=(StockDocument.created_at, StockDocument.id),
