@@ -1,5 +1,6 @@
 """Stock document lists and details."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -38,6 +39,7 @@ TOTAL_VALUE = (
     select(func.coalesce(func.sum(LINE_VALUE), 0))
     .join_from(StockDocumentLine, Product, Product.id == StockDocumentLine.product_id)
     .where(IS_LINE_OF_DOCUMENT)
+    .label("total_value")
 )
 SELECT_DOCUMENTS = (
     select(
@@ -53,7 +55,6 @@ SELECT_DOCUMENTS = (
     .outerjoin(Supplier, Supplier.id == StockDocument.supplier_id)
     .outerjoin(Customer, Customer.id == StockDocument.customer_id)
 )
-SELECT_VALUED_DOCUMENTS = SELECT_DOCUMENTS.add_columns(TOTAL_VALUE.label("total_value"))
 DOCUMENT_SEARCH = JoinedSearch(
     SearchSource(StockDocument.customer_id, select(Customer.id), Customer.search_text),
     SearchSource(StockDocument.supplier_id, select(Supplier.id), Supplier.search_text),
@@ -92,8 +93,13 @@ def select_from_lines(*columns: Any) -> Select[*tuple[Any, ...]]:
     )
 
 
+@cache
+def add_document_columns(*columns: Any) -> Select[*tuple[Any, ...]]:
+    return SELECT_DOCUMENTS.add_columns(*columns)
+
+
 def select_documents(actor: Actor) -> Select[*tuple[Any, ...]]:
-    return SELECT_DOCUMENTS if actor.is_technician else SELECT_VALUED_DOCUMENTS
+    return add_document_columns(*filter_cost_columns(actor, TOTAL_VALUE))
 
 
 def select_lines(actor: Actor) -> Select[*tuple[Any, ...]]:
