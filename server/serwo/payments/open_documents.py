@@ -15,7 +15,7 @@ from serwo.payments.ageing import (
     get_due_date_column,
 )
 from serwo.payments.models import Payable
-from serwo.payments.payable_queries import match_payable_search
+from serwo.payments.payable_queries import PAYABLE_SEARCH
 from serwo.payments.schemas import (
     OpenDocument,
     OpenDocumentQuery,
@@ -69,6 +69,6 @@ def list_open_payables(session: Session, *, query: OpenPayableQuery) -> Page[Ope
     ).join_from(Payable, Supplier)
     if query.supplier_id:
         statement = statement.where(Payable.supplier_id == query.supplier_id)
-    if query.q:
-        statement = statement.where(match_payable_search(query.q))
+    search_filter = PAYABLE_SEARCH.build_filter(session, query.q)
+    statement = statement.where(*search_filter.conditions).params(search_filter.parameters)
     return fetch_open_documents(session, statement, Payable, item_model=OpenDocument, query=query)

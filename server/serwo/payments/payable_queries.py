@@ -1,14 +1,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, bindparam, case, func, select
+from sqlalchemy import Select, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from serwo.core.joined_search import JoinedSearch
 from serwo.core.list_filters import build_list_filter
 from serwo.core.pagination import Page, fetch_page, get_item_columns
 from serwo.core.records import get_record
-from serwo.core.search import match_search_text
 from serwo.core.search_sources import SearchSource
 from serwo.payments.ageing import build_days_overdue, match_overdue_document
 from serwo.payments.models import Payable
@@ -20,12 +19,6 @@ MAX_CATEGORY_COUNT = 50
 # Categories that differ only in letter case are one category.
 CATEGORY_KEY = func.lower(Payable.category)
 CATEGORY_NAME = func.max(Payable.category)
-PAYABLE_SEARCH_TEXT = Payable.search_text + " " + Supplier.search_text
-
-
-def match_payable_search(search_text: str) -> ColumnElement[bool]:
-    """The statement must join `Supplier`."""
-    return match_search_text(PAYABLE_SEARCH_TEXT, search_text)
 
 
 def select_payables(item_model: type[PayableSummary]) -> Select[*tuple[Any, ...]]:

@@ -137,6 +137,17 @@ def test_filter_applies_to_rows_and_totals(demo_client, ledger, query):
     assert response.json()["totals"]["outstandingTotal"] == "246.00"
 
 
+def test_open_payable_search_combines_supplier_and_document(demo_client):
+    supplier = create_supplier(demo_client, name="Pod Żaglami")
+    payable = create_payable(demo_client, supplier, category="Czynsz")
+    create_payable(demo_client, supplier)
+    create_payable(demo_client, category="Czynsz")
+
+    response = demo_client.get("/supplier-balances/documents", params={"q": "zagl czynsz"})
+
+    assert read_items(response, "id") == [payable["id"]]
+
+
 def test_documents_are_filtered_by_party_and_bucket(demo_client, ledger):
     party = ledger.create_party(demo_client, name="Hotel")
     expected_document = ledger.create_document(demo_client, party, dueDate=get_due_date(3))
