@@ -3,12 +3,18 @@
 from datetime import date
 from decimal import Decimal
 
+from serwo.companies.models import VatFiling
+from serwo.core.errors import InvalidFieldsError
 from serwo.core.money import ZERO, round_money
+from serwo.core.periods import get_month, get_month_start
 from serwo.invoices.ksef.number import get_seller_nip
 from serwo.payments.models import Payable, PayableVatAmount
 
 # A supplier may round VAT on each line: 500 lines move it by up to 2.50 from net x rate.
 VAT_TOLERANCE = Decimal("2.50")
+# VAT Act, art. 86(11): the periods after that of receipt in which VAT can still be deducted.
+LATER_DEDUCTION_MONTH_COUNT = 3
+LATER_DEDUCTION_QUARTER_COUNT = 2
 
 
 def get_receipt_date(payable: Payable) -> date:
@@ -48,6 +54,20 @@ def find_vat_data_errors(payable: Payable, *, supplier_nip: str | None) -> dict[
     if payable.ksef_number and get_seller_nip(payable.ksef_number) != supplier_nip:
         field_codes["ksefNumber"] = "ksef_nip_mismatch" if supplier_nip else "supplier_has_no_nip"
     return field_codes
+
+
+def get_deduction_deadline(receipt_date: date, vat_filing: VatFiling) -> date:
+    month_count = LATER_DEDUCTION_MONTH_COUNT
+    if vat_filing is VatFiling.QUARTERLY:
+        months_to_quarter_end = 2 - (receipt_date.month - 1) % 3
+        month_count = months_to_quarter_end + 3 * LATER_DEDUCTION_QUARTER_COUNT
+    return get_month(get_month_start(receipt_date, month_count)).date_to
+
+
+def check_deduction_deadline(payable: Payable, vat_filing: VatFiling) -> None:
+    deadline = get_deduction_deadline(get_receipt_date(payable), vat_filing)
+    if payable.requested_deduction_date and payable.requested_deduction_date > deadline:
+        raise InvalidFieldsError({"requestedDeductionDate": "after_deduction_deadline"})
 
 
 def update_deduction(payable: Payable) -> None:

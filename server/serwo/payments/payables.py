@@ -20,7 +20,12 @@ from serwo.core.records import (
     update_record,
 )
 from serwo.core.tenancy import get_company_id
-from serwo.payments.deductions import find_vat_data_errors, update_deduction
+from serwo.payments.deductions import (
+    check_deduction_deadline,
+    find_vat_data_errors,
+    get_receipt_date,
+    update_deduction,
+)
 from serwo.payments.models import Payable, PayableVatAmount, Payment
 from serwo.payments.schemas import PayableCreate, PayableUpdate
 from serwo.stock.models import StockDocument, StockDocumentStatus, StockDocumentType
@@ -79,6 +84,7 @@ def apply_payable_values(session: Session, payable: Payable, values: dict[str, A
             PayableVatAmount(**amount.get_fields(), position=position)
             for position, amount in enumerate(values["vat_amounts"])
         ]
+    stored_dates = (get_receipt_date(payable), payable.requested_deduction_date)
     with session.no_autoflush:
         update_record(payable, values)
         if payable.ksef_number:
@@ -86,6 +92,9 @@ def apply_payable_values(session: Session, payable: Payable, values: dict[str, A
         supplier = get_record(session, Supplier, payable.supplier_id)
         if field_codes := find_vat_data_errors(payable, supplier_nip=supplier.nip):
             raise InvalidFieldsError(field_codes)
+        # Stored dates can be in a submitted return, under the company's earlier `vat_filing`.
+        if (get_receipt_date(payable), payable.requested_deduction_date) != stored_dates:
+            check_deduction_deadline(payable, get_company(session).vat_filing)
         check_stock_document(session, payable)
         check_duplicates(session, payable)
         update_deduction(payable)

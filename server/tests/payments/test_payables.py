@@ -109,6 +109,39 @@ def test_inconsistent_vat_data_names_field(owner_client, supplier, fields, expec
     assert read_field_errors(response) == expected_errors
 
 
+@pytest.mark.parametrize(
+    ("vat_filing", "received_date", "last_date", "refused_date"),
+    [
+        ("monthly", None, "2026-06-30", "2026-07-01"),
+        ("monthly", "2026-11-02", "2027-02-28", "2027-03-01"),
+        ("quarterly", None, "2026-09-30", "2026-10-01"),
+        ("quarterly", "2026-04-01", "2026-12-31", "2027-01-01"),
+    ],
+)
+def test_deduction_deadline_follows_vat_filing(
+    owner_client, vat_filing, received_date, last_date, refused_date
+):
+    read_json(owner_client.patch("/company", json={"vatFiling": vat_filing}))
+    payable = create_payable(
+        owner_client, **VAT_FIELDS, receivedDate=received_date, requestedDeductionDate=last_date
+    )
+
+    response = patch_payable(owner_client, payable, requestedDeductionDate=refused_date)
+
+    assert read_field_errors(response) == {"requestedDeductionDate": "after_deduction_deadline"}
+
+
+def test_stored_deduction_date_stays_valid_after_change_of_vat_filing(owner_client):
+    fields = {**VAT_FIELDS, "requestedDeductionDate": "2026-09-30"}
+    read_json(owner_client.patch("/company", json={"vatFiling": "quarterly"}))
+    payable = create_payable(owner_client, **fields)
+    read_json(owner_client.patch("/company", json={"vatFiling": "monthly"}))
+
+    payable = read_json(patch_payable(owner_client, payable, **fields, note="Toner"))
+
+    assert get_deduction(payable) == ("23.00", "2026-09-30")
+
+
 def test_ksef_number_needs_supplier_nip(owner_client):
     supplier = create_supplier(owner_client)
 
