@@ -14,10 +14,10 @@ from serwo.devices.counters import DEFAULT_COUNTER_NAME, FIRST_POSITION
 from serwo.devices.models import CounterReading, Device, DeviceCounter
 
 
-def find_outdated_device_ids(session: Session, values: Mapping[UUID, int]) -> set[UUID]:
-    """Return the device ids whose entry in `values` is not a new reading of the first counter.
+def find_counter_skip_codes(session: Session, values: Mapping[UUID, int]) -> dict[UUID, str]:
+    """Return why an entry of `values` cannot be a new reading of the first counter, by device id.
 
-    Such a value is below the last reading, or repeats a reading from before a replacement.
+    A value has no date, so after a replacement it can belong to either the old or the new counter.
     """
     # Two queries: after a large import the statistics are stale, and a join takes quadratic time.
     counters = session.execute(
@@ -27,19 +27,18 @@ def find_outdated_device_ids(session: Session, values: Mapping[UUID, int]) -> se
             DeviceCounter.value.is_not(None),
         )
     ).all()
-    replaced_counters = session.execute(
-        select(CounterReading.counter_id, func.array_agg(CounterReading.value))
-        .where(match_ids(CounterReading.counter_id, [counter.id for counter in counters]))
-        .group_by(CounterReading.counter_id)
-        .having(func.bool_or(CounterReading.is_counter_replaced))
+    replacements = select(CounterReading.counter_id).where(
+        match_ids(CounterReading.counter_id, [counter.id for counter in counters]),
+        CounterReading.is_counter_replaced,
     )
-    past_values_by_counter_id = dict(replaced_counters.all())
-    return {
-        counter.device_id
-        for counter in counters
-        if values[counter.device_id] < counter.value
-        or values[counter.device_id] in past_values_by_counter_id.get(counter.id, ())
-    }
+    replaced_counter_ids = set(session.scalars(replacements))
+    skip_codes = {}
+    for counter in counters:
+        if counter.id in replaced_counter_ids:
+            skip_codes[counter.device_id] = "counter_replaced"
+        elif values[counter.device_id] < counter.value:
+            skip_codes[counter.device_id] = "reading_below_previous"
+    return skip_codes
 
 
 def record_bulk_readings(session: Session) -> None:

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 
 from serwo.core.fields import OptionalEmail, OptionalName, OptionalNip, OptionalPhone
 from serwo.customers.models import Customer
-from serwo.devices.bulk_readings import find_outdated_device_ids, record_bulk_readings
+from serwo.devices.bulk_readings import find_counter_skip_codes, record_bulk_readings
 from serwo.devices.models import Device
 from serwo.devices.schemas import DeviceCreate, DeviceUpdate
 from serwo.imports.cells import parse_digits, parse_identifier
@@ -84,18 +84,16 @@ def resolve_customer(row: Row, customers: RecordIndex) -> None:
 
 
 def skip_outdated_counters(session: Session, rows: Sequence[Row]) -> None:
-    """Warn only of a lower value, because a higher one is already stored as a reading."""
     values = {
         row.record_id: row.values["counter"]
         for row in rows
         if row.stored_record and "counter" in row.changes
     }
-    outdated_ids = find_outdated_device_ids(session, values)
+    skip_codes = find_counter_skip_codes(session, values)
     for row in rows:
-        if row.stored_record and row.record_id in outdated_ids:
-            value = row.values.pop("counter")
-            if value < row.stored_record["counter"]:
-                row.warnings.append(Problem("reading_below_previous", "counter"))
+        if row.stored_record and row.record_id in skip_codes:
+            del row.values["counter"]
+            row.warnings.append(Problem(skip_codes[row.record_id], "counter"))
 
 
 def import_devices(session: Session, rows: Sequence[Row], *, dry_run: bool) -> None:

@@ -41,10 +41,18 @@ class UpsertRequest(RequestModel, Generic[Item]):
     items: list[Item] = Field(max_length=MAX_BATCH_SIZE)
 
 
+class UpsertWarning(ApiModel):
+    """A field whose value was skipped. The rest of the item is stored."""
+
+    field: str
+    code: str
+
+
 class UpsertResult(ApiModel):
     external_id: str
     id: UUID
     is_created: bool
+    warnings: list[UpsertWarning]
 
 
 class UpsertResponse(ApiModel):

@@ -1,7 +1,7 @@
 """Creates or updates records by the main edition's ids. One refused item rolls back its batch."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Any, Generic
 from uuid import UUID
 
@@ -15,7 +15,7 @@ from serwo.core.periods import add_months
 from serwo.core.records import Record, update_record
 from serwo.core.tenancy import get_company_id
 from serwo.customers.models import Customer
-from serwo.devices.bulk_readings import find_outdated_device_ids, record_bulk_readings
+from serwo.devices.bulk_readings import find_counter_skip_codes, record_bulk_readings
 from serwo.devices.models import Device
 from serwo.imports.storage import serialize_bulk_write
 from serwo.integration.external_ids import (
@@ -31,6 +31,7 @@ from serwo.integration.upsert_schemas import (
     UpsertItem,
     UpsertResponse,
     UpsertResult,
+    UpsertWarning,
 )
 
 LINK_FIELDS = {"id", "external_id", "customer_external_id"}
@@ -43,6 +44,7 @@ class Upsert(Generic[Record]):
     stored_record: Record | None
     # Every field of a new record, or the changed fields of a stored one.
     values: dict[str, Any]
+    warnings: list[UpsertWarning] = field(default_factory=list)
 
     def get_value(self, name: str) -> Any:
         """Return the value that the field `name` has after the upsert."""
@@ -98,9 +100,13 @@ def apply_upserts(
             session.add(model(id=upsert.record_id, **upsert.values))
         else:
             update_record(upsert.stored_record, upsert.values)
-        is_created = upsert.stored_record is None
         results.append(
-            UpsertResult(external_id=upsert.external_id, id=upsert.record_id, is_created=is_created)
+            UpsertResult(
+                external_id=upsert.external_id,
+                id=upsert.record_id,
+                is_created=upsert.stored_record is None,
+                warnings=upsert.warnings,
+            )
         )
     return UpsertResponse(items=results)
 
@@ -139,10 +145,11 @@ def skip_outdated_counters(session: Session, upserts: Sequence[Upsert[Device]]) 
         for upsert in upserts
         if upsert.values.get("counter") is not None
     }
-    outdated_ids = find_outdated_device_ids(session, values)
+    skip_codes = find_counter_skip_codes(session, values)
     for upsert in upserts:
-        if upsert.record_id in outdated_ids:
+        if code := skip_codes.get(upsert.record_id):
             del upsert.values["counter"]
+            upsert.warnings.append(UpsertWarning(field="counter", code=code))
 
 
 def upsert_devices(session: Session, *, items: Sequence[DeviceUpsert]) -> UpsertResponse:

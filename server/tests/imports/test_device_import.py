@@ -98,10 +98,12 @@ def test_counter_below_last_reading_is_reported_as_skipped(owner_client):
     assert read_problems(result["warnings"]) == [(2, "Licznik", "reading_below_previous")]
 
 
-def test_import_skips_reading_of_replaced_counter(owner_client, customers):
+@pytest.mark.parametrize("counter", [60000, 150000, 151000])
+def test_value_of_replaced_counter_is_reported_as_skipped(owner_client, customers, counter):
     device = create_device(owner_client, customers[0], serial="A", counter=150000)
     create_reading(owner_client, device, 200, isCounterReplaced=True)
 
-    import_devices(owner_client, "Kłos;;;Kopiarka;A;150000")
+    result = import_devices(owner_client, f"Kłos;;;Kopiarka;A;{counter}")
 
     assert read_items(owner_client.get("/devices"), "counter") == [200]
+    assert read_problems(result["warnings"]) == [(2, "Licznik", "counter_replaced")]

@@ -121,7 +121,7 @@ def test_invalid_device_refuses_whole_batch(owner_client, main_edition, fields, 
     assert read_items(owner_client.get("/devices"), "id") == []
 
 
-@pytest.mark.parametrize("counter", [100, 150000], ids=["lower", "replaced"])
+@pytest.mark.parametrize("counter", [100, 150000, 151000], ids=["lower", "stored", "unstored"])
 def test_outdated_counter_changes_nothing(owner_client, main_edition, counter):
     device = upsert_device(main_edition, counter=150000)
     create_reading(owner_client, device, 200, isCounterReplaced=True)
@@ -130,6 +130,17 @@ def test_outdated_counter_changes_nothing(owner_client, main_edition, counter):
     upsert_device(main_edition, counter=counter)
 
     assert main_edition.pull_changes() == []
+
+
+@pytest.mark.parametrize(
+    ("counter", "expected_codes"), [(100, ["reading_below_previous"]), (500, []), (600, [])]
+)
+def test_only_skipped_counter_has_warning(main_edition, counter, expected_codes):
+    upsert_device(main_edition, counter=500)
+
+    result = upsert_device(main_edition, counter=counter)
+
+    assert result["warnings"] == [{"field": "counter", "code": code} for code in expected_codes]
 
 
 def test_service_date_defaults_to_one_interval_from_today(owner_client, main_edition):
