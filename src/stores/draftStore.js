@@ -8,7 +8,7 @@ const FORMAT_VERSION = 1;
  * @property {string} [recordId] The id of the record that saving `values` creates.
  * @property {string} [baseline] The serialized server values that the form opened with.
  * @property {boolean} [wasSubmitted] Whether a submit has started, so that the record may exist.
- * @property {string} [submittedHash] The serialized values of the first such submit.
+ * @property {?string} [submittedHash] The serialized values of those submits; null if they differ.
  */
 
 /** A stock document's draft with `values.documentId` does not record whether it was submitted. */

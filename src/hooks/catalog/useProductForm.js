@@ -31,8 +31,8 @@ export function useProductForm({ product, initialValues, draftKey, onSave }) {
       minStock: formatDecimalInput(product?.minStock),
     },
     validationSchema: productSchema,
-    async onSubmit(values, changedValues, draftState) {
-      const savedProduct = await saveProduct(values, changedValues, draftState);
+    async onSubmit(values, changedValues, attempt) {
+      const savedProduct = await saveProduct(values, changedValues, attempt);
       await onSave?.(savedProduct);
       return savedProduct;
     },

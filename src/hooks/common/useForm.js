@@ -2,34 +2,37 @@ import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 
 import { getChangedFields } from '../../utils/formValues';
+import { useSubmitAttempts } from './useSubmitAttempts';
 
 /**
- * Formik with the app's submit rules. `onSubmit(values, changedValues)` gets values cast by
- * `validationSchema`. If it rejects, the input stays, `submitError` holds the error, and a 422
- * shows at its fields. If it resolves, `submission.result` holds its result. `restoredValues` are
- * earlier edits of `initialValues`. If `confirmSubmit(values)` resolves to false, nothing is sent.
+ * Formik with the app's submit rules. `onSubmit(values, changedValues, attempt)` gets values cast
+ * by `validationSchema`, and a `SubmitAttempt`. If it rejects, the input stays, `submitError` holds
+ * the error, and a 422 shows at its fields. If it resolves, `submission.result` holds its result.
+ * `restoredValues` are earlier edits of `initialValues`. `attemptOptions` go to `useSubmitAttempts`.
  */
 export function useForm({
   initialValues,
   restoredValues,
   validationSchema,
-  confirmSubmit,
+  attemptOptions = {},
   onSubmit,
   ...formikOptions
 }) {
   const [serverError, setServerError] = useState(null);
   const [submission, setSubmission] = useState(null);
   const isSubmittingRef = useRef(false);
+  const { selectSaveTarget, runAttempt } = useSubmitAttempts(attemptOptions);
   // The record can change on the server while the form is open. Only the user's edits count.
   const [openingValues] = useState(initialValues);
 
   async function submitValues(typedValues, { setFieldError, setFieldTouched }) {
     const castValues = (values) => validationSchema.cast(values, { assert: false });
     const values = castValues(typedValues);
-    if (confirmSubmit && !(await confirmSubmit(values))) return;
+    const changedValues = getChangedFields(values, castValues(openingValues));
+    if (!(await selectSaveTarget(values))) return;
     try {
       setSubmission({
-        result: await onSubmit(values, getChangedFields(values, castValues(openingValues))),
+        result: await runAttempt(values, (attempt) => onSubmit(values, changedValues, attempt)),
       });
     } catch (error) {
       for (const { path, code } of error.details?.fields ?? []) {

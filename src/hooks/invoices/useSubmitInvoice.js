@@ -45,18 +45,15 @@ async function payBalance(invoice, paymentId) {
 /**
  * Returns a function that saves a draft, then issues and pays it if asked to. After a failure or
  * a lost response it can be called again: each step has a fixed id, so none is applied twice.
- * Its `recordId`, `wasSubmitted` and `markSaved` come from `useDraftForm`.
+ * Its `attempt` is the form's `SubmitAttempt`.
  */
 function useSubmitDocument({ draftId, createDraft, updateDraft }) {
   const queryClient = useQueryClient();
   const syncRecords = useSyncRecords();
   const paymentId = useRecordId();
-  const attemptCountRef = useRef(0);
   const savedFieldsRef = useRef(null);
 
-  async function saveDraft({ invoiceId, wasSubmitted, fields, changedFields }) {
-    attemptCountRef.current += 1;
-    const isRetry = wasSubmitted || attemptCountRef.current > 1;
+  async function saveDraft({ invoiceId, isRetry, fields, changedFields }) {
     if (!draftId) {
       const draft = await createDraft({ ...fields, id: invoiceId });
       if (!isRetry) return draft;
@@ -65,9 +62,9 @@ function useSubmitDocument({ draftId, createDraft, updateDraft }) {
   }
 
   // All fields are sent, so the issued document is the one that the user saw.
-  async function saveAndIssueDraft({ invoiceId, wasSubmitted, markSaved, fields }) {
+  async function saveAndIssueDraft({ invoiceId, isRetry, markSaved, fields }) {
     try {
-      await saveDraft({ invoiceId, wasSubmitted, fields, changedFields: fields });
+      await saveDraft({ invoiceId, isRetry, fields, changedFields: fields });
       savedFieldsRef.current = fields;
       markSaved();
     } catch (error) {
@@ -80,19 +77,12 @@ function useSubmitDocument({ draftId, createDraft, updateDraft }) {
 
   return useServerMutation({
     entities: ['invoice', 'order', 'payment'],
-    async mutationFn({
-      recordId,
-      wasSubmitted,
-      markSaved,
-      fields,
-      changedFields = fields,
-      isIssuing,
-      isPaidNow,
-    }) {
+    async mutationFn({ attempt, fields, changedFields = fields, isIssuing, isPaidNow }) {
+      const { recordId, isRetry, markSaved } = attempt;
       const invoiceId = draftId ?? recordId;
       await syncRecords(fields.customerId);
-      if (!isIssuing) return saveDraft({ invoiceId, wasSubmitted, fields, changedFields });
-      const invoice = await saveAndIssueDraft({ invoiceId, wasSubmitted, markSaved, fields });
+      if (!isIssuing) return saveDraft({ invoiceId, isRetry, fields, changedFields });
+      const invoice = await saveAndIssueDraft({ invoiceId, isRetry, markSaved, fields });
       return isPaidNow ? payBalance(invoice, paymentId) : invoice;
     },
     onSuccess: (invoice) => queryClient.setQueryData(getInvoiceQueryKey(invoice.id), invoice),

@@ -17,6 +17,7 @@ import {
   upsertLine,
 } from '../../utils/stockDrafts';
 import { useDraft } from '../common/useDraft';
+import { useSubmitAttempts } from '../common/useSubmitAttempts';
 import { useStockDocumentMutation } from './useStockDocuments';
 
 /** A new document that opens with lines comes from a shortage, and must not restore other lines. */
@@ -30,15 +31,19 @@ function getDraftKey({ id, type, lines }) {
  * `submitDocument({ isPosting, confirmedLevels })` saves the draft and optionally posts it.
  */
 export function useStockDraft(document) {
-  const { restoredDraft, isRestored, wasSubmitted, storeDraft, selectSaveTarget, submitDraft } =
+  const { restoredDraft, isRestored, wasSubmitted, storeDraft, restoredAttempt, storeAttempt } =
     useDraft(getDraftKey(document));
   const isNew = !document.id;
+  const { selectSaveTarget, runAttempt } = useSubmitAttempts({
+    restoredAttempt,
+    storeAttempt,
+    isOnlineCreate: isNew,
+  });
   const [savedDraft, setSavedDraft] = useState(() => createDraft(document));
   const [draft, setDraft] = useState(() =>
     isRestored ? { ...savedDraft, ...restoredDraft.draft } : savedDraft,
   );
   const isDirty = draft !== savedDraft;
-  const createAttemptCountRef = useRef(wasSubmitted ? 1 : 0);
   const createdIdRef = useRef(null);
   // The fields that the server is known to hold; null until the document is known to exist.
   const savedFieldsRef = useRef(null);
@@ -50,14 +55,13 @@ export function useStockDraft(document) {
   }, [storeDraft, isNew, isDirty, draft, savedDraft]);
 
   // A request whose response is lost may have been applied, so its fields count as unknown.
-  async function saveDraft(documentId) {
+  async function saveDraft(documentId, isRetry) {
     const fields = serializeDraft(draft);
     if (!isNew) savedFieldsRef.current ??= serializeDraft(savedDraft);
     if (isNew && createdIdRef.current !== documentId) {
-      createAttemptCountRef.current += 1;
       await createStockDocument({ ...fields, id: documentId, type: draft.type });
       createdIdRef.current = documentId;
-      savedFieldsRef.current = createAttemptCountRef.current === 1 ? fields : {};
+      savedFieldsRef.current = isRetry ? {} : fields;
     }
     const changes = getChangedFields(fields, savedFieldsRef.current);
     if (!isEmpty(changes)) {
@@ -69,9 +73,9 @@ export function useStockDraft(document) {
   }
 
   const submission = useStockDocumentMutation(({ isPosting, confirmedLevels }) =>
-    submitDraft(draft, async ({ recordId, markSaved }) => {
+    runAttempt(draft, async ({ recordId, isRetry, markSaved }) => {
       const documentId = document.id ?? recordId;
-      await saveDraft(documentId);
+      await saveDraft(documentId, isRetry);
       markSaved();
       return isPosting
         ? postStockDocument(documentId, confirmedLevels)
@@ -80,8 +84,7 @@ export function useStockDraft(document) {
   );
 
   async function submitDocument(options) {
-    if (isNew && !(await selectSaveTarget(draft, { canUpdateRecord: true }))) return;
-    submission.mutate(options);
+    if (await selectSaveTarget(draft)) submission.mutate(options);
   }
 
   const actions = useMemo(

@@ -18,7 +18,8 @@ export default function SupplierSheet({ supplier, initialValues, onSave, onClose
       ? getInitialValues({ ...EMPTY_SUPPLIER, isArchived: false }, supplier)
       : getInitialValues(EMPTY_SUPPLIER, initialValues),
     validationSchema: supplierSchema,
-    onSubmit: async (values, changes) => onSave(await saveSupplier(values, changes)),
+    onSubmit: async (values, changes, attempt) =>
+      onSave(await saveSupplier(values, changes, attempt)),
   });
   return (
     <FormSheet

@@ -38,8 +38,8 @@ export default function PayableForm({ payable, stockDocument }) {
     isOnlineCreate: !payable,
     initialValues: buildFormValues(fields, isVatExempt),
     validationSchema: payableSchema,
-    onSubmit: (values, changes, draftState) =>
-      savePayable(buildRequestBody(values), buildRequestBody(changes), draftState),
+    onSubmit: (values, changes, attempt) =>
+      savePayable(buildRequestBody(values), buildRequestBody(changes), attempt),
   });
   const duplicateId = form.submitError?.details?.payableId;
   const footer = duplicateId && (

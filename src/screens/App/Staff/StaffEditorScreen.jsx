@@ -29,8 +29,8 @@ function NewUserForm({ navigation }) {
   const form = useForm({
     initialValues: { ...EMPTY_USER, access: 'invitation', password: '' },
     validationSchema: createNewUserSchema(isInvitation),
-    onSubmit: ({ access, password, ...values }) =>
-      saveUser(isInvitation(access) ? values : { ...values, password }),
+    onSubmit: ({ access, password, ...values }, changes, attempt) =>
+      saveUser(isInvitation(access) ? values : { ...values, password }, changes, attempt),
   });
   const sendsInvitation = isInvitation(form.values.access);
 

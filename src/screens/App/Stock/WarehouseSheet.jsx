@@ -22,8 +22,12 @@ export default function WarehouseSheet({ warehouse, onClose }) {
   const form = useForm({
     initialValues: getInitialValues(EMPTY_WAREHOUSE, warehouse),
     validationSchema: warehouseSchema,
-    async onSubmit(values, changes) {
-      await saveWarehouse(clearTechnician(omit(values, 'isArchived')), clearTechnician(changes));
+    async onSubmit(values, changes, attempt) {
+      await saveWarehouse(
+        clearTechnician(omit(values, 'isArchived')),
+        clearTechnician(changes),
+        attempt,
+      );
       showSnackbar(t('warehouses.saved'));
     },
   });

@@ -57,9 +57,9 @@ export default function CorrectionForm({ invoice }) {
     isOnlineCreate: !correctsId,
     initialValues,
     validationSchema: createCorrectionSchema(invoice),
-    onSubmit: ({ values, draftState, isIssuing }) =>
+    onSubmit: ({ values, attempt, isIssuing }) =>
       submitCorrection({
-        ...draftState,
+        attempt,
         fields: buildCorrectionFields(values, baseType),
         isIssuing,
       }),

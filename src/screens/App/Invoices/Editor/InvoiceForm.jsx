@@ -76,9 +76,9 @@ export default function InvoiceForm({ type, customer, draft, billing }) {
     isOnlineCreate: !draft,
     initialValues,
     validationSchema: INVOICE_SCHEMAS[type],
-    onSubmit: ({ values, changedValues, draftState, isIssuing }) =>
+    onSubmit: ({ values, changedValues, attempt, isIssuing }) =>
       submitInvoice({
-        ...draftState,
+        attempt,
         fields: buildInvoiceFields(values, kind),
         changedFields: buildInvoiceFields(changedValues, kind),
         isIssuing,

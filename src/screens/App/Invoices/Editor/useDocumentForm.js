@@ -4,7 +4,7 @@ import { useDraftForm } from '../../../../hooks/common/useDraft';
 
 /**
  * `useDraftForm` for a document that `submitOnce` issues and `saveDraft` only saves.
- * `onSubmit` gets `{ values, changedValues, draftState, isIssuing }`. `missingData` holds the
+ * `onSubmit` gets `{ values, changedValues, attempt, isIssuing }`. `missingData` holds the
  * details of a `missing_invoice_data` refusal until it is cleared.
  */
 export function useDocumentForm({ onSubmit, ...formOptions }) {
@@ -12,12 +12,12 @@ export function useDocumentForm({ onSubmit, ...formOptions }) {
   const [missingData, setMissingData] = useState(null);
   const form = useDraftForm({
     ...formOptions,
-    async onSubmit(values, changedValues, draftState) {
+    async onSubmit(values, changedValues, attempt) {
       try {
         return await onSubmit({
           values,
           changedValues,
-          draftState,
+          attempt,
           isIssuing: isIssuingRef.current,
         });
       } catch (error) {
