@@ -76,12 +76,12 @@ def get_allowance_period(
 ) -> Period:
     """Return the days of `usage`, without those of a counter that this one replaces.
 
-    It replaces a counter whose price had ended by its first reading. One fee covers both of them.
+    It replaces a counter whose included units had ended by its first reading. One fee covers both.
     """
     first_reading_date = get_first_reading_date(history, usage)
     exchange_dates = (
         price.date_to + ONE_DAY
-        for price in list_final_prices(contract_prices)
+        for price in list_final_prices([item for item in contract_prices if item.included_units])
         if price.counter_id != usage.counter_id and price.date_to <= first_reading_date
     )
     return Period(max([usage.date_from, *exchange_dates]), usage.date_to)
@@ -133,10 +133,13 @@ def calculate_counter_charges(
 ) -> CounterCharges:
     """Usage takes the prices of the month in which `period` ends."""
     first_priced_day = max(period.date_from, get_month_start(period.date_to))
+    month_prices = [
+        price
+        for price in prices
+        if price.date_to >= first_priced_day and price.date_from <= period.date_to
+    ]
     charges = CounterCharges()
-    for price in prices:
-        if price.date_to < first_priced_day or price.date_from > period.date_to:
-            continue
+    for price in list_final_prices(month_prices):
         price_charges = calculate_price_charges(period, histories[price.counter_id], price, prices)
         charges.usages.extend(price_charges.usages)
         charges.missing_readings.extend(price_charges.missing_readings)

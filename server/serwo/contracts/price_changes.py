@@ -5,11 +5,8 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from serwo.contracts.counter_prices import (
-    build_counter_terms,
-    fetch_counter_prices,
-    store_counter_terms,
-)
+from serwo.contracts.counter_changes import store_counter_changes
+from serwo.contracts.counter_prices import build_counter_terms, fetch_counter_prices
 from serwo.contracts.coverage import fetch_listed_device_ids, is_device_covered
 from serwo.contracts.models import Contract
 from serwo.contracts.past_fees import FEE_FIELDS, store_fee_values
@@ -63,7 +60,7 @@ def store_prices(
     if fee_values := {key: value for key, value in prices.items() if isinstance(key, str)}:
         store_fee_values(session, contract, fee_values, date_from=date_from)
     if terms := {key: value for key, value in prices.items() if isinstance(key, UUID)}:
-        store_counter_terms(
+        store_counter_changes(
             session, contract, terms, date_from=date_from, is_correction=is_correction
         )
     months = find_change_months(fetch_price_history(session, contract))

@@ -95,6 +95,18 @@ def test_added_counter_bills_no_earlier_usage(client, device):
     assert read_skip_codes(run_billing(client, "2026-03")) == ["missing_readings"]
 
 
+def test_price_correction_bills_no_usage_from_before_counter_was_added(client, device):
+    contract = create_contract(client, {"id": device["customerId"]})
+    create_reading(client, device, 50_000, "2026-04-01")
+    create_reading(client, device, 52_000, "2026-04-30")
+    price = build_counter_price(device)
+    update_contract(client, contract, counterPrices=[price], pricesFrom="2026-04-01")
+
+    update_contract(client, contract, counterPrices=[price | {"unitNet": "0.04"}], pricesFrom=None)
+
+    assert bill_totals(client, "2026-04") == ["540.00"]
+
+
 def test_extension_adds_rest_of_billed_month_to_next_invoice(client):
     contract = create_contract(client, end="2026-02-14")
     bill_month(client, "2026-02")

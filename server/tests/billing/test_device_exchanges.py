@@ -18,6 +18,12 @@ def exchange_device(client, contract, device, new_device, day):
     update_contract(client, contract, counterPrices=prices, pricesFrom=f"{day[:7]}-01")
 
 
+def return_device(client, contract, device, substitute, day):
+    create_reading(client, substitute, 600, day)
+    prices = [build_counter_price(device)]
+    update_contract(client, contract, counterPrices=prices, pricesFrom=f"{day[:7]}-01")
+
+
 def bill_allowances(client, month):
     return [usage["allowance"] for usage in bill_month(client, month)["usages"]]
 
@@ -76,3 +82,65 @@ def test_price_change_of_other_device_is_not_exchange(client, device, new_device
     create_reading(client, device, 12_000, "2026-02-28")
 
     assert bill_allowances(client, "2026-02") == [2000, 1032]
+
+
+def test_substitute_shares_included_units_with_returned_device(
+    client, contract, device, new_device
+):
+    create_reading(client, device, 11_000, "2026-01-31")
+    exchange_device(client, contract, device, new_device, "2026-02-07")
+    return_device(client, contract, device, new_device, "2026-02-14")
+    create_reading(client, device, 12_500, "2026-02-28")
+
+    usages = bill_month(client, "2026-02")["usages"]
+
+    assert [(item["unitCount"], item["allowance"]) for item in usages] == [(1500, 750), (600, 250)]
+
+
+@pytest.mark.parametrize(
+    ("exchange_day", "return_day", "month_end", "expected"),
+    [
+        ("2026-01-10", "2026-01-20", "2026-01-31", [677, 323]),
+        ("2026-01-31", "2026-02-14", "2026-02-28", [500, 500]),
+        ("2026-01-28", "2026-02-14", "2026-02-28", [500, 97 + 500]),
+    ],
+    ids=["first_month", "from_month_start", "from_previous_month"],
+)
+def test_returned_device_has_no_included_units_on_days_of_substitute(
+    client, contract, device, new_device, exchange_day, return_day, month_end, expected
+):
+    exchange_device(client, contract, device, new_device, exchange_day)
+    return_device(client, contract, device, new_device, return_day)
+    create_reading(client, device, 12_500, month_end)
+
+    assert bill_allowances(client, month_end[:7]) == expected
+
+
+def test_month_after_return_has_all_included_units(client, contract, device, new_device):
+    exchange_device(client, contract, device, new_device, "2026-01-10")
+    return_device(client, contract, device, new_device, "2026-01-20")
+    create_reading(client, device, 12_500, "2026-01-31")
+    create_reading(client, device, 14_000, "2026-02-28")
+
+    assert bill_allowances(client, "2026-02") == [1000]
+
+
+def test_second_substitution_keeps_days_of_first(client, contract, device, new_device):
+    other_substitute = create_device(client, {"id": device["customerId"]})
+    exchange_device(client, contract, device, new_device, "2026-01-05")
+    return_device(client, contract, device, new_device, "2026-01-10")
+    exchange_device(client, contract, device, other_substitute, "2026-01-15")
+    return_device(client, contract, device, other_substitute, "2026-01-25")
+    create_reading(client, device, 12_500, "2026-01-31")
+
+    assert bill_allowances(client, "2026-01") == [516, 161, 323]
+
+
+def test_former_device_in_use_before_removal_is_addition(client, contract, device, new_device):
+    exchange_device(client, contract, device, new_device, "2026-01-14")
+    create_reading(client, new_device, 500, "2026-03-31")
+    create_reading(client, device, 12_000, "2026-04-03")
+    return_device(client, contract, device, new_device, "2026-04-15")
+    create_reading(client, device, 12_500, "2026-04-30")
+
+    assert bill_allowances(client, "2026-04") == [1000, 500]
