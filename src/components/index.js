@@ -74,6 +74,7 @@ export { default as Form } from './organisms/forms/Form';
 export { default as FormBody } from './organisms/forms/FormBody';
 export { default as FormScreen } from './organisms/forms/FormScreen';
 export { default as FormSheet } from './organisms/forms/FormSheet';
+export { default as ObsoleteDraftNotice } from './organisms/forms/ObsoleteDraftNotice';
 export { default as InvoiceRow } from './organisms/invoices/InvoiceRow';
 export { default as InvoiceTypeSheet } from './organisms/invoices/InvoiceTypeSheet';
 export { default as PricedLineSheet } from './organisms/invoices/PricedLineSheet';

@@ -6,15 +6,16 @@ const FORMAT_VERSION = 1;
  * @typedef {object} Draft
  * @property {object} values
  * @property {string} [recordId] The id of the record that saving `values` creates.
- * @property {string} [baseline] The serialized server values that the form opened with.
+ * @property {object} [baseValues] The saved record's values, of which `values` are an edit.
+ * @property {object} [conflictingValues] Earlier edits that the user can still choose to restore.
  * @property {boolean} [wasSubmitted] Whether a submit has started, so that the record may exist.
  * @property {?string} [submittedHash] The serialized values of those submits; null if they differ.
  */
 
-/** A stock document's draft with `values.documentId` does not record whether it was submitted. */
+/** A stock document's `{ documentId, draft }` does not record whether it was submitted. */
 function migrateDraft(draft) {
-  const recordId = draft.values.documentId;
-  return recordId ? { ...draft, recordId, wasSubmitted: true } : draft;
+  const { documentId, draft: values } = draft.values;
+  return documentId ? { values, recordId: documentId, wasSubmitted: true } : draft;
 }
 
 /** Restores one user's drafts: input that is not saved yet, and must outlive the process. */

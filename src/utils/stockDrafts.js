@@ -8,6 +8,7 @@ import { ApiError } from '../services/api/errors';
 import { getAvailableQuantity } from './stock';
 
 const DOCUMENT_FIELDS = ['warehouseId', 'targetWarehouseId', 'referenceNumber', 'note'];
+const LINE_FIELDS = ['id', 'productId', 'sku', 'name', 'unit', 'qty'];
 const TYPE_LINE_FIELDS = { PZ: ['unitCost'], WZ: [], MM: [], INW: ['bookQty'] };
 
 /** `document` is a saved draft, or the `type`, warehouses and `lines` of a new one. */
@@ -18,7 +19,7 @@ export function createDraft(document) {
     type,
     supplier: supplierId ? { id: supplierId, name: supplierName } : null,
     customer: customerId ? { id: customerId, name: customerName } : null,
-    lines,
+    lines: lines.map((line) => pick(line, [...LINE_FIELDS, ...TYPE_LINE_FIELDS[type]])),
   };
 }
 

@@ -5,12 +5,14 @@ import {
   navigate,
   pressControl,
   restartApp,
+  selectOption,
   server,
   waitForLiveUpdates,
 } from '../support/app';
-import { openOrderTab, openRoute, waitForNoDrafts } from '../support/drafts';
+import { openOrderTab, openRoute, storeDraft, waitForNoDrafts } from '../support/drafts';
 import { drawSignature, SIGNATURE_PATH } from '../support/orders';
 import { addCustomer, addOrder, buildOrderLine } from '../support/records';
+import { waitForRequestBodies } from '../support/requests';
 import { addProduct, addWarehouse } from '../support/stock';
 import { waitForCachedText } from '../support/storage';
 
@@ -54,6 +56,25 @@ test.each([
   await navigate('OrderEditor', { customer, ...buildParams() });
 
   expect(await screen.findByLabelText('Fault description')).toHaveDisplayValue('');
+});
+
+test("a demoted user's restored order is assigned to that user", async () => {
+  const params = { customer: addCustomer() };
+  const { adapters, restartOnRoute } = await openRoute('office', 'OrderEditor', params);
+  await fillField('Fault description', 'Typed text');
+  await waitForLiveUpdates();
+  await selectOption('Technician', server.users.technician.name);
+  server.users.office.role = 'technician';
+  server.accessTokens.clear();
+  await restartApp(adapters);
+  await screen.findByRole('tab', { name: 'Stock' });
+
+  await restartOnRoute();
+  await pressControl('Create order');
+
+  expect(await waitForRequestBodies('create_order')).toMatchObject([
+    { fault: 'Typed text', technicianId: server.users.office.id },
+  ]);
 });
 
 describe('a typed note', () => {
@@ -107,18 +128,6 @@ describe('a typed note', () => {
     expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Gate code 1234')).toBeOnTheScreen();
   });
-});
-
-test('work performed is restored after termination and sent without a further edit', async () => {
-  const order = addOrder();
-  const { restartOnRoute } = await openOrderTab(order, 'Work');
-  await pressControl('Describe');
-  await fillField('What was done', 'Replaced the roller');
-
-  await restartOnRoute();
-  await pressControl('Save');
-
-  await waitFor(() => expect(order.workPerformed).toBe('Replaced the roller'));
 });
 
 describe('a drawn signature', () => {
@@ -204,11 +213,7 @@ describe('a stock document', () => {
     const draft = { type: 'WZ', warehouseId: addWarehouse().id, note: 'Typed text', lines };
     const documentId = crypto.randomUUID();
     const { adapters } = await openRoute('owner');
-    const { user, company } = JSON.parse(await adapters.keyValueStorage.getItem('profile'));
-    await adapters.keyValueStorage.setItem(
-      `user:${company.id}:${user.id}:draft:stockDocument:WZ`,
-      JSON.stringify({ version: 1, values: { documentId, draft } }),
-    );
+    await storeDraft(adapters, 'stockDocument:WZ', { values: { documentId, draft } });
 
     await restartApp(adapters);
     await navigate('StockDocumentEditor', { type: 'WZ' });

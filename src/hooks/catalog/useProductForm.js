@@ -16,6 +16,8 @@ const EMPTY_PRODUCT = {
   isSplitPayment: false,
 };
 
+const MERGE_RULES = { linkedFields: [['unit', 'priceNet', 'vatRate']] };
+
 /** The form that edits `product`, or creates one from `initialValues`. */
 export function useProductForm({ product, initialValues, draftKey, onSave }) {
   const vatRate = useCompany().defaultVatRate;
@@ -23,6 +25,7 @@ export function useProductForm({ product, initialValues, draftKey, onSave }) {
   return useDraftForm({
     draftKey,
     hasServerValues: Boolean(product),
+    mergeRules: MERGE_RULES,
     isOnlineCreate: !product,
     initialValues: {
       ...getInitialValues({ ...EMPTY_PRODUCT, vatRate }, product ?? initialValues),

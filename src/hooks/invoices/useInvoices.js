@@ -8,6 +8,11 @@ export function getInvoiceQueryKey(invoiceId) {
   return ['invoice', 'detail', invoiceId];
 }
 
+/** The key of the unsaved edit of a draft document. */
+export function getInvoiceDraftKey(invoice) {
+  return `invoice:${invoice.id}`;
+}
+
 export function useInvoiceList(filters) {
   return usePagedList({
     entity: 'invoice',

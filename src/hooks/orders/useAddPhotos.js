@@ -56,7 +56,7 @@ export function useAddPhotos(order, stage) {
 /** Queues the photo of a camera that was open when Android terminated the app. */
 export function usePendingPhotoRecovery() {
   const { t } = useTranslation('sync');
-  const { restoredDraft: target } = useDraft(TARGET_DRAFT_KEY);
+  const { restoredValues: target } = useDraft(TARGET_DRAFT_KEY);
   const { mutate: recoverPhotos } = useQueuePhotos({
     ...target,
     getAssets: getPendingPhotos,

@@ -20,8 +20,10 @@ import { useDraft } from '../common/useDraft';
 import { useSubmitAttempts } from '../common/useSubmitAttempts';
 import { useStockDocumentMutation } from './useStockDocuments';
 
+const MERGE_RULES = { linkedFields: [['warehouseId', 'targetWarehouseId', 'lines']] };
+
 /** A new document that opens with lines comes from a shortage, and must not restore other lines. */
-function getDraftKey({ id, type, lines }) {
+export function getStockDraftKey({ id, type, lines }) {
   return id || !lines ? `stockDocument:${id ?? type}` : null;
 }
 
@@ -31,28 +33,30 @@ function getDraftKey({ id, type, lines }) {
  * `submitDocument({ isPosting, confirmedLevels })` saves the draft and optionally posts it.
  */
 export function useStockDraft(document) {
-  const { restoredDraft, isRestored, wasSubmitted, storeDraft, restoredAttempt, storeAttempt } =
-    useDraft(getDraftKey(document));
   const isNew = !document.id;
+  const [savedDraft, setSavedDraft] = useState(() => createDraft(document));
+  const storedDraft = useDraft(
+    getStockDraftKey(document),
+    isNew ? undefined : savedDraft,
+    MERGE_RULES,
+  );
+  const { isRestored, restoredValues, storeDraft, restoredAttempt, storeAttempt } = storedDraft;
   const { selectSaveTarget, runAttempt } = useSubmitAttempts({
     restoredAttempt,
     storeAttempt,
     isOnlineCreate: isNew,
   });
-  const [savedDraft, setSavedDraft] = useState(() => createDraft(document));
   const [draft, setDraft] = useState(() =>
-    isRestored ? { ...savedDraft, ...restoredDraft.draft } : savedDraft,
+    isRestored ? { ...savedDraft, ...restoredValues } : savedDraft,
   );
   const isDirty = draft !== savedDraft;
   const createdIdRef = useRef(null);
   // The fields that the server is known to hold; null until the document is known to exist.
   const savedFieldsRef = useRef(null);
 
-  // An edit stores only its changes, so restoring it cannot undo a colleague's other changes.
   useEffect(() => {
-    const storedFields = isNew ? draft : getChangedFields(draft, savedDraft);
-    storeDraft(isDirty ? { draft: storedFields } : null);
-  }, [storeDraft, isNew, isDirty, draft, savedDraft]);
+    storeDraft(isDirty ? draft : null);
+  }, [storeDraft, isDirty, draft]);
 
   // A request whose response is lost may have been applied, so its fields count as unknown.
   async function saveDraft(documentId, isRetry) {
@@ -100,8 +104,8 @@ export function useStockDraft(document) {
   return {
     draft,
     isDirty,
-    isRestored,
-    wasSubmitted,
+    restoration: storedDraft.restoration,
+    restoreConflictingValues: () => actions.changeFields(storedDraft.takeConflictingValues()),
     actions,
     submission,
     submitDocument,

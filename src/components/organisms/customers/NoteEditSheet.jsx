@@ -25,7 +25,7 @@ export default function NoteEditSheet({ noteId, text, onClose }) {
       submitLabel={t('notes.save')}
       onClose={onClose}
     >
-      {form.isRestored && <RestoredDraftNotice />}
+      <RestoredDraftNotice form={form} />
       <TextField name="text" multiline autoFocus label={t('notes.text')} />
     </FormSheet>
   );

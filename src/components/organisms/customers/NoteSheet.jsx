@@ -26,7 +26,7 @@ export default function NoteSheet({ customer, order, onClose }) {
       submitLabel={t('notes.save')}
       onClose={onClose}
     >
-      {form.isRestored && <RestoredDraftNotice wasSubmitted={form.wasSubmitted} />}
+      <RestoredDraftNotice form={form} />
       <TextField name="text" multiline autoFocus label={t('notes.text')} />
     </FormSheet>
   );

@@ -43,7 +43,7 @@ export default function FormScreen({
         needsConnection={needsConnection}
         footer={footer}
       >
-        {form.isRestored && <RestoredDraftNotice wasSubmitted={form.wasSubmitted} />}
+        <RestoredDraftNotice form={form} />
         {children}
       </FormBody>
     </Screen>

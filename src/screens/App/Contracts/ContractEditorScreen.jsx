@@ -24,12 +24,21 @@ import CounterPricesField from './CounterPricesField';
 import CoveredDevicesField from './CoveredDevicesField';
 import PricesFromField from './PricesFromField';
 
+const MERGE_RULES = {
+  linkedFields: [
+    ['start', 'end'],
+    ['includedVisits', 'visitPeriod'],
+    ['monthlyNet', 'vatRate', 'devices', 'counterPrices', 'pricesFrom'],
+  ],
+};
+
 function ContractForm({ contract, initialCustomer = null, ...screenProps }) {
   const { t } = useTranslation('contracts');
   const { defaultVatRate } = useCompany();
   const form = useDraftForm({
     draftKey: contract ? `contract:${contract.id}` : ['newContract', initialCustomer?.id].join(':'),
     hasServerValues: Boolean(contract),
+    mergeRules: MERGE_RULES,
     isOnlineCreate: !contract,
     initialValues: {
       ...getInitialValues({ ...EMPTY_CONTRACT, start: getToday() }, contract),

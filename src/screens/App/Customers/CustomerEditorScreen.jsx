@@ -6,11 +6,14 @@ import { useCustomer, useCustomerWrites } from '../../../hooks/customers/useCust
 import { getInitialValues } from '../../../utils/formValues';
 import { customerSchema, EMPTY_CUSTOMER } from '../../../validation/customers';
 
+const MERGE_RULES = { linkedFields: [['address', 'postalCode', 'city']] };
+
 function CustomerForm({ customer, onSubmit, ...screenProps }) {
   const { t } = useTranslation('customers');
   const form = useDraftForm({
     draftKey: customer ? `customer:${customer.id}` : 'newCustomer',
     hasServerValues: Boolean(customer),
+    mergeRules: MERGE_RULES,
     initialValues: getInitialValues(EMPTY_CUSTOMER, customer),
     validationSchema: customerSchema,
     onSubmit,

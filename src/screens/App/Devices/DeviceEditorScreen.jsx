@@ -8,6 +8,8 @@ import { getInitialValues } from '../../../utils/formValues';
 import { deviceSchema, EMPTY_DEVICE, newDeviceSchema } from '../../../validation/devices';
 import ServiceFields from './ServiceFields';
 
+const MERGE_RULES = { linkedFields: [['serviceIntervalMonths', 'nextServiceDate']] };
+
 function NewDeviceForm({ initialCustomer = null, serial = '' }) {
   const { t } = useTranslation('devices');
   const navigation = useNavigation();
@@ -40,6 +42,7 @@ function EditDeviceForm({ device }) {
   const form = useDraftForm({
     draftKey: `device:${device.id}`,
     hasServerValues: true,
+    mergeRules: MERGE_RULES,
     initialValues: getInitialValues(EMPTY_DEVICE, device),
     validationSchema: deviceSchema,
     onSubmit: (_values, changes) => updateDevice(device, changes),

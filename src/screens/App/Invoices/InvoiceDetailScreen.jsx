@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { PaymentList, QueryBoundary, Screen, ScrollContent } from '../../../components';
+import {
+  ObsoleteDraftNotice,
+  PaymentList,
+  QueryBoundary,
+  Screen,
+  ScrollContent,
+} from '../../../components';
 import { useDisclosure } from '../../../hooks/common/useDisclosure';
-import { useInvoice } from '../../../hooks/invoices/useInvoices';
+import { getInvoiceDraftKey, useInvoice } from '../../../hooks/invoices/useInvoices';
 import { formatDate } from '../../../utils/dates';
 import { getInvoiceKind } from '../../../utils/invoices';
 import { joinDetails } from '../../../utils/text';
@@ -30,6 +36,12 @@ function InvoiceDetail({ invoice }) {
       menuActions={Object.values(menuActions)}
     >
       <ScrollContent isRefreshable>
+        {invoice.status !== 'draft' && (
+          <ObsoleteDraftNotice
+            draftKey={getInvoiceDraftKey(invoice)}
+            text={t('sync:unrestored.issued')}
+          />
+        )}
         <AmountCard invoice={invoice} />
         <ReferencesCard invoice={invoice} />
         {invoice.type === 'correction' && <CorrectionCard correction={invoice} />}

@@ -22,11 +22,11 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
   const navigation = useNavigation();
   const { isDemo } = useCompany();
   const draftKey = ['newMessage', customer.id, orderId, deviceId, initialTemplateKey].join(':');
-  const { restoredDraft, isRestored, storeDraft } = useDraft(draftKey);
+  const { restoredValues, isRestored, restoration, storeDraft } = useDraft(draftKey);
   const { sendMessage, findMessageId, getFallbackReason } = useSendMessage({
     customer,
     orderId,
-    restoredMessage: restoredDraft,
+    restoredMessage: restoredValues,
   });
   const form = useForm({
     initialValues: {
@@ -34,7 +34,7 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
       subject: '',
       body: '',
     },
-    restoredValues: restoredDraft?.fields,
+    restoredValues: restoredValues?.fields,
     validationSchema: messageSchema,
     onSubmit: sendMessage,
   });
@@ -69,7 +69,7 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
       form={{
         ...form,
         dirty: selection.hasTypedText,
-        isRestored,
+        restoration,
         discardDraft: () => storeDraft(null),
       }}
       title={t('new')}

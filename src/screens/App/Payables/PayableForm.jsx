@@ -21,6 +21,14 @@ import VatFields from './VatFields';
 
 const DEFAULT_CATEGORY_KEYS = ['parts', 'fuel', 'rent', 'utilities', 'tools', 'services'];
 
+const MERGE_RULES = {
+  linkedFields: [
+    ['supplier', 'docNumber', 'ksefNumber', 'ksefMarker'],
+    ['gross', 'vatAmounts', 'deductionPct'],
+    ['issueDate', 'dueDate', 'receivedDate', 'requestedDeductionDate'],
+  ],
+};
+
 /** Edits `payable`, or creates one, which starts from `stockDocument` if that is given. */
 export default function PayableForm({ payable, stockDocument }) {
   const { t } = useTranslation('payments');
@@ -35,6 +43,7 @@ export default function PayableForm({ payable, stockDocument }) {
   const form = useDraftForm({
     draftKey: payable ? `payable:${payable.id}` : ['newPayable', stockDocument?.id].join(':'),
     hasServerValues: Boolean(payable),
+    mergeRules: MERGE_RULES,
     isOnlineCreate: !payable,
     initialValues: buildFormValues(fields, isVatExempt),
     validationSchema: payableSchema,

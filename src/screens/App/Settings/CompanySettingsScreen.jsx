@@ -20,6 +20,13 @@ const CHOICE_FIELDS = [
   'hasCashRegister',
 ];
 
+const MERGE_RULES = {
+  linkedFields: [
+    ['street', 'buildingNumber', 'unitNumber', 'postalCode', 'city'],
+    ['vatFiling', 'vatExemptionBasis', 'defaultVatRate'],
+  ],
+};
+
 function getFormValues(company) {
   const { phone, ownerBirthDate, bankAccount } = company;
   return {
@@ -44,6 +51,7 @@ export default function CompanySettingsScreen({ route }) {
   const form = useDraftForm({
     draftKey: 'company',
     hasServerValues: true,
+    mergeRules: MERGE_RULES,
     initialValues,
     validationSchema: companySchema,
     onSubmit: (_values, changes) => companyUpdate.mutateAsync(changes),

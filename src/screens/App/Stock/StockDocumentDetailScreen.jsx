@@ -8,6 +8,7 @@ import {
   CardList,
   Column,
   LineRow,
+  ObsoleteDraftNotice,
   QueryBoundary,
   Screen,
   Section,
@@ -19,6 +20,7 @@ import {
   usePostStockDocument,
   useStockDocument,
 } from '../../../hooks/stock/useStockDocuments';
+import { getStockDraftKey } from '../../../hooks/stock/useStockDraft';
 import { confirmDeletion, showError, showSnackbar } from '../../../stores/feedbackStore';
 import { useHasRole } from '../../../stores/sessionStore';
 import { formatUnitQuantity } from '../../../utils/stock';
@@ -107,6 +109,12 @@ function DocumentDetail({ document }) {
         list={{ items: lines }}
         header={
           <>
+            {!isDraft && (
+              <ObsoleteDraftNotice
+                draftKey={getStockDraftKey(document)}
+                text={t('sync:unrestored.posted')}
+              />
+            )}
             <DocumentSummary document={document} />
             <Section title={t('items')} />
           </>

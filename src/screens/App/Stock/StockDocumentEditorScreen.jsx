@@ -29,16 +29,8 @@ function DocumentEditor({ document, opensDetail }) {
   const { t } = useTranslation('stock');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const {
-    draft,
-    isDirty,
-    isRestored,
-    wasSubmitted,
-    actions,
-    submission,
-    submitDocument,
-    discardDraft,
-  } = useStockDraft(document);
+  const editor = useStockDraft(document);
+  const { draft, isDirty, actions, submission, submitDocument, discardDraft } = editor;
   const isBusy = submission.isPending || submission.isSuccess;
   const isPosting = submission.variables?.isPosting;
   const lacksTarget = draft.type === 'MM' && !draft.targetWarehouseId;
@@ -68,7 +60,7 @@ function DocumentEditor({ document, opensDetail }) {
     >
       <Column fill style={{ pointerEvents: isBusy ? 'none' : 'auto' }}>
         <DraftLines draft={draft} actions={actions}>
-          {isRestored && <RestoredDraftNotice wasSubmitted={wasSubmitted} />}
+          <RestoredDraftNotice form={editor} />
           {lacksTarget && <Notice tone="amber" text={t('needsSecondWarehouse')} />}
           <DraftDetails draft={draft} onChange={actions.changeFields} />
         </DraftLines>

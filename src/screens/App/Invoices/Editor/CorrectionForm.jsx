@@ -10,6 +10,7 @@ import {
   TextField,
   Totals,
 } from '../../../../components';
+import { getInvoiceDraftKey } from '../../../../hooks/invoices/useInvoices';
 import { useSubmitCorrection } from '../../../../hooks/invoices/useSubmitInvoice';
 import { formatMoney } from '../../../../utils/formatNumbers';
 import { joinDetails } from '../../../../utils/text';
@@ -25,6 +26,11 @@ import LinesField from './LinesField';
 import { useDocumentForm } from './useDocumentForm';
 
 const REASON_KEYS = ['return', 'discount', 'mistake', 'buyer'];
+
+const MERGE_RULES = {
+  amountFields: ['lines', 'advanceGross', 'isErrorCorrection'],
+  linkedFields: [['correctsBuyer', 'buyer']],
+};
 
 function BuyerFields() {
   const { t } = useTranslation('invoices');
@@ -52,8 +58,9 @@ export default function CorrectionForm({ invoice }) {
   });
   const [initialValues] = useState(() => getCorrectionValues(invoice));
   const form = useDocumentForm({
-    draftKey: `correction:${invoice.id}`,
+    draftKey: correctsId ? getInvoiceDraftKey(invoice) : `newCorrection:${invoice.id}`,
     hasServerValues: true,
+    mergeRules: MERGE_RULES,
     isOnlineCreate: !correctsId,
     initialValues,
     validationSchema: createCorrectionSchema(invoice),

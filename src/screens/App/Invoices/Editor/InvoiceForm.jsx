@@ -10,6 +10,7 @@ import {
   Totals,
 } from '../../../../components';
 import { PRICE_MODES } from '../../../../constants/pricing';
+import { getInvoiceDraftKey } from '../../../../hooks/invoices/useInvoices';
 import { useSubmitInvoice } from '../../../../hooks/invoices/useSubmitInvoice';
 import { useCompany } from '../../../../stores/sessionStore';
 import { formatMoney } from '../../../../utils/formatNumbers';
@@ -26,6 +27,14 @@ import IssueDateField from './IssueDateField';
 import LinesField from './LinesField';
 import PaymentFields from './PaymentFields';
 import { useDocumentForm } from './useDocumentForm';
+
+const MERGE_RULES = {
+  amountFields: ['customer', 'priceMode', 'lines', 'advanceGross'],
+  linkedFields: [
+    ['paymentMethod', 'isPaidNow'],
+    ['issueDate', 'saleDate', 'dueDate'],
+  ],
+};
 
 function SaleFields({ priceMode, canChoosePriceMode, advances, totals }) {
   const { t } = useTranslation();
@@ -70,9 +79,10 @@ export default function InvoiceForm({ type, customer, draft, billing }) {
 
   const form = useDocumentForm({
     draftKey: draft
-      ? `invoice:${draft.id}`
+      ? getInvoiceDraftKey(draft)
       : ['newInvoice', type, billing?.orderId ?? customer?.id].join(':'),
     hasServerValues: Boolean(draft ?? billing),
+    mergeRules: MERGE_RULES,
     isOnlineCreate: !draft,
     initialValues,
     validationSchema: INVOICE_SCHEMAS[type],

@@ -50,7 +50,7 @@ export default function SignatureForm({ order, draftKey, onClose }) {
 
   return (
     <FormBody form={form} submitLabel={t('signature.save')}>
-      {form.isRestored && <RestoredDraftNotice />}
+      <RestoredDraftNotice form={form} />
       <Text>
         {t(isCovered(order) ? 'signature.coveredStatement' : 'signature.statement', {
           total: formatMoney(order.totalGross),

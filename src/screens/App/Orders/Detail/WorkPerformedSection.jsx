@@ -4,26 +4,20 @@ import {
   Card,
   EmptyCard,
   FormSheet,
+  Notice,
   RestoredDraftNotice,
   Section,
   Text,
   TextField,
 } from '../../../../components';
 import { useDisclosure } from '../../../../hooks/common/useDisclosure';
-import { useDraft, useDraftForm } from '../../../../hooks/common/useDraft';
-import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
+import { useDraft } from '../../../../hooks/common/useDraft';
+import { useWorkPerformedForm } from '../../../../hooks/orders/useWorkPerformedForm';
 import { canEditFields } from '../../../../utils/orders';
-import { workPerformedSchema } from '../../../../validation/orders';
 
 function WorkPerformedSheet({ order, draftKey, onClose }) {
   const { t } = useTranslation('orders');
-  const { updateOrder } = useOrderWrites(order);
-  const form = useDraftForm({
-    draftKey,
-    initialValues: { workPerformed: order.workPerformed ?? '' },
-    validationSchema: workPerformedSchema,
-    onSubmit: (_values, changes) => updateOrder(changes),
-  });
+  const form = useWorkPerformedForm(order, draftKey);
   return (
     <FormSheet
       form={form}
@@ -31,7 +25,11 @@ function WorkPerformedSheet({ order, draftKey, onClose }) {
       subtitle={t('workPerformed.visibility')}
       onClose={onClose}
     >
-      {form.isRestored && <RestoredDraftNotice />}
+      {form.values.isMerged ? (
+        <Notice tone="amber" icon="alert-outline" text={t('sync:workPerformedMerged')} />
+      ) : (
+        <RestoredDraftNotice form={form} />
+      )}
       <TextField name="workPerformed" multiline autoFocus label={t('workPerformed.label')} />
     </FormSheet>
   );

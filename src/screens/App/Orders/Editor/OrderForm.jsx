@@ -19,6 +19,12 @@ import DeviceChoiceField from './DeviceChoiceField';
 import DueDateField from './DueDateField';
 import OptionalFields from './OptionalFields';
 
+const LINKED_FIELDS = [
+  ['device', 'coverage', 'contractId', 'isInspection'],
+  ['location', 'siteAddress'],
+  ['scheduledAt', 'durationMinutes'],
+];
+
 export default function OrderForm({
   isNew,
   orderId,
@@ -34,6 +40,7 @@ export default function OrderForm({
   const form = useDraftForm({
     draftKey,
     hasServerValues: !isNew,
+    mergeRules: { linkedFields: LINKED_FIELDS, readOnlyFields: canAssign ? [] : ['technicianId'] },
     initialValues,
     validationSchema: orderSchema,
     onSubmit,
