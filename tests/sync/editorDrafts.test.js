@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ROUTE_SAMPLES } from '../platform/routeSamples';
 import { fillField, pressControl, server } from '../support/app';
+import { addContract, addCopier } from '../support/contracts';
 import { openOrderTab, openRoute, waitForNoDrafts } from '../support/drafts';
 import { addCustomer, addOrder } from '../support/records';
 import { listRequestBodies, waitForRequestBodies } from '../support/requests';
@@ -153,6 +154,18 @@ describe('a new product', () => {
     expect(productNames.sort()).toEqual(['Fuser', 'Roller']);
   });
 
+  test('whose create response was lost is not updated to another kind', async () => {
+    await restartAfterLostResponse();
+    await pressControl('Service', 'radio');
+    await fillField('Name', 'Cleaning');
+
+    await pressControl('Save product');
+    await pressControl('Update that entry');
+
+    await screen.findByText(/already saved with another type/);
+    expect(server.listRecords('/products')).toMatchObject([{ kind: 'part', name: 'Roller' }]);
+  });
+
   test('whose create response was lost is not sent if the user keeps editing', async () => {
     await restartAfterLostResponse();
     await typeOtherProduct();
@@ -206,6 +219,33 @@ test("a restored contract that names another customer does not change the first 
 
   await screen.findByText(/already saved for another customer/);
   expect(server.listRecords('/contracts')).toMatchObject([{ monthlyNet: '300' }]);
+});
+
+test('an edit of a message template after its reset is restored after termination', async () => {
+  const defaultTemplate = { key: 'ready_for_pickup', subject: 'Odbiór', body: 'Gotowe' };
+  let template = { ...defaultTemplate, body: 'Własny tekst', isCustomized: true };
+  server.setHandler('list_message_templates', () => [template]);
+  server.setHandler('reset_message_template', () => (template = defaultTemplate));
+  const app = await openRoute('owner', 'MessageTemplateEditor', { templateKey: template.key });
+  await pressControl('Restore the default text');
+  await pressControl('Restore');
+  await screen.findByDisplayValue('Gotowe');
+  await fillField('Text', 'Typed text');
+
+  await app.restartWithoutCache();
+
+  expect(await screen.findByLabelText('Text')).toHaveDisplayValue('Typed text');
+});
+
+test("a restored change of a contract's fee shows the month from which it applies", async () => {
+  const contractId = addContract(addCopier()).id;
+  const { restartOnRoute } = await openRoute('owner', 'ContractEditor', { contractId });
+  await fillField('Monthly fee, net', '350');
+
+  await restartOnRoute();
+
+  await screen.findByDisplayValue('350');
+  expect(screen.getByRole('combobox', { name: /apply from/ })).toBeOnTheScreen();
 });
 
 describe('a message', () => {

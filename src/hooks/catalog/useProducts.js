@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import omit from 'lodash/omit';
 import { useMemo } from 'react';
 
+import { ApiError } from '../../services/api/errors';
 import {
   createProduct,
   getProduct,
@@ -58,11 +59,20 @@ export function useProductUnits() {
   return useScreenQuery({ queryKey: ['product', 'units'], queryFn: listProductUnits }).data?.units;
 }
 
+/** A repeated create returns the first attempt's product, and no update changes `kind`. */
+async function createProductOfKind(values) {
+  const product = await createProduct(values);
+  if (product.kind !== values.kind) {
+    throw new ApiError(409, { code: 'product_saved_as_other_kind' });
+  }
+  return product;
+}
+
 export function useSaveProduct(product) {
   return useSaveRecord({
     entity: 'product',
     record: product,
-    createRecord: createProduct,
+    createRecord: createProductOfKind,
     updateRecord: (productId, changes) => updateProduct(productId, omit(changes, 'kind')),
   });
 }

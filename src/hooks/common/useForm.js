@@ -8,7 +8,8 @@ import { useSubmitAttempts } from './useSubmitAttempts';
  * Formik with the app's submit rules. `onSubmit(values, changedValues, attempt)` gets values cast
  * by `validationSchema`, and a `SubmitAttempt`. If it rejects, the input stays, `submitError` holds
  * the error, and a 422 shows at its fields. If it resolves, `submission.result` holds its result.
- * `restoredValues` are earlier edits of `initialValues`. `attemptOptions` go to `useSubmitAttempts`.
+ * `restoredValues` are earlier edits: the form's `initialValues` include them, and its
+ * `openingValues` do not. `attemptOptions` go to `useSubmitAttempts`.
  */
 export function useForm({
   initialValues,
@@ -64,5 +65,11 @@ export function useForm({
 
   const validationError =
     formik.submitCount > 0 && !formik.isValid ? { code: 'validation_failed' } : null;
-  return { ...formik, submitOnce, submission, submitError: serverError ?? validationError };
+  return {
+    ...formik,
+    openingValues,
+    submitOnce,
+    submission,
+    submitError: serverError ?? validationError,
+  };
 }

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import {
   listMessageTemplates,
@@ -10,8 +10,10 @@ import { useScreenQuery } from '../common/useScreenQuery';
 import { useServerMutation } from '../common/useServerMutation';
 import { useSyncRecords } from '../sync/useWriteQueue';
 
+const TEMPLATES_QUERY_KEY = ['messageTemplate', 'all'];
+
 export function useMessageTemplates() {
-  return useScreenQuery({ queryKey: ['messageTemplate', 'all'], queryFn: listMessageTemplates });
+  return useScreenQuery({ queryKey: TEMPLATES_QUERY_KEY, queryFn: listMessageTemplates });
 }
 
 /** A mutation that takes a template key. Its result is never cached, so an amount is current. */
@@ -34,8 +36,13 @@ export function useUpdateTemplate(templateKey) {
 }
 
 export function useResetTemplate(templateKey) {
+  const queryClient = useQueryClient();
   return useServerMutation({
     entities: ['messageTemplate'],
     mutationFn: () => resetMessageTemplate(templateKey),
+    onSuccess: (defaultTemplate) =>
+      queryClient.setQueryData(TEMPLATES_QUERY_KEY, (templates) =>
+        templates.map((template) => (template.key === templateKey ? defaultTemplate : template)),
+      ),
   });
 }

@@ -12,15 +12,15 @@ const MONTH_OFFSETS = [-1, 0, 1];
 /** Shows once a price is edited, and while the stored change is for this month or a later one. */
 export default function PricesFromField({ contract }) {
   const { t } = useTranslation('contracts');
-  const { values, initialValues } = useFormikContext();
-  const changedValues = getChangedFields(values, initialValues);
-  const hasRecentChange = contract.pricesFrom === initialValues.pricesFrom;
+  const { values, openingValues } = useFormikContext();
+  const changedValues = getChangedFields(values, openingValues);
+  const hasRecentChange = contract.pricesFrom === openingValues.pricesFrom;
   if (!hasRecentChange && !PRICE_FIELDS.some((name) => name in changedValues)) return null;
 
   const monthStarts = union(
     MONTH_OFFSETS.map((offset) => getMonthStart(offset)),
-    [initialValues.pricesFrom],
-  );
+    [openingValues.pricesFrom, values.pricesFrom],
+  ).filter(Boolean);
   return (
     <SelectField
       name="pricesFrom"

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -45,7 +45,7 @@ function ResetButton({ templateKey, onReset }) {
   );
 }
 
-function TemplateForm({ template }) {
+function TemplateForm({ template, onReset }) {
   const { t } = useTranslation('messages');
   const { mutateAsync: updateTemplate } = useUpdateTemplate(template.key);
   const form = useDraftForm({
@@ -79,9 +79,9 @@ function TemplateForm({ template }) {
       : label;
   }
 
-  function showDefaultText({ subject, body }) {
-    selectionsRef.current = {};
-    form.resetForm({ values: { subject, body } });
+  function showDefaultText() {
+    form.discardDraft();
+    onReset();
     showSnackbar(t('templates.resetDone'));
   }
 
@@ -131,9 +131,17 @@ function TemplateForm({ template }) {
 export default function TemplateEditorScreen({ route }) {
   const { t } = useTranslation('messages');
   const { templateKey } = route.params;
+  // A reset remounts the form, so that later input is an edit of the default text.
+  const [resetCount, setResetCount] = useState(0);
   return (
     <QueryBoundary query={useMessageTemplates()} screenTitle={t(`templates.names.${templateKey}`)}>
-      {(templates) => <TemplateForm template={templates.find(({ key }) => key === templateKey)} />}
+      {(templates) => (
+        <TemplateForm
+          key={resetCount}
+          template={templates.find(({ key }) => key === templateKey)}
+          onReset={() => setResetCount(resetCount + 1)}
+        />
+      )}
     </QueryBoundary>
   );
 }

@@ -15,19 +15,19 @@ const COVERAGE_INPUT_FIELDS = ['contractId', 'device', 'scheduledAt'];
 /** Sets `coverage` and `contractId`. It is hidden while the order can only be a paid one. */
 export default function CoverageField({ isNew }) {
   const { t } = useTranslation('contracts');
-  const { values, initialValues, setValues, setFieldError } = useFormikContext();
+  const { values, openingValues, setValues, setFieldError } = useFormikContext();
   const { options, selectedOption, suggestion } = useCoverageOptions({
     ...values,
     customerId: values.customer.id,
     deviceId: values.device?.id,
   });
-  const changedValues = getChangedFields(values, initialValues);
+  const changedValues = getChangedFields(values, openingValues);
   const isChecked = isNew || COVERAGE_INPUT_FIELDS.some((name) => name in changedValues);
   const errorCode = isChecked ? selectedOption?.errorCode : undefined;
   const [, { error }] = useField({ name: 'contractId', validate: () => errorCode });
   // Formik validates a change before the render that derives `errorCode` from it.
   useEffect(() => setFieldError('contractId', errorCode), [setFieldError, errorCode, error]);
-  if (!suggestion && !isCovered(values) && !isCovered(initialValues)) return null;
+  if (!suggestion && !isCovered(values) && !isCovered(openingValues)) return null;
 
   return (
     <Section isMinor title={t('coverage.title')}>
