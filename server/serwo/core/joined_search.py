@@ -12,7 +12,13 @@ from sqlalchemy import ColumnElement, any_, bindparam, false, func, or_
 from sqlalchemy.orm import Session
 
 from serwo.core.records import IdArrayText
-from serwo.core.search_sources import SearchSource, SourceMatch, fetch_matches, is_common_term
+from serwo.core.search_sources import (
+    MAX_MATCH_COUNT,
+    SearchSource,
+    SourceMatch,
+    fetch_matches,
+    is_common_term,
+)
 from serwo.core.search_terms import SearchTerm, parse_search_terms
 
 MAX_SELECTIVE_MATCH_COUNT = 100
@@ -65,9 +71,12 @@ class JoinedSearch:
         if not indexed_terms and is_common_term(session, self.sources[0], terms[0], patterns):
             return {}
 
+        fetched_terms = indexed_terms or terms[:1]
+        # A scan for two common words reads further than for one, so more ids are worth fetching.
+        max_count = MAX_MATCH_COUNT * len(fetched_terms)
         matches_by_term = {}
-        for term in indexed_terms or terms[:1]:
-            matches = fetch_matches(session, self.sources, term, patterns)
+        for term in fetched_terms:
+            matches = fetch_matches(session, self.sources, term, patterns, max_count=max_count)
             if is_selective(matches):
                 return {term: matches}
             matches_by_term[term] = matches

@@ -38,7 +38,7 @@ class SearchSource(NamedTuple):
 class SourceMatch(NamedTuple):
     source_index: int
     record_count: int
-    # An `IdArrayText`, or None if `record_count` has reached MAX_MATCH_COUNT.
+    # An `IdArrayText`, or None if `record_count` has reached the `max_count` of `fetch_matches`.
     ids: str | None
 
 
@@ -48,17 +48,19 @@ def build_constant(value: int) -> ColumnElement[int]:
 
 
 @lru_cache
-def select_matches(sources: tuple[SearchSource, ...], term: SearchTerm) -> Select[*tuple[Any, ...]]:
+def select_matches(
+    sources: tuple[SearchSource, ...], term: SearchTerm, max_count: int
+) -> Select[*tuple[Any, ...]]:
     match_column = term.match_prepared_column if term.has_trigrams else term.match_column
-    max_count = build_constant(MAX_MATCH_COUNT)
+    limit = build_constant(max_count)
     statements = [
         source.id_statement.add_columns(build_constant(index).label("source_index"))
         .where(match_column(source.text_column))
-        .limit(max_count)
+        .limit(limit)
         for index, source in enumerate(sources)
     ]
     record_id, source_index = union_all(*statements).subquery().columns
-    ids = case((func.count() < max_count, cast(func.array_agg(record_id), Text)))
+    ids = case((func.count() < limit, cast(func.array_agg(record_id), Text)))
     return (
         select(source_index, func.count(), ids)
         .group_by(source_index)
@@ -67,10 +69,15 @@ def select_matches(sources: tuple[SearchSource, ...], term: SearchTerm) -> Selec
 
 
 def fetch_matches(
-    session: Session, sources: tuple[SearchSource, ...], term: SearchTerm, patterns: dict[str, str]
+    session: Session,
+    sources: tuple[SearchSource, ...],
+    term: SearchTerm,
+    patterns: dict[str, str],
+    *,
+    max_count: int,
 ) -> list[SourceMatch]:
     """Return one match for each of `sources` that contains `term`."""
-    rows = session.execute(select_matches(sources, term), patterns)
+    rows = session.execute(select_matches(sources, term, max_count), patterns)
     return sorted(SourceMatch(*row) for row in rows)
 
 
