@@ -69,7 +69,9 @@ EXCLUDED_TABLES = (
 )
 
 # Matched by name, so that a credential in a column added later is left out by default.
-EXCLUDED_COLUMN_PATTERN = re.compile(r"password|secret|token|hash|^search_text$|^company_id$")
+EXCLUDED_COLUMN_PATTERN = re.compile(
+    r"password|secret|token|hash|^(search_text|first_line_name|company_id)$"
+)
 
 
 def select_business_rows(table_name: str, company_id: UUID) -> Select[*tuple[Any, ...]]:

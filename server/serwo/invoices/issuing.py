@@ -96,6 +96,7 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
     )
     invoice.status = InvoiceStatus.ISSUED
     invoice.issued_at = get_now()
+    invoice.first_line_name = invoice.lines[0].name if invoice.lines else None
     if invoice.is_receivable:
         add_to_balance(invoice, invoice.total_gross)
     if state:

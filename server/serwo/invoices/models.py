@@ -177,6 +177,8 @@ class Invoice(TenantModel):
     ksef_number: Mapped[str | None]
     # When the FA(3) file was last shared.
     ksef_shared_at: Mapped[datetime | None]
+    # Copied on issue, so that a search of the timeline reads no lines.
+    first_line_name: Mapped[str | None]
     search_text: Mapped[str] = create_search_column("number", "buyer_name", "buyer_nip")
 
     lines: Mapped[list["InvoiceLine"]] = relationship(

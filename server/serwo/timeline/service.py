@@ -22,8 +22,8 @@ def get_sort_key(entries: EntrySelect) -> SortKey:
 def limit_to_page(source: EntrySelect, query: TimelineQuery, *terms: SearchTerm) -> EntrySelect:
     """Keep the rows of `source` that can be on the page, so that only their lines are read."""
     columns = source.selected_columns
-    search_column = func.fold_search_text(func.concat_ws(" ", columns.title, columns.description))
-    matching_rows = source.where(*(term.match_column(search_column) for term in terms))
+    search_column = func.fold_text_inline(func.concat_ws(" ", columns.title, columns.description))
+    matching_rows = source.where(*(term.match_prepared_column(search_column) for term in terms))
     window = build_page_window(query, get_sort_key(source), descending=True)
     return window.limit_statement(matching_rows)
 
@@ -38,16 +38,15 @@ def select_page_entries(role: Role, query: TimelineQuery, *terms: SearchTerm) ->
     ]
     if not sources:
         return None
-    return select(union_all(*sources).subquery()).execution_options(prepare=not terms)
+    return select(union_all(*sources).subquery()).execution_options(prepare=True)
 
 
-def list_timeline_entries(
-    session: Session, *, actor: Actor, customer_id: UUID, query: TimelineQuery
+def fetch_entry_page(
+    session: Session, *, role: Role, customer_id: UUID, query: TimelineQuery
 ) -> Page[TimelineEntry]:
-    get_record(session, Customer, customer_id)
     terms, patterns = parse_search_terms(query.q) if query.q else ([], {})
     # Without `q`, all searches with the same `terms` share one cached statement.
-    entries = select_page_entries(actor.role, query.model_copy(update={"q": None}), *terms)
+    entries = select_page_entries(role, query.model_copy(update={"q": None}), *terms)
     if entries is None:
         return Page[TimelineEntry](items=[], next_cursor=None)
 
@@ -60,3 +59,13 @@ def list_timeline_entries(
         sort_key=get_sort_key(entries),
         descending=True,
     )
+
+
+def list_timeline_entries(
+    session: Session, *, actor: Actor, customer_id: UUID, query: TimelineQuery
+) -> Page[TimelineEntry]:
+    page = fetch_entry_page(session, role=actor.role, customer_id=customer_id, query=query)
+    # An entry proves that its customer exists.
+    if not page.items:
+        get_record(session, Customer, customer_id)
+    return page

@@ -92,26 +92,25 @@ def select_orders() -> EntrySelect:
 
 
 def select_sales() -> EntrySelect:
-    lines = select(InvoiceLine.name).where(InvoiceLine.invoice_id == Invoice.id)
-    first_line_name = lines.order_by(InvoiceLine.position).limit(1).scalar_subquery()
+    line_count = select(func.count(InvoiceLine.id)).where(InvoiceLine.invoice_id == Invoice.id)
     return select_entries(
         TimelineKind.SALE,
         record_id=Invoice.id,
         occurred_at=Invoice.issued_at,
         date=Invoice.issue_date,
         title=Invoice.number,
-        description=func.coalesce(Invoice.correction_reason, first_line_name),
+        description=func.coalesce(Invoice.correction_reason, Invoice.first_line_name),
         status=Invoice.status,
         amount=Invoice.total_gross,
         invoice_type=Invoice.type,
-        line_count=lines.with_only_columns(func.count(InvoiceLine.id)).scalar_subquery(),
+        line_count=line_count.scalar_subquery(),
         order_id=Invoice.order_id,
     ).where(Invoice.customer_id == CUSTOMER_ID, match_issued())
 
 
 def select_deliveries() -> EntrySelect:
     lines = select(StockDocumentLine).where(StockDocumentLine.document_id == StockDocument.id)
-    first_line = lines.order_by(StockDocumentLine.position).limit(1)
+    first_line = lines.where(StockDocumentLine.position == 1).limit(1)
     return select_entries(
         TimelineKind.DELIVERY,
         record_id=StockDocument.id,

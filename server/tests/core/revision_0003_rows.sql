@@ -42,3 +42,21 @@ INSERT INTO payable_vat_amounts (
 SELECT gen_random_uuid(), company_id, id, position, vat_rate, net, vat, net, vat, now()
 FROM payables,
     (VALUES (0, '23', 100, 23), (1, 'zw', 1500, 0)) AS amounts (position, vat_rate, net, vat);
+
+-- An issued receipt with two lines.
+INSERT INTO invoices (
+    id, company_id, type, base_type, status, is_final, is_deducted, issue_date, sale_date,
+    due_date, balance_due_date, payment_method, price_mode, total_net, total_vat, total_gross,
+    paid, balance, seller_name, is_split_payment, is_error_correction, created_at
+)
+SELECT gen_random_uuid(), id, 'receipt', 'receipt', 'issued', false, false, now(), now(),
+    now(), now(), 'cash', 'net', 200, 46, 246, 0, 246, name, false, false, now()
+FROM companies;
+
+INSERT INTO invoice_lines (
+    id, company_id, invoice_id, position, name, unit, qty, unit_net, vat_rate, net, vat, gross,
+    is_split_payment, created_at
+)
+SELECT gen_random_uuid(), company_id, id, position, name, 'szt.', 1, 100, '23', 100, 23, 123,
+    false, now()
+FROM invoices, (VALUES (2, 'Dojazd'), (1, 'Naprawa')) AS lines (position, name);

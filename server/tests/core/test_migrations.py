@@ -51,3 +51,7 @@ def test_upgrade_fills_stock_totals_of_stored_products(upgraded_connection):
 @pytest.mark.parametrize("table_name", ["payables", "payable_vat_amounts"])
 def test_upgrade_removes_exempt_amount_from_deductible_net(upgraded_connection, table_name):
     assert upgraded_connection.scalar(text(f"SELECT sum(deductible_net) FROM {table_name}")) == 100
+
+
+def test_upgrade_fills_first_line_name_of_issued_invoice(upgraded_connection):
+    assert upgraded_connection.scalar(text("SELECT first_line_name FROM invoices")) == "Naprawa"
