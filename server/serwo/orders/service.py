@@ -127,6 +127,8 @@ def update_order(
             session, order, actor=actor, technician_id=technician_id, occurred_at=occurred_at
         )
     changed_fields = {name for name, value in values.items() if value != getattr(order, name)}
+    if "contract_id" in changed_fields:
+        order.contract_visit_date = None  # The stored date belongs to the previous contract.
     # An unknown contractId must reach its validation, not the foreign key.
     with session.no_autoflush:
         update_record(order, values)

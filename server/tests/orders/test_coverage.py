@@ -67,6 +67,30 @@ def test_visit_cannot_move_beyond_contract(demo_client):
     assert read_field_errors(response) == {"contractId": "contract_not_active"}
 
 
+def test_unscheduled_order_moves_to_renewed_contract(demo_client, customer, order, time_machine):
+    ended_contract = create_contract(demo_client, customer, end="2026-06-30")
+    renewed_contract = create_contract(demo_client, customer, start="2026-07-01")
+    time_machine.move_to("2026-06-29T10:00:00Z")
+    read_json(assign_contract(demo_client, order, ended_contract))
+    time_machine.move_to("2026-07-02T10:00:00Z")
+
+    response = assign_contract(demo_client, order, renewed_contract)
+
+    assert read_json(response)["contractId"] == renewed_contract["id"]
+
+
+def test_unscheduled_order_stays_under_ended_contract(demo_client, customer, order, time_machine):
+    contract = create_contract(demo_client, customer, end="2026-06-30")
+    device = create_device(demo_client, customer)
+    time_machine.move_to("2026-06-29T10:00:00Z")
+    read_json(assign_contract(demo_client, order, contract))
+    time_machine.move_to("2026-07-02T10:00:00Z")
+
+    response = assign_contract(demo_client, order, contract, deviceId=device["id"])
+
+    assert read_json(response)["contractId"] == contract["id"]
+
+
 def test_paid_coverage_clears_contract(demo_client):
     visit = create_visit(demo_client, create_contract(demo_client), "2026-06-30")
 
