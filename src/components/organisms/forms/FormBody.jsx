@@ -5,24 +5,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../../themes';
 import { useStyles } from '../../../themes/useStyles';
+import { FieldErrorRefsContext } from '../../atoms/FieldMessage';
 import ActionBar from '../../molecules/ActionBar';
 import Form from './Form';
 import FormActions from './FormActions';
+import { useScrollToError } from './useScrollToError';
 
 /** Scrolling fields above a submit button that stays over the keyboard. */
 export default function FormBody({ form, children, ...actionProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const [actionBarHeight, setActionBarHeight] = useState(0);
+  const { scrollViewRef, contentRef, errorRefs } = useScrollToError(form);
   return (
     <Form form={form}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        innerViewRef={contentRef}
         bottomOffset={actionBarHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
-        {children}
+        <FieldErrorRefsContext value={errorRefs}>{children}</FieldErrorRefsContext>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ActionBar onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height)}>
