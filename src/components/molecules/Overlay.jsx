@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper';
 
 import { useOverlayRegistration } from '../../hooks/common/useOverlayRegistration';
+import { hideSnackbar } from '../../stores/feedbackStore';
 
 /**
  * Covers the current screen for as long as it is mounted. Android's back button calls `onClose`.
@@ -16,6 +17,8 @@ export default function Overlay({ label, onClose, children }) {
     onCloseRef.current = onClose;
   });
   useEffect(() => Keyboard.dismiss(), []);
+  // An earlier snackbar would cover the overlay's controls.
+  useEffect(() => hideSnackbar(), []);
   useOverlayRegistration();
   useFocusEffect(
     useCallback(() => {

@@ -9,11 +9,10 @@ import { radius, spacing } from '../../../themes';
 import Button from '../../atoms/Button';
 import Column from '../../atoms/Column';
 import Text from '../../atoms/Text';
+import { useSnackbarOffset } from '../../molecules/snackbarOffset';
 
 const SNACKBAR_DURATION_MS = 3500;
 const ACTION_SNACKBAR_DURATION_MS = 8000;
-// Keeps the snackbar above the tab bar and the primary action.
-const SNACKBAR_OFFSET = 72;
 
 function ConfirmationDialog({ title, message, choices, cancelLabel, onAnswer }) {
   const { t } = useTranslation();
@@ -44,6 +43,7 @@ function ConfirmationDialog({ title, message, choices, cancelLabel, onAnswer }) 
 /** Shows what `showSnackbar` and `requestConfirmation` ask for, above every screen. */
 export default function FeedbackHost() {
   const { snackbar, confirmation } = useFeedbackStore();
+  const snackbarOffset = useSnackbarOffset();
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   if (!snackbar && !confirmation) return null;
   return (
@@ -57,7 +57,7 @@ export default function FeedbackHost() {
           onDismiss={hideSnackbar}
           style={styles.snackbarSurface}
           wrapperStyle={[
-            { bottom: SNACKBAR_OFFSET + keyboardHeight },
+            { bottom: snackbarOffset + keyboardHeight },
             !snackbar.action && styles.passThrough,
           ]}
         >
