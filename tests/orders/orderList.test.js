@@ -20,6 +20,26 @@ test('a dashboard tile opens the list with its filter', async () => {
   );
 });
 
+test('Clear removes both filters of a dashboard tile, and keeps the search', async () => {
+  await renderApp();
+  await pressControl(/^Waiting:/);
+  await fillField('Number, customer or serial', 'ZS');
+
+  await pressControl('Clear (2)');
+
+  await waitFor(() =>
+    expect(server.listCalls('list_orders').map(({ query }) => String(query))).toContain('q=ZS'),
+  );
+});
+
+test('a date range counts as one filter', async () => {
+  const filters = { dateFrom: '2027-03-01', dateTo: '2027-03-31', sort: 'oldest' };
+
+  await renderApp({ route: 'Main', params: { screen: 'Orders', params: { filters } } });
+
+  expect(await screen.findByRole('button', { name: 'Clear (1)' })).toBeOnTheScreen();
+});
+
 test('a skeleton shows while the list loads', async () => {
   server.delayOperation('list_orders');
 
