@@ -31,6 +31,7 @@ export { default as DetailRow } from './molecules/DetailRow';
 export { default as EmptyCard } from './molecules/EmptyCard';
 export { default as EmptyState } from './molecules/EmptyState';
 export { default as ErrorNotice } from './molecules/ErrorNotice';
+export { default as ErrorState } from './molecules/ErrorState';
 export { default as FilterChip } from './molecules/FilterChip';
 export { default as Headline } from './molecules/Headline';
 export { default as JobStatusBadge } from './molecules/JobStatusBadge';

@@ -17,17 +17,21 @@ import { useAddPhotos } from '../../../../hooks/orders/useAddPhotos';
 import { usePhotoSource } from '../../../../hooks/orders/usePhotoSource';
 import { radius, spacing } from '../../../../themes';
 import { useStyles } from '../../../../themes/useStyles';
+import { useImageStatus } from './useImageStatus';
 
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'image-multiple-outline' };
 
 function Thumbnail({ orderId, photo, label, onPress }) {
   const styles = useStyles(createStyles);
   const source = usePhotoSource({ orderId, photo, size: 'thumbnail' });
+  const { error, imageProps } = useImageStatus(source);
   return (
     <View style={styles.cell}>
       <Touchable aria-label={label} onPress={onPress} style={styles.thumbnail}>
-        <Icon name="image-outline" size={28} />
-        <Image source={source} alt={label} style={StyleSheet.absoluteFill} />
+        <Icon name={error ? 'image-off-outline' : 'image-outline'} size={28} />
+        {!error && (
+          <Image {...imageProps} source={source} alt={label} style={StyleSheet.absoluteFill} />
+        )}
       </Touchable>
       {photo.syncState && (
         <View style={styles.syncMark}>

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator, useTheme } from 'react-native-paper';
 
-import { Overlay, Screen } from '../../../../components';
+import { ErrorState, Overlay, Screen } from '../../../../components';
 import { useOrderWrites } from '../../../../hooks/orders/useOrderWrites';
 import { usePhotoSource } from '../../../../hooks/orders/usePhotoSource';
 import { confirmDeletion, showError } from '../../../../stores/feedbackStore';
 import { formatInstant } from '../../../../utils/dates';
+import { useImageStatus } from './useImageStatus';
 import ZoomableImage from './ZoomableImage';
 
 export default function PhotoViewer({ order, photo, onClose }) {
   const { t } = useTranslation('orders');
+  const { colors } = useTheme();
   const { deletePhoto } = useOrderWrites(order);
   const source = usePhotoSource({ orderId: order.id, photo, size: 'full' });
+  const { isLoaded, error, retry, imageProps } = useImageStatus(source);
   const title = t(`photos.${photo.stage}`);
 
   async function requestDeletion() {
@@ -24,7 +29,7 @@ export default function PhotoViewer({ order, photo, onClose }) {
         title={title}
         subtitle={formatInstant(photo.createdAt)}
         color="media"
-        background="media"
+        background={error ? 'background' : 'media'}
         navigationIcon="close"
         onClose={onClose}
         actions={[
@@ -35,7 +40,18 @@ export default function PhotoViewer({ order, photo, onClose }) {
           },
         ]}
       >
-        <ZoomableImage source={source} alt={title} />
+        {!isLoaded && !error && (
+          <ActivityIndicator
+            aria-label={t('states.loading')}
+            color={colors.onHeader}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {error ? (
+          <ErrorState error={error} onRetry={retry} />
+        ) : (
+          <ZoomableImage {...imageProps} source={source} alt={title} />
+        )}
       </Screen>
     </Overlay>
   );

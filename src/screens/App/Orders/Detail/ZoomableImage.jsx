@@ -12,7 +12,7 @@ const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
 
 /** Pinch or double-tap to zoom, and drag to move. */
-export default function ZoomableImage({ source, alt }) {
+export default function ZoomableImage(imageProps) {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
@@ -51,8 +51,7 @@ export default function ZoomableImage({ source, alt }) {
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Image
-            source={source}
-            alt={alt}
+            {...imageProps}
             contentFit="contain"
             allowDownscaling={false}
             style={StyleSheet.absoluteFill}
