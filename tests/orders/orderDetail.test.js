@@ -62,6 +62,15 @@ test('an on-site order is finished and handed over in one tap', async () => {
   await waitFor(() => expect(order.status).toBe('handed_over'));
 });
 
+test('a done order is reopened from its locked lines', async () => {
+  const order = addOrder({ status: 'done', lines: [buildOrderLine()] });
+  await openOrder(order, { tabName: 'Work' });
+
+  await pressControl('Reopen');
+
+  await waitFor(() => expect(order.status).toBe('in_progress'));
+});
+
 test('an invalid quantity is a field error and the input stays', async () => {
   await openOrder(addOrder({ lines: [buildOrderLine()] }), { tabName: 'Work' });
   await pressControl(/^Service hour/);

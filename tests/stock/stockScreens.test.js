@@ -212,6 +212,19 @@ describe('parts on an order', () => {
     expect(screen.queryByRole('button', { name: /^Transfer/ })).toBeNull();
   });
 
+  test('an order finished offline does not ask for a stock issue', async () => {
+    const order = addOrder({ lines: [buildOrderLine({ kind: 'part', productId: randomUUID() })] });
+    await renderApp({ role: 'technician' });
+    await openWorkTab(order);
+    await screen.findByText('Post a stock issue');
+    server.setReachable(false);
+
+    await pressControl('Mark as done');
+
+    await screen.findByRole('button', { name: 'Hand over' });
+    expect(screen.queryByText('Post a stock issue')).toBeNull();
+  });
+
   test('a done order lists the short items of its draft WZ', async () => {
     const order = addOrder({
       status: 'done',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, Notice, ShortageList, ShortageSheet } from '../../../../components';
+import { UNFINISHED_STATUSES } from '../../../../constants/orders';
 import { usePostOrderStockIssue } from '../../../../hooks/stock/useStockDocuments';
 import { showSnackbar } from '../../../../stores/feedbackStore';
 import { canPostStockIssue } from '../../../../utils/stock';
@@ -31,6 +32,11 @@ function PendingIssue({ issue: { documentId, warehouseName, shortItems } }) {
 export default function StockIssueSection({ order }) {
   const { t } = useTranslation('stock');
   const { mutate, error, isPending, reset } = usePostOrderStockIssue(order.id);
+  // The server posts the WZ itself when it receives the queued change to "done".
+  const isIssueQueued =
+    order.syncState === 'pending' &&
+    !UNFINISHED_STATUSES.includes(order.status) &&
+    !order.pendingStockIssue;
 
   function postIssue() {
     mutate(undefined, { onSuccess: ({ number }) => showSnackbar(t('posted', { number })) });
@@ -44,7 +50,7 @@ export default function StockIssueSection({ order }) {
       ) : (
         <ErrorNotice error={error} />
       )}
-      {canPostStockIssue(order) && (
+      {canPostStockIssue(order) && !isIssueQueued && (
         <Button
           needsConnection
           variant="outlined"

@@ -56,7 +56,9 @@ export default function WorkTab({ order }) {
           <Totals totals={order} />
           <NotChargedNote order={order} />
         </Column>
-        {canEditFields(order) && <StatusActions order={order} />}
+        {canEditFields(order) && (
+          <StatusActions order={order} showsSecondary={order.status === 'done'} />
+        )}
       </ActionBar>
     </>
   );
