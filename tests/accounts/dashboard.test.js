@@ -157,3 +157,14 @@ describe('first steps', () => {
     await waitFor(() => expect(screen.queryAllByText(/^First steps/).length).toBe(0));
   });
 });
+
+test.each([
+  ['technician', 'On my way'],
+  ['office', 'Message'],
+])("on a technician's visit, the %s gets the button %s", async (role, buttonName) => {
+  addVisit('Piekarnia Kłos', 1);
+
+  await renderApp({ role });
+
+  expect(await screen.findByRole('button', { name: buttonName })).toBeOnTheScreen();
+});

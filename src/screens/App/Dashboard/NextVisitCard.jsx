@@ -55,7 +55,7 @@ export default function NextVisitCard({ visit }) {
       <ContactButtons phone={customer?.phone} address={address} style={styles.buttons}>
         {Boolean(customer?.phone || customer?.email) && (
           <MessageButton
-            label={t('onMyWay')}
+            label={isOwnVisit ? t('onMyWay') : undefined}
             customerId={customerId}
             orderId={orderId}
             templateKey="on_my_way"
