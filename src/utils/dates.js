@@ -74,9 +74,13 @@ export function countDaysUntil(date) {
   return differenceInCalendarDays(parseISO(date), parseISO(getToday()));
 }
 
-/** Formats a date or an instant with a date-fns `pattern`, in the app's language. */
+/**
+ * Formats a date or an instant with a date-fns `pattern`, in the app's language. A no-break space
+ * keeps the day on the same line as its month.
+ */
 export function formatDate(value, pattern = 'd MMM yyyy') {
-  return format(parseISO(value), pattern, { locale: DATE_LOCALES[i18n.language] });
+  const noBreakPattern = pattern.replace('d MMM', 'd\u00A0MMM');
+  return format(parseISO(value), noBreakPattern, { locale: DATE_LOCALES[i18n.language] });
 }
 
 export function formatMonth(date) {
