@@ -1,20 +1,12 @@
-"""What the documents of an order share."""
+"""The blocks that the documents of an order share."""
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
-from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy.orm import Session
-
-from serwo.auth.actor import Actor
 from serwo.companies.models import Company
-from serwo.companies.service import get_company
-from serwo.core.records import get_record
 from serwo.customers.models import Customer
 from serwo.invoices.printout import build_party
 from serwo.invoices.values import Party
-from serwo.orders.details import get_order
+from serwo.order_documents.source import DocumentSource
 from serwo.orders.models import OrderCoverage
 from serwo.orders.schemas import OrderResponse
 from serwo.printing.blocks import build_fields
@@ -27,25 +19,6 @@ from serwo.printing.schemas import (
     PrintParty,
     TextBlock,
 )
-
-
-@dataclass(frozen=True)
-class DocumentSource:
-    order: OrderResponse
-    customer: Customer
-    company: Company
-
-    @property
-    def opened_at(self) -> datetime:
-        """For an order that was opened offline, this precedes `created_at`."""
-        history = self.order.status_history
-        return history[0].occurred_at if history else self.order.created_at
-
-
-def load_document_source(session: Session, *, actor: Actor, order_id: UUID) -> DocumentSource:
-    order = get_order(session, actor=actor, order_id=order_id)
-    customer = get_record(session, Customer, order.customer_id)
-    return DocumentSource(order, customer, get_company(session))
 
 
 def build_contact_party(title: str, contact: Company | Customer) -> PrintParty:

@@ -13,8 +13,8 @@ from serwo.messages.outbox import MessageDraft, queue_message
 from serwo.messages.placeholders import build_common_values, render_template
 from serwo.messages.schemas import MessageText
 from serwo.messages.template_definitions import build_body
-from serwo.order_documents.blocks import load_document_source
 from serwo.order_documents.service_report import build_service_report
+from serwo.order_documents.source import load_document_source
 from serwo.printing.pdf import render_pdf
 
 DEFAULT_TEMPLATE = MessageText(

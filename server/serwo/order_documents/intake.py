@@ -4,12 +4,12 @@ from sqlalchemy.orm import Session
 
 from serwo.core.clock import get_business_date
 from serwo.order_documents.blocks import (
-    DocumentSource,
     build_document,
     build_order_block,
     build_parties_block,
     build_text_block,
 )
+from serwo.order_documents.source import DocumentSource
 from serwo.orders.schemas import OrderResponse
 from serwo.orders.status_links import get_or_create_status_link
 from serwo.printing.formatting import format_date, format_instant, format_money

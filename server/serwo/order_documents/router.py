@@ -9,10 +9,10 @@ from serwo.core.routing import CommittingRouter
 from serwo.messages.schemas import MessageResponse
 from serwo.messages.service import get_message
 from serwo.order_documents import emails
-from serwo.order_documents.blocks import load_document_source
 from serwo.order_documents.emails import ServiceReportEmailCreate
 from serwo.order_documents.intake import build_device_label, build_intake_receipt
 from serwo.order_documents.service_report import build_service_report
+from serwo.order_documents.source import load_document_source
 from serwo.orders.router import OrderId
 from serwo.printing.responses import PDF_RESPONSES, create_pdf_response
 from serwo.printing.schemas import PrintDocument

@@ -11,13 +11,13 @@ from serwo.core.clock import get_now
 from serwo.devices.models import CounterReading, DeviceCounter
 from serwo.devices.readings import READING_SORT_KEY, SELECT_READINGS
 from serwo.order_documents.blocks import (
-    DocumentSource,
     build_document,
     build_fields_block,
     build_order_block,
     build_parties_block,
     build_text_block,
 )
+from serwo.order_documents.source import DocumentSource
 from serwo.orders.checklist_schemas import ChecklistAnswerResponse
 from serwo.orders.estimates import RETURNED_UNREPAIRED_REASON
 from serwo.orders.models import OrderCoverage, OrderPhoto, PhotoStage
