@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from celery.schedules import crontab
 from sqlalchemy import Select
 
 from serwo.core.database import open_session
@@ -15,6 +16,11 @@ def schedule_task(task_name: str, *, interval_seconds: int) -> None:
     celery_app.add_periodic_task(
         interval_seconds, signature, name=task_name, expires=interval_seconds
     )
+
+
+def schedule_hourly_task(task_name: str, *, minute: int) -> None:
+    signature = celery_app.signature(task_name)
+    celery_app.add_periodic_task(crontab(minute=minute), signature, name=task_name)
 
 
 def fetch_record_keys(statement: Select[UUID, UUID]) -> Sequence[tuple[UUID, UUID]]:

@@ -5,9 +5,11 @@ import time
 from collections import Counter
 from contextlib import suppress
 from functools import cache, lru_cache
+from typing import Annotated
 from uuid import UUID
 
 import limits
+from fastapi import Depends, Request
 from limits.storage import MemoryStorage, RedisStorage
 from limits.strategies import FixedWindowRateLimiter
 from redis import RedisError
@@ -19,6 +21,13 @@ from serwo.core.redis_client import get_redis
 logger = logging.getLogger(__name__)
 
 process_limiter = FixedWindowRateLimiter(MemoryStorage())
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
 @cache

@@ -11,11 +11,11 @@ from serwo.core.search import match_search_text
 from serwo.customers.models import Customer
 from serwo.customers.schemas import CustomerCreate, CustomerQuery, CustomerResponse, CustomerUpdate
 
+SELECT_CUSTOMERS = select(*get_item_columns(Customer, CustomerResponse))
+
 
 def list_customers(session: Session, *, query: CustomerQuery) -> Page[CustomerResponse]:
-    statement = select(*get_item_columns(Customer, CustomerResponse)).where(
-        Customer.is_archived == query.is_archived
-    )
+    statement = SELECT_CUSTOMERS.where(Customer.is_archived == query.is_archived)
     if query.q:
         statement = statement.where(match_search_text(Customer.search_text, query.q))
     return fetch_page(

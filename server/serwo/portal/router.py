@@ -7,7 +7,7 @@ from fastapi.responses import RedirectResponse
 from serwo.core.clock import OccurredAt
 from serwo.core.database import SessionDependency
 from serwo.core.errors import ConflictError, RateLimitError
-from serwo.core.rate_limits import enforce_rate_limit
+from serwo.core.rate_limits import ClientAddress, enforce_rate_limit
 from serwo.core.records import lock_record
 from serwo.core.routing import CommittingRouter
 from serwo.orders.estimate_schemas import EstimateAnswer
@@ -15,7 +15,6 @@ from serwo.orders.estimates import answer_estimate
 from serwo.orders.models import Order
 from serwo.orders.status_links import STATUS_PAGE_PREFIX, authenticate_status_link
 from serwo.portal.pages import PAGE_HEADERS, render_page, render_status_page
-from serwo.workspaces.router import ClientAddress
 
 ADDRESS_RATE_LIMIT = "120/minute"
 

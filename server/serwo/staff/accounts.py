@@ -9,6 +9,10 @@ from serwo.auth.models import User
 from serwo.auth.tokens import hash_secret
 from serwo.companies.models import Company
 from serwo.companies.service import get_company
+from serwo.core.config import get_settings
+from serwo.core.rate_limits import enforce_rate_limit, reset_rate_limit
+
+LOGIN_LIMIT_SCOPE = "login-account"
 
 
 @dataclass(frozen=True)
@@ -35,3 +39,11 @@ def find_user(session: Session, account: Account) -> User | None:
         .where(Company.workspace_code == account.workspace_code, User.email == account.email)
         .execution_options(all_companies=True)
     )
+
+
+def enforce_login_limit(account: Account) -> None:
+    enforce_rate_limit(get_settings().login_rate_limit, LOGIN_LIMIT_SCOPE, account.rate_limit_key)
+
+
+def reset_login_limit(account: Account) -> None:
+    reset_rate_limit(get_settings().login_rate_limit, LOGIN_LIMIT_SCOPE, account.rate_limit_key)

@@ -10,9 +10,9 @@ from serwo.auth.models import RefreshToken, User
 from serwo.auth.passwords import hash_password, verify_password
 from serwo.core.config import get_settings
 from serwo.core.errors import ConflictError, InvalidFieldsError
-from serwo.core.rate_limits import enforce_rate_limit, reset_rate_limit
+from serwo.core.rate_limits import enforce_rate_limit
 from serwo.core.records import get_record
-from serwo.staff.accounts import get_account
+from serwo.staff.accounts import get_account, reset_login_limit
 from serwo.staff.codes import revoke_codes
 from serwo.staff.schemas import PasswordChange
 
@@ -24,7 +24,7 @@ def replace_password(
     password_hash = hash_password(password)
     account = get_account(session, user)
     revoke_codes(session, account=account)
-    reset_rate_limit(get_settings().login_rate_limit, "login-account", account.rate_limit_key)
+    reset_login_limit(account)
     user.password_hash, user.is_invited = password_hash, False
     session.flush()  # Waits for concurrent sign-ins, so the next statement sees their tokens.
     session.execute(

@@ -4,7 +4,6 @@ from datetime import timedelta
 from email.message import EmailMessage
 from uuid import UUID
 
-from celery.schedules import crontab
 from sqlalchemy import ColumnElement, and_, delete, select, update
 from sqlalchemy.orm import Session
 
@@ -14,7 +13,7 @@ from serwo.core.clock import get_now
 from serwo.core.database import open_session
 from serwo.core.jobs import celery_app, enqueue_job
 from serwo.core.mail import send_email
-from serwo.core.periodic_tasks import schedule_task
+from serwo.core.periodic_tasks import schedule_hourly_task, schedule_task
 from serwo.staff.accounts import Account, find_user
 from serwo.staff.codes import SEND_EMAIL_TASK_NAME
 from serwo.staff.emails import build_account_email
@@ -78,6 +77,4 @@ def delete_expired_credentials() -> None:
 
 
 schedule_task(ENQUEUE_TASK_NAME, interval_seconds=60)
-celery_app.add_periodic_task(
-    crontab(minute=10), celery_app.signature(DELETE_TASK_NAME), name=DELETE_TASK_NAME
-)
+schedule_hourly_task(DELETE_TASK_NAME, minute=10)

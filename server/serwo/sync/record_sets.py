@@ -9,9 +9,10 @@ from sqlalchemy.orm import Session
 from serwo.auth.actor import Actor
 from serwo.contracts.queries import list_active_coverage
 from serwo.core.clock import get_now
-from serwo.core.pagination import fetch_items, get_item_columns
+from serwo.core.pagination import fetch_items
 from serwo.customers.models import Customer
 from serwo.customers.schemas import CustomerResponse
+from serwo.customers.service import SELECT_CUSTOMERS
 from serwo.devices.models import Device
 from serwo.devices.schemas import DeviceResponse
 from serwo.devices.service import SELECT_DEVICES
@@ -28,8 +29,6 @@ from serwo.sync.schemas import RecordSet, WorkingSet
 MAX_OPEN_ORDER_COUNT = 200
 MAX_DEVICES_PER_CUSTOMER = 50
 MAX_HISTORY_PER_CUSTOMER = 20
-
-SELECT_CUSTOMERS = select(*get_item_columns(Customer, CustomerResponse))
 
 
 def fetch_record_set(session: Session, *, actor: Actor, record_ids: Sequence[UUID]) -> RecordSet:

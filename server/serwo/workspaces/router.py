@@ -1,13 +1,12 @@
-from typing import Annotated
-
-from fastapi import Depends, Request
+from fastapi import Depends
 
 from serwo.core.config import get_settings
 from serwo.core.database import SessionDependency
 from serwo.core.errors import ForbiddenError
 from serwo.core.mail import is_mail_configured
-from serwo.core.rate_limits import enforce_rate_limit, reset_rate_limit
+from serwo.core.rate_limits import ClientAddress, enforce_rate_limit
 from serwo.core.routing import CommittingRouter
+from serwo.staff.accounts import enforce_login_limit, reset_login_limit
 from serwo.staff.codes import issue_code
 from serwo.staff.models import CodePurpose
 from serwo.workspaces import creation, sign_in
@@ -22,13 +21,6 @@ from serwo.workspaces.schemas import (
 )
 
 router = CommittingRouter(tags=["auth"])
-
-
-async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
-
-
-ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
 def limit_address_attempts(client_address: ClientAddress) -> None:
@@ -47,10 +39,9 @@ async def get_auth_options() -> AuthOptions:
 
 @router.post("/auth/login", dependencies=ADDRESS_LIMIT)
 def sign_in_user(session: SessionDependency, request: LoginRequest) -> SignInResponse:
-    limit, account_key = get_settings().login_rate_limit, request.account.rate_limit_key
-    enforce_rate_limit(limit, "login-account", account_key)
+    enforce_login_limit(request.account)
     response = sign_in.sign_in_with_password(session, request=request)
-    reset_rate_limit(limit, "login-account", account_key)
+    reset_login_limit(request.account)
     return response
 
 

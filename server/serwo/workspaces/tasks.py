@@ -6,7 +6,6 @@ from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
-from celery.schedules import crontab
 from sqlalchemy import Select, delete, select
 
 from serwo.companies.models import Company
@@ -15,6 +14,7 @@ from serwo.core.database import open_session
 from serwo.core.files import get_company_directory
 from serwo.core.jobs import celery_app
 from serwo.core.models import Base
+from serwo.core.periodic_tasks import schedule_hourly_task
 
 logger = logging.getLogger(__name__)
 
@@ -55,6 +55,4 @@ def purge_inactive_demos() -> None:
             logger.exception("The purge of demo workspace %s failed.", company_id)
 
 
-celery_app.add_periodic_task(
-    crontab(minute=20), celery_app.signature(PURGE_TASK_NAME), name=PURGE_TASK_NAME
-)
+schedule_hourly_task(PURGE_TASK_NAME, minute=20)
