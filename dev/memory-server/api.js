@@ -3,7 +3,7 @@ import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 
 import { createAccounts } from './accounts';
-import { createOrderHandlers, getRecordSet, handleCollectionRoute, Refusal } from './handlers';
+import { createOperationHandlers, getRecordSet, handleCollectionRoute, Refusal } from './handlers';
 import { fillDefaults, findSchemaViolation, OPERATIONS } from './openApi';
 import { createRecordStore } from './recordStore';
 
@@ -12,7 +12,7 @@ export function createApi() {
   const { handlers: accountHandlers, ...accounts } = createAccounts(store);
   const handlers = {
     ...accountHandlers,
-    ...createOrderHandlers(store),
+    ...createOperationHandlers(store),
     sync_mutations: syncMutations,
   };
   const customHandlers = {};

@@ -44,7 +44,7 @@ export function getRecordSet(store) {
 }
 
 /** The handlers of the routes that do more than store a record, by operationId. */
-export function createOrderHandlers(store) {
+export function createOperationHandlers(store) {
   const getOrder = ({ orderId }) => store.findRecord('/orders', orderId);
   const getCustomerName = ({ customerId }) => store.findRecord('/customers', customerId)?.name;
 

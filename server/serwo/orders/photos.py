@@ -64,8 +64,8 @@ def create_order_photo(
         return photo
     if (request.file.size or 0) > MAX_PHOTO_BYTES:
         raise InvalidFieldsError({"file": "too_large"})
-    count_photos = select(func.count(OrderPhoto.id)).where(OrderPhoto.order_id == order_id)
-    if session.scalars(count_photos).one() >= MAX_PHOTO_COUNT:
+    count_statement = select(func.count(OrderPhoto.id)).where(OrderPhoto.order_id == order_id)
+    if session.scalars(count_statement).one() >= MAX_PHOTO_COUNT:
         raise ConflictError("too_many_photos", f"An order has at most {MAX_PHOTO_COUNT} photos.")
 
     image = decode_image(request.file.file)

@@ -110,7 +110,7 @@ def is_coverage_correction(order: Order, *, actor: Actor, request: OrderUpdate) 
 
 def update_order(
     session: Session, *, actor: Actor, order_id: UUID, request: OrderUpdate, occurred_at: datetime
-) -> Order:
+) -> None:
     order = lock_editable_order(session, actor=actor, order_id=order_id)
     if not is_coverage_correction(order, actor=actor, request=request):
         require_open_order(order)
@@ -134,4 +134,3 @@ def update_order(
         update_record(order, values)
         if changed_fields & COVERAGE_INPUT_FIELDS:
             apply_coverage(session, order, occurred_at=occurred_at)
-    return order

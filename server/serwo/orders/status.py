@@ -94,10 +94,10 @@ def change_order_status(
     order_id: UUID,
     request: OrderStatusRequest,
     occurred_at: datetime,
-) -> Order:
+) -> None:
     order = lock_editable_order(session, actor=actor, order_id=order_id)
     if order.status is request.status:
-        return order
+        return
     check_transition(order, request)
     occurred_at = max(occurred_at, order.opened_at)
 
@@ -116,4 +116,3 @@ def change_order_status(
     elif order.status is OrderStatus.HANDED_OVER:
         hand_over_order(session, order, occurred_at=occurred_at)
     record_status(session, order, actor=actor, occurred_at=occurred_at, reason=request.reason)
-    return order

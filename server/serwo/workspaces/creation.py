@@ -24,10 +24,10 @@ SUFFIX_LENGTH = 4
 
 def generate_workspace_code(session: Session, *, company_name: str) -> str:
     """Return an unused code such as `kopiarki-lodz`, with a random suffix where it is needed."""
-    select_slug = select(
+    statement = select(
         func.regexp_replace(func.fold_search_text(company_name), "[^a-z0-9]+", "-", "g")
     )
-    slug: str = session.scalars(select_slug).one()[:MAX_SLUG_LENGTH].strip("-") or "serwis"
+    slug: str = session.scalars(statement).one()[:MAX_SLUG_LENGTH].strip("-") or "serwis"
     acquire_transaction_lock(session, f"workspace-code:{slug}")
     code = slug
     while session.scalar(select(Company.id).where(Company.workspace_code == code)):
