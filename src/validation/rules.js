@@ -80,8 +80,8 @@ export function createUnitPriceRule() {
   return createDecimalRule({ decimalPlaces: 4, lessThan: 1e8 });
 }
 
-export function createMoneyRule({ isPositive = false } = {}) {
-  return createDecimalRule({ decimalPlaces: 2, lessThan: 1e10, isPositive });
+export function createMoneyRule({ isPositive, isSigned } = {}) {
+  return createDecimalRule({ decimalPlaces: 2, lessThan: 1e10, isPositive, isSigned });
 }
 
 /** An optional whole number, cast to a JavaScript number. */
