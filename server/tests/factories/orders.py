@@ -24,6 +24,10 @@ def get_order(client, order):
     return read_json(client.get(f"/orders/{order['id']}"))
 
 
+def patch_order(client, order, **fields):
+    return client.patch(f"/orders/{order['id']}", json=fields)
+
+
 def add_order_line(client, order, **fields):
     return read_json(client.post(f"/orders/{order['id']}/lines", json=build_order_line(**fields)))
 

@@ -71,7 +71,9 @@ def test_server_without_starttls_is_refused(send_through_server):
     ("password_suffix", "expected"),
     [("", ("sent", None)), ("-wrong", ("failed", "authentication_failed"))],
 )
-def test_smtp_login(send_through_server, trusted_server_context, password_suffix, expected):
+def test_smtp_login_needs_correct_password(
+    send_through_server, trusted_server_context, password_suffix, expected
+):
     password = secrets.token_hex(8)
 
     def check_password(_server, _session, _envelope, _mechanism, credentials):

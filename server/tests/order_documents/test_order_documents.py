@@ -7,7 +7,13 @@ from serwo.printing.graphics import create_qr_code_block
 from tests.factories.customers import create_device
 from tests.factories.estimates import get_status_url
 from tests.factories.messages import create_customer_with_contacts, run_delivery_task
-from tests.factories.orders import build_order_line, change_order_status, create_order, create_photo
+from tests.factories.orders import (
+    build_order_line,
+    change_order_status,
+    create_order,
+    create_photo,
+    patch_order,
+)
 from tests.factories.printing import read_pdf_text
 from tests.factories.sync import build_mutation, read_outcomes, sync_mutations
 from tests.support.api import read_json
@@ -122,7 +128,7 @@ def test_report_shows_before_photos_first(owner_client, order):
 
 
 def test_report_of_covered_work_has_no_prices(owner_client, order):
-    read_json(owner_client.patch(f"/orders/{order['id']}", json={"coverage": "warranty"}))
+    read_json(patch_order(owner_client, order, coverage="warranty"))
 
     text = get_document_text(owner_client, order, "service-report")
 

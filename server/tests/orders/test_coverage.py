@@ -5,7 +5,13 @@ import pytest
 from tests.factories.contracts import create_contract
 from tests.factories.customers import create_customer, create_device
 from tests.factories.invoices import create_issued_order_invoice, create_order_invoice
-from tests.factories.orders import build_order_line, change_order_status, create_order, get_order
+from tests.factories.orders import (
+    build_order_line,
+    change_order_status,
+    create_order,
+    get_order,
+    patch_order,
+)
 from tests.factories.reports import close_order, get_report
 from tests.factories.stock import build_part_line, create_stocked_product
 from tests.support.api import read_field_errors, read_items, read_json, read_refusal, record_queries
@@ -19,10 +25,6 @@ def customer(demo_client):
 @pytest.fixture
 def order(demo_client, customer):
     return create_order(demo_client, customer, lines=[build_order_line()])
-
-
-def patch_order(client, order, **fields):
-    return client.patch(f"/orders/{order['id']}", json=fields)
 
 
 def assign_contract(client, order, contract, **fields):
@@ -147,12 +149,17 @@ def test_invoiced_order_stays_paid(demo_client, order):
     )
 
 
-def test_covered_work_is_cost_and_not_uninvoiced(demo_client):
+def test_covered_parts_count_as_cost(demo_client):
     lines = [build_part_line(create_stocked_product(demo_client, 3), 1)]
-
     close_order(demo_client, create_order(demo_client, coverage="warranty", lines=lines))
 
     assert get_report(demo_client, "costs")["totals"]["partsCost"] == "20.00"
+
+
+def test_covered_order_is_not_listed_as_uninvoiced(demo_client):
+    order = create_order(demo_client, coverage="warranty", lines=[build_order_line()])
+    close_order(demo_client, order)
+
     assert read_items(demo_client.get("/orders?isUninvoiced=true"), "id") == []
 
 

@@ -33,6 +33,13 @@ def test_period_includes_both_ends_in_warsaw_time(office_client):
         "visit",
         "due",
     ]
+
+
+def test_period_matches_creation_date_only_of_undated_order(office_client):
+    create_order(office_client, fault="due", dueDate="2020-01-01")
+    create_order(office_client, fault="visit", scheduledAt="2020-01-31T10:00:00Z")
+    create_order(office_client, fault="undated")
+
     assert list_faults(office_client, dateFrom="2021-01-01") == ["undated"]
 
 

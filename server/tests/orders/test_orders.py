@@ -6,7 +6,13 @@ import time_machine
 
 from serwo.core.clock import get_today
 from tests.factories.customers import create_customer, create_device
-from tests.factories.orders import build_order_line, change_order_status, create_order, get_order
+from tests.factories.orders import (
+    build_order_line,
+    change_order_status,
+    create_order,
+    get_order,
+    patch_order,
+)
 from tests.support.api import (
     read_field_errors,
     read_items,
@@ -21,16 +27,14 @@ def send_order(client, **fields):
     return client.post("/orders", json={**order, **fields})
 
 
-def send_update(client, order, **changes):
-    return client.patch(f"/orders/{order['id']}", json=changes)
+def test_unassigned_order_is_new(office_client):
+    assert create_order(office_client)["status"] == "new"
 
 
-def test_first_order_of_each_company_is_new_with_number_one(office_client, other_company_client):
+def test_first_order_of_each_company_has_number_one(office_client, other_company_client):
     create_order(other_company_client)
 
-    order = create_order(office_client)
-
-    assert (order["status"], order["number"]) == ("new", f"ZS/1/{get_today().year}")
+    assert create_order(office_client)["number"] == f"ZS/1/{get_today().year}"
 
 
 def test_numbers_restart_at_new_year_in_warsaw(office_client):
@@ -76,7 +80,7 @@ def test_device_must_belong_to_customer(office_client):
     expected = {"deviceId": "device_of_other_customer"}
 
     assert read_field_errors(send_order(office_client, deviceId=device_id)) == expected
-    assert read_field_errors(send_update(office_client, order, deviceId=device_id)) == expected
+    assert read_field_errors(patch_order(office_client, order, deviceId=device_id)) == expected
 
 
 def test_create_refuses_disabled_technician(owner_client, technician_client):
@@ -91,7 +95,7 @@ def test_create_refuses_disabled_technician(owner_client, technician_client):
 def test_update_changes_only_sent_fields(office_client):
     order = create_order(office_client, priority="urgent", dueDate="2027-03-12")
 
-    assert read_json(send_update(office_client, order, fault="Smugi")) == {
+    assert read_json(patch_order(office_client, order, fault="Smugi")) == {
         **order,
         "fault": "Smugi",
     }
@@ -100,7 +104,7 @@ def test_update_changes_only_sent_fields(office_client):
 def test_price_mode_is_fixed_once_order_has_lines(office_client):
     order = create_order(office_client, lines=[build_order_line()])
 
-    response = send_update(office_client, order, priceMode="gross")
+    response = patch_order(office_client, order, priceMode="gross")
 
     assert read_refusal(response) == (409, "price_mode_locked")
 
@@ -108,7 +112,7 @@ def test_price_mode_is_fixed_once_order_has_lines(office_client):
 def test_update_refuses_closed_order(office_client):
     order = change_order_status(office_client, create_order(office_client), "cancelled")
 
-    assert read_refusal(send_update(office_client, order, fault="Smugi")) == (409, "order_closed")
+    assert read_refusal(patch_order(office_client, order, fault="Smugi")) == (409, "order_closed")
 
 
 def test_technician_opens_order_for_themselves(technician_client):
@@ -123,7 +127,7 @@ def test_technician_cannot_assign_colleague(office_client, technician_client):
     order = create_order(technician_client)
 
     assert send_order(technician_client, **assignment).status_code == 403
-    assert send_update(technician_client, order, **assignment).status_code == 403
+    assert patch_order(technician_client, order, **assignment).status_code == 403
 
 
 @pytest.mark.parametrize(
@@ -157,4 +161,4 @@ def test_order_of_other_company_is_not_found(office_client, other_company_client
     order = create_order(other_company_client)
 
     assert office_client.get(f"/orders/{order['id']}").status_code == 404
-    assert send_update(office_client, order, fault="Smugi").status_code == 404
+    assert patch_order(office_client, order, fault="Smugi").status_code == 404

@@ -3,7 +3,13 @@ from pathlib import Path
 
 import pytest
 
-from tests.factories.orders import build_order_line, change_order_status, create_order, get_order
+from tests.factories.orders import (
+    build_order_line,
+    change_order_status,
+    create_order,
+    get_order,
+    patch_order,
+)
 from tests.support.api import read_field_errors, read_json, read_refusal
 
 RULES_PATH = Path(__file__).parents[3] / "test-vectors" / "rules.json"
@@ -51,9 +57,7 @@ def test_status_follows_technician_until_work_starts(office_client, technician_c
     order = create_order(office_client)
 
     for technician_id in (technician_client.user["id"], None):
-        read_json(
-            office_client.patch(f"/orders/{order['id']}", json={"technicianId": technician_id})
-        )
+        read_json(patch_order(office_client, order, technicianId=technician_id))
 
     assert list_history(get_order(office_client, order)) == ["new", "assigned", "new"]
 
@@ -67,7 +71,7 @@ def test_starting_new_order_assigns_actor(office_client):
 def test_started_order_needs_technician(office_client):
     order = create_order_in_status(office_client, "in_progress")
 
-    response = office_client.patch(f"/orders/{order['id']}", json={"technicianId": None})
+    response = patch_order(office_client, order, technicianId=None)
 
     assert read_field_errors(response) == {"technicianId": "required"}
 

@@ -1,8 +1,5 @@
-from uuid import uuid4
-
 import pytest
 
-from serwo.core.clock import get_now
 from serwo.core.database import open_session
 from serwo.orders.stock_queries import list_pending_stock_issues
 from tests.factories.orders import (
@@ -25,6 +22,7 @@ from tests.factories.stock import (
     post_stock_document,
     receive_stock,
 )
+from tests.factories.sync import build_mutation, sync_mutations
 from tests.support.api import read_items, read_json, read_refusal, record_queries, run_concurrently
 
 
@@ -102,13 +100,20 @@ def test_order_without_stock_lines_needs_no_stock_statement(office_client):
     assert len(statements) == 2  # The signed-in user and the order.
 
 
-def test_technician_gets_posted_issue_without_costs(technician_client, product):
+def test_stock_issue_posts_document_that_names_order(technician_client, product):
     order = start_order(technician_client, build_part_line(product, 2))
 
     issue = read_json(send_stock_issue(technician_client, order))
 
     assert (issue["type"], issue["status"]) == ("WZ", "posted")
     assert (issue["customerId"], issue["referenceNumber"]) == (order["customerId"], order["number"])
+
+
+def test_technician_gets_posted_issue_without_costs(technician_client, product):
+    order = start_order(technician_client, build_part_line(product, 2))
+
+    issue = read_json(send_stock_issue(technician_client, order))
+
     assert "totalValue" not in issue
     assert "unitCost" not in issue["lines"][0]
 
@@ -181,15 +186,10 @@ def test_draft_can_be_posted_after_queued_done_and_handover(
 ):
     order = start_order(technician_client, build_part_line(product, 6))
     mutations = [
-        {
-            "id": str(uuid4()),
-            "type": "change_order_status",
-            "payload": {"orderId": order["id"], "status": status},
-            "occurredAt": get_now().isoformat(),
-        }
+        build_mutation("change_order_status", orderId=order["id"], status=status)
         for status in ("done", "handed_over")
     ]
-    read_json(technician_client.post("/sync", json={"mutations": mutations}))
+    sync_mutations(technician_client, *mutations)
     receive_stock(office_client, product, 1)
 
     [draft] = list_drafts(office_client, order)

@@ -16,7 +16,7 @@ from tests.factories.orders import (
 )
 from tests.factories.reports import close_order
 from tests.support.api import read_json, read_refusal
-from tests.support.events import connect_events, receive_changes
+from tests.support.events import receive_changes, subscribe_user
 from tests.support.processes import read_log_entries, wait_until
 
 
@@ -63,10 +63,7 @@ def test_customer_declines_estimate(anonymous_client, owner_client, order, url):
 
 def test_answer_publishes_live_event(live_client, anonymous_client, owner_client, order, url):
     create_estimate(owner_client, order)
-    with connect_events(live_client) as websocket:
-        websocket.send(owner_client.access_token)
-        receive_changes(websocket)
-
+    with subscribe_user(live_client, owner_client) as websocket:
         submit_answer(anonymous_client, anonymous_client.get(url))
 
         assert receive_changes(websocket) == [{"entity": "order", "id": order["id"]}]

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from serwo.core.database import open_session
 from serwo.orders.models import Order
 from tests.factories.accounts import build_user, create_user, generate_password, update_user
-from tests.factories.orders import build_order_line, change_order_status, create_order
+from tests.factories.reports import create_closed_order
 from tests.factories.workspaces import create_user_client
 from tests.support.api import (
     read_field_errors,
@@ -21,11 +21,6 @@ PRIVATE_FIELDS = {"email", "commissionPct", "hasPassword"}
 
 def update_self(client, **fields):
     return client.patch(f"/users/{client.user['id']}", json=fields)
-
-
-def close_order(client):
-    order = create_order(client, lines=[build_order_line()])
-    change_order_status(client, order, "in_progress", "done", "handed_over")
 
 
 def list_stored_commissions(client):
@@ -107,7 +102,7 @@ def test_new_commission_applies_to_current_warsaw_month(owner_client, time_machi
     technician_client = create_user_client(owner_client, role="technician", commissionPct="10")
     for closed_at in ("2027-01-31T22:30Z", "2027-01-31T23:30Z"):
         time_machine.move_to(datetime.fromisoformat(closed_at))
-        close_order(technician_client)
+        create_closed_order(technician_client, "100.00")
 
     update_user(owner_client, technician_client.user, commissionPct="15")
 
@@ -115,7 +110,7 @@ def test_new_commission_applies_to_current_warsaw_month(owner_client, time_machi
 
 
 def test_new_commission_skips_orders_of_other_user(owner_client, technician_client):
-    close_order(owner_client)
+    create_closed_order(owner_client, "100.00")
 
     update_user(owner_client, technician_client.user, commissionPct="15")
 

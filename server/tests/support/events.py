@@ -1,6 +1,7 @@
 """A WebSocket client of a live server."""
 
 import json
+from contextlib import contextmanager
 
 from websockets.sync.client import connect
 
@@ -13,3 +14,11 @@ def connect_events(live_client, path="/events"):
 
 def receive_changes(websocket):
     return json.loads(websocket.recv(TIMEOUT_SECONDS))["changes"]
+
+
+@contextmanager
+def subscribe_user(live_client, client):
+    with connect_events(live_client) as websocket:
+        websocket.send(client.access_token)
+        assert receive_changes(websocket) == []
+        yield websocket

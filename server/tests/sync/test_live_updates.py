@@ -1,7 +1,5 @@
 """Sockets connect to a uvicorn process and writes run in this one, so events cross Redis."""
 
-from contextlib import contextmanager
-
 import pytest
 from websockets.exceptions import ConnectionClosed
 
@@ -10,16 +8,8 @@ from serwo.customers.models import Customer
 from tests.factories.accounts import generate_password, update_user
 from tests.factories.customers import create_customer
 from tests.factories.orders import add_order_line
-from tests.support.events import connect_events, receive_changes
+from tests.support.events import connect_events, receive_changes, subscribe_user
 from tests.support.processes import reserve_closed_port, run_live_server
-
-
-@contextmanager
-def subscribe_user(live_client, client):
-    with connect_events(live_client) as websocket:
-        websocket.send(client.access_token)
-        assert receive_changes(websocket) == []
-        yield websocket
 
 
 def receive_close_code(websocket):

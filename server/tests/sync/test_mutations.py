@@ -5,7 +5,13 @@ import pytest
 from psycopg.errors import NumericValueOutOfRange
 from sqlalchemy import exc
 
-from tests.factories.orders import build_order_line, change_order_status, create_order, get_order
+from tests.factories.orders import (
+    build_order_line,
+    change_order_status,
+    create_order,
+    get_order,
+    patch_order,
+)
 from tests.factories.sync import build_mutation, build_note_mutation, read_outcomes, sync_mutations
 from tests.support.api import read_refusal, run_concurrently
 
@@ -127,7 +133,7 @@ def test_route_that_is_not_queueable_is_rejected(owner_client):
 
 
 def test_refusal_for_reassigned_order_names_new_technician(owner_client, technician_client, order):
-    owner_client.patch(f"/orders/{order['id']}", json={"technicianId": owner_client.user["id"]})
+    patch_order(owner_client, order, technicianId=owner_client.user["id"])
 
     [result] = sync_mutations(technician_client, build_line_mutation(order))["results"]
 

@@ -4,7 +4,7 @@ from serwo.core.clock import get_now
 from tests.factories.contracts import create_contract
 from tests.factories.customers import create_customer, create_device
 from tests.factories.notes import create_note
-from tests.factories.orders import build_order_line, change_order_status, create_order
+from tests.factories.orders import build_order_line, change_order_status, create_order, patch_order
 from tests.support.api import read_json, record_queries
 
 
@@ -61,16 +61,23 @@ def test_office_gets_own_orders_before_newest_others(office_client, monkeypatch)
     assert get_ids(get_working_set(office_client)["orders"]) == get_ids([own_order, newest_order])
 
 
-@pytest.mark.parametrize("reason", ["scheduled_now", "in_progress"])
-def test_order_limit_keeps_older_order_of_current_work(technician_client, monkeypatch, reason):
+@pytest.fixture
+def older_order(technician_client, monkeypatch):
+    """The older of two open orders, in a working set that is limited to one."""
     monkeypatch.setattr("serwo.sync.record_sets.MAX_OPEN_ORDER_COUNT", 1)
-    older_order = create_order(technician_client)
+    order = create_order(technician_client)
     create_order(technician_client)
-    if reason == "in_progress":
-        change_order_status(technician_client, older_order, "in_progress")
-    else:
-        changes = {"scheduledAt": get_now().isoformat()}
-        technician_client.patch(f"/orders/{older_order['id']}", json=changes)
+    return order
+
+
+def test_order_limit_keeps_older_order_in_progress(technician_client, older_order):
+    change_order_status(technician_client, older_order, "in_progress")
+
+    assert get_ids(get_working_set(technician_client)["orders"]) == {older_order["id"]}
+
+
+def test_order_limit_keeps_older_order_scheduled_now(technician_client, older_order):
+    patch_order(technician_client, older_order, scheduledAt=get_now().isoformat())
 
     assert get_ids(get_working_set(technician_client)["orders"]) == {older_order["id"]}
 
