@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Amount, BottomSheet, Button, Card, ListRow } from '../../../components';
+import { Amount, BottomSheet, Button, Card, Icon, ListRow, Row } from '../../../components';
 import { formatDate } from '../../../utils/dates';
 import { getFieldErrorMessage } from '../../../utils/errorMessages';
 import { joinDetails } from '../../../utils/text';
@@ -22,7 +22,12 @@ function DraftsSheet({ details, onNavigate, onClose }) {
             key={id}
             title={customerName ?? t(`invoices:types.${type}`)}
             subtitle={joinDetails(t(`invoices:types.${type}`), formatDate(issueDate))}
-            trailing={<Amount value={totalGross} />}
+            trailing={
+              <Row gap="xs">
+                <Amount value={totalGross} />
+                <Icon name="chevron-right" />
+              </Row>
+            }
             onPress={() => onNavigate('InvoiceDetail', { invoiceId: id })}
           />
         ))}
