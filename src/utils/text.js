@@ -38,5 +38,5 @@ export function joinDetails(...parts) {
 /** "Marek Wójcik" becomes "Marek W." */
 export function abbreviateName(fullName) {
   const [firstName, ...otherNames] = fullName.split(/\s+/);
-  return otherNames.length > 0 ? `${firstName} ${[...otherNames.at(-1)][0]}.` : firstName;
+  return otherNames.length > 0 ? `${firstName}\u00A0${[...otherNames.at(-1)][0]}.` : firstName;
 }
