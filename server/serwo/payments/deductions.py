@@ -7,7 +7,7 @@ from serwo.companies.models import VatFiling
 from serwo.core.errors import InvalidFieldsError
 from serwo.core.money import ZERO, round_money
 from serwo.core.periods import get_month, get_month_start
-from serwo.invoices.ksef.number import get_seller_nip
+from serwo.invoices.ksef.number import get_acceptance_date, get_seller_nip
 from serwo.payments.models import Payable, PayableVatAmount
 
 # A supplier may round VAT on each line: 500 lines move it by up to 2.50 from net x rate.
@@ -19,6 +19,14 @@ LATER_DEDUCTION_QUARTER_COUNT = 2
 
 def get_receipt_date(payable: Payable) -> date:
     return payable.received_date or payable.issue_date
+
+
+def fill_received_date(payable: Payable) -> None:
+    """VAT Act, art. 106na(3): an invoice is received when KSeF assigns its number."""
+    if payable.ksef_number and payable.received_date is None:
+        acceptance_date = get_acceptance_date(payable.ksef_number)
+        if acceptance_date > payable.issue_date:
+            payable.received_date = acceptance_date
 
 
 def is_vat_consistent(amount: PayableVatAmount) -> bool:

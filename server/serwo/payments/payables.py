@@ -22,6 +22,7 @@ from serwo.core.records import (
 from serwo.core.tenancy import get_company_id
 from serwo.payments.deductions import (
     check_deduction_deadline,
+    fill_received_date,
     find_vat_data_errors,
     get_receipt_date,
     update_deduction,
@@ -85,10 +86,14 @@ def apply_payable_values(session: Session, payable: Payable, values: dict[str, A
             for position, amount in enumerate(values["vat_amounts"])
         ]
     stored_dates = (get_receipt_date(payable), payable.requested_deduction_date)
+    stored_receipt_values = (payable.ksef_number, payable.received_date)
     with session.no_autoflush:
         update_record(payable, values)
         if payable.ksef_number:
             payable.ksef_marker = None
+        # An edit of other fields must not move a deduction out of a submitted return.
+        if (payable.ksef_number, payable.received_date) != stored_receipt_values:
+            fill_received_date(payable)
         supplier = get_record(session, Supplier, payable.supplier_id)
         if field_codes := find_vat_data_errors(payable, supplier_nip=supplier.nip):
             raise InvalidFieldsError(field_codes)

@@ -1,7 +1,9 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
+from serwo.core.database import open_session
+from serwo.payments.models import Payable
 from tests.factories.ksef import build_ksef_number
 from tests.factories.payments import (
     build_payable,
@@ -165,6 +167,46 @@ def test_ksef_number_replaces_marker(owner_client, supplier):
     payable = read_json(patch_payable(owner_client, payable, ksefNumber=ksef_number))
 
     assert (payable["ksefNumber"], payable["ksefMarker"]) == (ksef_number, None)
+
+
+@pytest.mark.parametrize(
+    ("acceptance_date", "received_date", "expected_dates"),
+    [
+        ("20260402", None, ("2026-04-02", "2026-04-02")),
+        ("20260330", None, (None, "2026-03-30")),
+        ("20260402", "2026-03-31", ("2026-03-31", "2026-03-31")),
+    ],
+)
+def test_received_date_defaults_to_later_date_in_ksef_number(
+    owner_client, supplier, acceptance_date, received_date, expected_dates
+):
+    ksef_number = build_ksef_number(SUPPLIER_NIP, acceptance_date)
+
+    payable = create_payable(
+        owner_client, supplier, **VAT_FIELDS, ksefNumber=ksef_number, receivedDate=received_date
+    )
+
+    assert (payable["receivedDate"], payable["deductionDate"]) == expected_dates
+
+
+def test_added_ksef_number_moves_deduction(owner_client, supplier):
+    payable = create_payable(owner_client, supplier, **VAT_FIELDS, ksefMarker="DI")
+    ksef_number = build_ksef_number(SUPPLIER_NIP, "20260402")
+
+    payable = read_json(patch_payable(owner_client, payable, ksefNumber=ksef_number))
+
+    assert get_deduction(payable) == ("23.00", "2026-04-02")
+
+
+def test_unchanged_ksef_number_keeps_stored_deduction_date(owner_client, supplier):
+    payable = create_payable(owner_client, supplier, **VAT_FIELDS)
+    ksef_number = build_ksef_number(SUPPLIER_NIP, "20260402")
+    with open_session(owner_client.company_id) as session:
+        session.get_one(Payable, UUID(payable["id"])).ksef_number = ksef_number
+
+    payable = read_json(patch_payable(owner_client, payable, ksefNumber=ksef_number, note="Toner"))
+
+    assert get_deduction(payable) == ("23.00", "2026-03-30")
 
 
 def test_update_recalculates_balance_and_deduction(owner_client):
