@@ -15,7 +15,7 @@ from serwo.invoices.corrected_state import CorrectedState, removes_all_lines
 from serwo.invoices.corrections import lock_corrected_state, refresh_correction
 from serwo.invoices.drafts import refresh_draft
 from serwo.invoices.ksef.files import store_ksef_file
-from serwo.invoices.legal_checks import check_exempt_seller, check_required_fields
+from serwo.invoices.legal_checks import check_exempt_seller, check_issue_date, check_required_fields
 from serwo.invoices.lines import sum_order_line_quantities
 from serwo.invoices.locks import lock_order
 from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
@@ -84,6 +84,7 @@ def issue_invoice(session: Session, *, invoice_id: UUID) -> Invoice:
         refresh_draft(session, invoice, company=company, order=order)
         if not invoice.lines:
             raise ConflictError("invoice_has_no_lines", f"Invoice {invoice_id} has no lines.")
+    check_issue_date(session, invoice)
     check_exempt_seller(invoice, company)
     check_required_fields(invoice, company)
     if order:

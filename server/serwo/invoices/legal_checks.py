@@ -1,8 +1,12 @@
 """What the VAT Act requires of a document before it is issued."""
 
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
 from serwo.companies.models import Company, VatFiling
-from serwo.core.errors import ConflictError
+from serwo.core.errors import ConflictError, InvalidFieldsError
 from serwo.core.money import VatRate
+from serwo.invoices.conditions import match_issued
 from serwo.invoices.models import Invoice
 from serwo.invoices.snapshots import get_vat_rates
 
@@ -59,3 +63,18 @@ def check_exempt_seller(invoice: Invoice, company: Company) -> None:
         raise ConflictError(
             "seller_is_vat_exempt", "The company is exempt from VAT, so every vatRate must be zw."
         )
+
+
+def check_issue_date(session: Session, invoice: Invoice) -> None:
+    """Refuse to date `invoice` before its original, receipt, advances or their corrections."""
+    advance_ids = [link.advance.id for link in invoice.advances] if invoice.order_id else []
+    source_ids = list(filter(None, [invoice.corrects_id, invoice.receipt_id, *advance_ids]))
+    if not source_ids:
+        return
+    later_sources = select(Invoice.id).where(
+        Invoice.id.in_(source_ids) | Invoice.corrects_id.in_(source_ids),
+        match_issued(),
+        Invoice.issue_date > invoice.issue_date,
+    )
+    if session.scalar(later_sources.limit(1)):
+        raise InvalidFieldsError({"issueDate": "before_original"})
