@@ -1,6 +1,6 @@
 """The only code that writes an invoice's `paid`, `balance` and payment status."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from decimal import Decimal
 from uuid import UUID
 
@@ -11,6 +11,7 @@ from serwo.core.errors import ConflictError
 from serwo.core.money import ZERO
 from serwo.core.records import lock_record
 from serwo.invoices.conditions import match_issued
+from serwo.invoices.corrected_state import load_corrected_state
 from serwo.invoices.models import Invoice, InvoiceStatus, InvoiceType
 
 # What a correction adds to each item, by the id of the corrected line or advance.
@@ -28,16 +29,27 @@ def add_to_balance(invoice: Invoice, amount: Decimal) -> None:
         invoice.status = InvoiceStatus.ISSUED
 
 
-def build_gross_changes(correction: Invoice) -> GrossChanges:
+def map_receipt_line_ids(session: Session, receipt: Invoice) -> dict[UUID, UUID]:
+    """Map each line id of the invoice to `receipt` to the id of the line that it repeats."""
+    invoice = session.scalar(select(Invoice).filter_by(receipt_id=receipt.id).where(match_issued()))
+    if invoice is None:
+        return {}
+    receipt_lines = load_corrected_state(session, receipt).lines
+    repeated_ids = [line_id for line_id, line in receipt_lines.items() if line.after.qty]
+    return {line.id: line_id for line, line_id in zip(invoice.lines, repeated_ids, strict=True)}
+
+
+def build_gross_changes(correction: Invoice, receipt_line_ids: Mapping[UUID, UUID]) -> GrossChanges:
     if correction.base_type is InvoiceType.ADVANCE:
         return {correction.corrects_id: correction.total_gross}
-    return {line.corrects_line_id or line.id: line.gross for line in correction.lines}
+    changes = {line.corrects_line_id or line.id: line.gross for line in correction.lines}
+    return {receipt_line_ids.get(line_id, line_id): gross for line_id, gross in changes.items()}
 
 
-def withdraw_decrease(decrease: Invoice, increases: Sequence[GrossChanges]) -> None:
+def withdraw_decrease(decrease: GrossChanges, increases: Sequence[GrossChanges]) -> None:
     """Take up to the total of `decrease` off the same items of `increases`, the last one first."""
-    remaining_gross = -decrease.total_gross
-    for item_id, gross_change in build_gross_changes(decrease).items():
+    remaining_gross = -sum(decrease.values(), ZERO)
+    for item_id, gross_change in decrease.items():
         item_gross = -gross_change
         for increase in reversed(increases):
             withdrawn_gross = min(remaining_gross, item_gross, increase.get(item_id, ZERO))
@@ -47,14 +59,17 @@ def withdraw_decrease(decrease: Invoice, increases: Sequence[GrossChanges]) -> N
                 remaining_gross -= withdrawn_gross
 
 
-def calculate_remaining_increases(corrections: Iterable[Invoice]) -> dict[Invoice, Decimal]:
+def calculate_remaining_increases(
+    corrections: Iterable[Invoice], receipt_line_ids: Mapping[UUID, UUID]
+) -> dict[Invoice, Decimal]:
     """Return the gross of each increase in `corrections`, less later decreases of its items."""
     increases: dict[Invoice, GrossChanges] = {}
     for correction in corrections:
+        changes = build_gross_changes(correction, receipt_line_ids)
         if correction.total_gross > 0:
-            increases[correction] = build_gross_changes(correction)
+            increases[correction] = changes
         else:
-            withdraw_decrease(correction, list(increases.values()))
+            withdraw_decrease(changes, list(increases.values()))
     return {
         correction: max(sum(changes.values(), ZERO), ZERO)
         for correction, changes in increases.items()
@@ -70,7 +85,9 @@ def update_balance_due_date(session: Session, invoice: Invoice) -> None:
         .options(selectinload(Invoice.lines))
         .order_by(Invoice.issued_at, Invoice.correction_index)
     )
-    increases = calculate_remaining_increases(corrections)
+    is_receipt = invoice.type is InvoiceType.RECEIPT
+    receipt_line_ids = map_receipt_line_ids(session, invoice) if is_receipt else {}
+    increases = calculate_remaining_increases(corrections, receipt_line_ids)
     invoice.balance_due_date = invoice.due_date
     older_balance = invoice.balance
     for increase in sorted(increases, key=lambda item: item.due_date, reverse=True):

@@ -100,3 +100,13 @@ def test_increase_of_invoice_to_paid_receipt_is_not_overdue(client):
 
     receipt = get_invoice(client, receipt)
     assert (receipt["balance"], receipt["isOverdue"]) == ("123.00", False)
+
+
+def test_invoice_to_receipt_can_withdraw_increase_of_receipt(client):
+    receipt = create_issued_invoice(client, type="receipt", **ORIGINAL_DATES)
+    lines = [build_corrected_line(receipt["currentLines"][0], qty="20")]
+    create_issued_correction(client, receipt, lines=lines)
+
+    create_issued_correction(client, issue_invoice(client, convert_invoice(client, receipt)))
+
+    assert get_invoice(client, receipt)["balanceDueDate"] == "2026-03-24"
