@@ -7,10 +7,10 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Date, Select, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from serwo.core.clock import build_business_date, get_now, get_today
-from serwo.core.pagination import fetch_items, get_item_columns
+from serwo.core.pagination import fetch_items
 from serwo.core.schemas import ApiModel
 from serwo.invoices.conditions import match_overdue
 from serwo.invoices.models import Invoice
@@ -54,12 +54,22 @@ def build_next_reminder_date() -> ColumnElement[date]:
 def load_unpaid_invoices(
     session: Session, customer_ids: Collection[UUID] | Select[UUID | None]
 ) -> defaultdict[UUID, list[UnpaidInvoice]]:
-    """Return the unpaid invoices by customer id, the earliest due first."""
+    """Return the unpaid invoices by customer id, the earliest due first.
+
+    An invoiced receipt takes the numbers of its invoice, which the buyer quotes in a transfer.
+    """
+    receipt_invoice = aliased(Invoice)
     statement = (
         select(
-            *get_item_columns(Invoice, UnpaidInvoice),
+            Invoice.id,
+            Invoice.customer_id,
+            func.coalesce(receipt_invoice.number, Invoice.number).label("number"),
+            func.coalesce(receipt_invoice.ksef_number, Invoice.ksef_number).label("ksef_number"),
+            Invoice.balance_due_date,
+            Invoice.balance,
             build_next_reminder_date().label("next_reminder_date"),
         )
+        .outerjoin_from(Invoice, receipt_invoice, receipt_invoice.receipt_id == Invoice.id)
         .where(Invoice.balance > 0, Invoice.customer_id.in_(customer_ids))
         .order_by(Invoice.balance_due_date, Invoice.issued_at, Invoice.number)
     )

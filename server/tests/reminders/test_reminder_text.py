@@ -1,5 +1,5 @@
 from serwo.messages.sms_encoding import MAX_SMS_PART_COUNT, count_sms_parts
-from tests.factories.invoices import create_issued_invoice
+from tests.factories.invoices import convert_invoice, create_issued_invoice, issue_invoice
 from tests.factories.ksef import record_ksef_number
 from tests.factories.messages import create_customer_with_contacts, run_delivery_task
 from tests.factories.payments import create_payment
@@ -39,6 +39,22 @@ def test_reminder_quotes_ksef_number(owner_client, customer, overdue_invoice):
     ksef_number = record_ksef_number(owner_client, overdue_invoice)
 
     assert f"nr KSeF {ksef_number}" in preview_body(owner_client, customer)
+
+
+def test_reminder_names_receipt_by_its_invoice(owner_client, customer):
+    receipt = create_overdue_invoice(owner_client, customer, type="receipt", dueDate="2026-03-10")
+    invoice = issue_invoice(owner_client, convert_invoice(owner_client, receipt))
+    ksef_number = record_ksef_number(owner_client, invoice)
+
+    expected = f"{invoice['number']}: 246,00\u00a0zł, termin 10.03.2026, nr KSeF {ksef_number}"
+    assert expected in preview_body(owner_client, customer).splitlines()
+
+
+def test_reminder_ignores_draft_invoice_to_receipt(owner_client, customer):
+    receipt = create_overdue_invoice(owner_client, customer, type="receipt")
+    convert_invoice(owner_client, receipt)
+
+    assert receipt["number"] in preview_body(owner_client, customer)
 
 
 def test_sms_sums_invoices_that_do_not_fit(owner_client, customer):
