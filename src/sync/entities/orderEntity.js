@@ -16,10 +16,11 @@ const EQUALITY_FILTERS = [
 ];
 const MAX_DATE = '9999-12-31';
 
-/** Orders without a value in `field` come last. */
+/** Orders without a value in `field` come last. Ties sort by id, as on the server. */
 function createDateComparator(field) {
   return (first, second) =>
-    Date.parse(first[field] ?? MAX_DATE) - Date.parse(second[field] ?? MAX_DATE);
+    Date.parse(first[field] ?? MAX_DATE) - Date.parse(second[field] ?? MAX_DATE) ||
+    (first.id < second.id ? -1 : 1);
 }
 
 const COMPARATORS = {
