@@ -18,5 +18,3 @@ export const exportSchema = object({
     ...Object.fromEntries(ACCOUNT_OPTIONS.map((name) => [name, createTextRule(MAX_LENGTHS.code)])),
   }),
 });
-
-export const apiKeySchema = object({ name: createTextRule().required('required') });

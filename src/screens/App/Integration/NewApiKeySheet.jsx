@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet, TextField } from '../../../components';
 import { useForm } from '../../../hooks/common/useForm';
 import { useCreateApiKey } from '../../../hooks/integration/useIntegration';
-import { apiKeySchema } from '../../../validation/exports';
+import { apiKeySchema } from '../../../validation/integration';
 
 export default function NewApiKeySheet({ onCreate, onClose }) {
   const { t } = useTranslation('integration');
