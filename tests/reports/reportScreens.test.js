@@ -22,7 +22,7 @@ test('a series of zeros shows a message in place of the chart', async () => {
 
   await renderApp({ route: 'Reports' });
 
-  expect(await screen.findByText('Nothing in this period')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing to chart')).toBeOnTheScreen();
 });
 
 test('a single negative value is charted', async () => {
