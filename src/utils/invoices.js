@@ -16,8 +16,13 @@ export function getInvoiceKind({ type, isFinal, receiptId }) {
   return isFinal ? 'final' : type;
 }
 
-export function isImmediatePayment(paymentMethod) {
+function isImmediatePayment(paymentMethod) {
   return paymentMethod !== 'transfer';
+}
+
+/** An advance invoice documents money that has already been received. */
+export function isPaidByDefault({ type, paymentMethod }) {
+  return type === 'advance' || isImmediatePayment(paymentMethod);
 }
 
 /** Returns the `saleDate` and `dueDate` that the server gives a document that requests none. */

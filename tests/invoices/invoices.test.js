@@ -146,6 +146,24 @@ describe('editor', () => {
     expect(await screen.findByRole('button', { name: /Needs connection/ })).toBeDisabled();
   });
 
+  test('saving a draft needs a connection', async () => {
+    await openDraftEditor();
+    await screen.findByText('Service hour');
+
+    server.setReachable(false);
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Save draft' })).toBeDisabled());
+  });
+
+  test('an advance by transfer is preselected as paid', async () => {
+    const order = addOrder();
+    server.setHandler('get_order_billing', () => ({ orderId: order.id, availableGross: '246.00' }));
+
+    await renderApp({ route: 'InvoiceEditor', params: { type: 'advance', orderId: order.id } });
+
+    expect(await screen.findByRole('checkbox', { name: /Paid now/ })).toBeChecked();
+  });
+
   test('editing one line renders no other line', async () => {
     await openDraftEditor({
       lines: ['First', 'Second', 'Third'].map((name) => buildOrderLine({ name })),

@@ -5,11 +5,17 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function TextButton({ label, icon, color = 'primary', onPress }) {
+export default function TextButton({ label, icon, color = 'primary', disabled, onPress }) {
+  const foreground = disabled ? 'onSurfaceDisabled' : color;
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
-      {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      {icon && <Icon name={icon} size={16} color={foreground} />}
+      <Text variant="label" color={foreground}>
         {label}
       </Text>
     </Touchable>

@@ -10,6 +10,7 @@ import {
   TextButton,
   TextField,
 } from '../../../../components';
+import { useIsOffline } from '../../../../stores/connectionStore';
 import { showSnackbar } from '../../../../stores/feedbackStore';
 import MissingDataSheet from './MissingDataSheet';
 
@@ -17,6 +18,7 @@ import MissingDataSheet from './MissingDataSheet';
 export default function DocumentFormScreen({ form, type, totalGross, children, ...screenProps }) {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
 
   function showDocument({ id, number }) {
     showSnackbar(number ? t('editor.issued', { number }) : t('editor.draftSaved'));
@@ -34,8 +36,9 @@ export default function DocumentFormScreen({ form, type, totalGross, children, .
         <Amount variant="title" value={totalGross} />
       </Column>
       <TextButton
-        icon="content-save-outline"
+        icon={isOffline ? 'cloud-off-outline' : 'content-save-outline'}
         label={t('editor.saveDraft')}
+        disabled={isOffline}
         onPress={form.saveDraft}
       />
     </Row>

@@ -143,7 +143,7 @@ export default function InvoiceForm({ type, customer, draft, billing }) {
       ) : (
         <>
           {amountFields}
-          <PaymentFields acceptsPayment={type !== 'proforma'} />
+          <PaymentFields type={type} />
           <DateFields type={type} orderFinishedAt={billing?.finishedAt} />
         </>
       )}

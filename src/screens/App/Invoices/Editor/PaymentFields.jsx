@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField, Column, Section, SegmentedControl } from '../../../../components';
 import { PAYMENT_METHOD_ICONS } from '../../../../constants/payments';
-import { isImmediatePayment } from '../../../../utils/invoices';
+import { isPaidByDefault } from '../../../../utils/invoices';
 
-export default function PaymentFields({ acceptsPayment }) {
+export default function PaymentFields({ type }) {
   const { t } = useTranslation('invoices');
   const { values, setValues } = useFormikContext();
 
   function selectMethod(paymentMethod) {
-    setValues({ ...values, paymentMethod, isPaidNow: isImmediatePayment(paymentMethod) });
+    setValues({ ...values, paymentMethod, isPaidNow: isPaidByDefault({ type, paymentMethod }) });
   }
 
   return (
@@ -26,7 +26,7 @@ export default function PaymentFields({ acceptsPayment }) {
           value={values.paymentMethod}
           onChange={selectMethod}
         />
-        {acceptsPayment && (
+        {type !== 'proforma' && (
           <CheckboxField
             name="isPaidNow"
             label={t('fields.isPaidNow')}

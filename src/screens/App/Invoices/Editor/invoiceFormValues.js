@@ -1,7 +1,7 @@
 import pick from 'lodash/pick';
 
 import { formatDecimalInput } from '../../../../utils/formatNumbers';
-import { isImmediatePayment } from '../../../../utils/invoices';
+import { isPaidByDefault } from '../../../../utils/invoices';
 
 export const LINE_VALUE_FIELDS = [
   'name',
@@ -27,7 +27,7 @@ export function getNewInvoiceValues({ type, customer = null, billing, defaultPri
     lines: billing?.lines.map((line, index) => buildFormLine(line, index)) ?? [],
     advanceGross: '',
     paymentMethod,
-    isPaidNow: isImmediatePayment(paymentMethod),
+    isPaidNow: isPaidByDefault({ type, paymentMethod }),
     issueDate: null,
     saleDate: null,
     dueDate: null,
@@ -43,7 +43,7 @@ export function getDraftValues(draft) {
     lines: draft.lines.map((line, index) => buildFormLine(line, index)),
     advanceGross: formatDecimalInput(draft.totalGross),
     paymentMethod: draft.paymentMethod,
-    isPaidNow: isImmediatePayment(draft.paymentMethod),
+    isPaidNow: isPaidByDefault(draft),
     issueDate: draft.requestedIssueDate,
     saleDate: draft.requestedSaleDate,
     dueDate: draft.requestedDueDate,
