@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 
+import { isRefusal } from '../../services/api/errors';
 import { getChangedFields } from '../../utils/formValues';
 import { useSubmitAttempts } from './useSubmitAttempts';
 
@@ -71,5 +72,6 @@ export function useForm({
     submitOnce,
     submission,
     submitError: serverError ?? validationError,
+    hasUnknownResult: Boolean(serverError) && !isRefusal(serverError),
   };
 }

@@ -1,5 +1,6 @@
+import { hashKey } from '@tanstack/react-query';
 import Big from 'big.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -47,8 +48,7 @@ function BuyerFields() {
   );
 }
 
-/** `invoice` is the document to correct, or its draft correction. */
-export default function CorrectionForm({ invoice }) {
+function CorrectionEditor({ invoice, isOutdated, onReopen }) {
   const { t } = useTranslation('invoices');
   const { baseType, priceMode, currentGross, correctsId } = invoice;
   const original = invoice.relatedDocuments.find(({ id }) => id === correctsId) ?? invoice;
@@ -71,6 +71,12 @@ export default function CorrectionForm({ invoice }) {
         isIssuing,
       }),
   });
+
+  // The form's own submit also changes `invoice`, and its retry must send the same values.
+  const mayBeSaved = form.isSubmitting || form.submission || form.hasUnknownResult;
+  useEffect(() => {
+    if (isOutdated && !mayBeSaved) onReopen();
+  }, [isOutdated, mayBeSaved, onReopen]);
 
   const { lines, correctsBuyer } = form.values;
   const isAdvance = baseType === 'advance';
@@ -132,5 +138,22 @@ export default function CorrectionForm({ invoice }) {
       {correctsBuyer && <BuyerFields />}
       <IssueDateField />
     </DocumentFormScreen>
+  );
+}
+
+/**
+ * `invoice` is the document to correct, or its draft correction. If another correction changes its
+ * current lines, the form is remounted, and restores its draft onto the new ones.
+ */
+export default function CorrectionForm({ invoice }) {
+  const linesHash = hashKey([invoice.currentLines, invoice.currentGross]);
+  const [openingHash, setOpeningHash] = useState(linesHash);
+  return (
+    <CorrectionEditor
+      key={openingHash}
+      invoice={invoice}
+      isOutdated={linesHash !== openingHash}
+      onReopen={() => setOpeningHash(linesHash)}
+    />
   );
 }
