@@ -1,4 +1,4 @@
-import { clickButton, clickTab, defineScenes } from '../support';
+import { clickButton, clickTab, defineScenes, dropNextResponse, fillField } from '../support';
 
 function openContractList({ navigate }) {
   return navigate('Contracts');
@@ -38,6 +38,23 @@ defineScenes('contracts', [
     async steps({ page, navigate, t }) {
       await navigate('ContractEditor');
       await clickButton(page, t('contracts:save'));
+    },
+  },
+  {
+    name: 'saved-for-other-customer',
+    isEmpty: true,
+    async steps({ page, api, navigate, t }) {
+      const customer = await api.post('/customers', { name: 'Piekarnia Kłos' });
+      await api.post('/customers', { name: 'Stolarnia Dąb' });
+      await navigate('ContractEditor', { customer });
+      await fillField(page, t('contracts:fields.title'), 'Serwis kopiarki');
+      await fillField(page, t('contracts:fields.monthlyNet'), '300');
+      await dropNextResponse(page, '/contracts');
+      await clickButton(page, t('contracts:save'));
+      await page.getByRole('button', { name: 'Piekarnia Kłos' }).click();
+      await page.getByRole('button', { name: 'Stolarnia Dąb' }).click();
+      await clickButton(page, t('contracts:save'));
+      await page.getByText(t('contracts:errors.contract_saved_for_other_customer')).waitFor();
     },
   },
   { name: 'visits', steps: (context) => openContractTab(context, 'visits') },

@@ -167,6 +167,22 @@ const ISOLATED_SCENES = [
     },
   },
   {
+    name: 'advance-correction-refused',
+    async steps({ page, api, navigate, t }) {
+      const { id: orderId } = await createDoneOrder(api);
+      const advance = await createIssuedInvoice(api, {
+        type: 'advance',
+        orderId,
+        advanceGross: '95',
+      });
+      await navigate('InvoiceEditor', { correctsId: advance.id });
+      await clickButton(page, t('invoices:correction.reasons.mistake'));
+      await fillField(page, t('invoices:fields.advanceGross'), '300');
+      await clickButton(page, t('invoices:editor.issue.correction'));
+      await page.getByText(t('invoices:errors.advance_exceeds_order')).waitFor();
+    },
+  },
+  {
     name: 'correction',
     height: 1200,
     async steps({ page, api }) {

@@ -12,4 +12,5 @@ export {
   getHeadline,
 } from './controls';
 export { test } from './fixtures';
+export { dropNextResponse } from './responses';
 export { defineScenes } from './scenes';

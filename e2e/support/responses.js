@@ -23,3 +23,12 @@ export function refuseRequests(context, path) {
   const json = { code: 'rate_limited', message: 'Too many requests.', details: {} };
   return interceptRequests(context, path, (route) => route.fulfill({ status: 429, json }));
 }
+
+/** Lets the next request for `path` reach the API, and drops its response. */
+export function dropNextResponse(page, path) {
+  async function dropResponse(route) {
+    await route.fetch();
+    await route.abort();
+  }
+  return page.route(({ pathname }) => pathname === path, dropResponse, { times: 1 });
+}
