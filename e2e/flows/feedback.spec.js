@@ -60,3 +60,17 @@ test('a failed submit scrolls to the first invalid field', async ({ openApp }) =
 
   await expect(nipField).toBeInViewport({ ratio: 1 });
 });
+
+test('a refused submit scrolls down to the refused field', async ({ openApp }) => {
+  const page = await openApp('owner');
+  await clickTab(page, 'More');
+  await clickButton(page, 'Company and VAT');
+  await fillField(page, 'Bank account', '123');
+  await page.getByRole('textbox', { name: 'NIP' }).click();
+  const accountField = page.getByRole('textbox', { name: 'Bank account' });
+  await expect(accountField).not.toBeInViewport();
+
+  await clickButton(page, 'Save');
+
+  await expect(accountField).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,13 +21,13 @@ export default function FormBody({ form, children, ...actionProps }) {
     <Form form={form}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        innerViewRef={contentRef}
         bottomOffset={actionBarHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
-        contentContainerStyle={styles.content}
       >
-        <FieldErrorRefsContext value={errorRefs}>{children}</FieldErrorRefsContext>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <FieldErrorRefsContext value={errorRefs}>{children}</FieldErrorRefsContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ActionBar onLayout={({ nativeEvent }) => setActionBarHeight(nativeEvent.layout.height)}>
