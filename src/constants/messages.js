@@ -15,6 +15,9 @@ export const DELIVERY_STATE_ICONS = {
   simulated: { icon: 'flask-outline', tone: 'blue' },
 };
 
+/** Templates whose text depends on an order's status link. */
+export const ORDER_ONLY_TEMPLATE_KEYS = ['estimate', 'status_link'];
+
 export const TEMPLATE_ICONS = {
   received: { icon: 'clipboard-check-outline', tone: 'blue' },
   on_my_way: { icon: 'van-utility', tone: 'violet' },

@@ -15,6 +15,13 @@ function setAvailableChannels(availableChannels) {
   server.setHandler('get_message_channels', () => ({ availableChannels }));
 }
 
+function addStatusLinkTemplate() {
+  server.setHandler('list_message_templates', () => [
+    TEMPLATE,
+    { ...TEMPLATE, key: 'status_link' },
+  ]);
+}
+
 async function openComposer({ role, contacts = CONTACTS } = {}) {
   const params = { customerId: addCustomer(contacts).id };
   const adapters = await renderApp({ role, route: 'MessageComposer', params });
@@ -54,6 +61,23 @@ describe('composer', () => {
     expect(await screen.findByDisplayValue(TEMPLATE.body)).toBeOnTheScreen();
     const [{ path, query }] = server.listCalls('render_message_template');
     expect([path.templateKey, query.get('orderId')]).toEqual(['ready_for_pickup', order.id]);
+  });
+
+  test('a message without an order does not offer the status link', async () => {
+    addStatusLinkTemplate();
+
+    await openComposer();
+
+    expect(screen.queryByRole('radio', { name: 'Status link' })).not.toBeOnTheScreen();
+  });
+
+  test('a message about an order offers the status link', async () => {
+    addStatusLinkTemplate();
+    const { id: orderId, customerId } = addOrder();
+
+    await renderApp({ route: 'MessageComposer', params: { customerId, orderId } });
+
+    expect(await screen.findByRole('radio', { name: 'Status link' })).toBeOnTheScreen();
   });
 
   test('a template asks before it replaces typed text', async () => {

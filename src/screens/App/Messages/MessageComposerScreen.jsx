@@ -92,7 +92,7 @@ function MessageForm({ customer, orderId, deviceId, initialTemplateKey }) {
         <Notice icon="cellphone" text={t(`composer.fallback.${fallbackReason}.${channel}`)} />
       )}
       {isDemo && !fallbackReason && <Notice icon="flask-outline" text={t('demoNotice')} />}
-      <TemplateChips selection={selection} />
+      <TemplateChips selection={selection} hasOrder={Boolean(orderId)} />
       {channel === 'email' && <TextField name="subject" label={t('fields.subject')} />}
       <TextField name="body" multiline rows={8} label={t('fields.body')} />
       {channel === 'sms' && <SmsCounter text={body.trim()} />}

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ErrorNotice, Row, Section, Text } from '../../../components';
+import { ORDER_ONLY_TEMPLATE_KEYS } from '../../../constants/messages';
 import { useMessageTemplates } from '../../../hooks/messages/useMessageTemplates';
 import { useIsOffline } from '../../../stores/connectionStore';
 
 /** `selection` comes from `useTemplateSelection`. */
-export default function TemplateChips({ selection }) {
+export default function TemplateChips({ selection, hasOrder }) {
   const { t } = useTranslation('messages');
   const isOffline = useIsOffline();
   const { data: templates = [], error: listError } = useMessageTemplates();
@@ -25,6 +26,7 @@ export default function TemplateChips({ selection }) {
       <Row wrap>
         {templates
           .filter(({ kind }) => kind === 'general')
+          .filter(({ key }) => hasOrder || !ORDER_ONLY_TEMPLATE_KEYS.includes(key))
           .map(({ key }) => (
             <Chip
               key={key}
