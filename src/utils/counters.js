@@ -5,6 +5,9 @@ import { formatShortDate, getBusinessDate, getToday } from './dates';
 // The last UTC minute that belongs to the same date in Warsaw, in summer and in winter.
 const END_OF_DAY_TIME = 'T21:59:00Z';
 
+// An extra digit multiplies a value by about 10.
+const IMPLAUSIBLE_READING_RATIO = 5;
+
 export function isSameCounterName(firstName, secondName) {
   return firstName?.toLowerCase() === secondName?.toLowerCase();
 }
@@ -37,4 +40,9 @@ export function findAdjacentReadings(readings, { counterName, date }) {
 /** Returns the units that `reading` adds to `previousReading`, as a billing run counts them. */
 export function countUnits(previousReading, { value, initialValue }) {
   return value - (initialValue ?? (value < previousReading.value ? 0 : previousReading.value));
+}
+
+/** Whether `value` is so far above `previousReading` that it probably has an extra digit. */
+export function isImplausibleReading(previousReading, value) {
+  return previousReading?.value > 0 && value >= previousReading.value * IMPLAUSIBLE_READING_RATIO;
 }

@@ -2,7 +2,7 @@ import { validateYupSchema } from 'formik';
 
 import { applyPendingMutations } from '../../src/sync/applyPendingMutations';
 import { deviceEntity } from '../../src/sync/entities/deviceEntity';
-import { getReadingInstant } from '../../src/utils/counters';
+import { getReadingInstant, isImplausibleReading } from '../../src/utils/counters';
 import { getBusinessDate } from '../../src/utils/dates';
 import { createReadingsSchema } from '../../src/validation/readings';
 
@@ -80,3 +80,16 @@ test.each([
 
   expect(counters).toMatchObject([{ value: expectedValue }]);
 });
+
+test.each([
+  { previousReading: { value: 1000 }, value: 4999, expected: false },
+  { previousReading: { value: 1000 }, value: 5000, expected: true },
+  { previousReading: { value: 1000 }, value: null, expected: false },
+  { previousReading: { value: 0 }, value: 5000, expected: false },
+  { previousReading: undefined, value: 5000, expected: false },
+])(
+  '$value after $previousReading is implausible: $expected',
+  ({ previousReading, value, expected }) => {
+    expect(isImplausibleReading(previousReading, value)).toBe(expected);
+  },
+);

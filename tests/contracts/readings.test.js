@@ -55,6 +55,14 @@ test('a lower reading is saved only as a replaced counter', async () => {
   ]);
 });
 
+test('a reading with an extra digit shows its increase as a warning', async () => {
+  await openReadingSheet(addCopier());
+
+  await fillField('Mono', '125 000');
+
+  expect(await screen.findByText(/115 000 more than the previous reading/)).toBeOnTheScreen();
+});
+
 test('a counter added offline shows on the device and in Unsynced changes', async () => {
   await openReadingSheet(addCopier());
   server.setReachable(false);

@@ -1,14 +1,20 @@
 import { getIn, useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { formatReadingDate } from '../../../utils/counters';
+import { spacing } from '../../../themes';
+import { formatReadingDate, isImplausibleReading } from '../../../utils/counters';
 import { formatQuantity } from '../../../utils/formatNumbers';
+import { createCountRule } from '../../../validation/rules';
 import Column from '../../atoms/Column';
 import FieldMessage from '../../atoms/FieldMessage';
 import IconButton from '../../atoms/IconButton';
 import Row from '../../atoms/Row';
 import CheckboxField from '../../molecules/fields/CheckboxField';
 import TextField from '../../molecules/fields/TextField';
+import Notice from '../../molecules/Notice';
+
+const valueRule = createCountRule();
 
 /** One row of `ReadingSheet`. `name` is its path in the form. */
 export default function ReadingFields({ name, previousReading }) {
@@ -29,6 +35,8 @@ export default function ReadingFields({ name, previousReading }) {
   const isBelowPrevious =
     getIn(touched, valuePath) && getIn(errors, valuePath) === 'reading_below_previous';
   const showsReplacement = Boolean(isCounterReplaced || isBelowPrevious);
+  const value = valueRule.cast(getIn(values, valuePath));
+  const isImplausible = !isCounterReplaced && isImplausibleReading(previousReading, value);
   return (
     <Column>
       <TextField
@@ -55,6 +63,17 @@ export default function ReadingFields({ name, previousReading }) {
           })}
         />
       )}
+      {isImplausible && (
+        <Column style={styles.warning}>
+          <Notice
+            tone="amber"
+            icon="alert-outline"
+            text={t('readings.implausible', {
+              increase: formatQuantity(value - previousReading.value),
+            })}
+          />
+        </Column>
+      )}
       {showsReplacement && (
         <CheckboxField name={`${name}.isCounterReplaced`} label={t('readings.replaced')} />
       )}
@@ -70,3 +89,7 @@ export default function ReadingFields({ name, previousReading }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: { marginTop: spacing.sm },
+});
