@@ -21,13 +21,24 @@ function getItemId(item) {
   return item.id;
 }
 
-function ListState({ list, emptyState, createAction, onClearFilters }) {
+function ListState({ list, emptyState, createAction, isArchive, onClearFilters }) {
   const { t } = useTranslation();
   const refreshScreen = useRefreshScreen();
   if (!list.items)
     return list.error ? <ErrorState error={list.error} onRetry={refreshScreen} /> : <Skeleton />;
 
   const offlineProps = list.isIncomplete && { message: t('states.onlyDownloaded') };
+  if (isArchive) {
+    return (
+      <EmptyState
+        icon="archive-outline"
+        title={t('archive.emptyTitle')}
+        message={t('archive.emptyMessage')}
+        action={{ label: t('archive.hide'), variant: 'outlined', onPress: onClearFilters }}
+        {...offlineProps}
+      />
+    );
+  }
   if (onClearFilters) {
     const action = {
       label: t('actions.clearFilters'),
@@ -64,6 +75,7 @@ function ListState({ list, emptyState, createAction, onClearFilters }) {
  * `EmptyState`. Pass `onClearFilters` only while a search or filter is active. `createAction`,
  * `{ label, onPress }`, is the floating button and the empty state's button. `isPlain` leaves out
  * the rows' background and divider. A pull refreshes the whole screen if `isRefreshable` is true.
+ * With `isArchive`, the empty state describes the archive, and `onClearFilters` must leave it.
  */
 export default function PagedList({
   list,

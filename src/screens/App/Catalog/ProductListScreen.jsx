@@ -53,6 +53,7 @@ export default function ProductListScreen({ navigation }) {
             onPress: () => navigation.navigate('ProductEditor', { kind }),
           }
         }
+        isArchive={filters.isArchived}
         onClearFilters={clearFilters}
       />
     </Screen>

@@ -27,6 +27,7 @@ export default function SupplierListScreen() {
           message: t('suppliers.emptyMessage'),
         }}
         createAction={{ label: t('suppliers.new'), onPress: () => setEditor({}) }}
+        isArchive={filters.isArchived}
         onClearFilters={clearFilters}
       />
       {editor && (

@@ -27,6 +27,7 @@ export default function ContractList({ customer, filters, onClearFilters }) {
           onPress: () => navigation.navigate('ContractEditor', { customer }),
         }
       }
+      isArchive={filters?.isArchived}
       onClearFilters={onClearFilters}
     />
   );

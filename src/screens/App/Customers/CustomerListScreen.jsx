@@ -30,6 +30,7 @@ export default function CustomerListScreen({ navigation }) {
           message: t('emptyMessage'),
         }}
         createAction={{ label: t('new'), onPress: () => navigation.navigate('CustomerEditor') }}
+        isArchive={filters.isArchived}
         onClearFilters={clearFilters}
       />
     </Screen>

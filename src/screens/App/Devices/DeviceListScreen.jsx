@@ -18,6 +18,7 @@ export default function DeviceListScreen({ navigation }) {
         renderItem={(device) => <DeviceRow showsOwner device={device} />}
         emptyState={{ icon: 'devices', title: t('emptyTitle'), message: t('emptyMessage') }}
         createAction={{ label: t('new'), onPress: () => navigation.navigate('DeviceEditor') }}
+        isArchive={filters.isArchived}
         onClearFilters={clearFilters}
       />
     </Screen>

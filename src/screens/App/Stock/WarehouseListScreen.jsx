@@ -57,6 +57,7 @@ export default function WarehouseListScreen({ navigation }) {
         renderItem={renderWarehouse}
         emptyState={{ icon: 'warehouse', title: t('states.noResultsTitle') }}
         createAction={canEdit && { label: t('warehouses.new'), onPress: () => setEditor({}) }}
+        isArchive={filters.isArchived}
         onClearFilters={clearFilters}
       />
       {editor && <WarehouseSheet warehouse={editor.warehouse} onClose={() => setEditor(null)} />}
