@@ -107,7 +107,7 @@ describe('API keys', () => {
   test('a new key shows its secret', async () => {
     server.setHandler('create_api_key', () => ({ secret: 'generated-secret' }));
     await renderApp({ route: 'Integration' });
-    await screen.findByText('Not connected');
+    await screen.findByText('No keys yet');
 
     await pressControl('New key');
     await pressControl('Create key');
