@@ -85,6 +85,14 @@ const ISOLATED_SCENES = [
   },
   { name: 'editor-empty', steps: ({ navigate }) => navigate('InvoiceEditor', { type: 'receipt' }) },
   {
+    name: 'editor-offline',
+    async steps({ page, navigate, t }) {
+      await navigate('InvoiceEditor', { type: 'invoice' });
+      await disconnectApi(page);
+      await page.getByRole('button', { name: t('states.needsConnection') }).waitFor();
+    },
+  },
+  {
     name: 'date-picker',
     async steps({ page, navigate, t }) {
       await navigate('InvoiceEditor', { type: 'invoice' });
