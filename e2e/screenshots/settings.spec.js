@@ -36,6 +36,15 @@ defineScenes('settings', [
   { name: 'preferences', steps: openRoute('Preferences') },
   { name: 'company', height: 1900, steps: openRoute('CompanySettings') },
   {
+    name: 'company-vat-change',
+    async steps({ page, navigate, t }) {
+      const getSelect = (key) => page.getByRole('combobox', { name: t(`settings:company.${key}`) });
+      await navigate('CompanySettings');
+      await getSelect('fields.vatFiling').selectOption(t('settings:company.vatFilings.quarterly'));
+      await getSelect('vatChange.from').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'company-missing-fields',
     isEmpty: true,
     async steps({ page, api, navigate }) {

@@ -39,6 +39,41 @@ describe('company', () => {
     ]);
   });
 
+  async function selectQuarterlyFiling({ createdAt }) {
+    Object.assign(server.company, { createdAt, vatFiling: 'monthly' });
+    await renderApp({ route: 'CompanySettings' });
+    await selectOption('VAT filing', 'Quarterly');
+  }
+
+  async function saveCompany() {
+    await pressControl('Save');
+    await screen.findByText('Company details saved');
+    return listRequestBodies('update_company')[0];
+  }
+
+  test('a switch to quarterly filing applies from the start of a quarter', async () => {
+    await selectQuarterlyFiling({ createdAt: '2020-01-01T10:00:00Z' });
+
+    expect(await saveCompany()).toEqual({
+      vatFiling: 'quarterly',
+      vatSettingsFrom: expect.stringMatching(/-(01|04|07|10)-01$/),
+    });
+  });
+
+  test('a corrected filing applies to every month', async () => {
+    await selectQuarterlyFiling({ createdAt: '2020-01-01T10:00:00Z' });
+
+    await selectOption('The change applies from', 'The start');
+
+    expect(await saveCompany()).toEqual({ vatFiling: 'quarterly' });
+  });
+
+  test("a new company's filing applies to every month", async () => {
+    await selectQuarterlyFiling({ createdAt: new Date().toISOString() });
+
+    expect(await saveCompany()).toEqual({ vatFiling: 'quarterly' });
+  });
+
   test('a missing field is marked until it is filled in', async () => {
     await renderApp({ route: 'CompanySettings', params: { missingFields: ['nip', 'city'] } });
     await screen.findByText('Fill in or correct: NIP, City.');

@@ -1,10 +1,11 @@
 from datetime import date, datetime
 from enum import StrEnum
 
+from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from serwo.core.clock import get_now
-from serwo.core.models import Base
+from serwo.core.models import Base, TenantModel
 from serwo.core.money import PriceMode, VatRate
 
 
@@ -64,3 +65,14 @@ class Company(Base):
             return None
         number = "/".join(filter(None, [self.building_number, self.unit_number]))
         return f"{street} {number}"
+
+
+class CompanyPastVatSetting(TenantModel):
+    """Replaced settings. They apply from the day after the previous row's `date_to`."""
+
+    __tablename__ = "company_past_vat_settings"
+    __table_args__ = (UniqueConstraint("company_id", "date_to"),)
+
+    date_to: Mapped[date]
+    vat_filing: Mapped[VatFiling]
+    has_cash_register: Mapped[bool]

@@ -71,6 +71,13 @@ class CompanyUpdate(RequestModel):
     default_price_mode: PriceMode = OMITTED
     payment_term_days: Annotated[int, Field(ge=0, le=365)] = OMITTED
     has_cash_register: bool = OMITTED
+    vat_settings_from: DateInput | None = Field(
+        default=None,
+        description=(
+            "The first day of the month from which the sent vatFiling and hasCashRegister apply "
+            "in JPK_V7. Without it, a changed value corrects every month."
+        ),
+    )
     service_terms: OptionalLongText = None
 
 

@@ -3,6 +3,11 @@ from sqlalchemy.orm import Session
 from serwo.auth.models import Role
 from serwo.companies.models import Company, VatFiling
 from serwo.companies.schemas import CompanyResponse, CompanyUpdate
+from serwo.companies.vat_settings import (
+    VAT_SETTING_FIELDS,
+    correct_vat_settings,
+    start_vat_settings,
+)
 from serwo.core.money import VatRate
 from serwo.core.records import update_record
 from serwo.core.tenancy import get_company_id
@@ -14,7 +19,15 @@ def get_company(session: Session) -> Company:
 
 def update_company(session: Session, *, request: CompanyUpdate) -> Company:
     company = get_company(session)
-    update_record(company, request.get_sent_fields())
+    session.refresh(company, with_for_update={"key_share": True})
+    values = request.get_sent_fields()
+    date_from = values.pop("vat_settings_from", None)
+    vat_values = {name: values.pop(name) for name in VAT_SETTING_FIELDS & values.keys()}
+    if vat_values and date_from:
+        start_vat_settings(session, company, vat_values, date_from=date_from)
+    elif vat_values:
+        correct_vat_settings(session, company, vat_values)
+    update_record(company, values)
     if company.vat_filing is VatFiling.EXEMPT:
         company.default_vat_rate = VatRate.EXEMPT
     return company

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from serwo.companies.models import Company
 from serwo.companies.service import get_company
+from serwo.companies.vat_settings import VatSettings, fetch_vat_settings
 from serwo.core.clock import match_date_period
 from serwo.core.periods import Period
 from serwo.exports.models import ExportJob
@@ -22,6 +23,8 @@ BATCH_SIZE = 250
 class ExportContext:
     session: Session
     company: Company
+    # Those in force on the last day of `period`.
+    vat_settings: VatSettings
     job: ExportJob
     period: Period
     options: ExportOptions
@@ -43,7 +46,9 @@ class ExportSummary:
 def create_context(session: Session, job: ExportJob) -> ExportContext:
     period = Period(job.period_from, job.period_to)
     options = ExportOptions.model_validate(job.options)
-    return ExportContext(session, get_company(session), job, period, options)
+    company = get_company(session)
+    vat_settings = fetch_vat_settings(session, company, period.date_to)
+    return ExportContext(session, company, vat_settings, job, period, options)
 
 
 def match_period(column: SQLColumnExpression[Any], period: Period) -> ColumnElement[bool]:

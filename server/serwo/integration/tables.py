@@ -15,6 +15,7 @@ BUSINESS_TABLES = (
     "checklist_template_items",
     "checklist_templates",
     "companies",
+    "company_past_vat_settings",
     "contract_counter_prices",
     "contract_devices",
     "contract_past_fees",

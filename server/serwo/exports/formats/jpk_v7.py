@@ -72,7 +72,7 @@ def require_carried_forward_vat(context: ExportContext, declaration_period: Peri
 
 def check_export(context: ExportContext) -> None:
     session, company = context.session, context.company
-    if company.vat_filing is VatFiling.EXEMPT:
+    if context.vat_settings.vat_filing is VatFiling.EXEMPT:
         raise ConflictError("company_vat_exempt", "A company exempt from VAT files no JPK_V7.")
     require_calendar_month(context.period)
     require_period_within(context.period, PERIOD_LIMITS)
@@ -117,7 +117,7 @@ def build_taxpayer(company: Company) -> Elements:
 
 def write_export(context: ExportContext, output_file: BinaryIO) -> ExportSummary:
     company = context.company
-    form_name, form_namespace = FORMS[company.vat_filing]
+    form_name, form_namespace = FORMS[context.vat_settings.vat_filing]
     namespaces = {"xmlns": form_namespace, "xmlns:etd": TYPES_NAMESPACE}
     taxpayer = WithAttributes(build_taxpayer(company), {"rola": "Podatnik"})
     vat_surplus = None

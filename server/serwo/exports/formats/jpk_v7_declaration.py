@@ -30,7 +30,7 @@ RATE_ELEMENT_NAMES: RateElementNames = {
 def get_declaration_period(context: ExportContext) -> Period | None:
     """Return the declared month or quarter. A quarter's first two months have no declaration."""
     month = context.period
-    if context.company.vat_filing is VatFiling.MONTHLY:
+    if context.vat_settings.vat_filing is VatFiling.MONTHLY:
         return month
     if month.date_to.month % 3:
         return None
@@ -77,7 +77,7 @@ def calculate_declaration_fields(context: ExportContext, period: Period) -> dict
 
 
 def build_declaration(context: ExportContext, fields: dict[str, int]) -> Elements:
-    is_quarterly = context.company.vat_filing is VatFiling.QUARTERLY
+    is_quarterly = context.vat_settings.vat_filing is VatFiling.QUARTERLY
     form_code, variant = ("VAT-7K", 17) if is_quarterly else ("VAT-7", 23)
     attributes = {
         "kodSystemowy": f"{form_code} ({variant})",

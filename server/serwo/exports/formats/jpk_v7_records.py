@@ -56,7 +56,7 @@ def build_invoice_row(entry: RegisterEntry, *, document_type: str | None = None)
 def stream_receipt_rows(context: ExportContext) -> Iterator[tuple[Elements, Decimal]]:
     """Yield the month's total of receipts, then the total of their corrections."""
     month_end = context.period.date_to
-    receipt_type = "RO" if context.company.has_cash_register else "WEW"
+    receipt_type = "RO" if context.vat_settings.has_cash_register else "WEW"
     for invoice_type, document_type, number_prefix in [
         (InvoiceType.RECEIPT, receipt_type, receipt_type),
         (InvoiceType.CORRECTION, "WEW", "WEW/KOR"),

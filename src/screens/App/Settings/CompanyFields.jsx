@@ -11,6 +11,7 @@ import {
   VatRateField,
 } from '../../../components';
 import { PRICE_MODES } from '../../../constants/pricing';
+import VatPeriodField from './VatPeriodField';
 
 const LEGAL_FORMS = ['sole_trader', 'company'];
 const VAT_FILINGS = ['monthly', 'quarterly', 'exempt'];
@@ -87,6 +88,11 @@ function TaxFields({ form: { values, errors }, getFieldProps }) {
         {...getFieldProps('vatFiling')}
         options={useOptions('company.vatFilings', VAT_FILINGS)}
       />
+      <CheckboxField
+        {...getFieldProps('hasCashRegister')}
+        hint={t('company.hints.hasCashRegister')}
+      />
+      <VatPeriodField />
       <TextField
         {...getFieldProps('vatExemptionBasis')}
         type="verbatim"
@@ -115,10 +121,6 @@ function SalesFields({ form: { values }, getFieldProps }) {
       <SegmentedField
         {...getFieldProps('defaultPriceMode')}
         options={useOptions('pricing.priceModes', PRICE_MODES)}
-      />
-      <CheckboxField
-        {...getFieldProps('hasCashRegister')}
-        hint={t('company.hints.hasCashRegister')}
       />
       <TextField
         {...getFieldProps('serviceTerms')}

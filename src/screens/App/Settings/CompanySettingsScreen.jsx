@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,11 @@ import { useUpdateCompany } from '../../../hooks/settings/useSettings';
 import { useCompany } from '../../../stores/sessionStore';
 import { formatPhone } from '../../../utils/contactDetails';
 import { formatDate } from '../../../utils/dates';
+import {
+  getDefaultVatPeriodOffset,
+  getVatPeriodStart,
+  hasVatSettingChanges,
+} from '../../../utils/vatSettings';
 import { companySchema } from '../../../validation/settings';
 import CompanyFields from './CompanyFields';
 
@@ -32,10 +38,19 @@ function getFormValues(company) {
   return {
     ...mapValues(companySchema.fields, (_rule, name) => String(company[name] ?? '')),
     ...pick(company, CHOICE_FIELDS),
+    vatPeriodOffset: getDefaultVatPeriodOffset(company),
     phone: phone ? formatPhone(phone) : '',
     ownerBirthDate: ownerBirthDate ? formatDate(ownerBirthDate, 'dd.MM.yyyy') : '',
     bankAccount: bankAccount?.replace(/.{4}(?!$)/g, '$& ') ?? '',
   };
+}
+
+function buildCompanyFields(values, changedValues, savedValues) {
+  const fields = omit(changedValues, 'vatPeriodOffset');
+  if (values.vatPeriodOffset !== null && hasVatSettingChanges(values, savedValues)) {
+    fields.vatSettingsFrom = getVatPeriodStart(values, savedValues, values.vatPeriodOffset);
+  }
+  return fields;
 }
 
 /**
@@ -54,7 +69,8 @@ export default function CompanySettingsScreen({ route }) {
     mergeRules: MERGE_RULES,
     initialValues,
     validationSchema: companySchema,
-    onSubmit: (_values, changes) => companyUpdate.mutateAsync(changes),
+    onSubmit: (values, changedValues) =>
+      companyUpdate.mutateAsync(buildCompanyFields(values, changedValues, initialValues)),
   });
   const { values } = form;
   const markedFields = missingFields.filter((name) => values[name] === initialValues[name]);
