@@ -51,6 +51,7 @@ export function createDecimalRule({
   lessThan,
   isPositive = false,
   isSigned = false,
+  maximumCode = 'too_large',
 }) {
   const checkValue = (predicate) => (value) =>
     parseDecimal(value) === null || predicate(Big(value));
@@ -62,7 +63,7 @@ export function createDecimalRule({
     )
     .test(
       'maximum',
-      'too_large',
+      maximumCode,
       checkValue((value) => value.abs().lt(lessThan)),
     )
     .test(
@@ -85,7 +86,7 @@ export function createMoneyRule({ isPositive, isSigned } = {}) {
 }
 
 /** An optional whole number, cast to a JavaScript number. */
-export function createCountRule(maximum = MAX_COUNT) {
+export function createCountRule(maximum = MAX_COUNT, maximumCode = 'too_large') {
   return mixed()
     .transform((value) => {
       const text = String(value ?? '').replace(/\s/g, '');
@@ -93,5 +94,5 @@ export function createCountRule(maximum = MAX_COUNT) {
     })
     .nullable()
     .test('integer', 'invalid_integer', (value) => typeof value !== 'string')
-    .test('maximum', 'too_large', (value) => !(value > maximum));
+    .test('maximum', maximumCode, (value) => !(value > maximum));
 }

@@ -51,7 +51,9 @@ export const companySchema = object({
   taxOfficeCode: shortTextRule.matches(/^\d{4}$/, 'invalid_tax_office_code'),
   bankAccount: shortTextRule,
   vatExemptionBasis: createTextRule(),
-  paymentTermDays: createCountRule(MAX_PAYMENT_TERM_DAYS).required('required'),
+  paymentTermDays: createCountRule(MAX_PAYMENT_TERM_DAYS, 'payment_term_too_long').required(
+    'required',
+  ),
   serviceTerms: createTextRule(MAX_LENGTHS.longText),
 });
 

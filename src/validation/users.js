@@ -6,7 +6,11 @@ export const profileSchema = object({ name: createTextRule().required('required'
 
 export const userSchema = profileSchema.shape({
   email: createEmailRule().required('required'),
-  commissionPct: createDecimalRule({ decimalPlaces: 2, lessThan: '100.01' }).required('required'),
+  commissionPct: createDecimalRule({
+    decimalPlaces: 2,
+    lessThan: '100.01',
+    maximumCode: 'percent_too_large',
+  }).required('required'),
 });
 
 /** `isInvitation(access)` tells whether that value of the `access` field needs no password. */

@@ -74,6 +74,15 @@ describe('company', () => {
     expect(await saveCompany()).toEqual({ vatFiling: 'quarterly' });
   });
 
+  test('the error of a long payment term names the limit', async () => {
+    await renderApp({ route: 'CompanySettings' });
+    await fillField('Payment term', '366');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('At most 365 days.')).toBeOnTheScreen();
+  });
+
   test('a missing field is marked until it is filled in', async () => {
     await renderApp({ route: 'CompanySettings', params: { missingFields: ['nip', 'city'] } });
     await screen.findByText('Fill in or correct: NIP, City.');
