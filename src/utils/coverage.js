@@ -1,4 +1,4 @@
-import { Big } from 'big.js';
+import Big from 'big.js';
 
 import { getBusinessDate } from './dates';
 import { canEditFields } from './orders';

@@ -1,4 +1,4 @@
-import { Big } from 'big.js';
+import Big from 'big.js';
 import isEqual from 'lodash/isEqual';
 
 import { OPEN_STATUSES } from '../constants/orders';

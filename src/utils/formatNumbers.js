@@ -1,5 +1,5 @@
 // Numbers are written the Polish way in both languages, as they are on the documents.
-import { Big } from 'big.js';
+import Big from 'big.js';
 
 const NO_BREAK_SPACE = '\u00A0';
 

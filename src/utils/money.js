@@ -1,6 +1,6 @@
 // Decimals are strings throughout the app. `test-vectors/rules.json` keeps these rules in
 // agreement with the server's.
-import { Big } from 'big.js';
+import Big from 'big.js';
 
 import { UNIT_PRICE_FIELDS } from '../constants/pricing';
 

@@ -1,4 +1,4 @@
-import { Big } from 'big.js';
+import Big from 'big.js';
 import { array, object } from 'yup';
 
 import { parseDecimal } from '../utils/money';

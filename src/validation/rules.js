@@ -1,6 +1,6 @@
 // Field rules with the server's limits. A message is a code that `fieldErrors` translates, and
 // casting turns typed text into the value that the API takes.
-import { Big } from 'big.js';
+import Big from 'big.js';
 import { mixed, string } from 'yup';
 
 import { parseNip, parsePhone } from '../utils/contactDetails';

@@ -1,4 +1,4 @@
-import { Big } from 'big.js';
+import Big from 'big.js';
 
 import { ApiError } from '../../services/api/errors';
 import {

@@ -1,4 +1,4 @@
-import { Big } from 'big.js';
+import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { Big } from 'big.js';
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Big } from 'big.js';
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import { Amount, BalanceBadge, Column, ListRow } from '../../../components';

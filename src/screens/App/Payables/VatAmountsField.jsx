@@ -1,4 +1,4 @@
-import { Big } from 'big.js';
+import Big from 'big.js';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
