@@ -5,12 +5,12 @@ A session with no company sees no tenant rows. A statement opts out with
 statements, INSERT ... SELECT or a bulk update by primary key: these need their own condition.
 """
 
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from typing import Any, cast
 from uuid import UUID
 from weakref import WeakKeyDictionary
 
-from sqlalchemy import BindParameter, Executable, Uuid, bindparam, event, literal
+from sqlalchemy import ColumnElement, Executable, bindparam, event, literal
 from sqlalchemy.orm import LoaderCriteriaOption, ORMExecuteState, Session, with_loader_criteria
 
 from serwo.core.models import TenantModel
@@ -27,19 +27,19 @@ def get_company_id(session: Session) -> UUID:
     return company_id
 
 
-def build_company_filter(company_id: BindParameter[UUID]) -> LoaderCriteriaOption:
+def build_company_filter(
+    match_company: Callable[[Any], ColumnElement[bool]],
+) -> LoaderCriteriaOption:
     return with_loader_criteria(
-        TenantModel,
-        lambda model: model.company_id == company_id,
-        include_aliases=True,
-        propagate_to_loaders=True,
+        TenantModel, match_company, include_aliases=True, propagate_to_loaders=True
     )
 
 
-SELECT_FILTER = build_company_filter(bindparam("tenant_id", type_=Uuid()))
+# Each lambda creates its parameter. One from a closure would be resolved on every execution.
+SELECT_FILTER = build_company_filter(lambda model: model.company_id == bindparam("tenant_id"))
 # A prepared statement has the id in its text, so that its plan suits that company's size.
 PREPARED_SELECT_FILTER = build_company_filter(
-    bindparam("prepared_tenant_id", type_=Uuid(), literal_execute=True)
+    lambda model: model.company_id == bindparam("prepared_tenant_id", literal_execute=True)
 )
 # Reusing the filtered copy of a module-level statement also reuses its cache key.
 filtered_selects: WeakKeyDictionary[Executable, Executable] = WeakKeyDictionary()
@@ -65,7 +65,9 @@ def apply_company_filter(state: ORMExecuteState) -> None:
     if state.is_select:
         state.statement = get_filtered_select(state.statement)
     elif state.is_update or state.is_delete:
-        state.statement = state.statement.options(build_company_filter(literal(company_id)))
+        parameter = literal(company_id)
+        company_filter = build_company_filter(lambda model: model.company_id == parameter)
+        state.statement = state.statement.options(company_filter)
 
 
 @event.listens_for(Session, "transient_to_pending")
