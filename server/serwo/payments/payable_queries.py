@@ -83,7 +83,8 @@ def get_payable(session: Session, *, payable_id: UUID) -> PayableResponse:
 
 def list_payable_categories(session: Session) -> list[str]:
     """Return the categories that the company has used, the most frequent first."""
-    statement = (
-        select(CATEGORY_NAME).group_by(CATEGORY_KEY).order_by(func.count().desc(), CATEGORY_KEY)
-    )
+    # Grouping by spelling first converts the case of each spelling, not of each payable.
+    spellings = select(CATEGORY_KEY, Payable.category, func.count()).group_by(Payable.category)
+    key, name, payable_count = spellings.subquery().columns
+    statement = select(func.max(name)).group_by(key).order_by(func.sum(payable_count).desc(), key)
     return list(session.scalars(statement.limit(MAX_CATEGORY_COUNT)))
