@@ -104,6 +104,8 @@ class StockDocument(TenantModel):
     # The number of the order, the invoice or the supplier's document.
     reference_number: Mapped[str | None]
     note: Mapped[str | None]
+    # Copied on posting, so that a search of the timeline reads no lines.
+    first_line_name: Mapped[str | None]
     search_text: Mapped[str] = create_search_column("number", "reference_number")
 
     lines: Mapped[list["StockDocumentLine"]] = relationship(

@@ -75,7 +75,7 @@ def lock_active_warehouses(session: Session, document: StockDocument) -> None:
 
 
 def finalize_lines(session: Session, document: StockDocument) -> None:
-    """Copy each product's current fields and cost to its lines."""
+    """Copy each product's current fields and cost to its lines, and set `first_line_name`."""
     is_of_document = StockDocumentLine.document_id == document.id
     values: dict[Any, Any] = {
         StockDocumentLine.sku: Product.sku,
@@ -89,6 +89,9 @@ def finalize_lines(session: Session, document: StockDocument) -> None:
         .where(is_of_document, StockDocumentLine.product_id == Product.id, is_outdated)
         .values(values)
         .execution_options(synchronize_session=False)
+    )
+    document.first_line_name = session.scalar(
+        select(StockDocumentLine.name).where(is_of_document, StockDocumentLine.position == 1)
     )
 
 

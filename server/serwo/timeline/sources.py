@@ -117,7 +117,7 @@ def select_deliveries() -> EntrySelect:
         occurred_at=StockDocument.posted_at,
         date=StockDocument.date,
         title=StockDocument.number,
-        description=first_line.with_only_columns(StockDocumentLine.name).scalar_subquery(),
+        description=StockDocument.first_line_name,
         first_line_qty=first_line.with_only_columns(StockDocumentLine.qty).scalar_subquery(),
         line_count=lines.with_only_columns(func.count(StockDocumentLine.id)).scalar_subquery(),
         order_id=StockDocument.order_id,

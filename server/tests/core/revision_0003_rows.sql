@@ -60,3 +60,15 @@ INSERT INTO invoice_lines (
 SELECT gen_random_uuid(), company_id, id, position, name, 'szt.', 1, 100, '23', 100, 23, 123,
     false, now()
 FROM invoices, (VALUES (2, 'Dojazd'), (1, 'Naprawa')) AS lines (position, name);
+
+-- A posted WZ with one line.
+INSERT INTO stock_documents (id, company_id, type, status, date, warehouse_id, created_at)
+SELECT gen_random_uuid(), company_id, 'WZ', 'posted', now(), id, now()
+FROM warehouses WHERE is_main;
+
+INSERT INTO stock_document_lines (
+    id, company_id, document_id, position, product_id, sku, name, unit, qty, created_at
+)
+SELECT gen_random_uuid(), company_id, stock_documents.id, 1, products.id, sku, name, unit, 1, now()
+FROM stock_documents JOIN products USING (company_id)
+WHERE sku = 'STOCKED';

@@ -53,5 +53,8 @@ def test_upgrade_removes_exempt_amount_from_deductible_net(upgraded_connection, 
     assert upgraded_connection.scalar(text(f"SELECT sum(deductible_net) FROM {table_name}")) == 100
 
 
-def test_upgrade_fills_first_line_name_of_issued_invoice(upgraded_connection):
-    assert upgraded_connection.scalar(text("SELECT first_line_name FROM invoices")) == "Naprawa"
+@pytest.mark.parametrize(
+    ("table_name", "expected"), [("invoices", "Naprawa"), ("stock_documents", "Toner")]
+)
+def test_upgrade_fills_first_line_name(upgraded_connection, table_name, expected):
+    assert upgraded_connection.scalar(text(f"SELECT first_line_name FROM {table_name}")) == expected

@@ -1,10 +1,25 @@
-"""Add a folding function that PostgreSQL inlines, and the name of an invoice's first line."""
+"""Add a folding function that PostgreSQL inlines, and the name of a document's first line."""
 
 import sqlalchemy as sa
 from alembic import op
 
 revision = "0009"
 down_revision = "0008"
+
+
+def add_first_line_name(table: str, *, line_table: str, key_column: str) -> None:
+    op.add_column(table, sa.Column("first_line_name", sa.Text()))
+    documents = sa.table(table, *map(sa.column, ["id", "status", "first_line_name"]))
+    lines = sa.table(line_table, *map(sa.column, [key_column, "position", "name"]))
+    # The change feed omits this column, so filling it is not a change to report.
+    op.execute(f"ALTER TABLE {table} DISABLE TRIGGER track_update")
+    op.execute(
+        sa.update(documents)
+        .where(lines.c[key_column] == documents.c.id, lines.c.position == 1)
+        .where(documents.c.status != "draft")
+        .values(first_line_name=lines.c.name)
+    )
+    op.execute(f"ALTER TABLE {table} ENABLE TRIGGER track_update")
 
 
 def upgrade() -> None:
@@ -20,12 +35,7 @@ def upgrade() -> None:
         RETURN fold_text_inline(value)
     """)
 
-    op.add_column("invoices", sa.Column("first_line_name", sa.Text()))
-    # The change feed omits this column, so filling it is not a change to report.
-    op.execute("ALTER TABLE invoices DISABLE TRIGGER track_update")
-    op.execute("""
-        UPDATE invoices SET first_line_name = lines.name
-        FROM invoice_lines AS lines
-        WHERE lines.invoice_id = invoices.id AND lines.position = 1 AND invoices.status <> 'draft'
-    """)
-    op.execute("ALTER TABLE invoices ENABLE TRIGGER track_update")
+    add_first_line_name("invoices", line_table="invoice_lines", key_column="invoice_id")
+    add_first_line_name(
+        "stock_documents", line_table="stock_document_lines", key_column="document_id"
+    )
