@@ -17,6 +17,14 @@ defineScenes('counters', [
   },
   { name: 'readings', role: 'technician', steps: openReadingSheet },
   {
+    name: 'implausible-reading',
+    role: 'technician',
+    async steps(context) {
+      await openReadingSheet(context);
+      await context.page.getByRole('textbox', { name: 'Mono' }).fill('9876543');
+    },
+  },
+  {
     name: 'lower-reading',
     role: 'technician',
     async steps(context) {

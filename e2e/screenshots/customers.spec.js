@@ -27,6 +27,14 @@ function createTabScene(name, labelKey) {
 }
 
 defineScenes('customers', [
+  {
+    name: 'archive-empty',
+    isEmpty: true,
+    async steps({ page, t }) {
+      await openCustomerList({ page, t });
+      await clickButton(page, t('archive.show'));
+    },
+  },
   { name: 'list', steps: openCustomerList },
   { name: 'list-empty', isEmpty: true, steps: openCustomerList },
   { name: 'history', steps: openCustomer },

@@ -61,6 +61,7 @@ defineScenes('data', [
       await page.getByText(t('imports:previewNotice')).waitFor();
     },
   },
+  { name: 'api-keys-empty', isEmpty: true, steps: ({ navigate }) => navigate('Integration') },
   {
     name: 'api-key',
     async steps({ page, navigate, t }) {

@@ -16,6 +16,18 @@ async function openOrder({ page, api, navigate, t }, tabName = 'overview') {
   await clickTab(page, t(`orders:tabs.${tabName}`));
 }
 
+function clickFirstPhoto({ page, t }) {
+  return clickButton(
+    page,
+    t('orders:photos.label', { title: t('orders:photos.before'), number: 1 }),
+  );
+}
+
+async function openFirstPhoto(context) {
+  await openOrder(context, 'photos');
+  await clickFirstPhoto(context);
+}
+
 function openOrderList({ page, t }) {
   return clickTab(page, t('orders:title'));
 }
@@ -57,6 +69,21 @@ defineScenes('orders', [
     async steps({ page, t }) {
       await openOrderList({ page, t });
       await clickButton(page, t('orders:fields.status'));
+    },
+  },
+  {
+    name: 'list-filtered',
+    steps: ({ page, t }) =>
+      page.getByRole('button', { name: `${t('dashboard:statusTiles.done')}: ` }).click(),
+  },
+  { name: 'photo', steps: openFirstPhoto },
+  {
+    name: 'photo-offline',
+    async steps(context) {
+      await openOrder(context, 'photos');
+      await waitForStableScreen(context.page);
+      await disconnectApi(context.page);
+      await clickFirstPhoto(context);
     },
   },
   {
